@@ -1,0 +1,28 @@
+export const CATEGORIES = ['transfer', 'player', 'team', 'league'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+/** The steps of a transfer, in the order that they happen. */
+export const TRANSFER_STEPS = ['offer', 'personal_terms', 'medical', 'official'] as const;
+export const TRANSFER_STAGES = ['none', ...TRANSFER_STEPS] as const;
+export type TransferStage = (typeof TRANSFER_STAGES)[number];
+
+export const ITEM_STATUSES = ['pending', 'published', 'failed', 'hidden'] as const;
+export type ItemStatus = (typeof ITEM_STATUSES)[number];
+
+export const ENGINES = ['writer', 'model'] as const;
+export type Engine = (typeof ENGINES)[number];
+
+export const REACTION_KINDS = ['like', 'fire', 'doubt'] as const;
+export type ReactionKind = (typeof REACTION_KINDS)[number];
+
+export const COMMENT_TARGETS = ['news', 'poll', 'match'] as const;
+export type CommentTarget = (typeof COMMENT_TARGETS)[number];
+
+export const REPORT_REASONS = ['spam_ad', 'abuse', 'harassment_hate', 'sexual', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const PROVIDERS = ['kakao', 'apple', 'google'] as const;
+export type Provider = (typeof PROVIDERS)[number];
+
+export const MATCH_STATUSES = ['scheduled', 'live', 'finished', 'postponed'] as const;
+export type MatchStatus = (typeof MATCH_STATUSES)[number];

@@ -1,0 +1,21 @@
+export const PAGE_SIZE = 20;
+export const HOME_ISSUES = 5;
+export const ALL_ISSUES = 30;
+
+export const SUMMARY_MAX_SENTENCES = 2;
+export const SUMMARY_MAX_LENGTH = 120;
+export const MAX_WRITE_ATTEMPTS = 3;
+export const STORY_WINDOW_HOURS = 72;
+
+export const NICKNAME_LENGTH = { min: 2, max: 12 } as const;
+export const COMMENT_MAX_LENGTH = 500;
+export const COMMENTS_PER_MINUTE = 10;
+export const REPORTS_TO_HIDE = 5;
+export const POLL_OPTIONS = { min: 2, max: 4 } as const;
+
+export const CHAT_MAX_LENGTH = 200;
+export const CHAT_INTERVAL_SECONDS = 3;
+export const CHAT_KEPT_HOURS = 24;
+export const MATCH_NEWS_HOURS = 48;
+
+export const SAVED_FEED_ITEMS = 100;

@@ -1,0 +1,68 @@
+export interface Named {
+  /** The usual English name. */
+  name: string;
+  aliases: string[];
+  nameKo: string;
+  /** What a title says. */
+  shortKo: string;
+  /** Other Korean spellings, which become `nameKo` or `shortKo`. */
+  rivalsKo: string[];
+}
+
+export interface Club extends Named {
+  id: string;
+  /** Nicknames and tags that need context, such as Reds, United or #AFC. */
+  weakAliases: string[];
+  hashtags: string[];
+  /** Accounts that speak for the club, without the @. */
+  handles: string[];
+  /** Home grounds. */
+  grounds: string[];
+  country: string;
+  /** Starting years of its Premier League seasons, as far back as the glossary goes. */
+  leagueSeasons: number[];
+  /** Two to four letters, drawn on the badge. */
+  code: string;
+  color: string;
+}
+
+export interface Person extends Named {
+  role: 'player' | 'manager' | 'other';
+  /** The club on the squad list's date. It settles which person a surname means, and is never news. */
+  clubId: string | null;
+  /** The name that headlines use alone: a surname, or a mononym such as Gabriel. */
+  shortName: string;
+}
+
+export interface Reporter extends Named {
+  kind: 'person' | 'outlet';
+  handles: string[];
+  /** For a person, the English name of the outlet that they write for. */
+  outlet: string | null;
+  /** For an outlet, where its articles are: a host with an optional path, as `nytimes.com/athletic`. */
+  sites: string[];
+  paywalled: boolean;
+}
+
+export interface Country extends Named {
+  demonyms: string[];
+}
+
+export type Competition = Named;
+
+export interface Term {
+  english: string[];
+  korean: string;
+  rivalsKo: string[];
+}
+
+/** Never changed once loaded, so an index built from it can be kept in a WeakMap. */
+export interface Glossary {
+  clubs: Club[];
+  people: Person[];
+  reporters: Reporter[];
+  countries: Country[];
+  competitions: Competition[];
+  terms: Term[];
+  clubsById: ReadonlyMap<string, Club>;
+}

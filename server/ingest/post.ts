@@ -1,0 +1,20 @@
+/** A post as its source published it, reduced to plain text. */
+export interface CollectedPost {
+  /** The outlet, or the owner of an account. An outlet with several feeds has one name. */
+  sourceName: string;
+  /** `account` is a journalist's or club's own timeline. */
+  sourceKind: 'outlet' | 'account';
+  /** Names or handles, as the post gives them. */
+  authors: string[];
+  /** The source's own id for the post, where it is unique within its feed. */
+  guid: string | null;
+  originalUrl: string;
+  postedAt: Date | null;
+  /** The source gave a date with no time of day; `postedAt` is that date's midnight in UTC. */
+  postedDateOnly: boolean;
+  title: string | null;
+  /** Free of markup and entities, with paragraphs on their own lines. */
+  text: string;
+  language: string;
+  imageUrl: string | null;
+}

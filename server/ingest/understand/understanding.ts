@@ -1,0 +1,34 @@
+import type { Category, TransferStage } from '@/contract/kinds';
+import type { Byline } from '@/contract/schemas/news';
+import type { TeamId } from '@/contract/teams';
+import type { NewsEvent } from './events/event';
+import type { Reading, Sentence } from './reading';
+
+/** Everything that code reads from a post. Tags and clusters come from here, never from a model. */
+export interface Understanding {
+  reading: Reading;
+  /** The cleaned title and body. */
+  originalText: string;
+  /** Null for Premier League news. */
+  skipReason: string | null;
+  byline: Byline;
+  /** Tells distinct sources apart: one for each outlet, and one for each account. */
+  sourceKey: string;
+  paywalled: boolean;
+  /** The clubs that the post is about, the main one first. */
+  clubIds: string[];
+  teamIds: TeamId[];
+  /** English full names of the players and managers that the post is about. */
+  people: string[];
+  /** The subjects that the glossary lacks. */
+  unknownNames: string[];
+  /** Several stories in one post. It joins no cluster. */
+  roundUp: boolean;
+  category: Category;
+  transferStage: TransferStage;
+  hereWeGo: boolean;
+  /** The post's main point, where that is an event and certain. */
+  event: NewsEvent | null;
+  /** Words in quotation marks whose speaker the post names. */
+  quote: { sentence: Sentence; text: string; speaker: string } | null;
+}
