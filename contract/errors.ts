@@ -1,0 +1,38 @@
+/** Every refusal of the API and the socket. Clients act on the code and show their own words. */
+export const REFUSALS = {
+  bad_request: { status: 400, message: 'The request is not valid' },
+  bad_cursor: { status: 400, message: 'The cursor is malformed: pass a nextCursor unchanged' },
+  nickname_invalid: { status: 400, message: 'A nickname has 2 to 12 letters or digits' },
+  body_empty: { status: 400, message: 'The text is empty' },
+  body_too_long: { status: 400, message: 'The text is too long' },
+  personal_data: {
+    status: 400,
+    message: 'The text holds what looks like a phone number. Personal data cannot be posted',
+  },
+  cannot_block_self: { status: 400, message: 'You cannot block yourself' },
+  cannot_report_self: { status: 400, message: 'You cannot report your own comment' },
+  sign_in_required: { status: 401, message: 'Sign in to do this' },
+  sign_in_failed: { status: 401, message: 'The sign-in could not be verified' },
+  onboarding_required: { status: 403, message: 'Choose a nickname first' },
+  suspended: { status: 403, message: 'Suspended users can read but cannot post' },
+  forbidden: { status: 403, message: 'This is not yours to change' },
+  not_found: { status: 404, message: 'Not found' },
+  nickname_taken: { status: 409, message: 'This nickname is already taken' },
+  poll_closed: { status: 409, message: 'This poll has closed' },
+  already_voted: { status: 409, message: 'You have already voted in this poll' },
+  already_reported: { status: 409, message: 'You have already reported this comment' },
+  chat_closed: { status: 409, message: 'Chat is open only while the match is live' },
+  conflict: { status: 409, message: 'This has changed in the meantime' },
+  too_large: { status: 413, message: 'The request is too large' },
+  comment_rate: { status: 429, message: 'Comments are limited to 10 per minute' },
+  chat_rate: { status: 429, message: 'Chat is limited to 1 message per 3 seconds' },
+  rate_limited: { status: 429, message: 'Too many requests. Try again shortly' },
+  unavailable: { status: 503, message: 'The server could not do this. Try again shortly' },
+} as const satisfies Record<string, { status: number; message: string }>;
+
+export type ErrorCode = keyof typeof REFUSALS;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+}
