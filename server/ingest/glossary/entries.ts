@@ -13,6 +13,7 @@ export interface Club extends Named {
   id: string;
   /** Nicknames and tags that need context, such as Reds, United or #AFC. */
   weakAliases: string[];
+  /** With the #. */
   hashtags: string[];
   /** Accounts that speak for the club, without the @. */
   handles: string[];
