@@ -33,5 +33,10 @@ export interface Reading {
   post: CollectedPost;
   /** The club whose own account or site posted it. */
   postingClub: Club | null;
+  /** The clubs among the hashtags and handles that trailed the text. */
+  taggedClubs: Club[];
+  /** The title and body as written, less links, emoji and boilerplate. */
+  cleanedText: string;
+  /** Here a tag is spelled out as the name that it stands for, and a lost apostrophe is restored. */
   sentences: Sentence[];
 }

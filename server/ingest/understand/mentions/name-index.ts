@@ -1,0 +1,138 @@
+import type { Club, Glossary, Named, Person } from '@/server/ingest/glossary/entries';
+import { LOOKALIKES, NAME_PARTICLES } from '../lexicon/names';
+import type { Entity } from '../reading';
+import { splitWords, type Word } from '../text/words';
+
+/** What a spelling can stand for. Only `sure` needs no context. */
+export type Sense =
+  | { type: 'sure'; entity: Entity }
+  | { type: 'nickname'; club: Club }
+  | { type: 'surname'; person: Person }
+  | { type: 'ground'; club: Club }
+  | { type: 'lookalike' };
+
+interface Node {
+  next: Map<string, Node>;
+  spellings: { words: Word[]; sense: Sense }[];
+}
+
+export interface NameIndex {
+  root: Node;
+  givenNames: ReadonlySet<string>;
+  demonyms: ReadonlySet<string>;
+}
+
+export interface NameMatch {
+  length: number;
+  senses: Sense[];
+  /** It ends in an s whose apostrophe was lost, as in "Brightons". */
+  lostApostrophe: boolean;
+}
+
+const newNode = (): Node => ({ next: new Map(), spellings: [] });
+const namesOf = (entry: Named): string[] => [entry.name, ...entry.aliases];
+const tagged = (mark: string, names: string[]): string[] =>
+  names.map((name) => mark + name.replace(/^[#@]/, ''));
+const asHashtags = (names: string[]): string[] =>
+  tagged('#', names).map((name) => name.replace(/[ -]/g, ''));
+
+function buildIndex(glossary: Glossary): NameIndex {
+  const root = newNode();
+  const add = (names: string[], sense: Sense): void => {
+    for (const name of new Set(names)) {
+      const words = splitWords(name);
+      let node = root;
+      for (const { key } of words) {
+        const child = node.next.get(key) ?? newNode();
+        node.next.set(key, child);
+        node = child;
+      }
+      node.spellings.push({ words, sense });
+    }
+  };
+  const addSure = (names: string[], entity: Entity): void => add(names, { type: 'sure', entity });
+
+  for (const club of glossary.clubs) {
+    const tags = [...tagged('#', club.hashtags), ...tagged('@', club.handles)];
+    addSure([...namesOf(club), ...asHashtags(namesOf(club)), ...tags], { kind: 'club', club });
+    add(club.weakAliases, { type: 'nickname', club });
+    add(club.grounds, { type: 'ground', club });
+  }
+  const givenNames = new Set<string>();
+  for (const person of glossary.people) {
+    const [given, ...rest] = person.name.split(' ');
+    const isFull = (name: string): boolean => name.includes(' ') && name !== person.shortName;
+    const full = namesOf(person).filter(isFull);
+    const short = [person.shortName, ...namesOf(person).filter((name) => !isFull(name))];
+    addSure(full, { kind: 'person', name: person.name, entry: person });
+    add([...short, ...asHashtags([person.shortName])], { type: 'surname', person });
+    if (rest.length > 0) givenNames.add(splitWords(given ?? '')[0]?.key ?? '');
+  }
+  for (const reporter of glossary.reporters) {
+    addSure([...namesOf(reporter), ...tagged('@', reporter.handles)], {
+      kind: 'reporter',
+      reporter,
+    });
+  }
+  for (const country of glossary.countries) {
+    addSure([...namesOf(country), ...asHashtags(namesOf(country))], { kind: 'country', country });
+  }
+  for (const competition of glossary.competitions) {
+    const names = namesOf(competition);
+    addSure([...names, ...asHashtags(names)], { kind: 'competition', competition });
+  }
+  add(LOOKALIKES, { type: 'lookalike' });
+
+  const demonyms = glossary.countries.flatMap((country) => country.demonyms).flatMap(splitWords);
+  return { root, givenNames, demonyms: new Set(demonyms.map((word) => word.key)) };
+}
+
+const indexes = new WeakMap<Glossary, NameIndex>();
+
+export function nameIndexOf(glossary: Glossary): NameIndex {
+  const index = indexes.get(glossary) ?? buildIndex(glossary);
+  indexes.set(glossary, index);
+  return index;
+}
+
+/** "Spurs" needs its capital and "MEN" all three; a tag or a particle may have any case. */
+function caseAgrees(listed: Word, written: Word, alone: boolean): boolean {
+  if (!listed.capitalised || listed.key === 'the') return true;
+  if (!alone && NAME_PARTICLES.has(listed.key)) return true;
+  const isAcronym = alone && listed.text === listed.text.toUpperCase();
+  return isAcronym ? written.text.startsWith(listed.text) : written.capitalised;
+}
+
+/** The longest listed name that starts at `words[at]`. */
+export function matchName(index: NameIndex, words: Word[], at: number): NameMatch | null {
+  let best: NameMatch | null = null;
+  let node: Node | undefined = index.root;
+  for (let length = 1; node; length += 1) {
+    const word = words[at + length - 1];
+    if (!word) break;
+    const sensesAt = (end: Node | undefined): Sense[] =>
+      (end?.spellings ?? [])
+        .filter((spelling) =>
+          spelling.words.every((listed, offset) => {
+            const written = words[at + offset] as Word;
+            const joined = offset === 0 || written.gap !== 'other' || listed.gap === 'other';
+            return joined && caseAgrees(listed, written, length === 1);
+          }),
+        )
+        .map((spelling) => spelling.sense);
+    const exact = sensesAt(node.next.get(word.key));
+    const possessive = word.text.endsWith('s') ? sensesAt(node.next.get(word.key.slice(0, -1))) : [];
+    if (exact.length > 0) best = { length, senses: exact, lostApostrophe: false };
+    else if (possessive.length > 0) best = { length, senses: possessive, lostApostrophe: true };
+    node = node.next.get(word.key);
+  }
+  return best;
+}
+
+/** The entity that the whole of `name` stands for, with no context needed. */
+export function entityNamed(index: NameIndex, name: string): Entity | null {
+  const words = splitWords(name);
+  const match = matchName(index, words, 0);
+  if (match?.length !== words.length || match.lostApostrophe) return null;
+  return match.senses.flatMap((sense) => (sense.type === 'sure' ? sense.entity : []))[0] ?? null;
+}
