@@ -43,10 +43,16 @@ export function readPost(post: CollectedPost, glossary: Glossary): Reading {
 
   const postingClub = postingClubOf(post, index);
   const taggedClubs = [...title.tags, ...body.tags].flatMap((tag) => clubNamed(tag, index) ?? []);
-  const cleanedText = [headline, ...body.lines.filter((line) => line !== headline)].join('\n').trim();
+  const cleanedText = [headline, ...body.lines.filter((line) => line !== headline)]
+    .join('\n')
+    .trim();
   const knownClubIds = [...taggedClubs, ...(postingClub ? [postingClub] : [])].map(({ id }) => id);
   const candidates = parts.map(({ text }) => scanNames(text, index));
-  const context = contextOf(candidates.flat(), [...knownClubIds, ...derbyClubIds(cleanedText)], index);
+  const context = contextOf(
+    candidates.flat(),
+    [...knownClubIds, ...derbyClubIds(cleanedText)],
+    index,
+  );
   const sentences = parts.map((part, at) => annotate(part, candidates[at] ?? [], context));
   return { post, postingClub, taggedClubs, cleanedText, sentences };
 }

@@ -18,6 +18,8 @@ export type Entity =
   | { kind: 'competition'; competition: Competition }
   | { kind: 'amount'; amount: Amount };
 
+export type PersonEntity = Extract<Entity, { kind: 'person' }>;
+
 /** An entity and the span of its sentence's text that names it. */
 export type Mention = Entity & { start: number; end: number };
 

@@ -1,4 +1,5 @@
 import type { Club, Glossary, Named, Person } from '@/server/ingest/glossary/entries';
+import { perGlossary } from '@/server/ingest/glossary/per-glossary';
 import { LOOKALIKES, NAME_PARTICLES } from '../lexicon/names';
 import type { Entity } from '../reading';
 import { splitWords, type Word } from '../text/words';
@@ -87,13 +88,7 @@ function buildIndex(glossary: Glossary): NameIndex {
   return { root, givenNames, demonyms: new Set(demonyms.map((word) => word.key)) };
 }
 
-const indexes = new WeakMap<Glossary, NameIndex>();
-
-export function nameIndexOf(glossary: Glossary): NameIndex {
-  const index = indexes.get(glossary) ?? buildIndex(glossary);
-  indexes.set(glossary, index);
-  return index;
-}
+export const nameIndexOf: (glossary: Glossary) => NameIndex = perGlossary(buildIndex);
 
 /** "Spurs" needs its capital and "MEN" all three; a tag or a particle may have any case. */
 function caseAgrees(listed: Word, written: Word, alone: boolean): boolean {
@@ -121,7 +116,9 @@ export function matchName(index: NameIndex, words: Word[], at: number): NameMatc
         )
         .map((spelling) => spelling.sense);
     const exact = sensesAt(node.next.get(word.key));
-    const possessive = word.text.endsWith('s') ? sensesAt(node.next.get(word.key.slice(0, -1))) : [];
+    const possessive = word.text.endsWith('s')
+      ? sensesAt(node.next.get(word.key.slice(0, -1)))
+      : [];
     if (exact.length > 0) best = { length, senses: exact, lostApostrophe: false };
     else if (possessive.length > 0) best = { length, senses: possessive, lostApostrophe: true };
     node = node.next.get(word.key);

@@ -1,12 +1,10 @@
 import type { Club, Person } from '@/server/ingest/glossary/entries';
 import { PLAIN_WORDS } from '../lexicon/english';
 import { PERSON_VERBS, ROLE_WORDS } from '../lexicon/names';
-import type { Entity } from '../reading';
+import type { Entity, PersonEntity } from '../reading';
 import { splitWords } from '../text/words';
 import type { NameIndex } from './name-index';
 import type { Candidate } from './scan';
-
-type PersonEntity = Extract<Entity, { kind: 'person' }>;
 
 /** What the rest of the post says, for the names that cannot stand alone. */
 export interface Context {

@@ -52,7 +52,8 @@ class Scanner {
     const match = this.listedAt(at);
     const run = this.runLength(at);
     // A listed word gives way to a longer name around it: Milan Škriniar, Jacob Murphy.
-    const outgrown = run > (match?.length ?? 0) && (!match?.senses.some(isCertain) || this.isGiven(at));
+    const outgrown =
+      run > (match?.length ?? 0) && (!match?.senses.some(isCertain) || this.isGiven(at));
     if (match && !outgrown) return this.span(at, match.length, match.senses, match.lostApostrophe);
     if (run === 0) return null;
     const unlisted = this.span(at, run, []);
@@ -67,7 +68,8 @@ class Scanner {
   }
 
   private clubWithAffixes(at: number): Candidate | null {
-    const isAffix = (position: number): boolean => CLUB_AFFIXES.has(this.words[position]?.text ?? '');
+    const isAffix = (position: number): boolean =>
+      CLUB_AFFIXES.has(this.words[position]?.text ?? '');
     const prefix = isAffix(at) && this.words[at + 1]?.gap === 'space' ? 1 : 0;
     const match = this.listedAt(at + prefix);
     if (!match?.senses.some(isClub)) return null;
@@ -101,7 +103,8 @@ class Scanner {
 
   private couldBeInName(at: number, first: boolean): boolean {
     const word = this.words[at];
-    if (!word?.capitalised || /\d/.test(word.text) || (!first && word.gap === 'other')) return false;
+    if (!word?.capitalised || /\d/.test(word.text) || (!first && word.gap === 'other'))
+      return false;
     if (word.text.length > 1 && word.text === word.text.toUpperCase()) return false;
     if (NAME_NEIGHBOURS.has(word.key) || ROLE_WORDS.has(word.key)) return false;
     if (this.index.demonyms.has(word.key) && !this.isGiven(at)) return false;

@@ -1,0 +1,99 @@
+import type { Byline, Poster } from '@/contract/schemas/news';
+import type { Glossary, Named, Reporter } from '@/server/ingest/glossary/entries';
+import { foldName } from '@/server/ingest/glossary/fold-name';
+import { perGlossary } from '@/server/ingest/glossary/per-glossary';
+import { CITING_AFTER, CITING_BEFORE } from '../lexicon/subjects';
+import type { Gist } from './gist';
+
+export interface Credit {
+  byline: Byline;
+  sourceKey: string;
+  paywalled: boolean;
+}
+
+const slugOf = (name: string): string =>
+  foldName(name)
+    .replace(/[^\p{L}\p{N}]+/gu, '-')
+    .replace(/^-|-$/g, '') || 'unnamed';
+
+const listed = ({ name, nameKo }: Named): Poster => ({ id: slugOf(name), name, nameKo });
+const unlisted = (name: string): Poster => ({ id: slugOf(name), name, nameKo: null });
+
+const reportersByName = perGlossary((glossary) => {
+  const spellings = (reporter: Reporter): string[] => [
+    reporter.name,
+    ...reporter.aliases,
+    ...reporter.handles,
+  ];
+  return new Map(
+    glossary.reporters.flatMap((reporter) =>
+      spellings(reporter).map((name) => [slugOf(name), reporter] as const),
+    ),
+  );
+});
+
+/** The outlet whose site holds an address. The longest site wins: nytimes.com/athletic over nytimes.com. */
+function outletAt(url: string, glossary: Glossary): Reporter | undefined {
+  if (!URL.canParse(url)) return undefined;
+  const { hostname, pathname } = new URL(url);
+  const holds = (site: string): boolean => {
+    const [host = '', ...path] = site.split('/');
+    return (
+      `.${hostname}`.endsWith(`.${host}`) && `${pathname}/`.startsWith(['', ...path, ''].join('/'))
+    );
+  };
+  return glossary.reporters
+    .flatMap((outlet) => outlet.sites.filter(holds).map((site) => ({ outlet, site })))
+    .sort((a, b) => b.site.length - a.site.length)[0]?.outlet;
+}
+
+function citedIn(gist: Gist, own: Poster[]): Poster | null {
+  const cited = gist.all
+    .flatMap(({ slots }) => slots)
+    .flatMap(({ mention, before, after }) => {
+      const opensPost = before === ' ' && after.startsWith(' :');
+      const cites = opensPost || CITING_BEFORE.test(before) || CITING_AFTER.test(after);
+      return mention.kind === 'reporter' && cites ? mention.reporter : [];
+    })
+    .filter((reporter) => own.every(({ id }) => id !== slugOf(reporter.name)));
+  const best = cited.find(({ kind }) => kind === 'person') ?? cited[0];
+  return best ? listed(best) : null;
+}
+
+function postersOf(
+  gist: Gist,
+  site: Reporter | undefined,
+  glossary: Glossary,
+): Omit<Byline, 'cited'> {
+  const { post, postingClub } = gist.reading;
+  const find = (name: string): Reporter | undefined => reportersByName(glossary).get(slugOf(name));
+  const posterFor = (name: string): Poster => {
+    const reporter = find(name);
+    return reporter ? listed(reporter) : unlisted(name);
+  };
+  if (post.sourceKind === 'outlet') {
+    const known = postingClub ?? site;
+    const outlet = known ? listed(known) : posterFor(post.sourceName);
+    const authors = new Map(post.authors.map(posterFor).map((author) => [author.id, author]));
+    authors.delete(outlet.id);
+    return { authors: [...authors.values()], outlet };
+  }
+  if (postingClub) return { authors: [], outlet: listed(postingClub) };
+  const owner = [...post.authors, post.sourceName].map(find).find(Boolean);
+  if (!owner) return { authors: [unlisted(post.sourceName)], outlet: null };
+  if (owner.kind === 'outlet') return { authors: [], outlet: listed(owner) };
+  return { authors: [listed(owner)], outlet: owner.outlet ? posterFor(owner.outlet) : null };
+}
+
+/** Who posted it, whom it relays, and which source it counts as. */
+export function creditOf(gist: Gist, glossary: Glossary): Credit {
+  const { post } = gist.reading;
+  const site = outletAt(post.originalUrl, glossary);
+  const { authors, outlet } = postersOf(gist, site, glossary);
+  const source = post.sourceKind === 'account' ? (authors[0] ?? outlet) : outlet;
+  return {
+    byline: { authors, outlet, cited: citedIn(gist, outlet ? [...authors, outlet] : authors) },
+    sourceKey: source?.id ?? slugOf(post.sourceName),
+    paywalled: site?.paywalled ?? false,
+  };
+}

@@ -1,0 +1,31 @@
+import type { Reading } from '../reading';
+import { outline, type Outline } from '../text/outline';
+
+/** A post's sentences in the shape that the phrase lists match, by how much each says of its point. */
+export interface Gist {
+  reading: Reading;
+  /** The headline, or the first sentence of a post that has none. */
+  top: Outline[];
+  /** The top and the sentence after it. */
+  lead: Outline[];
+  all: Outline[];
+}
+
+/** News is told from the top; what a long article says further down is background. */
+const SENTENCES_READ = 12;
+const SHORTEST_STATEMENT = 4;
+
+export function gistOf(reading: Reading): Gist {
+  const all = reading.sentences.slice(0, SENTENCES_READ).map(outline);
+  // "Official, confirmed." and "Big news!" only introduce the sentence that follows.
+  const isPrelude = ({ sentence, slots, text }: Outline): boolean =>
+    sentence.role === 'body' &&
+    slots.length === 0 &&
+    text.trim().split(' ').length <= SHORTEST_STATEMENT;
+  const topLength = all[0] && isPrelude(all[0]) ? 2 : 1;
+  return { reading, top: all.slice(0, topLength), lead: all.slice(0, topLength + 1), all };
+}
+
+export function says(outlines: Outline[], phrases: RegExp): boolean {
+  return outlines.some(({ text }) => phrases.test(text));
+}

@@ -1,0 +1,81 @@
+import type { Category } from '@/contract/kinds';
+import type { Club, Glossary } from '@/server/ingest/glossary/entries';
+import {
+  ADVERT_TAG,
+  FEMININE,
+  FORMATS,
+  INTERNATIONAL,
+  LEAGUE,
+  MASCULINE,
+  OTHER_SPORTS,
+  REPOST,
+  SECTIONS,
+  SKIP,
+  WOMEN,
+  YOUTH,
+} from '../lexicon/off-topic';
+import { INJURY } from '../lexicon/topics';
+import { outlineText } from '../text/outline';
+import { inLeague } from './clubs';
+import { says, type Gist } from './gist';
+import type { Subject } from './people';
+
+interface Topic {
+  category: Category;
+  clubs: Club[];
+  subjects: Subject[];
+}
+
+const FEWEST_WORDS = 5;
+
+function formatReason(gist: Gist, path: string): string | null {
+  const { post } = gist.reading;
+  if (REPOST.test(post.title ?? post.text)) return SKIP.repost;
+  if (ADVERT_TAG.test(post.text)) return SKIP.advert;
+  const segments = post.sourceKind === 'outlet' ? path.split('/') : [];
+  const section = SECTIONS.find(([, names]) => segments.some((segment) => names.has(segment)));
+  return (section ?? FORMATS.find(([, format]) => says(gist.top, format)))?.[0] ?? null;
+}
+
+function isWomens(gist: Gist, path: string): boolean {
+  if (says(gist.all, WOMEN) || WOMEN.test(` ${outlineText(path)}`)) return true;
+  return says(gist.all, FEMININE) && !says(gist.all, MASCULINE);
+}
+
+function angleReason(gist: Gist, topic: Topic, glossary: Glossary): string | null {
+  const { postedAt } = gist.reading.post;
+  const isLeagueClub = (club: Club | undefined): boolean => !!club && inLeague(club, postedAt);
+  const hasLeagueClub = topic.clubs.some(isLeagueClub);
+  const hasLeaguePerson = topic.subjects.some(({ person }) =>
+    isLeagueClub(glossary.clubsById.get(person.entry?.clubId ?? '')),
+  );
+  if (topic.category !== 'transfer' && says(gist.top, INTERNATIONAL)) {
+    const clubInTop = gist.top.some(({ sentence }) =>
+      sentence.mentions.some((mention) => mention.kind === 'club' && isLeagueClub(mention.club)),
+    );
+    const injured = says(gist.lead, INJURY) && topic.category === 'player';
+    const hasAngle =
+      (clubInTop && hasLeagueClub) || (injured && (hasLeagueClub || hasLeaguePerson));
+    return hasAngle || says(gist.top, LEAGUE) ? null : SKIP.international;
+  }
+  if (hasLeagueClub) return null;
+  if (topic.clubs.length > 0)
+    return says(gist.top, LEAGUE) && topic.category === 'league' ? null : SKIP.otherLeague;
+  return says(gist.lead, LEAGUE) || hasLeaguePerson ? null : SKIP.otherLeague;
+}
+
+/** Why a post is not news of the men's Premier League, or null when it is. */
+export function skipReasonOf(gist: Gist, topic: Topic, glossary: Glossary): string | null {
+  const { post, cleanedText } = gist.reading;
+  const path = URL.canParse(post.originalUrl)
+    ? new URL(post.originalUrl).pathname.toLowerCase()
+    : '';
+  const format = formatReason(gist, path);
+  if (format) return format;
+  if (isWomens(gist, path)) return SKIP.women;
+  if (says(gist.top, OTHER_SPORTS)) return SKIP.otherSport;
+  if (says(gist.top, YOUTH)) return SKIP.youth;
+  const wordCount = cleanedText.split(/\s+/, FEWEST_WORDS).length;
+  if (wordCount < FEWEST_WORDS && !post.title && topic.category !== 'transfer') return SKIP.noNews;
+  return angleReason(gist, topic, glossary);
+}

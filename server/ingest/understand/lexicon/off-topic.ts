@@ -1,0 +1,114 @@
+import { phrases } from './phrases';
+import { wordSet } from './word-set';
+
+export const SKIP = {
+  otherSport: 'another sport',
+  otherLeague: 'no Premier League club',
+  international: 'international football',
+  women: "women's football",
+  youth: 'youth football',
+  quiz: 'quiz or game',
+  podcast: 'podcast',
+  liveBlog: 'live blog',
+  clip: 'video or pictures',
+  listing: 'how to watch',
+  advert: 'advert or betting',
+  diversion: 'cartoon, letters or nostalgia',
+  noNews: 'no news in the text',
+  repost: "repost of another's post",
+} as const;
+
+/** Whole segments of an article's path that name its section. */
+export const SECTIONS: [reason: string, segments: ReadonlySet<string>][] = [
+  [
+    SKIP.otherSport,
+    wordSet(`
+      racing horse-racing cricket rugby rugby-union rugby-league f1 formula1 formula-1 formulaone
+      motorsport golf tennis boxing mma ufc darts snooker nfl nba mlb nhl basketball netball athletics
+      cycling american-football olympics winter-sports swimming wwe
+    `),
+  ],
+  [SKIP.women, wordSet('womens-football women womens wsl')],
+  [SKIP.liveBlog, wordSet('live live-blog liveblog')],
+  [SKIP.podcast, wordSet('audio podcast podcasts sounds')],
+  [SKIP.clip, wordSet('video videos watch av iplayer gallery picture')],
+  [SKIP.advert, wordSet('betting shop tickets competitions')],
+  [SKIP.quiz, wordSet('quiz quizzes fantasy')],
+];
+
+/** Looked for in the headline, or in the first sentence of a post that has none. */
+export const FORMATS: [reason: string, phrases: RegExp][] = [
+  [
+    SKIP.quiz,
+    phrases(`
+      quiz*; who am i; can you (name|guess); guess the; name the (line ups|players?); crossword
+      fpl; fantasy (football|premier league); gameweek; gw\\d+; super 6; have your say; vote (for|now)
+      (pick|choose|select) your; rate the players; who 's (been )?your; predictions; predictor
+    `),
+  ],
+  [SKIP.podcast, phrases('podcasts?; pod; football weekly; listen( to)? :; newsletter; q and a')],
+  [
+    SKIP.liveBlog,
+    phrases(`
+      live (blog|updates|stream*|text|commentary|scores?); (-|:|\\|) live; live (:|\\|); as it happened
+      clockwatch; matchday live; recap; follow (live|with us)
+    `),
+  ],
+  [
+    SKIP.clip,
+    phrases(
+      'highlights; watch :; in pictures; best (goals|skills|saves|moments); goals of the (week|month)',
+    ),
+  ],
+  [
+    SKIP.listing,
+    phrases(`
+      (how|where) to (watch|follow|listen|stream|buy); tv channel; what (time|channel); on tv
+      free streams?; today on REPORTER
+    `),
+  ],
+  [
+    SKIP.advert,
+    phrases(`
+      betting; (free|best) bets?; odds boost; acca; promo code; discount; giveaway; sign up (for|to|now)
+      subscribe; (shop|buy|order|book) now; on sale; win (a signed|tickets); sponsored
+    `),
+  ],
+  [
+    SKIP.diversion,
+    phrases(
+      'cartoon; david squires; \\| letters?; the knowledge; on this day; happy birthday; throwback',
+    ),
+  ],
+];
+
+export const ADVERT_TAG = /#(?:ad|advert|sponsored)\b/i;
+export const REPOST = /^(?:RT|R to|RT by) @\w+/;
+
+export const OTHER_SPORTS = phrases(`
+  nba; nfl; lakers; wembanyama; celtics; knicks; rugby; cricket; wickets?; t20i?; odi; test match
+  grand prix; formula (1|one); f1; darts; snooker; golf; tennis; boxing; heavyweight; ufc; netball
+  racecourse; jockey; rhinos; six nations
+`);
+
+export const WOMEN = phrases(`
+  wsl2?; nwsl; uwcl; women; womens; lionesses; ladies; female; feminin*; femeni*; frauen; lyonnes
+`);
+export const FEMININE = phrases('she; her; herself');
+export const MASCULINE = phrases(
+  'he; his; him; himself; wife; girlfriend; partner; mother; daughter; woman',
+);
+
+export const YOUTH = phrases(`
+  (u|under )(1[4-9]|2[013])s; CLUB (u|under )(1[4-9]|2[013]); youth (cup|league); premier league 2; pl2
+  (u|under )(1[4-9]|2[013]) (world cup|euros?|side|team|squad|BOSS); academy (side|team|fixture)
+`);
+
+export const INTERNATIONAL = phrases(`
+  world cup; nations league; euro 20\\d\\d; euros; afcon; africa cup of nations; copa america; three lions
+  qualifiers?; national team; call ups?; called up; international (duty|break|friendly)
+  COUNTRY ('s )?(squad|camp|training|BOSS|job|debut|recall|win|fans)
+  (for|against|vs?|over|beat|beats|face|with) COUNTRY(?! (and COUNTRY )?ROLE); COUNTRY (vs?|SCORE)
+`);
+
+export const LEAGUE = phrases(`premier league; prem; pl; epl; pgmol; english top flight`);

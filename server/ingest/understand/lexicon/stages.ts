@@ -1,0 +1,65 @@
+import { following, phrases, preceding } from './phrases';
+
+export const HERE_WE_GO = phrases('here we go');
+
+/** A completed move, as a club announces it or an outlet reports it. */
+export const COMPLETED = phrases(`
+  (has|have) (now |officially )?(signed|joined|re signed|rejoined)(?! (all |the )*(documents|paperwork|race|up|talks|CLUB in))
+  (complete|completes|completed|seal|seals|sealed) .. (signing|move|transfer|switch|deal|loan|return|capture)
+  (announce|announces|announced|confirm|confirms|confirmed|unveil|unveils|unveiled) .. (signing|arrival|capture)
+  announces? .. deal; CLUB (re )?(sign|signs|signed|land) (?!off|up|all|documents)[^ ]+
+  (PERSON|ROLE) (re )?(joins|rejoins)(?! (up|training|race|.. (list|race|training))); (PERSON|ROLE) signs (for|from|on loan)
+  PERSON leaves CLUB (for|to join); beat CLUB to (the )?signing
+`);
+export const OFFICIAL_LABEL = following("official (:|,|and confirmed|confirmed); it 's official");
+/** What a club's own account says of an arrival or a departure. */
+export const CLUB_ANNOUNCEMENT = phrases(`
+  (delighted|pleased|thrilled|excited|can) (to )?(announce|confirm) .. (sign*|arrival|loan|transfer)
+  (will spend|joins us|join us|signs|signed|has left|has moved|will join)
+`);
+
+export const MEDICAL = phrases(`
+  medicals?(?! (staff|team|department|advice|treatment|emergency|condition|issues?|reasons|attention))
+`);
+
+export const PERSONAL_TERMS = phrases(`
+  (agree*|reach*|settle*) .. personal terms; personal terms .. (agreed|in place|done|settled|sorted)
+  (agreed|agrees?) (on )?(contract )?terms with (PERSON|CLUB|the player); PERSON .. (agreed|agrees) terms
+  (agreement|agreed) with (the )?player; contract (already )?agreed; agreement .. on player ('s )?side
+`);
+
+export const OFFER = phrases(`
+  (make|makes|made|submit*|send|sends|sent|lodge*|table|tables|tabled|launch*|present*|receive*|improve|increase) .. (bid|offer|proposal)s?
+  (reject*|accept*|turn* down|rebuff*|refuse*|knock* back) .. (bid|offer|proposal)s?
+  (bid|offer|proposal)s? .. (rejected|accepted|turned down|submitted|sent|made|rebuffed|refused|received|on the table)
+  CLUB (have )?(bid|offer|offered) AMOUNT; (agree|agrees|agreed|agreeing|strike|struck) .. (deal|fee|move|loan|transfer|package|sale)
+  (agree|agrees|agreed) to (sign|sell|loan|pay); (deal|fee|move|loan|transfer|all) .. agreed
+  (reach|reaches|reached|have|has) .. agreement; agreement .. (reached|done|in place|sealed|found)
+  (verbal|full|total) agreement; deal (now )?(in place|done|sealed); done deal; here we go
+  (signed|exchang*) .. documents; documents .. (signed|exchanged); trigger(ed|s)? .. clause
+`);
+
+/** Before a step, in its clause: the step has not happened. */
+export const NOT_YET = preceding(`
+  (no|not|never|nor|without|yet to|\\w+n't|deny|denies|denied|if|unless|once|until|before|whether|when|why|how) ([^ ,:]+ ){0,4}[^ ,:]+
+  no; not; never; without; \\w+n't; if; once; before; when
+  (could|may|might|would|should|can|will|must|to) (now |soon |also |be |have |finally |then )*(be|have|now|soon)
+  could; may; might; would; should; can; will; must; to
+  (close to|closing in on|close in on|near|nearing|verge of|brink of|consider*|prepar*|plan*|weigh*|ready|await*|waiting for|hope*|want*|seek*|expect*|push* for|work* on|can get|almost|nearly)( [^ ,:]+){0,2}
+`);
+/** A medical counts once it is booked, so the future tense does not cancel it. */
+export const NOT_BOOKED = preceding(`
+  (no|not|never|nor|without|yet to|\\w+n't|if|unless|could|may|might|would|fail*|cancel*|planning|before)( [^ ,:]+){0,4}
+`);
+export const STILL_TO_COME = following(`
+  (is |are |was |has |have )?(not|yet|still to|isn't|hasn't|soon|coming|expected|imminent|close|being planned|cancelled|postponed|failed)
+  .. (in the next|this week|next week|soon)(?<! medical)
+`);
+export const FUTURE_INSIDE = phrases(
+  'to be; will; not; no; yet; could; would; set to; close; almost; nearly',
+);
+
+export const COLLAPSE = phrases(`
+  (deal|move|transfer|talks|negotiations) .. (off|collapse*|in doubt|on hold|(falls?|fell|fallen) through|br(eak|oke)* down)
+  (pull*|walk*) (out|away); won't (join|sign); will not (join|sign); (cancel*|fail*) .. medical
+`);
