@@ -1,0 +1,42 @@
+import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { AppProviders } from '@/components/shell/AppProviders';
+import { usePaletteChoice } from '@/hooks/stores/palette';
+import { useSavedContent } from '@/hooks/stores/savedContent';
+import { useRestored } from '@/hooks/stores/savedStore';
+import { useAppFonts } from '@/hooks/useAppFonts';
+import { usePalette } from '@/hooks/usePalette';
+import { keepConnected } from '@/lib/connection';
+
+/** A page opened from a link still has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  const { ground } = usePalette();
+  const night = usePaletteChoice((choice) => choice.name === 'night');
+  const ready = [useAppFonts(), useRestored(usePaletteChoice), useRestored(useSavedContent)].every(
+    Boolean,
+  );
+  const theme = useMemo(() => {
+    const base = night ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: ground } };
+  }, [night, ground]);
+
+  useEffect(() => keepConnected(), []);
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <ThemeProvider value={theme}>
+      <AppProviders>
+        <StatusBar style={night ? 'light' : 'dark'} />
+        <Stack screenOptions={{ headerShown: false }} />
+      </AppProviders>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { TONES, type Tone } from '@/constants/palettes';
+import { TYPE_SCALE, type TextVariant } from '@/constants/typeScale';
+import { themedStyles } from '@/hooks/usePalette';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  centered?: boolean;
+}
+
+const LARGEST_TEXT_SCALE = 1.8;
+
+/** All text in the app. Korean breaks between words, never inside one. */
+export function AppText({
+  variant = 'body',
+  tone = 'ink',
+  centered,
+  style,
+  ...text
+}: AppTextProps): ReactElement {
+  const tones = useToneStyles();
+  return (
+    <Text
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      {...text}
+      style={[
+        styles.wholeWords,
+        variants[variant],
+        tones[tone],
+        centered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const useToneStyles = themedStyles(
+  (palette) =>
+    Object.fromEntries(
+      Object.entries(TONES).map(([tone, token]) => [tone, { color: palette[token] }]),
+    ) as Record<Tone, TextStyle>,
+);
+
+const variants = StyleSheet.create(TYPE_SCALE);
+
+const styles = StyleSheet.create({
+  wholeWords: Platform.select({ web: { wordBreak: 'keep-all' } as TextStyle, default: {} }),
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
+import { themedStyles } from '@/hooks/usePalette';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  selected: boolean;
+  icon?: IconName;
+  /** For a second row of filters, under a louder one. */
+  quiet?: boolean;
+}
+
+/** One choice of a `ChipRow`. */
+export function Chip({ label, selected, icon, quiet, style, ...rest }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const look = quiet
+    ? ({ shape: styles.quiet, chosen: styles.quietChosen, on: 'action', off: 'secondary' } as const)
+    : ({ shape: styles.loud, chosen: styles.loudChosen, on: 'onFill', off: 'ink' } as const);
+  const tone = selected ? look.on : look.off;
+  return (
+    <Touchable role="radio" aria-checked={selected} {...rest} style={[styles.target, style]}>
+      <View style={[styles.pill, look.shape, selected && look.chosen]}>
+        {icon && <Icon name={icon} size="small" tone={tone} />}
+        <AppText variant="label" tone={tone}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Chips that scroll sideways, from edge to edge of the column. */
+export function ChipRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+      <View role="radiogroup" aria-label={label} style={styles.row}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  target: { minHeight: SIZE.touch, minWidth: SIZE.touch, justifyContent: 'center' },
+  pill: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, borderRadius: RADIUS.pill },
+  loud: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    backgroundColor: palette.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+  loudChosen: { backgroundColor: palette.ink, borderColor: palette.ink },
+  quiet: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs + 1 },
+  quietChosen: { backgroundColor: palette.actionSoft },
+}));

@@ -1,0 +1,96 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SIZE, SPACE } from '@/constants/metrics';
+import { COMMON } from '@/constants/strings/common';
+import { useGoBack } from '@/hooks/useGoBack';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface HeadingProps {
+  title: string;
+  /** The small green line above the title. */
+  accent?: string;
+}
+
+export function PageHeading({ title, accent }: HeadingProps): ReactElement {
+  return (
+    <View>
+      {accent ? (
+        <AppText variant="accent" tone="action">
+          {accent}
+        </AppText>
+      ) : null}
+      <AppText role="heading" aria-level={1} variant="display">
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+/** The top of a tab. */
+export function TabHeader({
+  trailing,
+  ...heading
+}: HeadingProps & { trailing?: ReactNode }): ReactElement {
+  return (
+    <View style={styles.tab}>
+      <View style={styles.fill}>
+        <PageHeading {...heading} />
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+interface BackHeaderProps {
+  title?: string;
+  trailing?: ReactNode;
+}
+
+/** The top of a page on the root stack. */
+export function BackHeader({ title, trailing }: BackHeaderProps): ReactElement {
+  const goBack = useGoBack();
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="chevron-left" label={COMMON.back} onPress={goBack} />
+      <View style={styles.fill}>
+        {title ? (
+          <AppText role="heading" aria-level={1} variant="heading" numberOfLines={1}>
+            {title}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+export function SectionHeading({ title, trailing }: BackHeaderProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" aria-level={2} variant="heading" style={styles.fill}>
+        {title}
+      </AppText>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
+  bar: {
+    minHeight: SIZE.mainButton,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
+  },
+  section: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginTop: SPACE.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export { Pressable as MotionPressable, View as MotionView } from 'react-native';

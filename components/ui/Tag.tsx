@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SPACE } from '@/constants/metrics';
+import { themedStyles } from '@/hooks/usePalette';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  label: string;
+  tone?: 'secondary' | 'action' | 'hot' | 'danger';
+  icon?: IconName;
+}
+
+/** A small fact that cannot be tapped. */
+export function Tag({ label, tone = 'secondary', icon }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.tag, styles[tone]]}>
+      {icon && <Icon name={icon} size="small" tone={tone} />}
+      <AppText variant="tag" tone={tone} numberOfLines={1}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 3,
+    borderRadius: RADIUS.pill,
+  },
+  secondary: { backgroundColor: palette.sunken },
+  action: { backgroundColor: palette.actionSoft },
+  hot: { backgroundColor: palette.hotSoft },
+  danger: { backgroundColor: palette.dangerSoft },
+}));

@@ -1,0 +1,26 @@
+export const COMMON = {
+  appName: '풋볼 브리핑',
+  back: '뒤로',
+  close: '닫기',
+  cancel: '취소',
+  retry: '다시 시도',
+  refresh: '새로고침',
+  loading: '불러오는 중',
+  loadFailed: '불러오지 못했어요',
+  savedContent: '저장된 내용을 보여 드리고 있어요',
+  offline: '오프라인',
+  sampleData: '샘플 데이터예요. 매체와 소식은 실제가 아니에요.',
+  sampleTag: '샘플',
+  pageMissing: '없는 페이지예요',
+  pageMissingHint: '주소가 바뀌었거나 잘못 입력됐어요.',
+  goHome: '홈으로',
+} as const;
+
+export const TABS = {
+  index: '홈',
+  feed: '피드',
+  reels: '릴스',
+  polls: '투표',
+  live: 'LIVE',
+  my: 'MY',
+} as const;

@@ -1,0 +1,31 @@
+import type { ErrorCode } from '@/contract/errors';
+import { CHAT_INTERVAL_SECONDS, COMMENTS_PER_MINUTE, NICKNAME_LENGTH } from '@/contract/limits';
+
+export const ERRORS: Record<ErrorCode | 'offline', string> = {
+  offline: '서버에 연결할 수 없어요. 네트워크를 확인해 주세요.',
+  bad_request: '요청이 올바르지 않아요. 입력한 내용을 확인해 주세요.',
+  bad_cursor: '목록을 이어서 불러올 수 없어요. 새로고침해 주세요.',
+  nickname_invalid: `닉네임은 글자나 숫자 ${NICKNAME_LENGTH.min}~${NICKNAME_LENGTH.max}자로 정해 주세요.`,
+  body_empty: '내용을 입력해 주세요.',
+  body_too_long: '내용이 너무 길어요. 조금 줄여 주세요.',
+  personal_data: '전화번호로 보이는 내용이 있어요. 개인정보는 올릴 수 없어요.',
+  cannot_block_self: '자신은 차단할 수 없어요.',
+  cannot_report_self: '내 댓글은 신고할 수 없어요.',
+  sign_in_required: '로그인이 필요해요.',
+  sign_in_failed: '로그인을 확인하지 못했어요. 다시 시도해 주세요.',
+  onboarding_required: '닉네임을 먼저 정해 주세요.',
+  suspended: '이용이 정지된 계정이에요. 읽기만 할 수 있어요.',
+  forbidden: '권한이 없어요.',
+  not_found: '찾을 수 없어요. 삭제됐을 수 있어요.',
+  nickname_taken: '이미 사용 중인 닉네임이에요.',
+  poll_closed: '마감된 투표예요.',
+  already_voted: '이미 참여한 투표예요.',
+  already_reported: '이미 신고한 댓글이에요.',
+  chat_closed: '채팅은 경기 중에만 할 수 있어요.',
+  conflict: '그사이 내용이 바뀌었어요. 새로고침해 주세요.',
+  too_large: '보낼 내용이 너무 커요.',
+  comment_rate: `댓글은 1분에 ${COMMENTS_PER_MINUTE}개까지 쓸 수 있어요.`,
+  chat_rate: `채팅은 ${CHAT_INTERVAL_SECONDS}초에 한 번만 보낼 수 있어요.`,
+  rate_limited: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요.',
+  unavailable: '일시적인 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
+};

@@ -1,0 +1,47 @@
+import { useSyncExternalStore } from 'react';
+import { create, type Mutate, type StateCreator, type StoreApi, type UseBoundStore } from 'zustand';
+import { persist, type StorageValue } from 'zustand/middleware';
+import { deviceStorage } from '@/lib/device/storage';
+
+export type SavedStore<State> = UseBoundStore<
+  Mutate<StoreApi<State>, [['zustand/persist', Partial<State>]]>
+>;
+
+interface Saving<State> {
+  name: string;
+  /** Raise it when a saved field changes shape. Other versions are discarded. */
+  version: number;
+  /** The fields to save, each with a check of what was read back. One that fails starts afresh. */
+  fields: { [Field in keyof State]?: (saved: unknown) => boolean };
+}
+
+/** A zustand store whose listed fields outlive the app. */
+export function createSavedStore<State extends object>(
+  { name, version, fields }: Saving<State>,
+  initializer: StateCreator<State, [['zustand/persist', unknown]]>,
+): SavedStore<State> {
+  const names = Object.keys(fields) as (keyof State)[];
+  const pick = (source: Partial<State>, chosen: (keyof State)[]): Partial<State> =>
+    Object.fromEntries(chosen.map((field) => [field, source[field]])) as Partial<State>;
+
+  async function getItem(key: string): Promise<StorageValue<Partial<State>> | null> {
+    const saved = (await deviceStorage.read(key)) as StorageValue<Partial<State>> | null;
+    if (saved?.version !== version || !saved.state) return null;
+    const sound = names.filter((field) => fields[field]?.(saved.state[field]));
+    return { version, state: pick(saved.state, sound) };
+  }
+
+  return create<State>()(
+    persist(initializer, {
+      name,
+      version,
+      partialize: (state) => pick(state, names),
+      storage: { getItem, setItem: deviceStorage.write, removeItem: deviceStorage.remove },
+    }),
+  );
+}
+
+/** Whether the store's saved fields have been read back yet. */
+export function useRestored<State>(store: SavedStore<State>): boolean {
+  return useSyncExternalStore(store.persist.onFinishHydration, store.persist.hasHydrated);
+}

@@ -1,0 +1,18 @@
+import { Platform, type ViewStyle } from 'react-native';
+import { DURATION } from '@/constants/metrics';
+import { useReducedMotion } from './useReducedMotion';
+
+type Property = 'transform' | 'opacity' | 'width';
+
+/** A style that eases changes of these properties on a `MotionView`, unless motion is reduced. */
+export function useStyleTransition(
+  properties: Property[],
+  pace: keyof typeof DURATION = 'normal',
+): ViewStyle | undefined {
+  if (useReducedMotion()) return undefined;
+  return {
+    transitionProperty: Platform.OS === 'web' ? properties.join() : properties,
+    transitionDuration: `${DURATION[pace]}ms`,
+    transitionTimingFunction: 'ease-out',
+  } as ViewStyle;
+}

@@ -1,0 +1,14 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Team } from '@/contract/schemas/common';
+import { fetchTeams } from '@/lib/api/news';
+import { saveTeams, useSavedContent } from './stores/savedContent';
+
+/** The six clubs, from the saved copy until the server answers. Empty on a first start. */
+export function useTeams(): Team[] {
+  useQuery({
+    queryKey: ['teams'],
+    queryFn: () => fetchTeams().then(saveTeams),
+    staleTime: Infinity,
+  });
+  return useSavedContent((saved) => saved.teams);
+}

@@ -1,0 +1,47 @@
+import { CATEGORY_NAMES, NEWS, STAGE_NAMES } from '@/constants/strings/news';
+import type { NewsItem, Poster } from '@/contract/schemas/news';
+
+export type Credited = Pick<NewsItem, 'byline' | 'sourceName'>;
+
+export function posterName(poster: Poster): string {
+  return poster.nameKo ?? poster.name;
+}
+
+export interface Credit {
+  /** Whose items a tap on the byline lists. */
+  poster: Poster | null;
+  /** The journalist, or else the outlet. */
+  name: string;
+  /** The outlet, when a journalist leads. */
+  outlet: string | null;
+  /** `데이비드 온스테인 인용` */
+  cited: string | null;
+}
+
+export function creditOf({ byline, sourceName }: Credited): Credit {
+  const [author, ...coAuthors] = byline.authors;
+  const poster = author ?? byline.outlet;
+  const name = poster ? posterName(poster) : sourceName;
+  return {
+    poster,
+    name: coAuthors.length > 0 ? NEWS.andOthers(name, coAuthors.length) : name,
+    outlet: author && byline.outlet ? posterName(byline.outlet) : null,
+    cited: byline.cited && NEWS.cited(posterName(byline.cited)),
+  };
+}
+
+/** The parts that are there, with a dot between them. */
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** `이적 · 메디컬` */
+export function kindLabel(item: Pick<NewsItem, 'category' | 'transferStage'>): string {
+  const stage = item.transferStage !== 'none' && STAGE_NAMES[item.transferStage];
+  return dotted(CATEGORY_NAMES[item.category], stage);
+}
+
+/** `이적 · 첼시` */
+export function topicLabel(item: Pick<NewsItem, 'category' | 'clubs'>): string {
+  return dotted(CATEGORY_NAMES[item.category], item.clubs[0]?.shortKo);
+}

@@ -1,0 +1,42 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { serverAnswers } from './api/client';
+import { watchNetwork } from './device/network';
+import { live } from './live';
+import { createSignal } from './signal';
+
+/** The device has a network, and our server answers on it. */
+export const online = createSignal(true);
+
+/** Opens the socket, and keeps it, `online` and the queries in step with the device. */
+export function keepConnected(): () => void {
+  let hasNetwork = true;
+
+  function update(): void {
+    online.set(hasNetwork && serverAnswers.get());
+    onlineManager.setOnline(online.get());
+  }
+
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active' && hasNetwork) live.start();
+  });
+  const stops = [
+    serverAnswers.subscribe(() => {
+      update();
+      if (online.get()) live.start();
+    }),
+    live.status.subscribe(() => {
+      if (live.status.get() === 'open') serverAnswers.set(true);
+    }),
+    watchNetwork((connected) => {
+      hasNetwork = connected;
+      update();
+      if (connected) live.start();
+      else live.stop();
+    }),
+    () => appState.remove(),
+    live.stop,
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,4 @@
+// Browsers offer only a coarse buzz, which is worse than nothing.
+export function hapticTick(): void {}
+
+export function hapticSuccess(): void {}

@@ -1,0 +1,3 @@
+export function defaultServerOrigin(): string {
+  return window.location.origin;
+}
