@@ -14,7 +14,7 @@ import type { Understanding } from './understanding';
 
 export function understand(post: CollectedPost, glossary: Glossary): Understanding {
   const reading = readPost(post, glossary);
-  const gist = gistOf(reading);
+  const gist = gistOf(reading, glossary);
   const roundUp = isRoundUp(gist);
   const category = categoryOf(gist);
   const clubs = clubsOf(gist, category);
@@ -25,7 +25,7 @@ export function understand(post: CollectedPost, glossary: Glossary): Understandi
   return {
     reading,
     originalText: reading.cleanedText,
-    skipReason: skipReasonOf(gist, { category, clubs, subjects }, glossary),
+    skipReason: skipReasonOf(gist, { category, clubs, subjects }),
     ...creditOf(gist, glossary),
     clubIds,
     teamIds: clubIds.filter(isTeamId),

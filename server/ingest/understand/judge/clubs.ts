@@ -13,15 +13,6 @@ import { says, type Gist } from './gist';
 
 type ClubSlot = Slot & { mention: { club: Club } };
 
-/** The last round is played in May, and by June the news belongs to the coming season's clubs. */
-const SEASON_TURNS_IN_MONTH = 5;
-
-export function inLeague(club: Club, date: Date | null): boolean {
-  const day = date ?? new Date();
-  const season = day.getUTCFullYear() - (day.getUTCMonth() < SEASON_TURNS_IN_MONTH ? 1 : 0);
-  return club.leagueSeasons.includes(season);
-}
-
 const clubSlots = (outlines: Outline[]): ClubSlot[] =>
   outlines.flatMap(({ slots }) =>
     slots.filter((slot): slot is ClubSlot => slot.mention.kind === 'club'),
@@ -35,7 +26,7 @@ const isOpponent = ({ before, after }: Slot): boolean =>
 
 /** The clubs that a post is about, in the order that it names them. None is ever inferred. */
 export function clubsOf(gist: Gist, category: Category): Club[] {
-  const { post, postingClub, taggedClubs } = gist.reading;
+  const { postingClub, taggedClubs } = gist.reading;
   const reportsMatch = category === 'team' && says(gist.lead, MATCH);
   const formerClubs = new Set(
     clubSlots(gist.top)
@@ -49,8 +40,8 @@ export function clubsOf(gist: Gist, category: Category): Club[] {
       .map(({ mention }) => mention.club);
 
   const clubs = [...(postingClub ? [postingClub] : []), ...subjectsIn(gist.lead)];
-  if (clubs.some((club) => inLeague(club, post.postedAt))) return [...new Set(clubs)];
+  if (clubs.some((club) => gist.league.has(club.id))) return [...new Set(clubs)];
   const later = [...subjectsIn(gist.all), ...taggedClubs.filter((club) => !formerClubs.has(club))];
-  const fallback = later.find((club) => inLeague(club, post.postedAt)) ?? later[0];
+  const fallback = later.find((club) => gist.league.has(club.id)) ?? later[0];
   return [...new Set(fallback ? [...clubs, fallback] : clubs)];
 }

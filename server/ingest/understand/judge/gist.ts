@@ -1,9 +1,13 @@
+import type { Glossary } from '@/server/ingest/glossary/entries';
 import type { Reading } from '../reading';
 import { outline, type Outline } from '../text/outline';
+import { leagueOn } from './league';
 
 /** A post's sentences in the shape that the phrase lists match, by how much each says of its point. */
 export interface Gist {
   reading: Reading;
+  /** The ids of the league's clubs on the post's date. */
+  league: ReadonlySet<string>;
   /** The headline, or the first sentence of a post that has none. */
   top: Outline[];
   /** The top and the sentence after it. */
@@ -15,7 +19,7 @@ export interface Gist {
 const SENTENCES_READ = 12;
 const SHORTEST_STATEMENT = 4;
 
-export function gistOf(reading: Reading): Gist {
+export function gistOf(reading: Reading, glossary: Glossary): Gist {
   const all = reading.sentences.slice(0, SENTENCES_READ).map(outline);
   // "Official, confirmed." and "Big news!" only introduce the sentence that follows.
   const isPrelude = ({ sentence, slots, text }: Outline): boolean =>
@@ -23,7 +27,13 @@ export function gistOf(reading: Reading): Gist {
     slots.length === 0 &&
     text.trim().split(' ').length <= SHORTEST_STATEMENT;
   const topLength = all[0] && isPrelude(all[0]) ? 2 : 1;
-  return { reading, top: all.slice(0, topLength), lead: all.slice(0, topLength + 1), all };
+  return {
+    reading,
+    league: leagueOn(reading.post.postedAt, glossary),
+    top: all.slice(0, topLength),
+    lead: all.slice(0, topLength + 1),
+    all,
+  };
 }
 
 export function says(outlines: Outline[], phrases: RegExp): boolean {

@@ -1,5 +1,5 @@
 import type { Category } from '@/contract/kinds';
-import type { Club, Glossary } from '@/server/ingest/glossary/entries';
+import type { Club } from '@/server/ingest/glossary/entries';
 import {
   ADVERT_TAG,
   FEMININE,
@@ -16,7 +16,6 @@ import {
 } from '../lexicon/off-topic';
 import { INJURY } from '../lexicon/topics';
 import { outlineText } from '../text/outline';
-import { inLeague } from './clubs';
 import { says, type Gist } from './gist';
 import type { Subject } from './people';
 
@@ -42,12 +41,11 @@ function isWomens(gist: Gist, path: string): boolean {
   return says(gist.all, FEMININE) && !says(gist.all, MASCULINE);
 }
 
-function angleReason(gist: Gist, topic: Topic, glossary: Glossary): string | null {
-  const { postedAt } = gist.reading.post;
-  const isLeagueClub = (club: Club | undefined): boolean => !!club && inLeague(club, postedAt);
+function angleReason(gist: Gist, topic: Topic): string | null {
+  const isLeagueClub = (club: Club): boolean => gist.league.has(club.id);
   const hasLeagueClub = topic.clubs.some(isLeagueClub);
   const hasLeaguePerson = topic.subjects.some(({ person }) =>
-    isLeagueClub(glossary.clubsById.get(person.entry?.clubId ?? '')),
+    gist.league.has(person.entry?.clubId ?? ''),
   );
   if (topic.category !== 'transfer' && says(gist.top, INTERNATIONAL)) {
     const clubInTop = gist.top.some(({ sentence }) =>
@@ -65,7 +63,7 @@ function angleReason(gist: Gist, topic: Topic, glossary: Glossary): string | nul
 }
 
 /** Why a post is not news of the men's Premier League, or null when it is. */
-export function skipReasonOf(gist: Gist, topic: Topic, glossary: Glossary): string | null {
+export function skipReasonOf(gist: Gist, topic: Topic): string | null {
   const { post, cleanedText } = gist.reading;
   const path = URL.canParse(post.originalUrl)
     ? new URL(post.originalUrl).pathname.toLowerCase()
@@ -77,5 +75,5 @@ export function skipReasonOf(gist: Gist, topic: Topic, glossary: Glossary): stri
   if (says(gist.top, YOUTH)) return SKIP.youth;
   const wordCount = cleanedText.split(/\s+/, FEWEST_WORDS).length;
   if (wordCount < FEWEST_WORDS && !post.title && topic.category !== 'transfer') return SKIP.noNews;
-  return angleReason(gist, topic, glossary);
+  return angleReason(gist, topic);
 }

@@ -41,7 +41,8 @@ export function findAmounts(text: string): Mention[] {
   for (const { 0: written, index: start, groups = {} } of text.matchAll(AMOUNT)) {
     const { sign, low = '', lowScale, range = '', high, highScale, unit } = groups;
     const currency = CURRENCIES[(sign ?? unit ?? '').trim().toLowerCase().replace(/s$/, '')];
-    if (!currency) continue;
+    const isTournament = !sign && !lowScale && /Euro/.test(unit ?? '');
+    if (!currency || isTournament) continue;
     const read = (digits: string, scale: string | undefined): number =>
       Math.round(valueOf(withCommas(digits, scale), scale));
     const top = high === undefined ? 0 : read(high, highScale);
