@@ -1,7 +1,7 @@
 import { contrastRatio } from '@/lib/contrast';
 import { PALETTES, TONES } from './palettes';
 
-const GROUNDS = ['ground', 'card', 'sunken', 'actionSoft', 'hotSoft', 'dangerSoft'] as const;
+const GROUNDS = ['ground', 'card', 'sunken', 'actionTint', 'hotTint', 'dangerTint'] as const;
 const FILLS = ['ink', 'action', 'hot', 'danger'] as const;
 
 const pairs = Object.values(TONES).flatMap((text) =>

@@ -14,15 +14,15 @@ const light = {
 
   action: '#15803D',
   actionText: '#137337',
-  actionSoft: '#E2F2E6',
+  actionTint: '#E2F2E6',
 
   hot: '#B45309',
   hotText: '#9A4508',
-  hotSoft: '#FCEFDD',
+  hotTint: '#FCEFDD',
   hotBorder: '#EBC08A',
 
   danger: '#C81E1E',
-  dangerSoft: '#FDEBEA',
+  dangerTint: '#FDEBEA',
 };
 
 export type Palette = Record<keyof typeof light, string>;
@@ -41,15 +41,15 @@ const night: Palette = {
 
   action: '#3DD171',
   actionText: '#55DB85',
-  actionSoft: '#15321F',
+  actionTint: '#15321F',
 
   hot: '#F5A93C',
   hotText: '#F8BB63',
-  hotSoft: '#38290F',
+  hotTint: '#38290F',
   hotBorder: '#7A5718',
 
   danger: '#FF8078',
-  dangerSoft: '#3B1B19',
+  dangerTint: '#3B1B19',
 };
 
 export const PALETTES = { light, night } satisfies Record<string, Palette>;

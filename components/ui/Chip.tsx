@@ -59,5 +59,5 @@ const useStyles = themedStyles((palette) => ({
   },
   loudChosen: { backgroundColor: palette.ink, borderColor: palette.ink },
   quiet: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs + 1 },
-  quietChosen: { backgroundColor: palette.actionSoft },
+  quietChosen: { backgroundColor: palette.actionTint },
 }));

@@ -34,7 +34,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.pill,
   },
   secondary: { backgroundColor: palette.sunken },
-  action: { backgroundColor: palette.actionSoft },
-  hot: { backgroundColor: palette.hotSoft },
-  danger: { backgroundColor: palette.dangerSoft },
+  action: { backgroundColor: palette.actionTint },
+  hot: { backgroundColor: palette.hotTint },
+  danger: { backgroundColor: palette.dangerTint },
 }));
