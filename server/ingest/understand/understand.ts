@@ -17,7 +17,7 @@ export function understand(post: CollectedPost, glossary: Glossary): Understandi
   const gist = gistOf(reading, glossary);
   const roundUp = isRoundUp(gist);
   const category = categoryOf(gist);
-  const clubs = clubsOf(gist, category);
+  const clubs = clubsOf(gist, category, roundUp);
   const subjects = roundUp ? [] : subjectsOf(gist, category);
   const clubIds = clubs.map(({ id }) => id);
   const people = subjects.map(({ person }) => person.name);

@@ -10,35 +10,43 @@ import {
   ROUND_UP,
   STAFF,
   TRANSFER,
+  TRANSFER_HINT,
+  GOSSIP,
 } from '../lexicon/topics';
 import type { Outline } from '../text/outline';
 import { says, type Gist } from './gist';
-import { subjectsOf } from './people';
+import { subjectsOf, type Subject } from './people';
 
 export function isRoundUp(gist: Gist): boolean {
   return says(gist.top, ROUND_UP) || says(gist.top, MORE_STORIES);
 }
 
-function categoryIn(scope: Outline[], gist: Gist): Category | null {
-  const subjects = subjectsOf(gist);
-  const players = subjects.filter(({ staff }) => !staff);
-  const namesClub = scope.some(({ slots }) => slots.some(({ mention }) => mention.kind === 'club'));
+const namesClub = (scope: Outline[]): boolean => scope.some(({ text }) => text.includes(' CLUB '));
+
+function categoryIn(scope: Outline[], gist: Gist, subjects: Subject[]): Category | null {
+  const players = subjects.filter(({ role }) => role !== 'staff');
+  const onlyStaff = subjects.length > 0 && subjectsOf(gist, 'transfer').length === 0;
   if (says(scope, STAFF) && (players.length === 0 || !says(scope, TRANSFER))) return 'team';
   if (says(scope, RENEWAL) && !says(gist.lead, CHANGE_OF_CLUB))
     return players.length > 0 ? 'player' : 'team';
-  if (!namesClub && players.length === 0 && says(scope, LEAGUE_AFFAIRS)) return 'league';
-  if (says(scope, TRANSFER)) return 'transfer';
+  if (!namesClub(scope) && players.length === 0 && says(scope, LEAGUE_AFFAIRS)) return 'league';
+  if (says(scope, TRANSFER)) return onlyStaff && says(gist.lead, STAFF) ? 'team' : 'transfer';
   if (players.length === 1 && says(scope, PLAYER_NEWS)) return 'player';
-  return namesClub && says(scope, MATCH) ? 'team' : null;
+  return namesClub(scope) && says(scope, MATCH) ? 'team' : null;
 }
 
 /** The headline decides where it can, then the lead, then the kind of subject. */
 export function categoryOf(gist: Gist): Category {
-  const stated = categoryIn(gist.top, gist) ?? categoryIn(gist.lead, gist);
+  if (isRoundUp(gist) && says(gist.top, GOSSIP)) return 'transfer';
+  const subjects = isRoundUp(gist) ? [] : subjectsOf(gist);
+  const stated = categoryIn(gist.top, gist, subjects) ?? categoryIn(gist.lead, gist, subjects);
   if (stated) return stated;
-  if (isRoundUp(gist) && says(gist.all, TRANSFER)) return 'transfer';
-  const subjects = subjectsOf(gist);
-  if (subjects.length === 1 && !subjects[0]?.staff) return 'player';
-  const namesClub = gist.top.some(({ text }) => text.includes(' CLUB '));
-  return !namesClub && subjects.length === 0 && says(gist.lead, LEAGUE) ? 'league' : 'team';
+  const isArticle = gist.reading.post.title !== null;
+  const mayMove = subjects.some(({ role }) => role !== 'staff');
+  if (mayMove && says(isArticle ? gist.top : gist.lead, TRANSFER_HINT)) return 'transfer';
+  if (mayMove && !isArticle && says(gist.all, TRANSFER)) return 'transfer';
+  if (subjects.length === 1 && subjects[0]?.role === 'player') return 'player';
+  return !namesClub(gist.top) && subjects.length === 0 && says(gist.lead, LEAGUE)
+    ? 'league'
+    : 'team';
 }

@@ -24,24 +24,37 @@ const isPast = ({ before, after }: Slot): boolean =>
 const isOpponent = ({ before, after }: Slot): boolean =>
   OPPONENT_BEFORE.test(before) || OPPONENT_AFTER.test(after);
 
-/** The clubs that a post is about, in the order that it names them. None is ever inferred. */
-export function clubsOf(gist: Gist, category: Category): Club[] {
-  const { postingClub, taggedClubs } = gist.reading;
-  const reportsMatch = category === 'team' && says(gist.lead, MATCH);
-  const formerClubs = new Set(
-    clubSlots(gist.top)
-      .filter(isPast)
-      .map(({ mention }) => mention.club),
-  );
-  const subjectsIn = (outlines: Outline[]): Club[] =>
-    clubSlots(outlines)
-      .filter((slot) => !isPast(slot) && !formerClubs.has(slot.mention.club))
-      .filter((slot) => reportsMatch || !(isOpponent(slot) || RIVAL_BEFORE.test(slot.before)))
-      .map(({ mention }) => mention.club);
+const clubIn = ({ mention }: ClubSlot): Club => mention.club;
 
-  const clubs = [...(postingClub ? [postingClub] : []), ...subjectsIn(gist.lead)];
-  if (clubs.some((club) => gist.league.has(club.id))) return [...new Set(clubs)];
-  const later = [...subjectsIn(gist.all), ...taggedClubs.filter((club) => !formerClubs.has(club))];
-  const fallback = later.find((club) => gist.league.has(club.id)) ?? later[0];
-  return [...new Set(fallback ? [...clubs, fallback] : clubs)];
+/** The clubs that a post is about, in the order that it names them. None is ever inferred. */
+export function clubsOf(gist: Gist, category: Category, roundUp: boolean): Club[] {
+  const { postingClub, taggedClubs } = gist.reading;
+  const inLeague = (club: Club): boolean => gist.league.clubIds.has(club.id);
+  const formerClubs = new Set(clubSlots(gist.top).filter(isPast).map(clubIn));
+  const isCurrent = (club: Club): boolean => !formerClubs.has(club);
+  const subjectsIn = (outlines: Outline[], withOpponents: boolean): Club[] =>
+    clubSlots(outlines)
+      .filter((slot) => !isPast(slot) && !RIVAL_BEFORE.test(slot.before))
+      .filter((slot) => withOpponents || !isOpponent(slot))
+      .map(clubIn)
+      .filter(isCurrent);
+
+  const isTeamNews = category === 'team';
+  const reportsMatch = isTeamNews && says(gist.top, MATCH);
+  const clubs = [...(postingClub ? [postingClub] : []), ...subjectsIn(gist.top, isTeamNews)];
+  // A move's other club is often left to the lead. Elsewhere the lead's new clubs are background.
+  const leadAddsClubs =
+    category === 'transfer' ? !(roundUp && clubs.some(inLeague)) : !clubs.some(inLeague);
+  if (leadAddsClubs || (reportsMatch && new Set(clubs).size < 2))
+    clubs.push(...subjectsIn(gist.lead, reportsMatch));
+  if (!clubs.some(inLeague)) {
+    const later = [
+      ...subjectsIn(gist.all, false),
+      ...taggedClubs.filter(isCurrent),
+      ...subjectsIn(gist.lead, isTeamNews),
+    ];
+    const fallback = later.find(inLeague) ?? later[0];
+    if (fallback) clubs.push(fallback);
+  }
+  return [...new Set(clubs)];
 }

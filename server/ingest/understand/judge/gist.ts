@@ -1,13 +1,13 @@
 import type { Glossary } from '@/server/ingest/glossary/entries';
 import type { Reading } from '../reading';
 import { outline, type Outline } from '../text/outline';
-import { leagueOn } from './league';
+import { leagueOn, type League } from './league';
 
 /** A post's sentences in the shape that the phrase lists match, by how much each says of its point. */
 export interface Gist {
   reading: Reading;
-  /** The ids of the league's clubs on the post's date. */
-  league: ReadonlySet<string>;
+  /** The league on the post's date. */
+  league: League;
   /** The headline, or the first sentence of a post that has none. */
   top: Outline[];
   /** The top and the sentence after it. */

@@ -10,11 +10,18 @@ const seasonsOf = perGlossary(({ clubs }) =>
     .sort((a, b) => a.year - b.year),
 );
 
+export interface League {
+  clubIds: ReadonlySet<string>;
+  /** The glossary's squads are those of its last season, and say little about an earlier one. */
+  hasSquads: boolean;
+}
+
 /** The league's clubs on a date. Outside the glossary's seasons, the nearest one stands in. */
-export function leagueOn(date: Date | null, glossary: Glossary): ReadonlySet<string> {
+export function leagueOn(date: Date | null, glossary: Glossary): League {
   const seasons = seasonsOf(glossary);
   const year = date
     ? date.getUTCFullYear() - (date.getUTCMonth() < SEASON_TURNS_IN_MONTH ? 1 : 0)
     : Infinity;
-  return (seasons.findLast((season) => season.year <= year) ?? seasons[0])?.ids ?? new Set();
+  const season = seasons.findLast((known) => known.year <= year) ?? seasons[0];
+  return { clubIds: season?.ids ?? new Set(), hasSquads: season === seasons.at(-1) };
 }

@@ -5,7 +5,10 @@ import {
   SIDE_PERSON_BEFORE,
   SPEAKER_AFTER,
   SPEAKER_BEFORE,
+  STAFF_AFTER,
   STAFF_BEFORE,
+  PLAYER_AFTER,
+  PLAYER_BEFORE,
 } from '../lexicon/subjects';
 import type { PersonEntity } from '../reading';
 import type { Outline, Slot } from '../text/outline';
@@ -15,8 +18,8 @@ type PersonSlot = Slot & { mention: PersonEntity };
 
 export interface Subject {
   person: PersonEntity;
-  /** A manager, owner or director. */
-  staff: boolean;
+  /** `staff` is a manager, owner or director. The post may not say what an unlisted person is. */
+  role: 'player' | 'staff' | 'unknown';
 }
 
 const MOST_SUBJECTS = 3;
@@ -32,14 +35,18 @@ const isAside = ({ before, after }: Slot): boolean =>
 const isSpeaker = ({ before, after }: Slot): boolean =>
   SPEAKER_AFTER.test(after) || SPEAKER_BEFORE.test(before);
 
-function staffNames(gist: Gist): Set<string> {
-  const isStaff = ({ mention: { entry }, before }: PersonSlot): boolean =>
-    (entry !== null && entry.role !== 'player') || STAFF_BEFORE.test(before);
-  return new Set(
-    personSlots(gist.all)
-      .filter(isStaff)
-      .map(({ mention }) => mention.name),
-  );
+function rolesIn(gist: Gist): (slot: PersonSlot) => Subject['role'] {
+  const isStaff = ({ mention: { entry }, before, after }: PersonSlot): boolean =>
+    STAFF_BEFORE.test(before) || (entry ? entry.role !== 'player' : STAFF_AFTER.test(after));
+  const isPlayer = ({ mention, before, after }: PersonSlot): boolean =>
+    mention.entry !== null || PLAYER_BEFORE.test(before) || PLAYER_AFTER.test(after);
+  const slots = personSlots(gist.all);
+  const namesWhere = (test: (slot: PersonSlot) => boolean): Set<string> =>
+    new Set(slots.filter(test).map(({ mention }) => mention.name));
+  const staff = namesWhere(isStaff);
+  const players = namesWhere(isPlayer);
+  return ({ mention: { name } }) =>
+    staff.has(name) ? 'staff' : players.has(name) ? 'player' : 'unknown';
 }
 
 /** The first of the slots, and those listed with it: "X and Y". */
@@ -53,20 +60,20 @@ function firstWithPartners(slots: PersonSlot[]): PersonSlot[] {
  * named in their own right, and a speaker gives way to the person spoken of.
  */
 export function subjectsOf(gist: Gist, category?: Category): Subject[] {
-  const staff = staffNames(gist);
-  const isStaff = ({ mention }: PersonSlot): boolean => staff.has(mention.name);
+  const roleOf = rolesIn(gist);
   const scopes =
     category === 'transfer' || category === 'player'
       ? [gist.top, gist.lead, gist.all]
       : [gist.top, gist.lead];
   for (const scope of scopes) {
     const named = personSlots(scope).filter((slot) => !isAside(slot));
-    const eligible = category === 'transfer' ? named.filter((slot) => !isStaff(slot)) : named;
+    const eligible =
+      category === 'transfer' ? named.filter((slot) => roleOf(slot) !== 'staff') : named;
     const spokenOf = eligible.filter((slot) => !isSpeaker(slot));
     const chosen = firstWithPartners(spokenOf.length > 0 ? spokenOf : eligible);
     const byName = new Map(chosen.map((slot) => [slot.mention.name, slot]));
     if (byName.size > 0) {
-      return [...byName.values()].map((slot) => ({ person: slot.mention, staff: isStaff(slot) }));
+      return [...byName.values()].map((slot) => ({ person: slot.mention, role: roleOf(slot) }));
     }
   }
   return [];

@@ -1,5 +1,6 @@
 import type { Category } from '@/contract/kinds';
 import type { Club } from '@/server/ingest/glossary/entries';
+import { foldName } from '@/server/ingest/glossary/fold-name';
 import {
   ADVERT_TAG,
   FEMININE,
@@ -11,10 +12,13 @@ import {
   REPOST,
   SECTIONS,
   SKIP,
+  VIDEO_SECTIONS,
+  REPORTED_WORDS,
   WOMEN,
   YOUTH,
 } from '../lexicon/off-topic';
-import { INJURY } from '../lexicon/topics';
+import { INJURY, TEAM_WORK } from '../lexicon/topics';
+import { WOMEN_IN_FOOTBALL, WOMENS_GIVEN_NAMES } from '../lexicon/women';
 import { outlineText } from '../text/outline';
 import { says, type Gist } from './gist';
 import type { Subject } from './people';
@@ -33,19 +37,34 @@ function formatReason(gist: Gist, path: string): string | null {
   if (ADVERT_TAG.test(post.text)) return SKIP.advert;
   const segments = post.sourceKind === 'outlet' ? path.split('/') : [];
   const section = SECTIONS.find(([, names]) => segments.some((segment) => names.has(segment)));
-  return (section ?? FORMATS.find(([, format]) => says(gist.top, format)))?.[0] ?? null;
+  const [reason] = section ?? FORMATS.find(([, format]) => says(gist.top, format)) ?? [];
+  const isVideo = segments.some((segment) => VIDEO_SECTIONS.has(segment));
+  return reason ?? (isVideo && !says(gist.lead, REPORTED_WORDS) ? SKIP.clip : null);
 }
 
-function isWomens(gist: Gist, path: string): boolean {
+function isWoman({ person }: Subject): boolean {
+  const name = foldName(person.name);
+  const [given = ''] = name.split(' ');
+  return WOMEN_IN_FOOTBALL.has(name) || (!person.entry && WOMENS_GIVEN_NAMES.has(given));
+}
+
+function isWomens(gist: Gist, { category, subjects }: Topic, path: string): boolean {
+  // A woman who runs a club or a ministry is in the men's news too; one who plays is not.
+  const plays = ({ role }: Subject): boolean =>
+    role === 'player' || (role === 'unknown' && category !== 'team');
+  if (
+    subjects.some((subject) => isWoman(subject) && (plays(subject) || says(gist.lead, TEAM_WORK)))
+  )
+    return true;
   if (says(gist.all, WOMEN) || WOMEN.test(` ${outlineText(path)}`)) return true;
   return says(gist.all, FEMININE) && !says(gist.all, MASCULINE);
 }
 
 function angleReason(gist: Gist, topic: Topic): string | null {
-  const isLeagueClub = (club: Club): boolean => gist.league.has(club.id);
+  const isLeagueClub = (club: Club): boolean => gist.league.clubIds.has(club.id);
   const hasLeagueClub = topic.clubs.some(isLeagueClub);
   const hasLeaguePerson = topic.subjects.some(({ person }) =>
-    gist.league.has(person.entry?.clubId ?? ''),
+    gist.league.clubIds.has(person.entry?.clubId ?? ''),
   );
   if (topic.category !== 'transfer' && says(gist.top, INTERNATIONAL)) {
     const clubInTop = gist.top.some(({ sentence }) =>
@@ -57,6 +76,7 @@ function angleReason(gist: Gist, topic: Topic): string | null {
     return hasAngle || says(gist.top, LEAGUE) ? null : SKIP.international;
   }
   if (hasLeagueClub) return null;
+  if (hasLeaguePerson && gist.league.hasSquads && topic.category === 'transfer') return null;
   if (topic.clubs.length > 0)
     return says(gist.top, LEAGUE) && topic.category === 'league' ? null : SKIP.otherLeague;
   return says(gist.lead, LEAGUE) || hasLeaguePerson ? null : SKIP.otherLeague;
@@ -70,7 +90,7 @@ export function skipReasonOf(gist: Gist, topic: Topic): string | null {
     : '';
   const format = formatReason(gist, path);
   if (format) return format;
-  if (isWomens(gist, path)) return SKIP.women;
+  if (isWomens(gist, topic, path)) return SKIP.women;
   if (says(gist.top, OTHER_SPORTS)) return SKIP.otherSport;
   if (says(gist.top, YOUTH)) return SKIP.youth;
   const wordCount = cleanedText.split(/\s+/, FEWEST_WORDS).length;

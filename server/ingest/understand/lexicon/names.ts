@@ -5,6 +5,9 @@ export const NAME_PARTICLES = wordSet(
   'van von de der den di da do dos das del della la le el al ter ten bin ben',
 );
 
+/** Given names that are also plain words, so that they can open a sentence as a name. */
+export const PLAIN_GIVEN_NAMES = wordSet('rob bill mark jack nick frank grant ray bob don ted sue');
+
 /** Letters that a club's name may carry before or after it, as in SC Freiburg and Burnley FC. */
 export const CLUB_AFFIXES = wordSet(`
   FC AFC CF SC AC AS SS SSC US SV SL FK SK NK BK IF CA CD CR RC RCD UD OGC KRC KAA RSC TSG FSV VfL VfB
@@ -30,7 +33,7 @@ export const NOT_IN_PERSON_NAMES = wordSet(`
   dinamo dynamo olympique atletico deportivo racing inter union saint st san santa los las new
   stadium arena road lane ground street bridge village centre airport hotel hospital university
   school academy court league liga ligue serie bundesliga cup trophy shield championship premiership
-  games series open prix award awards ballon euro euros fifa uefa efl wsl mls var pgmol fa pfa psr
+  boys eagles games series open prix award awards ballon euro euros fifa uefa efl wsl mls var pgmol fa pfa psr
   sport sports news radio tv daily weekly podcast talk football soccer group holdings capital
   partners fund foundation association federation council police airways bank
   north south east west northern southern eastern western saudi
@@ -40,7 +43,7 @@ export const NOT_IN_PERSON_NAMES = wordSet(`
 
 /** Capitalised words that stand beside a name without being part of it. */
 export const NAME_NEIGHBOURS = wordSet(`
-  sir mr dr ex i im ceo cb rb lb pl ucl var uk us usa ok no deadline midfielder wonderkid loanee
+  sir mr dr ex secretary minister i im ceo cb rb lb pl ucl var uk us usa ok no deadline midfielder wonderkid loanee
   monday tuesday wednesday thursday friday saturday sunday
   january february march april june july august september october november december
 `);

@@ -31,7 +31,7 @@ export const SECTIONS: [reason: string, segments: ReadonlySet<string>][] = [
   [SKIP.women, wordSet('womens-football women womens wsl')],
   [SKIP.liveBlog, wordSet('live live-blog liveblog')],
   [SKIP.podcast, wordSet('audio podcast podcasts sounds')],
-  [SKIP.clip, wordSet('video videos watch av iplayer gallery picture')],
+  [SKIP.clip, wordSet('iplayer gallery picture')],
   [SKIP.advert, wordSet('betting shop tickets competitions')],
   [SKIP.quiz, wordSet('quiz quizzes fantasy')],
 ];
@@ -70,7 +70,7 @@ export const FORMATS: [reason: string, phrases: RegExp][] = [
   [
     SKIP.advert,
     phrases(`
-      betting; (free|best) bets?; odds boost; acca; promo code; discount; giveaway; sign up (for|to|now)
+      betting (tips|odds|offers?|preview); (free|best) bets?; odds boost; acca; promo code; discount; giveaway; sign up (for|to|now)
       subscribe; (shop|buy|order|book) now; on sale; win (a signed|tickets); sponsored
     `),
   ],
@@ -82,6 +82,12 @@ export const FORMATS: [reason: string, phrases: RegExp][] = [
   ],
 ];
 
+/** A clip is news only when its text reports what somebody says. */
+export const VIDEO_SECTIONS = wordSet('video videos watch av');
+export const REPORTED_WORDS = phrases(`
+  (?<!pundit )(PERSON|BOSS|captain) .. (says|feels|admits|believes|insists|confirms|defends|praises|hails|reveals)
+`);
+
 export const ADVERT_TAG = /#(?:ad|advert|sponsored)\b/i;
 export const REPOST = /^(?:RT|R to|RT by) @\w+/;
 
@@ -92,7 +98,7 @@ export const OTHER_SPORTS = phrases(`
 `);
 
 export const WOMEN = phrases(`
-  wsl2?; nwsl; uwcl; women; womens; lionesses; ladies; female; feminin*; femeni*; frauen; lyonnes
+  wsl2?; nwsl; uswnt; lioness; uwcl; women; womens; lionesses; ladies; female; feminin*; femeni*; frauen; lyonnes
 `);
 export const FEMININE = phrases('she; her; herself');
 export const MASCULINE = phrases(
@@ -111,4 +117,6 @@ export const INTERNATIONAL = phrases(`
   (for|against|vs?|over|beat|beats|face|with) COUNTRY(?! (and COUNTRY )?ROLE); COUNTRY (vs?|SCORE)
 `);
 
-export const LEAGUE = phrases(`premier league; prem; pl; epl; pgmol; english top flight`);
+export const LEAGUE = phrases(
+  `(?<!(former|ex|for|for a) )premier league; prem; pl; epl; pgmol?; english top flight`,
+);

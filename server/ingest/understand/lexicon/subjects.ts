@@ -5,7 +5,7 @@ const LIST = '((CLUB|COUNTRY) (, |and )?){0,3}';
 export const PAST_CLUB_BEFORE = preceding(`
   (former|ex|old|one time)( club| side| team)? ${LIST}(CLUB|COUNTRY) (and|,); (former|ex|old|one time)( club| side| team)?
   (spells?|stints?|time|days|career|years) (at|with); (after|since|following) (leaving|departing|being (sacked|released) by)
-  played for; (sacked|released) by; (like|unlike|than)
+  played for; (like|unlike|than)
 `);
 export const PAST_CLUB_AFTER = following(`
   (and (CLUB|COUNTRY) )?(legend|icon|great|old boy|flop|reject); (spell|stint|days|sacking)
@@ -26,21 +26,26 @@ export const RIVAL_BEFORE = preceding(
 
 export const SIDE_PERSON_BEFORE = preceding(`
   (replace|replaces|replacing|succeed|succeeds|succeeding|replacement for|successor to|cover for|alternative to)
-  (under|after|following|despite|like|than|alongside|without|writes|by|from); (spoke|spoken|speaking|talked) (to|with)
+  (under|after|following|despite|like|than|alongside|without|writes|writer|pundit|expert|by|from); (spoke|spoken|speaking|talked) (to|with)
   (son|brother|father) of; not only; \\|
 `);
 export const SIDE_PERSON_AFTER = following(`
-  ('s )?(replacement|successor|heir|alternative|era); 's (side|team|men|squad|CLUB|plans)
+  ('s )?(replacement|successor|heir|alternative|era|column|analysis); 's (side|team|men|squad|CLUB|plans)
 `);
 
 export const SPEAKER_AFTER = following(`
-  (on|about) .. PERSON; (says|said|tells|told|hails|praises|backs|defends|confirms|reveals|admits|insists|explains|urges|warns|criticises|slams|believes|claims|wants)
+  (on|about) .. PERSON; .. (concerned|delighted|impressed|pleased) .. PERSON;   (lauds|says|said|tells|told|hails|praises|backs|defends|confirms|reveals|admits|insists|explains|urges|warns|criticises|slams|believes|claims|wants)
 `);
 export const SPEAKER_BEFORE = preceding('says; said; claims; insists; admits; -; according to');
 
 export const STAFF_BEFORE = preceding(`
-  BOSS; owner; chairman; chair; president; director; executive; ceo; chief; agent; pundit; referee
+  BOSS; owner; chairman; chair; president; director; executive; ceo; chief; agent; pundit; referee; ref
 `);
+export const STAFF_AFTER = following(`
+  .. (sacked|appointed); .. (as|new|next|named|becomes) .. (BOSS|director); : .. BOSS; .. (sporting|technical) director
+`);
+export const PLAYER_BEFORE = preceding("ROLE; loanee; signing; year old; CLUB 's");
+export const PLAYER_AFTER = following(': .. ROLE; , (\\d\\d|who); scor*');
 
 export const JOINED_BEFORE = preceding("PERSON (,|and|or|, and)( (CLUB|COUNTRY)( 's)?)?( ROLE)?");
 

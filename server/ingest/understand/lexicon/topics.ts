@@ -3,32 +3,50 @@ import { following, phrases } from './phrases';
 export const ROUND_UP = phrases(`
   gossip; paper talk; papers :; transfer rumours; rumour mill; round up; roundup; dealsheet
   latest updates on; (\\d+|three|four|five|six|seven|ten) (transfers|deals|signings|things)
-  talking points; done deals; ins and outs
+  talking points; team of the week; debrief; done deals; ins and outs
 `);
 export const MORE_STORIES = following('plus :; also :');
 
+export const GOSSIP = phrases(
+  'gossip; paper talk; papers :; transfers?; rumours?; dealsheet; deals',
+);
+
+/** Words that only a move brings. */
 export const TRANSFER = phrases(`
-  transfers?; sign; signs; signed; signing; joins?; joined; joining; loan; loaned; bids?; here we go
-  (AMOUNT|permanent|summer|january|free|swap|CLUB) (move|switch|deal|exit|sale|offer|fee|package|target|return)
+  transfers?; here we go; personal terms; to (re )?(sign|join) .. (PERSON|CLUB|ROLE); (CLUB|have|has) (re )?sign(s|ed)? .. (PERSON|ROLE)
+  (signs?|signed|signing) (for|from|in as|in at|on loan); (signing|capture|sale|exit|departure) of .. (PERSON|ROLE|CLUB)
+  (in|to|on|about) signing; (complet*|confirm*|announc*|seal*|hails?) .. signing; (re)?join(s|ed)? .. CLUB; PERSON (joins|signs)
+  (set|close|wants?|agrees?|likely|expected|going) to (join|sign); (will|won't|not|could|is|'s) join(ing)?; joining CLUB
+  loan (move|deal|switch|fee|bid|offer|spell ends|from|to|with|until|for); (on|season long|initial|CLUB|PERSON) loan(?! (CLUB|ROLE|at)); loaned
+  (AMOUNT|formal|official|opening|new|first|second|third|improved|any|no|a|initial|record) (bid|proposal)s?(?! to)
+  bids? (for|from|of|AMOUNT|rejected|accepted); (buy|purchase) option
+  (AMOUNT|permanent|summer|january|free|swap|saudi) (move|switch|offer|fee|package|target|sale|exit)
+  AMOUNT .. (deal|move) (for|to sign|from|with CLUB); PERSON .. AMOUNT .. (deal|move); AMOUNT PERSON deal; swap deal
   (move|switch|deal|offer|approach|race|enquiry|proposal|fee|terms) (for|to) .. (PERSON|CLUB|ROLE)
-  PERSON ('s )?(deal|move|exit|sale|switch|future|talks|interest|race|pursuit|replacement|to CLUB)
-  (deal|fee|agreement|move) (is |was |now )?(agreed|done|off|close|in place|sealed|reached|collapse*)
-  (agree*|reach*|seal*|complet*) .. (deal|fee|agreement|move); personal terms; medical
-  (interest|interested) (in|from); keen on; linked (with|to); shortlist*; swoop; hijack*; suitors
-  CLUB .. (eye|eyeing|target|targeting|want|chase|chasing|monitor*|track*|pursu*) .. (PERSON|ROLE)
-  (release|buy|exit) clause; (option|obligation) to buy; asking price; price tag; free agent; for sale
-  (wants?|asks?|set|expected|free|allowed|likely|ready|open|going) to leave; (will|could|can|may|won't|not) leave
-  leaves CLUB; (sell|selling|sold|buy) .. (PERSON|ROLE); exit of PERSON; negotiations; up for sale
-  (talks|contacts?) .. (for|over|about) .. (PERSON|ROLE); approached; new CLUB player; CLUB (are )?in talks
+  PERSON ('s )?(deal|move(?! on)|sale|switch|talks|interest|race|pursuit|to CLUB); CLUB (move(?! on| up| top| to)|switch|target(?! (win|top|title)))
+  (deal|fee|agreement) (is |was |now )?(agreed|done|off|close|in place|sealed|reached|collapse*); done deal
+  (agree*|reach*|seal*|complet*) .. (deal|fee|agreement); (CLUB|his|for|a|undergo*|pass*) medical(?! (staff|team)); medical (tests?|booked)
+  interest(ed)? (in|from) .. (PERSON|CLUB|ROLE|mov*); (CLUB|an|their|concrete|strong|genuine) interest; keen on; linked (with|to)
+  shortlist*; swoop; hijack*; suitors; enquir*; asked (about|for) .. (PERSON|ROLE|info*)
+  CLUB .. (eyes?|eyeing|target|targeting|want|chase|chasing|monitor|monitoring|tracking|pursue|pursuing|consider|considering|close in on|closing in on) .. (PERSON|ROLE)
+  (release|buy|exit) clause; (option|obligation) to buy; asking price; price tag; free agent; (not|up) for sale
+  (wants?|asks?|set|expected|free|allowed|likely|ready|open|going|decided|decision) to leave; (will|could|can|may|won't|not) leave
+  PERSON (leaves|has left|is leaving); (sell|selling|sold|buy) .. (PERSON|ROLE); new CLUB player
+  (talks|negotiations|in contact|contacts) .. (for|over|about|with) .. (PERSON|ROLE|CLUB); CLUB (are )?in talks
+`);
+/** Words that suggest a move when the subject is a player and nothing else explains them. */
+export const TRANSFER_HINT = phrases(`
+  negotiations; talks; approach*; bids?; proposal; deal; agreement; fee; clause; exit; loan; race for; option
+  links; rumou?rs; PERSON ('s )?(future|replacement); leave; leaving; stay; stays; staying; wanted by; wants? him
 `);
 
 export const RENEWAL = phrases(`
-  (new|fresh|improved) .. (contract|deal|terms) ; contract (extension|talks|renewal|offer); extension
+  (new|fresh|improved) .. (contract|deal|terms); contract (extension|talks|renewal|offer); extension
   (extend*|renew*) .. (contract|deal|stay); renewal; commits? .. future; (professional|pro) contract
 `);
 /** With these, a "new contract" is part of a move. */
 export const CHANGE_OF_CLUB = phrases(`
-  transfer; joins?; joined; joining; loan; from CLUB; bid; move; leave; interest*; PERSON to CLUB; fee
+  transfer; joins?; joined; joining; loan; from CLUB; bid; move; leave; interest*; PERSON to CLUB; fee; here we go
   to sign (PERSON|.. ROLE); new (CLUB )?(ROLE|signing)
 `);
 
@@ -37,7 +55,7 @@ export const STAFF = phrases(`
   stepped down; (as|new|next|named?|becomes?|becoming) (the |their |CLUB |'s |new ){0,3}BOSS; managerial
   BOSS (job|role|search|position|vacancy|hunt|candidates?); CLUB job; (sporting|technical) director
   director of football; chief executive; ceo; takeover; stake; shareholder; consortium; ownership
-  stadium (plans?|expansion|move); new stadium; naming rights; sponsor*; (kit|shirt) deal; revenues?
+  stadium (plans?|expansion|move); new stadium; naming rights; partnership; owners?; supporters; tickets?; sponsor*; (kit|shirt) deal; revenues?
 `);
 
 export const PLAYER_NEWS = phrases(`
@@ -51,7 +69,7 @@ export const INJURY = phrases(`
 
 export const MATCH = phrases(`
   SCORE; beat; beats; beaten; thrash*; (win|victory|defeat|draw|loss|winner|point) (over|against|at|to|with|by|for)
-  (see|sees|saw) off; sinks?; stuns?; edges? (past|out)?; held (by|to); equaliser; comeback; player ratings
+  CLUB ('s )?(win|victory|defeat|draw|loss); (see|sees|saw) off; sinks?; stuns?; edges? (past|out)?; held (by|to); equaliser; comeback; player ratings
   CLUB vs? CLUB; hat trick; (earn|rescue|salvage|secure|snatch)* .. (point|win|draw|victory)
 `);
 
@@ -60,3 +78,6 @@ export const LEAGUE_AFFAIRS = phrases(`
   squad cost; anchoring; regulator; broadcast*; tv (deal|rights); fixtures? (list|schedule|release*)
   premier league ('s )?(clubs|teams|managers|chief|fixtures|season|table); boxing day; key dates
 `);
+
+/** What is said of those who pick a team or play in it. */
+export const TEAM_WORK = phrases('BOSS; SCORE; goals?; scor*; win; victory; defeat; draw; squad');

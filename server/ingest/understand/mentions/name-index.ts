@@ -1,6 +1,6 @@
 import type { Club, Glossary, Named, Person } from '@/server/ingest/glossary/entries';
 import { perGlossary } from '@/server/ingest/glossary/per-glossary';
-import { LOOKALIKES, NAME_PARTICLES } from '../lexicon/names';
+import { LOOKALIKES, NAME_PARTICLES, PLAIN_GIVEN_NAMES } from '../lexicon/names';
 import type { Entity } from '../reading';
 import { splitWords, type Word } from '../text/words';
 
@@ -59,7 +59,7 @@ function buildIndex(glossary: Glossary): NameIndex {
     add(club.weakAliases, { type: 'nickname', club });
     add(club.grounds, { type: 'ground', club });
   }
-  const givenNames = new Set<string>();
+  const givenNames = new Set(PLAIN_GIVEN_NAMES);
   for (const person of glossary.people) {
     const [given, ...rest] = person.name.split(' ');
     const isFull = (name: string): boolean => name.includes(' ') && name !== person.shortName;

@@ -62,8 +62,8 @@ class Scanner {
 
   private listedAt(at: number): ReturnType<typeof matchName> {
     const match = matchName(this.index, this.words, at);
-    const isPlural = match?.lostApostrophe && match.length === 1 && this.isPlain(at);
-    // "Forests" and "Slots" have lost an apostrophe only where the capital is not the sentence's.
+    const isPlural = match?.lostApostrophe && this.isPlain(at) && !match.senses.some(isCertain);
+    // "Slots" has lost an apostrophe only where the capital is not the sentence's.
     return isPlural && (this.titleCase || this.words[at]?.opening) ? null : match;
   }
 
@@ -110,6 +110,8 @@ class Scanner {
     if (this.index.demonyms.has(word.key) && !this.isGiven(at)) return false;
     if (!this.isPlain(at)) return true;
     if (this.titleCase) return first && this.isGiven(at) && !this.isPlain(at + 1);
+    // "Will Haaland start?" asks a question, where "Will Ferry signs" names a man.
+    if (word.key === 'will' && first && matchName(this.index, this.words, at + 1)) return false;
     return !word.opening || this.isGiven(at);
   }
 
@@ -123,7 +125,8 @@ class Scanner {
       if (!word.capitalised && NAME_PARTICLES.has(word.key)) continue;
       const listed = matchName(this.index, this.words, next);
       // "David Villa" is a man, but "Arteta Arsenal" and "Rogers Aston Villa" are two names each.
-      const isSurname = next === at + 1 && this.isGiven(at) && listed?.length === 1;
+      const isSurname =
+        next === at + 1 && this.isGiven(at) && !this.isPlain(at) && listed?.length === 1;
       if (listed?.senses.some(isCertain) && !(isSurname && !this.listedAt(at))) break;
       const isKoreanStyle = word.gap === 'hyphen' && next - at === 2 && word.text.length <= 5;
       if (!this.couldBeInName(next, false) && !(isKoreanStyle && !this.isPlain(next))) break;
