@@ -17,10 +17,12 @@ export function understand(post: CollectedPost, glossary: Glossary): Understandi
   const gist = gistOf(reading, glossary);
   const roundUp = isRoundUp(gist);
   const category = categoryOf(gist);
-  const clubs = clubsOf(gist, category, roundUp);
+
   const subjects = roundUp ? [] : subjectsOf(gist, category);
-  const clubIds = clubs.map(({ id }) => id);
+
   const people = subjects.map(({ person }) => person.name);
+  const clubs = clubsOf(gist, { category, people, roundUp });
+  const clubIds = clubs.map(({ id }) => id);
   const isOneMove = category === 'transfer' && !roundUp;
   return {
     reading,

@@ -9,35 +9,44 @@ import {
   RENEWAL,
   ROUND_UP,
   STAFF,
+  SQUAD_BUILDING,
   TRANSFER,
   TRANSFER_HINT,
   GOSSIP,
 } from '../lexicon/topics';
 import type { Outline } from '../text/outline';
-import { says, type Gist } from './gist';
+import { playersIn, says, type Gist } from './gist';
 import { subjectsOf, type Subject } from './people';
 
 export function isRoundUp(gist: Gist): boolean {
-  return says(gist.top, ROUND_UP) || says(gist.top, MORE_STORIES);
+  return says(gist.top, ROUND_UP) || says(gist.lead, MORE_STORIES);
 }
 
 const namesClub = (scope: Outline[]): boolean => scope.some(({ text }) => text.includes(' CLUB '));
 
+const namesPlayer = (scope: Outline[]): boolean =>
+  scope.some(({ sentence }) => playersIn(sentence).length > 0);
+
 function categoryIn(scope: Outline[], gist: Gist, subjects: Subject[]): Category | null {
   const players = subjects.filter(({ role }) => role !== 'staff');
-  const onlyStaff = subjects.length > 0 && subjectsOf(gist, 'transfer').length === 0;
+  const isOwnJob =
+    subjects.length > 0 &&
+    players.length === 0 &&
+    !says(gist.top, SQUAD_BUILDING) &&
+    !namesPlayer(gist.top);
   if (says(scope, STAFF) && (players.length === 0 || !says(scope, TRANSFER))) return 'team';
   if (says(scope, RENEWAL) && !says(gist.lead, CHANGE_OF_CLUB))
     return players.length > 0 ? 'player' : 'team';
   if (!namesClub(scope) && players.length === 0 && says(scope, LEAGUE_AFFAIRS)) return 'league';
-  if (says(scope, TRANSFER)) return onlyStaff && says(gist.lead, STAFF) ? 'team' : 'transfer';
+  if (says(scope, TRANSFER)) return isOwnJob ? 'team' : 'transfer';
   if (players.length === 1 && says(scope, PLAYER_NEWS)) return 'player';
   return namesClub(scope) && says(scope, MATCH) ? 'team' : null;
 }
 
 /** The headline decides where it can, then the lead, then the kind of subject. */
 export function categoryOf(gist: Gist): Category {
-  if (isRoundUp(gist) && says(gist.top, GOSSIP)) return 'transfer';
+  if (isRoundUp(gist) && (says(gist.top, GOSSIP) || says(gist.lead, MORE_STORIES)))
+    return 'transfer';
   const subjects = isRoundUp(gist) ? [] : subjectsOf(gist);
   const stated = categoryIn(gist.top, gist, subjects) ?? categoryIn(gist.lead, gist, subjects);
   if (stated) return stated;

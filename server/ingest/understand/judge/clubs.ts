@@ -6,10 +6,11 @@ import {
   PAST_CLUB_AFTER,
   PAST_CLUB_BEFORE,
   RIVAL_BEFORE,
+  RIVAL_AFTER,
 } from '../lexicon/subjects';
 import { MATCH } from '../lexicon/topics';
 import type { Outline, Slot } from '../text/outline';
-import { says, type Gist } from './gist';
+import { about, says, type Gist } from './gist';
 
 type ClubSlot = Slot & { mention: { club: Club } };
 
@@ -26,30 +27,51 @@ const isOpponent = ({ before, after }: Slot): boolean =>
 
 const clubIn = ({ mention }: ClubSlot): Club => mention.club;
 
-/** The clubs that a post is about, in the order that it names them. None is ever inferred. */
-export function clubsOf(gist: Gist, category: Category, roundUp: boolean): Club[] {
+const isRival = ({ before, after }: Slot): boolean =>
+  RIVAL_BEFORE.test(before) || RIVAL_AFTER.test(after);
+
+export interface Angle {
+  category: Category;
+  people: string[];
+  roundUp: boolean;
+}
+
+/** The sentences below the top that may still add a club. Most of what they name is background. */
+function furtherSources(
+  gist: Gist,
+  { category, people, roundUp }: Angle,
+  found: Club[],
+): Outline[] {
+  const hasLeagueClub = found.some(({ id }) => gist.league.clubIds.has(id));
+  if (roundUp) return hasLeagueClub ? [] : gist.lead;
+  const hasTwoSides = category === 'transfer' || (category === 'team' && says(gist.top, MATCH));
+  if (hasLeagueClub && (!hasTwoSides || new Set(found).size >= 2)) return [];
+  if (category !== 'transfer') return gist.lead;
+  return about(gist.reading.post.title ? gist.lead : gist.all, people);
+}
+
+/** The clubs that a post is about, in the order that it names them. A player's club is never inferred. */
+export function clubsOf(gist: Gist, angle: Angle): Club[] {
   const { postingClub, taggedClubs } = gist.reading;
   const inLeague = (club: Club): boolean => gist.league.clubIds.has(club.id);
   const formerClubs = new Set(clubSlots(gist.top).filter(isPast).map(clubIn));
   const isCurrent = (club: Club): boolean => !formerClubs.has(club);
   const subjectsIn = (outlines: Outline[], withOpponents: boolean): Club[] =>
     clubSlots(outlines)
-      .filter((slot) => !isPast(slot) && !RIVAL_BEFORE.test(slot.before))
-      .filter((slot) => withOpponents || !isOpponent(slot))
+      .filter((slot) => !isPast(slot) && !isRival(slot) && (withOpponents || !isOpponent(slot)))
       .map(clubIn)
       .filter(isCurrent);
 
-  const isTeamNews = category === 'team';
-  const reportsMatch = isTeamNews && says(gist.top, MATCH);
+  const isTeamNews = angle.category === 'team';
   const clubs = [...(postingClub ? [postingClub] : []), ...subjectsIn(gist.top, isTeamNews)];
-  // A move's other club is often left to the lead. Elsewhere the lead's new clubs are background.
-  const leadAddsClubs =
-    category === 'transfer' ? !(roundUp && clubs.some(inLeague)) : !clubs.some(inLeague);
-  if (leadAddsClubs || (reportsMatch && new Set(clubs).size < 2))
-    clubs.push(...subjectsIn(gist.lead, reportsMatch));
+  for (const sentence of furtherSources(gist, angle, clubs)) {
+    clubs.push(...subjectsIn([sentence], isTeamNews && says(gist.top, MATCH)));
+    if (new Set(clubs).size >= 2 && clubs.some(inLeague)) break;
+  }
   if (!clubs.some(inLeague)) {
+    const rest = angle.people.length > 0 ? about(gist.all, angle.people) : gist.all;
     const later = [
-      ...subjectsIn(gist.all, false),
+      ...subjectsIn(rest, false),
       ...taggedClubs.filter(isCurrent),
       ...subjectsIn(gist.lead, isTeamNews),
     ];

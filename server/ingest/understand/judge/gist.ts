@@ -1,5 +1,5 @@
 import type { Glossary } from '@/server/ingest/glossary/entries';
-import type { Reading } from '../reading';
+import type { Reading, Sentence } from '../reading';
 import { outline, type Outline } from '../text/outline';
 import { leagueOn, type League } from './league';
 
@@ -38,4 +38,19 @@ export function gistOf(reading: Reading, glossary: Glossary): Gist {
 
 export function says(outlines: Outline[], phrases: RegExp): boolean {
   return outlines.some(({ text }) => phrases.test(text));
+}
+
+/** The people in a sentence who are not known to be managers or officials. */
+export function playersIn(sentence: Sentence): string[] {
+  return sentence.mentions.flatMap((mention) =>
+    mention.kind === 'person' && (mention.entry?.role ?? 'player') === 'player' ? mention.name : [],
+  );
+}
+
+/** Leaves out the sentences that are about other players only. */
+export function about(outlines: Outline[], people: string[]): Outline[] {
+  return outlines.filter(({ sentence }) => {
+    const players = playersIn(sentence);
+    return players.length === 0 || players.some((name) => people.includes(name));
+  });
 }

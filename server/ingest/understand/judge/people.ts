@@ -49,6 +49,10 @@ function rolesIn(gist: Gist): (slot: PersonSlot) => Subject['role'] {
     staff.has(name) ? 'staff' : players.has(name) ? 'player' : 'unknown';
 }
 
+function preferring(slots: PersonSlot[], test: (slot: PersonSlot) => boolean): PersonSlot[] {
+  return slots.some(test) ? slots.filter(test) : slots;
+}
+
 /** The first of the slots, and those listed with it: "X and Y". */
 function firstWithPartners(slots: PersonSlot[]): PersonSlot[] {
   const end = slots.findIndex((slot, at) => at > 0 && !JOINED_BEFORE.test(slot.before));
@@ -66,12 +70,12 @@ export function subjectsOf(gist: Gist, category?: Category): Subject[] {
       ? [gist.top, gist.lead, gist.all]
       : [gist.top, gist.lead];
   for (const scope of scopes) {
-    const named = personSlots(scope).filter((slot) => !isAside(slot));
-    const eligible =
-      category === 'transfer' ? named.filter((slot) => roleOf(slot) !== 'staff') : named;
-    const spokenOf = eligible.filter((slot) => !isSpeaker(slot));
-    const chosen = firstWithPartners(spokenOf.length > 0 ? spokenOf : eligible);
-    const byName = new Map(chosen.map((slot) => [slot.mention.name, slot]));
+    let slots = personSlots(scope).filter((slot) => !isAside(slot));
+    if (scope === gist.all) slots = slots.filter((slot) => roleOf(slot) === 'player');
+    if (category === 'transfer') slots = slots.filter((slot) => roleOf(slot) !== 'staff');
+    slots = preferring(slots, (slot) => !isSpeaker(slot));
+    slots = preferring(slots, ({ mention }) => mention.entry?.role !== 'other');
+    const byName = new Map(firstWithPartners(slots).map((slot) => [slot.mention.name, slot]));
     if (byName.size > 0) {
       return [...byName.values()].map((slot) => ({ person: slot.mention, role: roleOf(slot) }));
     }

@@ -3,6 +3,7 @@ import type { Club } from '@/server/ingest/glossary/entries';
 import { foldName } from '@/server/ingest/glossary/fold-name';
 import {
   ADVERT_TAG,
+  FANTASY,
   FEMININE,
   FORMATS,
   INTERNATIONAL,
@@ -17,11 +18,12 @@ import {
   WOMEN,
   YOUTH,
 } from '../lexicon/off-topic';
-import { INJURY, TEAM_WORK } from '../lexicon/topics';
+import { INJURY, PLAYER_NEWS, RENEWAL, RESULT, STAFF, TEAM_WORK } from '../lexicon/topics';
 import { WOMEN_IN_FOOTBALL, WOMENS_GIVEN_NAMES } from '../lexicon/women';
 import { outlineText } from '../text/outline';
 import { says, type Gist } from './gist';
 import type { Subject } from './people';
+import { quoteOf } from './quote';
 
 interface Topic {
   category: Category;
@@ -29,12 +31,14 @@ interface Topic {
   subjects: Subject[];
 }
 
-const FEWEST_WORDS = 5;
+/** Below this, a post with none of the words of news is a caption or a cheer. */
+const FEWEST_WORDS = 10;
 
 function formatReason(gist: Gist, path: string): string | null {
   const { post } = gist.reading;
   if (REPOST.test(post.title ?? post.text)) return SKIP.repost;
   if (ADVERT_TAG.test(post.text)) return SKIP.advert;
+  if (FANTASY.test(post.sourceName) || (!post.title && FANTASY.test(post.text))) return SKIP.quiz;
   const segments = post.sourceKind === 'outlet' ? path.split('/') : [];
   const section = SECTIONS.find(([, names]) => segments.some((segment) => names.has(segment)));
   const [reason] = section ?? FORMATS.find(([, format]) => says(gist.top, format)) ?? [];
@@ -60,13 +64,28 @@ function isWomens(gist: Gist, { category, subjects }: Topic, path: string): bool
   return says(gist.all, FEMININE) && !says(gist.all, MASCULINE);
 }
 
+/** A club's account is mostly promotion, so its posts of any length must state some news. */
+function isChatter(gist: Gist, { category }: Topic): boolean {
+  const { cleanedText, postingClub, sentences } = gist.reading;
+  if (
+    category === 'transfer' ||
+    [STAFF, RENEWAL, PLAYER_NEWS].some((news) => says(gist.lead, news))
+  )
+    return false;
+  if (says(gist.lead, RESULT) || quoteOf(sentences.slice(0, 1))) return false;
+  return postingClub !== null || cleanedText.split(/\s+/, FEWEST_WORDS).length < FEWEST_WORDS;
+}
+
 function angleReason(gist: Gist, topic: Topic): string | null {
   const isLeagueClub = (club: Club): boolean => gist.league.clubIds.has(club.id);
   const hasLeagueClub = topic.clubs.some(isLeagueClub);
   const hasLeaguePerson = topic.subjects.some(({ person }) =>
     gist.league.clubIds.has(person.entry?.clubId ?? ''),
   );
-  if (topic.category !== 'transfer' && says(gist.top, INTERNATIONAL)) {
+  if (
+    topic.category !== 'transfer' &&
+    says(topic.clubs.length > 0 ? gist.top : gist.lead, INTERNATIONAL)
+  ) {
     const clubInTop = gist.top.some(({ sentence }) =>
       sentence.mentions.some((mention) => mention.kind === 'club' && isLeagueClub(mention.club)),
     );
@@ -84,7 +103,7 @@ function angleReason(gist: Gist, topic: Topic): string | null {
 
 /** Why a post is not news of the men's Premier League, or null when it is. */
 export function skipReasonOf(gist: Gist, topic: Topic): string | null {
-  const { post, cleanedText } = gist.reading;
+  const { post } = gist.reading;
   const path = URL.canParse(post.originalUrl)
     ? new URL(post.originalUrl).pathname.toLowerCase()
     : '';
@@ -93,7 +112,6 @@ export function skipReasonOf(gist: Gist, topic: Topic): string | null {
   if (isWomens(gist, topic, path)) return SKIP.women;
   if (says(gist.top, OTHER_SPORTS)) return SKIP.otherSport;
   if (says(gist.top, YOUTH)) return SKIP.youth;
-  const wordCount = cleanedText.split(/\s+/, FEWEST_WORDS).length;
-  if (wordCount < FEWEST_WORDS && !post.title && topic.category !== 'transfer') return SKIP.noNews;
+  if (gist.all.length === 0 || (!post.title && isChatter(gist, topic))) return SKIP.noNews;
   return angleReason(gist, topic);
 }

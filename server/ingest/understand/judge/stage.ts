@@ -12,33 +12,31 @@ import {
   OFFICIAL_LABEL,
   PERSONAL_TERMS,
   STILL_TO_COME,
+  CALLED_OFF,
+  UNFINISHED,
 } from '../lexicon/stages';
 import type { Outline } from '../text/outline';
-import { says, type Gist } from './gist';
+import { about, says, type Gist } from './gist';
 
 const CLAUSE_LENGTH = 80;
 
+/** What, before or after a step's words, takes the step back. */
+const NOT_DONE = { before: NOT_YET, after: STILL_TO_COME };
+const NOT_ARRANGED = { before: NOT_BOOKED, after: CALLED_OFF };
+
 /** Whether a sentence states one of the steps as a fact, rather than denying it or looking ahead. */
-function states(outlines: Outline[], step: RegExp, cancelledBy = NOT_YET): boolean {
+function states(outlines: Outline[], step: RegExp, cancelledBy = NOT_DONE): boolean {
   return outlines.some(({ text }) => {
     if (text.endsWith(' ? ')) return false;
     return [...text.matchAll(new RegExp(step, 'g'))].some(({ 0: phrase, index }) => {
       const before = text.slice(Math.max(0, index - CLAUSE_LENGTH), index + 1);
       const after = text.slice(index + phrase.length, index + phrase.length + CLAUSE_LENGTH);
       return (
-        !cancelledBy.test(before) && !FUTURE_INSIDE.test(`${phrase} `) && !STILL_TO_COME.test(after)
+        !cancelledBy.before.test(before) &&
+        !FUTURE_INSIDE.test(`${phrase} `) &&
+        !cancelledBy.after.test(after)
       );
     });
-  });
-}
-
-/** Leaves out the sentences that are about somebody else's move. */
-function about(outlines: Outline[], people: string[]): Outline[] {
-  return outlines.filter(({ sentence }) => {
-    const players = sentence.mentions.flatMap((mention) =>
-      mention.kind === 'person' && mention.entry?.role !== 'manager' ? mention.name : [],
-    );
-    return players.length === 0 || players.some((name) => people.includes(name));
   });
 }
 
@@ -48,9 +46,9 @@ export function saysHereWeGo(gist: Gist): boolean {
 
 function isOfficial(gist: Gist, lead: Outline[], all: Outline[]): boolean {
   if (gist.reading.postingClub) return states(lead, COMPLETED) || says(lead, CLUB_ANNOUNCEMENT);
-  if (says(gist.top, OFFICIAL_LABEL)) return true;
+  if (says(gist.top, OFFICIAL_LABEL)) return !says(gist.top, UNFINISHED);
   // A reporter's "deal sealed" comes days before the announcement, with the medical still ahead.
-  if (saysHereWeGo(gist) || states(all, MEDICAL, NOT_BOOKED)) return false;
+  if (saysHereWeGo(gist) || states(all, MEDICAL, NOT_ARRANGED)) return false;
   return states(gist.reading.post.title ? lead : gist.top, COMPLETED);
 }
 
@@ -60,7 +58,7 @@ export function stageOf(gist: Gist, people: string[]): TransferStage {
   const lead = about(gist.lead, people);
   if (says(gist.top, COLLAPSE)) return 'none';
   if (isOfficial(gist, lead, all)) return 'official';
-  if (states(all, MEDICAL, NOT_BOOKED)) return 'medical';
+  if (states(all, MEDICAL, NOT_ARRANGED)) return 'medical';
   if (states(all, PERSONAL_TERMS)) return 'personal_terms';
   return states(all, OFFER) ? 'offer' : 'none';
 }

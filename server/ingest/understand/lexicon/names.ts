@@ -33,7 +33,7 @@ export const NOT_IN_PERSON_NAMES = wordSet(`
   dinamo dynamo olympique atletico deportivo racing inter union saint st san santa los las new
   stadium arena road lane ground street bridge village centre airport hotel hospital university
   school academy court league liga ligue serie bundesliga cup trophy shield championship premiership
-  boys eagles games series open prix award awards ballon euro euros fifa uefa efl wsl mls var pgmol fa pfa psr
+  rules boys eagles games series open prix award awards ballon euro euros fifa uefa efl wsl mls var pgmol fa pfa psr
   sport sports news radio tv daily weekly podcast talk football soccer group holdings capital
   partners fund foundation association federation council police airways bank
   north south east west northern southern eastern western saudi
@@ -43,7 +43,7 @@ export const NOT_IN_PERSON_NAMES = wordSet(`
 
 /** Capitalised words that stand beside a name without being part of it. */
 export const NAME_NEIGHBOURS = wordSet(`
-  sir mr dr ex secretary minister i im ceo cb rb lb pl ucl var uk us usa ok no deadline midfielder wonderkid loanee
+  sir mr dr ex secretary minister senior advisor everytime i im ceo cb rb lb pl ucl var uk us usa ok no deadline midfielder wonderkid loanee
   monday tuesday wednesday thursday friday saturday sunday
   january february march april june july august september october november december
 `);

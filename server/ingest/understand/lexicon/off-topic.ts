@@ -88,6 +88,7 @@ export const REPORTED_WORDS = phrases(`
   (?<!pundit )(PERSON|BOSS|captain) .. (says|feels|admits|believes|insists|confirms|defends|praises|hails|reveals)
 `);
 
+export const FANTASY = /FPL\b|Fantasy (?:Premier League|Football)/;
 export const ADVERT_TAG = /#(?:ad|advert|sponsored)\b/i;
 export const REPOST = /^(?:RT|R to|RT by) @\w+/;
 
@@ -114,7 +115,7 @@ export const INTERNATIONAL = phrases(`
   world cup; nations league; euro 20\\d\\d; euros; afcon; africa cup of nations; copa america; three lions
   qualifiers?; national team; call ups?; called up; international (duty|break|friendly)
   COUNTRY ('s )?(squad|camp|training|BOSS|job|debut|recall|win|fans)
-  (for|against|vs?|over|beat|beats|face|with) COUNTRY(?! (and COUNTRY )?ROLE); COUNTRY (vs?|SCORE)
+  (for|against|vs?|over|beat|beats|face|with) COUNTRY(?! (and COUNTRY )?ROLE); COUNTRY vs?; COUNTRY (?!ROLE).. SCORE; usmnt
 `);
 
 export const LEAGUE = phrases(

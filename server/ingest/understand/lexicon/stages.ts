@@ -4,14 +4,19 @@ export const HERE_WE_GO = phrases('here we go');
 
 /** A completed move, as a club announces it or an outlet reports it. */
 export const COMPLETED = phrases(`
-  (has|have) (now |officially )?(signed|joined|re signed|rejoined)(?! (all |the )*(documents|paperwork|race|up|talks|CLUB in))
+  (has|have) (now |officially )?(signed|joined|re signed|rejoined)(?! (all |the |his )*(documents|paperwork|contracts?|race|up|talks|CLUB in))
   (complete|completes|completed|seal|seals|sealed) .. (signing|move|transfer|switch|deal|loan|return|capture)
   (announce|announces|announced|confirm|confirms|confirmed|unveil|unveils|unveiled) .. (signing|arrival|capture)
-  announces? .. deal; CLUB (re )?(sign|signs|signed|land) (?!off|up|all|documents)[^ ]+
+  (confirmed|unveiled|announced|signs in) as .. (ROLE|signing); signing (confirmed|announced); has made .. move to
+  (announce|announces) .. deal; CLUB (re )?(sign|signs|signed|land) (?!off|up|all|documents)[^ ]+
   (PERSON|ROLE) (re )?(joins|rejoins)(?! (up|training|race|.. (list|race|training))); (PERSON|ROLE) signs (for|from|on loan)
   PERSON leaves CLUB (for|to join); beat CLUB to (the )?signing
 `);
 export const OFFICIAL_LABEL = following("official (:|,|and confirmed|confirmed); it 's official");
+/** A club also speaks officially of talks, and of bids that it has turned down. */
+export const UNFINISHED = phrases(
+  'talks; negotiations; bid; offer; approach; reject*; den(y|ies); not; no(?! buy| option)',
+);
 /** What a club's own account says of an arrival or a departure. */
 export const CLUB_ANNOUNCEMENT = phrases(`
   (delighted|pleased|thrilled|excited|can) (to )?(announce|confirm) .. (sign*|arrival|loan|transfer)
@@ -24,7 +29,7 @@ export const MEDICAL = phrases(`
 
 export const PERSONAL_TERMS = phrases(`
   (agree*|reach*|settle*) .. personal terms; personal terms .. (agreed|in place|done|settled|sorted)
-  (agreed|agrees?) (on )?(contract )?terms with (PERSON|CLUB|the player); PERSON .. (agreed|agrees) terms
+  (agreed|agrees?) (on )?(contract )?terms with (PERSON|the player); agreed on player ('s )?side; PERSON .. (agreed|agrees) terms
   (agreement|agreed) with (the )?player; contract (already )?agreed; agreement .. on player ('s )?side
 `);
 
@@ -36,7 +41,8 @@ export const OFFER = phrases(`
   (agree|agrees|agreed) to (sign|sell|loan|pay); (deal|fee|move|loan|transfer|all) .. agreed
   (reach|reaches|reached|have|has) .. agreement; agreement .. (reached|done|in place|sealed|found)
   (verbal|full|total) agreement; deal (now )?(in place|done|sealed); done deal; here we go
-  (signed|exchang*) .. documents; documents .. (signed|exchanged); trigger(ed|s)? .. clause
+  (signed|exchang*) .. documents; documents .. (signed|exchanged); (trigger*|activat*) .. clause; agreed? terms with CLUB
+  (bid|offer|proposal) .. (was|is) worth
 `);
 
 /** Before a step, in its clause: the step has not happened. */
@@ -53,13 +59,16 @@ export const NOT_BOOKED = preceding(`
 `);
 export const STILL_TO_COME = following(`
   (is |are |was |has |have )?(not|yet|still to|isn't|hasn't|soon|coming|expected|imminent|close|being planned|cancelled|postponed|failed)
-  .. (in the next|this week|next week|soon)(?<! medical)
+  .. (in the next|this week|next week|soon); , (coming )?soon; .. (is|now) (almost|nearly|close|imminent)
 `);
+export const CALLED_OFF = following(
+  "(is |was |has |have )?(been )?(not|yet|isn't|hasn't|cancelled|postponed|failed)",
+);
 export const FUTURE_INSIDE = phrases(
   'to be; will; not; no; yet; could; would; set to; close; almost; nearly',
 );
 
 export const COLLAPSE = phrases(`
-  (deal|move|transfer|talks|negotiations) .. (off|collapse*|in doubt|on hold|(falls?|fell|fallen) through|br(eak|oke)* down)
-  (pull*|walk*) (out|away); won't (join|sign); will not (join|sign); (cancel*|fail*) .. medical
+  (deal|move|transfer|talks|negotiations) .. (off|collapse*|in doubt|on hold|(stall|stalls|stalled)|(falls?|fell|fallen) through|br(eak|oke)* down)
+  (pull*|walk*) (out|away); not proceed*; won't (join|sign); will not (join|sign); (cancel*|fail*) .. medical
 `);

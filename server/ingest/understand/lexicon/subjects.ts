@@ -8,7 +8,7 @@ export const PAST_CLUB_BEFORE = preceding(`
   played for; (like|unlike|than)
 `);
 export const PAST_CLUB_AFTER = following(`
-  (and (CLUB|COUNTRY) )?(legend|icon|great|old boy|flop|reject); (spell|stint|days|sacking)
+  (and (CLUB|COUNTRY) )?(legend|icon|great|old boy|flop); (spell|stint|days|sacking)
 `);
 
 export const OPPONENT_BEFORE = preceding(`
@@ -20,8 +20,10 @@ export const OPPONENT_AFTER = following(
 );
 
 /** A club that lost the race, or only might have joined it. */
-export const RIVAL_BEFORE = preceding(
-  'ahead of; (turned|turning|turns) down; despite .. (from|of)',
+export const RIVAL_BEFORE = preceding('ahead of; (turned|turning|turns) down');
+
+export const RIVAL_AFTER = following(
+  '(pull|pulled|drop|dropped) out; (miss|missed) out; (were|had) also; paid',
 );
 
 export const SIDE_PERSON_BEFORE = preceding(`

@@ -1,11 +1,13 @@
 import { following, phrases } from './phrases';
 
 export const ROUND_UP = phrases(`
-  gossip; paper talk; papers :; transfer rumours; rumour mill; round up; roundup; dealsheet
+  gossip; papers? talk; papers :; transfer rumours; PERSON , PERSON , PERSON (,|and) PERSON; club by club; rumour mill; round up; roundup; dealsheet
   latest updates on; (\\d+|three|four|five|six|seven|ten) (transfers|deals|signings|things)
   talking points; team of the week; debrief; done deals; ins and outs
 `);
-export const MORE_STORIES = following('plus :; also :');
+export const MORE_STORIES = following(`
+  plus :; also :; .. top stories; latest from .. (newspapers|papers); latest transfer news and headlines
+`);
 
 export const GOSSIP = phrases(
   'gossip; paper talk; papers :; transfers?; rumours?; dealsheet; deals',
@@ -15,7 +17,7 @@ export const GOSSIP = phrases(
 export const TRANSFER = phrases(`
   transfers?; here we go; personal terms; to (re )?(sign|join) .. (PERSON|CLUB|ROLE); (CLUB|have|has) (re )?sign(s|ed)? .. (PERSON|ROLE)
   (signs?|signed|signing) (for|from|in as|in at|on loan); (signing|capture|sale|exit|departure) of .. (PERSON|ROLE|CLUB)
-  (in|to|on|about) signing; (complet*|confirm*|announc*|seal*|hails?) .. signing; (re)?join(s|ed)? .. CLUB; PERSON (joins|signs)
+  (in|to|on|about) signing; (complet*|confirm*|announc*|seal*|hails?) .. signing; (re)?joins? .. CLUB; (has|have) (re)?joined; signing (confirmed|announced); (pursuit|race) (of|for) .. (PERSON|ROLE); pay .. AMOUNT for; PERSON (joins|signs)
   (set|close|wants?|agrees?|likely|expected|going) to (join|sign); (will|won't|not|could|is|'s) join(ing)?; joining CLUB
   loan (move|deal|switch|fee|bid|offer|spell ends|from|to|with|until|for); (on|season long|initial|CLUB|PERSON) loan(?! (CLUB|ROLE|at)); loaned
   (AMOUNT|formal|official|opening|new|first|second|third|improved|any|no|a|initial|record) (bid|proposal)s?(?! to)
@@ -32,12 +34,12 @@ export const TRANSFER = phrases(`
   (release|buy|exit) clause; (option|obligation) to buy; asking price; price tag; free agent; (not|up) for sale
   (wants?|asks?|set|expected|free|allowed|likely|ready|open|going|decided|decision) to leave; (will|could|can|may|won't|not) leave
   PERSON (leaves|has left|is leaving); (sell|selling|sold|buy) .. (PERSON|ROLE); new CLUB player
-  (talks|negotiations|in contact|contacts) .. (for|over|about|with) .. (PERSON|ROLE|CLUB); CLUB (are )?in talks
+  (?<!(ROLE|PERSON) )(talks|negotiations|in contact|contacts) .. (for|over|about|with) .. (PERSON|ROLE); (bid|offer) from CLUB; as (a )?(top|main|priority) target; sell on; PERSON .. on CLUB ('s )?(list|radar); CLUB (are )?in talks
 `);
 /** Words that suggest a move when the subject is a player and nothing else explains them. */
 export const TRANSFER_HINT = phrases(`
-  negotiations; talks; approach*; bids?; proposal; deal; agreement; fee; clause; exit; loan; race for; option
-  links; rumou?rs; PERSON ('s )?(future|replacement); leave; leaving; stay; stays; staying; wanted by; wants? him
+  negotiations; talks; approach*; bids?; proposal; deal; agreement; fee; clause; exit; loan; race for
+  links; rumou?rs; PERSON ('s )?(future|replacement); leave; leaving; stay(s|ing)? at; his future; wanted by; wants? him
 `);
 
 export const RENEWAL = phrases(`
@@ -46,7 +48,7 @@ export const RENEWAL = phrases(`
 `);
 /** With these, a "new contract" is part of a move. */
 export const CHANGE_OF_CLUB = phrases(`
-  transfer; joins?; joined; joining; loan; from CLUB; bid; move; leave; interest*; PERSON to CLUB; fee; here we go
+  transfer; joins?; joined; joining; loan; from CLUB; bid; move; leave; interest*; PERSON to CLUB; fee; here we go; keen on; for sale
   to sign (PERSON|.. ROLE); new (CLUB )?(ROLE|signing)
 `);
 
@@ -55,13 +57,19 @@ export const STAFF = phrases(`
   stepped down; (as|new|next|named?|becomes?|becoming) (the |their |CLUB |'s |new ){0,3}BOSS; managerial
   BOSS (job|role|search|position|vacancy|hunt|candidates?); CLUB job; (sporting|technical) director
   director of football; chief executive; ceo; takeover; stake; shareholder; consortium; ownership
-  stadium (plans?|expansion|move); new stadium; naming rights; partnership; owners?; supporters; tickets?; sponsor*; (kit|shirt) deal; revenues?
+  stadium (plans?|expansion|move); new stadium; naming rights; sponsor*; (kit|shirt) deal; revenues?; tax
+  head of [a-z]+
 `);
+
+/** With one of these, a manager's move is talk of his squad and not of his job. */
+export const SQUAD_BUILDING = phrases(
+  'ROLE; players; transfers?; window; market; signings?; to sign; bring in',
+);
 
 export const PLAYER_NEWS = phrases(`
   injur*; ruled out; out for; sidelined; surgery; operation; hamstring; acl; ligament; knee; ankle; groin
   calf; thigh; fractur*; broken; concussion; scan; setback; fitness; fit; doubt; miss(es)?; recover*
-  ban; banned; suspen*; charged?; fined; arrest*; court; trial; abuse*; retire*; player of the
+  ban; banned; suspen*; charged?; fined; arrest*; court; trial; abuse*; retire*; player of the; surgical
 `);
 export const INJURY = phrases(`
   injur*; ruled out; sidelined; surgery; hamstring; acl; ligament; fractur*; broken (arm|leg|foot|wrist)
@@ -81,3 +89,5 @@ export const LEAGUE_AFFAIRS = phrases(`
 
 /** What is said of those who pick a team or play in it. */
 export const TEAM_WORK = phrases('BOSS; SCORE; goals?; scor*; win; victory; defeat; draw; squad');
+
+export const RESULT = phrases('SCORE; full time; (manager|goal) of the month');

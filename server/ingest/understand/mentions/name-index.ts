@@ -55,7 +55,12 @@ function buildIndex(glossary: Glossary): NameIndex {
 
   for (const club of glossary.clubs) {
     const tags = [...tagged('#', club.hashtags), ...tagged('@', club.handles)];
-    addSure([...namesOf(club), ...asHashtags(namesOf(club)), ...tags], { kind: 'club', club });
+    // Reporters also write a tag without its mark: ManCity, LFC.
+    const bare = tags.map((tag) => tag.slice(1)).filter((tag) => /FC$|^Man[A-Z]/.test(tag));
+    addSure([...namesOf(club), ...asHashtags(namesOf(club)), ...tags, ...bare], {
+      kind: 'club',
+      club,
+    });
     add(club.weakAliases, { type: 'nickname', club });
     add(club.grounds, { type: 'ground', club });
   }

@@ -85,7 +85,9 @@ function listedPerson(candidate: Candidate, people: Person[], context: Context):
   const local = only(atNamedClub.length > 0 ? atNamedClub : at(context.squadIds));
   if (!PLAIN_WORDS.has(key)) {
     const mayBeGivenName = context.index.givenNames.has(key) && context.byGivenName.has(key);
-    return local ?? (mayBeGivenName ? null : only(people));
+    // Of several, one may be known by this word alone.
+    const mononym = only(people.filter(({ name }) => !name.includes(' ')));
+    return local ?? (mayBeGivenName ? null : (only(people) ?? mononym));
   }
   if (hasPersonCue(candidate)) return local ?? only(people);
   if (candidate.titleCase || candidate.after?.key === 'of') return null;
@@ -101,7 +103,9 @@ function shortNamedPerson(candidate: Candidate, context: Context): Entity | null
   const people = [
     ...new Set(candidate.senses.flatMap((sense) => (sense.type === 'surname' ? sense.person : []))),
   ];
+  const mayBeClub = candidate.senses.some(({ type }) => type === 'nickname');
   if (people.length > 0) {
+    if (mayBeClub && !people.some(({ clubId }) => context.clubIds.has(clubId ?? ''))) return null;
     const person = listedPerson(candidate, people, context);
     return person && asEntity(person);
   }

@@ -9,6 +9,7 @@ import {
 } from '../lexicon/names';
 import { isTitleCase, splitWords, type Word } from '../text/words';
 import { matchName, type NameIndex, type Sense } from './name-index';
+import { isVariantOf } from './variants';
 
 /** Words that may name something. With no senses, they are a name that the glossary lacks. */
 export interface Candidate {
@@ -56,8 +57,26 @@ class Scanner {
       run > (match?.length ?? 0) && (!match?.senses.some(isCertain) || this.isGiven(at));
     if (match && !outgrown) return this.span(at, match.length, match.senses, match.lostApostrophe);
     if (run === 0) return null;
-    const unlisted = this.span(at, run, []);
-    return this.namesPerson(unlisted) ? unlisted : { ...unlisted, senses: [{ type: 'lookalike' }] };
+    const unlisted = this.span(at, run, this.variantSenses(at, run));
+    return unlisted.senses.length > 0 || this.namesPerson(unlisted)
+      ? unlisted
+      : { ...unlisted, senses: [{ type: 'lookalike' }] };
+  }
+
+  /** The one listed person whom a given name's variant and a listed surname can mean. */
+  private variantSenses(at: number, run: number): Sense[] {
+    const surname = matchName(this.index, this.words, at + 1);
+    if (surname?.length !== run - 1 || surname.lostApostrophe) return [];
+    const people = new Set(
+      surname.senses
+        .flatMap((sense) => (sense.type === 'surname' ? sense.person : []))
+        .filter((person) => isVariantOf(this.words[at]?.key ?? '', person)),
+    );
+    if (people.size !== 1) return [];
+    return [...people].map((entry) => ({
+      type: 'sure',
+      entity: { kind: 'person', name: entry.name, entry },
+    }));
   }
 
   private listedAt(at: number): ReturnType<typeof matchName> {

@@ -8,6 +8,10 @@ const LINK =
   /https?:\/\/\S+|(?<![\w.@-])(?:[a-z\d-]{1,40}\.){1,4}(?:[a-z]{2,6}\/\S*|(?:com|co\.uk)\b)/g;
 const EMOJI =
   /(?:[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}\u{E0020}-\u{E007F}•▪►]|\u200D|\uFE0F|\u20E3)+/u;
+/** Keycap digits are a number where words follow them, and decoration anywhere else. */
+const KEYCAPS = /(?:\d\uFE0F?\u20E3){1,6}(?<beforeWord> \p{Ll})?/gu;
+/** Posts get bold type from mathematical letters, often for a "not". */
+const STYLED_LETTERS = /[\u{1D400}-\u{1D7FF}]/gu;
 const INVISIBLE = /[\u200B\u200E\u200F\u2060-\u2069\uFEFF]/g;
 const MARKER =
   /^(?:(?:EXCL|EXCLUSIVE|BREAKING(?: NEWS)?|JUST IN|UPDATE|NEW|NEWS|LATEST|REVEALED)(?: ?[:|!.]+| [-–—]) ?)+/i;
@@ -16,7 +20,7 @@ const BARE_MARKER = /^(?:EXCL|EXCLUSIVE|BREAKING)\b ?/;
 const POINTER =
   /^\(?(?:null|undefined|gossip|(?:full |more )?(?:story|details?|report|info)(?: here| below)?|more(?: here| below| on)?|read(?: more| here)?|free to read|with|w\/|via)?[\s):.…]*$/i;
 const TAG = /^[#@][\p{L}\p{N}_]+[,.]?$/u;
-const TAG_JOINER = /^(?:&|and|\+|\/|with|w\/|via)$/i;
+const TAG_JOINER = /^(?:&|and|\+|\/|with|w\/|via|after|post)$/i;
 
 export interface CleanText {
   lines: string[];
@@ -64,11 +68,21 @@ function ownWords(text: string): string[] {
   });
 }
 
+function plainLetters(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(INVISIBLE, '')
+    .replace(STYLED_LETTERS, (letter) => letter.normalize('NFKC'))
+    .replace(KEYCAPS, (keys, beforeWord) =>
+      beforeWord ? keys.replace(/\uFE0F|\u20E3/g, '') : ' ',
+    );
+}
+
 /** A post's own prose, a line at a time, without links, emoji, markers or boilerplate. */
 export function cleanText(text: string): CleanText {
   const lines: string[] = [];
   const tags: string[] = [];
-  const pieces = ownWords(text.normalize('NFC').replace(INVISIBLE, ''))
+  const pieces = ownWords(plainLetters(text))
     .map((line) => line.replace(LINK, ' ').replace(/\[(?:…|\.{3})\]/g, '…'))
     .flatMap(splitAtEmoji);
   for (const piece of pieces) {
@@ -81,8 +95,11 @@ export function cleanText(text: string): CleanText {
       .replace(MARKER, '')
       .replace(BARE_MARKER, '')
       .replace(/ ([.,!?])(?= |$)/g, '$1')
-      .replace(/(?: [-–—|]|:)$/, '');
-    if (/\p{L}/u.test(line) && !POINTER.test(line)) lines.push(line);
+      .replace(/(?: [-–—|]| ->|[:,])$/, '');
+    if (!/\p{L}/u.test(line) || POINTER.test(line)) continue;
+    // A sentence may run on over a break: "Starts tonight…" and then "…while talks continue".
+    const runsOn = line.startsWith('…') && lines.at(-1)?.endsWith('…');
+    lines.push(runsOn ? `${lines.pop()?.slice(0, -1)} ${line.slice(1).trim()}` : line);
   }
   return { lines, tags };
 }

@@ -8,6 +8,7 @@ const LONGEST_QUOTE = 120;
 
 function endsSentence(word: string, next: string): boolean {
   if (word.endsWith(';')) return true;
+  if (word === '1.' && next === 'FC') return false;
   if (!SENTENCE_END.test(word) || !SENTENCE_START.test(next) || INITIALS.test(word)) return false;
   const stem = word.slice(0, -1).toLowerCase();
   if (!word.endsWith('.') || !ABBREVIATIONS.has(stem)) return true;
