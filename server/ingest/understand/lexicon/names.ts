@@ -27,6 +27,15 @@ export const PERSON_VERBS = wordSet(`
   praises suffers suffered injured injury returns sacked banned suspended fit nets
 `);
 
+/** Beside a foreign club's short name, such as Milan or Real, these show that it names the club. */
+export const CLUB_VERBS = wordSet(
+  'want have are sign bid agree eye target reject confirm beat head',
+);
+export const CLUB_PREPOSITIONS = wordSet('join joins joining against vs v');
+
+/** Beside a surname, these show that it is a reporter's. */
+export const REPORTING_WORDS = wordSet('to per via by reports reported claims writes understands');
+
 /** A capitalised run that holds one of these names a place, a body or an event. */
 export const NOT_IN_PERSON_NAMES = wordSet(`
   fc afc cf sc ac united utd city town county rovers wanderers athletic albion real sporting club
@@ -53,7 +62,6 @@ export const PLACE_CUES = wordSet('at in side club outfit giants joins joined jo
 
 /** Names that hold a club's or a person's name and mean something else. */
 export const LOOKALIKES = [
-  'Forest Green',
   'Buckingham Palace',
   'Alexandra Palace',
   'Sporting Director',

@@ -1,6 +1,6 @@
 import { following, phrases, preceding } from './phrases';
 
-export const HERE_WE_GO = phrases('here we go');
+export const HERE_WE_GO = phrases('here we go(?! again)');
 
 /** A completed move, as a club announces it or an outlet reports it. */
 export const COMPLETED = phrases(`
@@ -9,7 +9,7 @@ export const COMPLETED = phrases(`
   (announce|announces|announced|confirm|confirms|confirmed|unveil|unveils|unveiled) .. (signing|arrival|capture)
   (confirmed|unveiled|announced|signs in) as .. (ROLE|signing); signing (confirmed|announced); has made .. move to
   (announce|announces) .. deal; CLUB (re )?(sign|signs|signed|land) (?!off|up|all|documents)[^ ]+
-  (PERSON|ROLE) (re )?(joins|rejoins)(?! (up|training|race|.. (list|race|training))); (PERSON|ROLE) signs (for|from|on loan)
+  (PERSON|ROLE) (re )?(joins|rejoins)(?! (up|training|race|.. (\\w*list|race|training|radar|squad|camp))); (PERSON|ROLE) signs (for|from|on loan)
   PERSON leaves CLUB (for|to join); beat CLUB to (the )?signing
 `);
 export const OFFICIAL_LABEL = following("official (:|,|and confirmed|confirmed); it 's official");

@@ -1,7 +1,8 @@
 import { following, phrases } from './phrases';
 
 export const ROUND_UP = phrases(`
-  gossip; papers? talk; papers :; transfer rumours; PERSON , PERSON , PERSON (,|and) PERSON; club by club; rumour mill; round up; roundup; dealsheet
+  gossip; papers? talk; papers :; transfer rumours; PERSON , PERSON , PERSON (,|and) PERSON; club by club
+  CLUB .. PERSON , .. CLUB .. PERSON (,|and|, and) .. CLUB .. PERSON; rumour mill; round up; roundup; dealsheet
   latest updates on; (\\d+|three|four|five|six|seven|ten) (transfers|deals|signings|things)
   talking points; team of the week; debrief; done deals; ins and outs
 `);
@@ -10,7 +11,7 @@ export const MORE_STORIES = following(`
 `);
 
 export const GOSSIP = phrases(
-  'gossip; paper talk; papers :; transfers?; rumours?; dealsheet; deals',
+  'gossip; papers? talk; papers :; transfers?; rumours?; dealsheet; deals',
 );
 
 /** Words that only a move brings. */

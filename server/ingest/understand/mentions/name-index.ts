@@ -1,4 +1,4 @@
-import type { Club, Glossary, Named, Person } from '@/server/ingest/glossary/entries';
+import type { Club, Glossary, Named, Person, Reporter } from '@/server/ingest/glossary/entries';
 import { perGlossary } from '@/server/ingest/glossary/per-glossary';
 import { LOOKALIKES, NAME_PARTICLES, PLAIN_GIVEN_NAMES } from '../lexicon/names';
 import type { Entity } from '../reading';
@@ -9,6 +9,7 @@ export type Sense =
   | { type: 'sure'; entity: Entity }
   | { type: 'nickname'; club: Club }
   | { type: 'surname'; person: Person }
+  | { type: 'reporterSurname'; reporter: Reporter }
   | { type: 'ground'; club: Club }
   | { type: 'lookalike' };
 
@@ -19,7 +20,8 @@ interface Node {
 
 export interface NameIndex {
   root: Node;
-  givenNames: ReadonlySet<string>;
+  /** How many listed people bear each given name. */
+  givenNames: ReadonlyMap<string, number>;
   demonyms: ReadonlySet<string>;
 }
 
@@ -64,17 +66,19 @@ function buildIndex(glossary: Glossary): NameIndex {
     add(club.weakAliases, { type: 'nickname', club });
     add(club.grounds, { type: 'ground', club });
   }
-  const givenNames = new Set(PLAIN_GIVEN_NAMES);
+  const givenNames = new Map([...PLAIN_GIVEN_NAMES].map((name) => [name, 1]));
   for (const person of glossary.people) {
-    const [given, ...rest] = person.name.split(' ');
+    const given = splitWords(person.name)[0]?.key ?? '';
     const isFull = (name: string): boolean => name.includes(' ') && name !== person.shortName;
     const full = namesOf(person).filter(isFull);
     const short = [person.shortName, ...namesOf(person).filter((name) => !isFull(name))];
     addSure(full, { kind: 'person', name: person.name, entry: person });
     add([...short, ...asHashtags([person.shortName])], { type: 'surname', person });
-    if (rest.length > 0) givenNames.add(splitWords(given ?? '')[0]?.key ?? '');
+    if (person.name.includes(' ')) givenNames.set(given, (givenNames.get(given) ?? 0) + 1);
   }
   for (const reporter of glossary.reporters) {
+    if (reporter.kind === 'person')
+      add([reporter.name.replace(/^\S+ /, '')], { type: 'reporterSurname', reporter });
     addSure([...namesOf(reporter), ...tagged('@', reporter.handles)], {
       kind: 'reporter',
       reporter,

@@ -1,6 +1,13 @@
 import type { Club, Person } from '@/server/ingest/glossary/entries';
 import { PLAIN_WORDS } from '../lexicon/english';
-import { PERSON_VERBS, ROLE_WORDS } from '../lexicon/names';
+import {
+  CLUB_PREPOSITIONS,
+  CLUB_VERBS,
+  NAME_PARTICLES,
+  PERSON_VERBS,
+  REPORTING_WORDS,
+  ROLE_WORDS,
+} from '../lexicon/names';
 import type { Entity, PersonEntity } from '../reading';
 import { splitWords } from '../text/words';
 import type { NameIndex } from './name-index';
@@ -11,11 +18,14 @@ export interface Context {
   index: NameIndex;
   /** Clubs that the post names, tags, or is posted by. */
   clubIds: Set<string>;
-  /** The clubs of the people that it names in full. */
+  /** The clubs of the people that it names beyond doubt. */
   squadIds: Set<string>;
   bySurname: Map<string, PersonEntity[]>;
   byGivenName: Map<string, PersonEntity[]>;
 }
+
+/** A word that this many people have as a given name, such as Gabriel or James, needs a club. */
+const COMMON_GIVEN_NAME = 4;
 
 const keyOf = (candidate: Candidate): string => candidate.words.map((word) => word.key).join(' ');
 const only = <T>(items: T[]): T | null => (items.length === 1 ? (items[0] as T) : null);
@@ -59,20 +69,46 @@ export function contextOf(candidates: Candidate[], clubIds: string[], index: Nam
     const [sense] = candidate.senses;
     if (sense?.type === 'ground') context.clubIds.add(sense.club.id);
     if (entity?.kind === 'club') context.clubIds.add(entity.club.id);
+    const key = keyOf(candidate);
+    const isDistinct =
+      candidate.senses.length === 1 && !PLAIN_WORDS.has(key) && !index.givenNames.has(key);
+    if (sense?.type === 'surname' && isDistinct && sense.person.clubId)
+      context.squadIds.add(sense.person.clubId);
     if (entity?.kind !== 'person') continue;
     if (entity.entry?.clubId) context.squadIds.add(entity.entry.clubId);
     const [given = '', ...rest] = splitWords(entity.name).map((word) => word.key);
     remember(context.byGivenName, given, entity);
+    if (NAME_PARTICLES.has(given) && !index.givenNames.has(given)) continue;
     rest.forEach((_, at) => remember(context.bySurname, rest.slice(at).join(' '), entity));
   }
   return context;
+}
+
+/** With no club of that nickname in the post, only these can still be read. */
+function standsAlone(club: Club, { words, before, after }: Candidate): boolean {
+  if (words[0]?.text.startsWith('#')) return !after?.capitalised;
+  const next = after?.key ?? '';
+  const cued =
+    CLUB_VERBS.has(next) || ROLE_WORDS.has(next) || CLUB_PREPOSITIONS.has(before?.key ?? '');
+  return cued && club.country !== 'England';
 }
 
 function nicknamedClub(candidate: Candidate, context: Context): Club | null {
   const clubs = candidate.senses.flatMap((sense) => (sense.type === 'nickname' ? sense.club : []));
   const named = clubs.filter(({ id }) => context.clubIds.has(id));
   if (named.length > 0) return only(named);
-  return only(clubs.filter(({ id }) => context.squadIds.has(id)));
+  const bySquad = clubs.filter(({ id }) => context.squadIds.has(id));
+  if (bySquad.length > 0) return only(bySquad);
+  const club = only(clubs);
+  return club && standsAlone(club, candidate) ? club : null;
+}
+
+function citedReporter({ senses, words, before, after }: Candidate): Entity | null {
+  const sense = only(senses);
+  if (sense?.type !== 'reporterSurname' || PLAIN_WORDS.has(words[0]?.key ?? '')) return null;
+  const isLabel = words[0]?.opening && !after;
+  const cued = isLabel || [before, after].some((word) => REPORTING_WORDS.has(word?.key ?? ''));
+  return cued ? { kind: 'reporter', reporter: sense.reporter } : null;
 }
 
 const hasPersonCue = ({ before, after }: Candidate): boolean =>
@@ -84,7 +120,7 @@ function listedPerson(candidate: Candidate, people: Person[], context: Context):
   const atNamedClub = at(context.clubIds);
   const local = only(atNamedClub.length > 0 ? atNamedClub : at(context.squadIds));
   if (!PLAIN_WORDS.has(key)) {
-    const mayBeGivenName = context.index.givenNames.has(key) && context.byGivenName.has(key);
+    const mayBeGivenName = (context.index.givenNames.get(key) ?? 0) >= COMMON_GIVEN_NAME;
     // Of several, one may be known by this word alone.
     const mononym = only(people.filter(({ name }) => !name.includes(' ')));
     return local ?? (mayBeGivenName ? null : (only(people) ?? mononym));
@@ -107,9 +143,13 @@ function shortNamedPerson(candidate: Candidate, context: Context): Entity | null
   if (people.length > 0) {
     if (mayBeClub && !people.some(({ clubId }) => context.clubIds.has(clubId ?? ''))) return null;
     const person = listedPerson(candidate, people, context);
-    return person && asEntity(person);
+    if (person) return asEntity(person);
+    // Two players go by Ederson. Which one is unknown, but the name is whole as it stands.
+    const isMononym =
+      people.length > 1 && people.every(({ name }) => splitWords(name)[0]?.key === key);
+    return isMononym ? unlistedPerson(candidate) : null;
   }
-  if (candidate.senses.length > 0) return null;
+  if (candidate.senses.length > 0) return citedReporter(candidate);
   const byGivenName = only(context.byGivenName.get(key) ?? []);
   if (byGivenName) return byGivenName;
   return !PLAIN_WORDS.has(key) && hasPersonCue(candidate) ? unlistedPerson(candidate) : null;
@@ -118,8 +158,12 @@ function shortNamedPerson(candidate: Candidate, context: Context): Entity | null
 /** What a candidate names, or null when the post does not settle it. */
 export function resolve(candidate: Candidate, context: Context): Entity | null {
   const sure = sureEntity(candidate);
-  if (sure && sure.kind !== 'person' && candidate.words.length === 1) {
-    // After "David Villa" or "Kerolin Romano", the bare word is that person again.
+  const isShort =
+    sure?.kind === 'person'
+      ? !sure.entry && NAME_PARTICLES.has(candidate.words[0]?.key ?? '')
+      : candidate.words.length === 1;
+  if (sure && isShort) {
+    // After "Jordan Chad" or "Tavi van der Brekel", the surname alone is that person again.
     const namesake = only(context.bySurname.get(keyOf(candidate)) ?? []);
     if (namesake && !(sure.kind === 'club' && namesake.entry === null)) return namesake;
   }

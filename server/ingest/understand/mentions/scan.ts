@@ -23,7 +23,7 @@ export interface Candidate {
 
 const LONGEST_NAME = 4;
 
-const isCertain = (sense: Sense): boolean => sense.type !== 'surname' && sense.type !== 'nickname';
+const isCertain = (sense: Sense): boolean => ['sure', 'ground', 'lookalike'].includes(sense.type);
 const isClub = (sense: Sense): boolean => sense.type === 'sure' && sense.entity.kind === 'club';
 
 class Scanner {

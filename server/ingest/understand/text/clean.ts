@@ -5,7 +5,7 @@ const ATTACHMENT_LINE = /^(?:Link|Video|GIF|Image|.{1,60} \(@\w{1,30}\))$/;
 const FOOTER =
   /(?:\bContinue reading\b|\bRead (?:more|the full (?:story|article))\W{0,4}$|\bThe post .{1,300} (?:appeared first|first appeared) on )/i;
 const LINK =
-  /https?:\/\/\S+|(?<![\w.@-])(?:[a-z\d-]{1,40}\.){1,4}(?:[a-z]{2,6}\/\S*|(?:com|co\.uk)\b)/g;
+  /https?:\/\/\S+|(?<![\w.@-])(?:[a-z\d-]{1,40}\.){1,4}(?:[a-z]{2,12}\/\S*|(?:com|co\.uk)\b)/g;
 const EMOJI =
   /(?:[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}\u{E0020}-\u{E007F}•▪►]|\u200D|\uFE0F|\u20E3)+/u;
 /** Keycap digits are a number where words follow them, and decoration anywhere else. */
