@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'exp
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { AppProviders } from '@/components/shell/AppProviders';
+import { OfflineUpkeep } from '@/components/shell/OfflineUpkeep';
 import { usePaletteChoice } from '@/hooks/stores/palette';
 import { useSavedContent } from '@/hooks/stores/savedContent';
 import { useRestored } from '@/hooks/stores/savedStore';
@@ -35,6 +36,7 @@ export default function RootLayout(): ReactElement | null {
     <ThemeProvider value={theme}>
       <AppProviders>
         <StatusBar style={night ? 'light' : 'dark'} />
+        <OfflineUpkeep />
         <Stack screenOptions={{ headerShown: false }} />
       </AppProviders>
     </ThemeProvider>

@@ -25,6 +25,7 @@ export const TYPE_SCALE = {
   display: text(26, 35, '800'),
   title: text(22, 31, '800'),
   heading: text(17, 25, '700'),
+  lead: text(17, 27, '600'),
   reading: text(16, 26, '400'),
   body: text(15, 23, '400'),
   strong: text(15, 23, '700'),

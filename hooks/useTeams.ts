@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Team } from '@/contract/schemas/common';
 import { fetchTeams } from '@/lib/api/news';
-import { saveTeams, useSavedContent } from './stores/savedContent';
+import { saving, useSavedContent } from './stores/savedContent';
 
 /** The six clubs, from the saved copy until the server answers. Empty on a first start. */
 export function useTeams(): Team[] {
   useQuery({
     queryKey: ['teams'],
-    queryFn: () => fetchTeams().then(saveTeams),
+    queryFn: () => fetchTeams().then(saving('teams')),
     staleTime: Infinity,
   });
   return useSavedContent((saved) => saved.teams);

@@ -7,6 +7,16 @@ export function posterName(poster: Poster): string {
   return poster.nameKo ?? poster.name;
 }
 
+/** The name as its owner writes it, where `posterName` gives another. */
+export function originalName(poster: Poster): string | null {
+  return posterName(poster) === poster.name ? null : poster.name;
+}
+
+/** `디 애슬레틱 (The Athletic)` */
+export function bothNames(poster: Poster): string {
+  return originalName(poster) ? `${posterName(poster)} (${poster.name})` : poster.name;
+}
+
 export interface Credit {
   /** Whose items a tap on the byline lists. */
   poster: Poster | null;

@@ -71,7 +71,7 @@ export function postedAgo({ postedAt, postedDateOnly }: Posted, now: Moment): st
   return postedDateOnly ? calendarDate(new Date(postedAt), now) : timeAgo(postedAt, now);
 }
 
-/** `1월 6일 (수) 06:42 게시 · 12분 전` */
+/** `1월 6일 (수) 06:42 게시 (한국 시간) · 12분 전` */
 export function postedExactly(posted: Posted, now: Moment): string {
   if (!posted.postedAt) return TIME.unknown;
   if (posted.postedDateOnly) return TIME.postedOn(postedAgo(posted, now));

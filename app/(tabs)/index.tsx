@@ -1,18 +1,37 @@
+import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { IssueRanking } from '@/components/issues/IssueRanking';
 import { TeamChips } from '@/components/news/TeamChips';
+import { RefreshButton } from '@/components/shell/RefreshButton';
+import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { TABS } from '@/constants/strings/common';
+import { ISSUES } from '@/constants/strings/news';
+import { HOME_ISSUES } from '@/contract/limits';
 import type { TeamId } from '@/contract/teams';
+import { useIssues } from '@/hooks/useIssues';
 import { useNow } from '@/hooks/useNow';
 import { koreanDay } from '@/lib/time';
 
 export default function HomeTab(): ReactElement {
+  const router = useRouter();
   const [team, setTeam] = useState<TeamId>();
+  const issues = useIssues(team);
   return (
     <Screen inTabs>
-      <TabHeader accent={koreanDay(useNow())} title={TABS.index} />
+      <TabHeader
+        accent={koreanDay(useNow())}
+        title={ISSUES.title}
+        trailing={<RefreshButton refreshing={issues.refreshing} onRefresh={issues.refresh} />}
+      />
       <TeamChips value={team} onChange={setTeam} />
+      <IssueRanking key={team} issues={issues} limit={HOME_ISSUES} filtered={Boolean(team)}>
+        <Button
+          label={ISSUES.all}
+          kind="secondary"
+          onPress={() => router.navigate({ pathname: '/issues', params: team && { team } })}
+        />
+      </IssueRanking>
     </Screen>
   );
 }

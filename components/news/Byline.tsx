@@ -5,7 +5,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACE } from '@/constants/metrics';
 import { NEWS } from '@/constants/strings/news';
 import { useNow } from '@/hooks/useNow';
-import { useOpenPoster } from '@/hooks/useOpenPoster';
+import { useOpen } from '@/hooks/useOpen';
 import { creditOf, dotted, type Credited } from '@/lib/byline';
 import { postedAgo, type Posted } from '@/lib/time';
 import { OriginalLink, type Linked } from './OriginalLink';
@@ -19,7 +19,7 @@ interface Props {
 
 /** Who posted it, when, and the link to the original. A tap on the name lists their items. */
 export function Byline({ item, otherSources = 0 }: Props): ReactElement {
-  const openPoster = useOpenPoster();
+  const openPoster = useOpen('/poster/[id]');
   const { poster, name, outlet, cited } = creditOf(item);
   const time = postedAgo(item, useNow());
   const context = dotted(outlet, cited, otherSources > 0 && NEWS.otherSources(otherSources));
@@ -28,7 +28,7 @@ export function Byline({ item, otherSources = 0 }: Props): ReactElement {
     <View style={styles.row}>
       <Touchable
         accessibilityHint={NEWS.postsBy(name)}
-        onPress={() => poster && openPoster(poster)}
+        onPress={() => poster && openPoster(poster.id)}
         style={styles.poster}>
         <PosterAvatar name={name} size={32} />
         <View style={styles.words}>

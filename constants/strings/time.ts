@@ -8,6 +8,6 @@ export const TIME = {
   monthDay: (month: number, day: number): string => `${month}월 ${day}일`,
   weekdays: ['일', '월', '화', '수', '목', '금', '토'],
   weekdaySuffix: '요일',
-  postedAt: (time: string): string => `${time} 게시`,
+  postedAt: (time: string): string => `${time} 게시 (한국 시간)`,
   postedOn: (date: string): string => `${date} 게시 · 시각 미상`,
 } as const;

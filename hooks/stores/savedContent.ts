@@ -1,19 +1,54 @@
-import type { Team } from '@/contract/schemas/common';
-import type { NewsItem } from '@/contract/schemas/news';
+import type { List, ServerInfo, Team } from '@/contract/schemas/common';
+import type { IssueCluster, NewsItem } from '@/contract/schemas/news';
+import type { Poll } from '@/contract/schemas/polls';
+import { renewSavedFeed } from '@/lib/feed';
+import { isClub, isIssue, isNewsItem, isPoll } from '@/lib/savedShapes';
+import { arrayOf, isText, orNull } from '@/lib/shape';
 import { createSavedStore } from './savedStore';
 
 interface SavedContent {
   /** The newest items of the feed, newest first. */
   items: NewsItem[];
   teams: Team[];
+  issues: IssueCluster[];
+  poll: Poll | null;
+  mode: ServerInfo['mode'] | null;
 }
 
+/** What the app shows before the server answers, and when it does not. */
 export const useSavedContent = createSavedStore<SavedContent>(
-  { name: 'content', version: 1, fields: { items: Array.isArray, teams: Array.isArray } },
-  () => ({ items: [], teams: [] }),
+  {
+    name: 'content',
+    version: 1,
+    fields: {
+      items: arrayOf(isNewsItem),
+      teams: arrayOf(isClub),
+      issues: arrayOf(isIssue),
+      poll: orNull(isPoll),
+      mode: orNull(isText),
+    },
+  },
+  () => ({ items: [], teams: [], issues: [], poll: null, mode: null }),
 );
 
-export function saveTeams(teams: Team[]): Team[] {
-  useSavedContent.setState({ teams });
-  return teams;
+/** Saves one field and passes its value on, to end a query's fetch with. */
+export function saving<Field extends keyof SavedContent>(
+  field: Field,
+): <Value extends SavedContent[Field]>(value: Value) => Value {
+  return (value) => {
+    useSavedContent.setState({ [field]: value });
+    return value;
+  };
+}
+
+/** `pages` are consecutive pages of the unfiltered feed, from its top. */
+export function saveFeedTop(pages: List<NewsItem>[]): void {
+  useSavedContent.setState((saved) => ({ items: renewSavedFeed(saved.items, pages) }));
+}
+
+export function forgetSavedItem(id: string): void {
+  useSavedContent.setState(({ items, issues }) => ({
+    items: items.filter((item) => item.id !== id),
+    issues: issues.filter((issue) => issue.latest.id !== id),
+  }));
 }

@@ -9,6 +9,7 @@ import type {
 } from '@/contract/schemas/news';
 import type { TeamId } from '@/contract/teams';
 import { api } from './client';
+import { findById } from './findById';
 
 export function fetchServerInfo(): Promise<ServerInfo> {
   return api.get('/health');
@@ -26,14 +27,14 @@ export async function countNewer(filter: NewsFilter, above?: string): Promise<nu
   return (await api.get<NewerCount>('/news/newer', { ...filter, above })).count;
 }
 
-export function fetchNewsDetail(id: string): Promise<NewsDetail> {
-  return api.get(`/news/${encodeURIComponent(id)}`);
+export function fetchNewsDetail(id: string): Promise<NewsDetail | null> {
+  return findById('/news', id);
 }
 
 export async function fetchIssues(limit: number, team?: TeamId): Promise<IssueCluster[]> {
   return (await api.get<List<IssueCluster>>('/clusters', { limit, team })).items;
 }
 
-export function fetchIssue(id: string): Promise<ClusterDetail> {
-  return api.get(`/clusters/${encodeURIComponent(id)}`);
+export function fetchIssue(id: string): Promise<ClusterDetail | null> {
+  return findById('/clusters', id);
 }

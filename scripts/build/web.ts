@@ -2,15 +2,18 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { packagePath } from '@/server/paths';
 import { expoExport } from './expo-export';
+import { addServiceWorker } from './offline-page';
 import { precompress } from './precompress';
 import { addWebFonts } from './web-fonts';
 
+const BASE = '/app/';
 const build = packagePath('dist', 'app');
 
 expoExport(packagePath(), ['--platform', 'web', '--output-dir', build, ...process.argv.slice(2)]);
 
 const page = join(build, 'index.html');
-const fonts = `<link rel="stylesheet" href="/app/${await addWebFonts(build)}">`;
+const fonts = `<link rel="stylesheet" href="${BASE}${await addWebFonts(build)}">`;
 await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${fonts}</head>`));
 
+await addServiceWorker(build, BASE);
 await precompress(build);

@@ -1,0 +1,64 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Byline } from '@/components/news/Byline';
+import { ClubBadges } from '@/components/news/ClubBadges';
+import { NewsMarks } from '@/components/news/NewsMarks';
+import { StageTrack } from '@/components/news/StageTrack';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Tag } from '@/components/ui/Tag';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACE } from '@/constants/metrics';
+import { NEWS } from '@/constants/strings/news';
+import type { IssueCluster } from '@/contract/schemas/news';
+import { useOpen } from '@/hooks/useOpen';
+import { themedStyles, usePalette } from '@/hooks/usePalette';
+
+/** The top issue, with the byline of its newest report. */
+export function LeadIssue({ issue }: { issue: IssueCluster }): ReactElement {
+  const styles = useStyles();
+  const { hotTint, card } = usePalette();
+  const open = useOpen('/clusters/[id]');
+  const { latest } = issue;
+  return (
+    <Card role="article" flush style={styles.card}>
+      <LinearGradient
+        colors={[hotTint, card]}
+        locations={[0, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
+      <Touchable onPress={() => open(issue.id)} style={styles.story}>
+        <View style={styles.top}>
+          <AppText variant="figureLarge" tone="hot">
+            1
+          </AppText>
+          <View style={styles.tags}>
+            <Tag label={NEWS.sources(issue.sourceCount)} tone="hot" icon="fire" />
+            <NewsMarks item={latest} />
+          </View>
+          <ClubBadges clubs={latest.clubs} size={40} />
+        </View>
+        <AppText variant="title">{issue.titleKo}</AppText>
+        <AppText tone="secondary">{latest.summaryKo}</AppText>
+        <StageTrack stage={latest.transferStage} />
+      </Touchable>
+      <View style={styles.byline}>
+        <Byline item={latest} />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  card: { borderRadius: RADIUS.lead, borderColor: palette.hotBorder },
+  story: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  byline: {
+    marginHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
+}));

@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ScrollView } from 'react-native';
+import { BackHeader } from '@/components/ui/Header';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
+import { COMMON } from '@/constants/strings/common';
+import type { Loaded } from '@/hooks/useLoaded';
+import { SampleNote } from './SampleNote';
+import { SavedBanner } from './SavedBanner';
+
+interface Props<Value> {
+  /** Its value is null when the server no longer has it. */
+  subject: Loaded<Value | null>;
+  gone: { title: string; hint: string };
+  title?: string;
+  trailing?: ReactNode;
+  scroller?: Ref<ScrollView>;
+  children: (value: Value) => ReactNode;
+}
+
+function Content<Value>({ subject, gone, scroller, children }: Props<Value>): ReactElement {
+  const router = useRouter();
+  const { value, error, refreshing, refresh } = subject;
+  if (value === null) {
+    const action = { label: COMMON.goHome, onPress: () => router.dismissTo('/') };
+    return <EmptyState icon="chain-broken" {...gone} action={action} />;
+  }
+  if (value === undefined) {
+    return error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />;
+  }
+  return (
+    <>
+      <SavedBanner failed={error !== null} />
+      <ScreenBody
+        ref={scroller}
+        refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}>
+        <SampleNote />
+        {children(value)}
+      </ScreenBody>
+    </>
+  );
+}
+
+/** A page about one thing, in each of its states: loading, failed, gone, saved and fresh. */
+export function DetailPage<Value>(props: Props<Value>): ReactElement {
+  return (
+    <Screen>
+      <BackHeader title={props.title} trailing={props.trailing} />
+      <Content {...props} />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { ClusterDetail, NewsDetail, NewsItem } from '@/contract/schemas/news';
+import { fetchNewsDetail } from '@/lib/api/news';
+import { queryClient } from '@/lib/api/queryClient';
+import { itemsOfPages } from '@/lib/feed';
+import { forgetSavedItem, useSavedContent } from './stores/savedContent';
+import { FEED_KEY, type FeedPages } from './useFeed';
+import { ISSUE_KEY } from './useIssues';
+import { useLoaded, type Loaded } from './useLoaded';
+
+/** A copy from a list has everything but the original sentences and the story. */
+export type ReadableItem = NewsItem & Partial<NewsDetail>;
+
+function copyFromLists(id: string): NewsItem | undefined {
+  const feeds = queryClient.getQueriesData<FeedPages>({ queryKey: [FEED_KEY] });
+  const issues = queryClient.getQueriesData<ClusterDetail>({ queryKey: [ISSUE_KEY] });
+  const saved = useSavedContent.getState();
+  return [
+    ...feeds.flatMap(([, feed]) => itemsOfPages(feed?.pages ?? [])),
+    ...issues.flatMap(([, issue]) => issue?.items ?? []),
+    ...saved.items,
+    ...saved.issues.map((issue) => issue.latest),
+  ].find((item) => item.id === id);
+}
+
+function dropFromLists(id: string): void {
+  forgetSavedItem(id);
+  queryClient.setQueriesData<FeedPages>({ queryKey: [FEED_KEY] }, (feed) => {
+    const pages = feed?.pages.map((page) => ({
+      ...page,
+      items: page.items.filter((item) => item.id !== id),
+    }));
+    return feed && pages && { ...feed, pages };
+  });
+  void queryClient.invalidateQueries({ queryKey: [ISSUE_KEY] });
+}
+
+async function fetchOrDrop(id: string): Promise<NewsDetail | null> {
+  const detail = await fetchNewsDetail(id);
+  if (!detail) dropFromLists(id);
+  return detail;
+}
+
+/** One item, shown at once from any list that holds it. Null once it has been withdrawn. */
+export function useNewsDetail(id: string): Loaded<ReadableItem | null> {
+  const query = useQuery({ queryKey: ['newsDetail', id], queryFn: () => fetchOrDrop(id) });
+  const copy = useMemo(() => copyFromLists(id), [id]);
+  return useLoaded<ReadableItem | null>(query, copy);
+}

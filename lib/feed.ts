@@ -1,0 +1,35 @@
+import { SAVED_FEED_ITEMS } from '@/contract/limits';
+import type { List } from '@/contract/schemas/common';
+import type { NewsFilter, NewsItem, Poster } from '@/contract/schemas/news';
+
+type Tagged = Pick<NewsItem, 'teamIds' | 'category'>;
+
+export function matchesTags(item: Tagged, { team, category }: NewsFilter): boolean {
+  return (!team || item.teamIds.includes(team)) && (!category || item.category === category);
+}
+
+export function findPoster({ byline }: NewsItem, id: string): Poster | undefined {
+  return [...byline.authors, byline.outlet].find((poster) => poster?.id === id) ?? undefined;
+}
+
+/** The server's filter, for the saved copy. */
+export function matchesFilter(item: NewsItem, filter: NewsFilter): boolean {
+  return matchesTags(item, filter) && (!filter.poster || Boolean(findPoster(item, filter.poster)));
+}
+
+/** An item whose time was corrected between two pages comes twice, and is kept once. */
+export function itemsOfPages(pages: List<NewsItem>[]): NewsItem[] {
+  return [...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()];
+}
+
+/**
+ * The saved feed after the top of the real one was fetched. Saved items within the fetched span
+ * that did not come again were withdrawn; those below it stay, up to the limit.
+ */
+export function renewSavedFeed(saved: NewsItem[], top: List<NewsItem>[]): NewsItem[] {
+  const fresh = itemsOfPages(top);
+  const floor = top.at(-1)?.nextCursor ? fresh.at(-1)?.position : undefined;
+  const ids = new Set(fresh.map((item) => item.id));
+  const older = floor ? saved.filter((item) => item.position < floor && !ids.has(item.id)) : [];
+  return [...fresh, ...older].slice(0, SAVED_FEED_ITEMS);
+}
