@@ -48,7 +48,16 @@ const importDirections = [
 export default defineConfig(
   globalIgnores(['dist', '.data', '.expo', '.cache', 'ios', 'android', 'expo-env.d.ts']),
   expo,
-  { files: ['**/*.{ts,tsx}'], extends: [tseslint.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [tseslint.configs.recommended],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
   {
     // tsc makes these checks, in a fraction of the time.
     rules: Object.fromEntries(

@@ -21,8 +21,7 @@ export type Subject = { matchId: string } | { pollId: string } | { newsItemId: s
 /** Each frame on `/live` is one of these, as JSON. */
 export type ClientMessage =
   | { type: 'auth'; token: string | null }
-  | ({ type: 'subscribe' } & Subject)
-  | ({ type: 'unsubscribe' } & Subject)
+  | ({ type: 'subscribe' | 'unsubscribe' } & Subject)
   | { type: 'chat.send'; matchId: string; body: string; ref?: string };
 
 export interface Arrival {

@@ -1,0 +1,3 @@
+import { packagePath } from '../paths';
+
+export const MIGRATIONS = { migrationsFolder: packagePath('server', 'db', 'migrations') };

@@ -1,0 +1,149 @@
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"nickname" text,
+	"nickname_key" text,
+	"team_id" text,
+	"suspended_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_nicknameKey_unique" UNIQUE("nickname_key"),
+	CONSTRAINT "users_provider_subject_unique" UNIQUE("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "added_names" (
+	"name" text PRIMARY KEY NOT NULL,
+	"name_ko" text NOT NULL,
+	"short_ko" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "source_posts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"source_name" text NOT NULL,
+	"original_url" text NOT NULL,
+	"original_text" text NOT NULL,
+	"language" text NOT NULL,
+	"posted_at" timestamp (3) with time zone,
+	"posted_date_only" boolean DEFAULT false NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "clusters" (
+	"id" text PRIMARY KEY NOT NULL,
+	"latest_item_id" text NOT NULL,
+	"latest_at" timestamp (3) with time zone NOT NULL,
+	"team_ids" text[] DEFAULT '{}' NOT NULL,
+	"source_count" integer DEFAULT 0 NOT NULL,
+	"item_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"reaction_count" integer DEFAULT 0 NOT NULL,
+	"heat" double precision GENERATED ALWAYS AS (ln(greatest(source_count * 2 + comment_count * 0.1 + reaction_count * 0.05, 1)::float8) / ln(2::float8) + date_part('epoch', latest_at at time zone 'UTC') / 43200) STORED NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "news_items" (
+	"id" text PRIMARY KEY NOT NULL,
+	"source_post_id" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"status_reason" text,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"sort_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"title_ko" text DEFAULT '' NOT NULL,
+	"summary_ko" text DEFAULT '' NOT NULL,
+	"detail_ko" text DEFAULT '' NOT NULL,
+	"original_sentences" text[] DEFAULT '{}' NOT NULL,
+	"engine" text DEFAULT 'writer' NOT NULL,
+	"detail_engine" text DEFAULT 'writer' NOT NULL,
+	"highlight" jsonb,
+	"has_image" boolean DEFAULT false NOT NULL,
+	"source_name" text NOT NULL,
+	"source_key" text NOT NULL,
+	"author_handle" text,
+	"byline" jsonb NOT NULL,
+	"poster_ids" text[] NOT NULL,
+	"posted_at" timestamp (3) with time zone,
+	"posted_date_only" boolean DEFAULT false NOT NULL,
+	"original_url" text NOT NULL,
+	"paywalled" boolean DEFAULT false NOT NULL,
+	"category" text NOT NULL,
+	"transfer_stage" text NOT NULL,
+	"here_we_go" boolean DEFAULT false NOT NULL,
+	"team_ids" text[] NOT NULL,
+	"club_ids" text[] NOT NULL,
+	"people" text[] NOT NULL,
+	"round_up" boolean DEFAULT false NOT NULL,
+	"cluster_id" text,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"fire_count" integer DEFAULT 0 NOT NULL,
+	"doubt_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "news_items_sourcePostId_unique" UNIQUE("source_post_id")
+);
+--> statement-breakpoint
+CREATE TABLE "poll_options" (
+	"id" text PRIMARY KEY NOT NULL,
+	"poll_id" text NOT NULL,
+	"position" integer NOT NULL,
+	"label" text NOT NULL,
+	"votes" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "polls" (
+	"id" text PRIMARY KEY NOT NULL,
+	"question" text NOT NULL,
+	"opens_at" timestamp (3) with time zone NOT NULL,
+	"closes_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "votes" (
+	"user_id" text NOT NULL,
+	"poll_id" text NOT NULL,
+	"option_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "votes_user_id_poll_id_pk" PRIMARY KEY("user_id","poll_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reactions" (
+	"user_id" text NOT NULL,
+	"news_item_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reactions_user_id_news_item_id_kind_pk" PRIMARY KEY("user_id","news_item_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "constants" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"subject" text NOT NULL,
+	"action" text NOT NULL,
+	"hits" timestamp (3) with time zone[] NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "rate_limits_subject_action_pk" PRIMARY KEY("subject","action")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_items" ADD CONSTRAINT "news_items_source_post_id_source_posts_id_fk" FOREIGN KEY ("source_post_id") REFERENCES "public"."source_posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "news_items" ADD CONSTRAINT "news_items_cluster_id_clusters_id_fk" FOREIGN KEY ("cluster_id") REFERENCES "public"."clusters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "poll_options" ADD CONSTRAINT "poll_options_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_option_id_poll_options_id_fk" FOREIGN KEY ("option_id") REFERENCES "public"."poll_options"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_news_item_id_news_items_id_fk" FOREIGN KEY ("news_item_id") REFERENCES "public"."news_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "clusters_by_heat" ON "clusters" USING btree ("heat");--> statement-breakpoint
+CREATE INDEX "news_feed" ON "news_items" USING btree ("status","sort_at","id");--> statement-breakpoint
+CREATE INDEX "news_by_category" ON "news_items" USING btree ("category","status","sort_at","id");--> statement-breakpoint
+CREATE INDEX "news_by_poster" ON "news_items" USING gin ("poster_ids");--> statement-breakpoint
+CREATE INDEX "news_by_cluster" ON "news_items" USING btree ("cluster_id");--> statement-breakpoint
+CREATE INDEX "poll_options_poll_id_index" ON "poll_options" USING btree ("poll_id");--> statement-breakpoint
+CREATE INDEX "polls_opens_at_id_index" ON "polls" USING btree ("opens_at","id");

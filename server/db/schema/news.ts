@@ -1,0 +1,94 @@
+import { sql } from 'drizzle-orm';
+import { boolean, doublePrecision, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { CATEGORIES, ENGINES, ITEM_STATUSES, TRANSFER_STAGES } from '@/contract/kinds';
+import type { Highlight } from '@/contract/schemas/highlight';
+import type { Byline } from '@/contract/schemas/news';
+import { TEAM_IDS } from '@/contract/teams';
+import { counter, instant, primaryId } from '../columns';
+import { sourcePosts } from './ingest';
+
+/** A row holds all that a card shows, so that a feed page reads one table in index order. */
+export const newsItems = pgTable(
+  'news_items',
+  {
+    id: primaryId(),
+    sourcePostId: text()
+      .notNull()
+      .unique()
+      .references(() => sourcePosts.id),
+    status: text({ enum: ITEM_STATUSES }).notNull().default('pending'),
+    /** Why the item is pending, failed or hidden. */
+    statusReason: text(),
+    attempts: counter(),
+    /** The posting time, or the fetch time where that is unknown. It is never shown. */
+    sortAt: instant().notNull(),
+    publishedAt: instant(),
+
+    titleKo: text().notNull().default(''),
+    summaryKo: text().notNull().default(''),
+    detailKo: text().notNull().default(''),
+    originalSentences: text().array().notNull().default([]),
+    engine: text({ enum: ENGINES }).notNull().default('writer'),
+    detailEngine: text({ enum: ENGINES }).notNull().default('writer'),
+    highlight: jsonb().$type<Highlight>(),
+    hasImage: boolean().notNull().default(false),
+
+    sourceName: text().notNull(),
+    sourceKey: text().notNull(),
+    authorHandle: text(),
+    byline: jsonb().$type<Byline>().notNull(),
+    /** The ids of the byline's authors and outlet. */
+    posterIds: text().array().notNull(),
+    postedAt: instant(),
+    postedDateOnly: boolean().notNull().default(false),
+    originalUrl: text().notNull(),
+    paywalled: boolean().notNull().default(false),
+
+    category: text({ enum: CATEGORIES }).notNull(),
+    transferStage: text({ enum: TRANSFER_STAGES }).notNull(),
+    hereWeGo: boolean().notNull().default(false),
+    teamIds: text({ enum: TEAM_IDS }).array().notNull(),
+    clubIds: text().array().notNull(),
+    people: text().array().notNull(),
+    roundUp: boolean().notNull().default(false),
+    clusterId: text().references(() => clusters.id),
+
+    likeCount: counter(),
+    fireCount: counter(),
+    doubtCount: counter(),
+    commentCount: counter(),
+  },
+  (table) => [
+    index('news_feed').on(table.status, table.sortAt, table.id),
+    index('news_by_category').on(table.category, table.status, table.sortAt, table.id),
+    index('news_by_poster').using('gin', table.posterIds),
+    index('news_by_cluster').on(table.clusterId),
+  ],
+);
+
+export type NewsRow = typeof newsItems.$inferSelect;
+
+/** Totals over a story's published items. */
+export const clusters = pgTable(
+  'clusters',
+  {
+    id: primaryId(),
+    latestItemId: text().notNull(),
+    latestAt: instant().notNull(),
+    teamIds: text({ enum: TEAM_IDS }).array().notNull().default([]),
+    sourceCount: counter(),
+    itemCount: counter(),
+    commentCount: counter(),
+    reactionCount: counter(),
+    /**
+     * log2 of the hot-issue score, had it been taken in 1970. Every score halves at the same rate,
+     * so this ranks clusters at any moment and an index can hold it.
+     */
+    heat: doublePrecision()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`ln(greatest(source_count * 2 + comment_count * 0.1 + reaction_count * 0.05, 1)::float8) / ln(2::float8) + date_part('epoch', latest_at at time zone 'UTC') / 43200`,
+      ),
+  },
+  (table) => [index('clusters_by_heat').on(table.heat)],
+);

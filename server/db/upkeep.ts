@@ -1,0 +1,21 @@
+import { lt, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { repeat, type Stop } from '../jobs';
+import { rateLimits } from './schema/system';
+
+const EVERY_MS = 60_000;
+/** Rows changed since the last look, past which a table is tidied: autovacuum's own defaults. */
+const STALE_TABLES = sql`
+  select relname as name from pg_stat_user_tables
+  where schemaname = 'public' and n_mod_since_analyze > 50 + 0.1 * n_live_tup`;
+
+export async function startDatabaseUpkeep({ db, config, clock, log }: Context): Promise<Stop> {
+  return repeat(log, 'Database upkeep', EVERY_MS, async () => {
+    await db.delete(rateLimits).where(lt(rateLimits.expiresAt, clock()));
+    if (config.databaseUrl) return;
+    // The embedded database has no autovacuum and no checkpointer.
+    const { rows } = (await db.execute(STALE_TABLES)) as { rows: { name: string }[] };
+    for (const { name } of rows) await db.execute(sql`vacuum analyze ${sql.identifier(name)}`);
+    await db.execute(sql`checkpoint`);
+  });
+}

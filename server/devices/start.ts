@@ -1,0 +1,6 @@
+import type { Context } from '../context';
+import { type Stop, stopAll } from '../jobs';
+
+export async function startPush(_context: Context): Promise<Stop> {
+  return stopAll();
+}

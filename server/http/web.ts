@@ -1,0 +1,49 @@
+import { readFile } from 'node:fs/promises';
+import { extname } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { FastifyReply } from 'fastify';
+import { idParams } from '@/contract/schemas/common';
+import type { Context } from '../context';
+import { findItem } from '../news/detail';
+import { linkPreviewTags } from '../news/link-preview';
+import { packagePath } from '../paths';
+import type { Api } from './api';
+import { Refusal } from './refusal';
+
+const APP_BUILD = packagePath('dist', 'app');
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+async function sendAppPage(reply: FastifyReply, headTags: string = ''): Promise<FastifyReply> {
+  const page = await readFile(`${APP_BUILD}/index.html`, 'utf8').catch(() => {
+    throw new Refusal('unavailable', 'The web app has not been built: run npm run build');
+  });
+  return reply
+    .type('text/html; charset=utf-8')
+    .headers({ 'cache-control': 'no-cache', 'content-security-policy': "frame-ancestors 'none'" })
+    .send(page.replace('</head>', () => `${headTags}</head>`));
+}
+
+/** The web build under /app/. Any path that names no file is one of the app's own screens. */
+export async function webRoutes(api: Api, context: Context): Promise<void> {
+  const hidden = { schema: { hide: true } };
+  await api.register(fastifyStatic, {
+    root: APP_BUILD,
+    serve: false,
+    preCompressed: true,
+  });
+
+  for (const path of ['/', '/app'])
+    api.get(path, hidden, (_request, reply) => reply.redirect('/app/'));
+
+  api.get('/app/news/:id', { schema: { hide: true, params: idParams } }, async (request, reply) => {
+    const item = await findItem(context, request.params.id);
+    const origin = context.config.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
+    return sendAppPage(reply, item && linkPreviewTags(item, origin));
+  });
+
+  api.get<{ Params: { '*': string } }>('/app/*', hidden, (request, reply) => {
+    const file = request.params['*'];
+    if (extname(file) === '') return sendAppPage(reply);
+    return reply.sendFile(file, HASHED_NAME.test(file) ? { maxAge: '1y', immutable: true } : {});
+  });
+}

@@ -1,0 +1,48 @@
+import { Command, Option } from 'commander';
+import { type Config, readConfig, type Role } from './config';
+import { OperatorError } from './operator-error';
+
+interface ModeOptions {
+  live?: boolean;
+  role?: Role;
+}
+
+const configFor = ({ live, role }: ModeOptions): Config =>
+  readConfig(live ? 'live' : 'sample', role);
+
+// Each command imports its own code, so that `preview` loads no server and no database.
+const program = new Command('football-news').description(
+  'Premier League news in Korean: the API, the web app and the console',
+);
+
+program
+  .command('start')
+  .description('start everything, on sample data unless --live is given')
+  .option('--live', 'collect from real sources')
+  .addOption(
+    new Option('--role <role>', 'run only a part').choices(['all', 'api', 'worker']).default('all'),
+  )
+  .action(async (options: ModeOptions) =>
+    (await import('./commands/start')).start(configFor(options)),
+  );
+
+program
+  .command('preview')
+  .description('print what sources would publish, and store nothing')
+  .argument('<file-or-url...>', 'RSS, Atom, JSON Feed, a Bluesky author feed or JSON Lines')
+  .option('--no-translate', 'leave the model out')
+  .action(async (inputs: string[], { translate }: { translate: boolean }) =>
+    (await import('./ingest/preview/command')).preview(
+      configFor({ live: true }),
+      inputs,
+      translate,
+    ),
+  );
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}
