@@ -40,6 +40,15 @@ test('a round-up joins no story and bridges none', () => {
   assert.deepEqual(groups, [['a'], ['gossip'], ['b']]);
 });
 
+test('a post on two players joins one story and fuses none', () => {
+  const groups = groupStories([
+    post('a', 0, ['Ivo Brandt'], ['arsenal']),
+    post('b', 1, ['Teo Marsh'], ['arsenal']),
+    post('both', 2, ['Teo Marsh', 'Ivo Brandt'], ['arsenal']),
+  ]);
+  assert.deepEqual(groups, [['a'], ['b', 'both']]);
+});
+
 const somePosts = fc
   .array(
     fc.tuple(
@@ -73,7 +82,7 @@ test('the groups are those that comparing every pair gives', () => {
     !a.roundUp &&
     !b.roundUp &&
     isNear(a, b) &&
-    share(a.people, b.people) &&
+    share(a.people.slice(0, 1), b.people.slice(0, 1)) &&
     share(a.clubIds, b.clubIds);
   fc.assert(
     fc.property(somePosts, (posts) => {

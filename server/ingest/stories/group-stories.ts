@@ -5,6 +5,7 @@ export const STORY_WINDOW_MS = 72 * 60 * 60 * 1000;
 
 export interface StoryCandidate {
   id: string;
+  /** The main subject first. */
   people: string[];
   clubIds: string[];
   roundUp: boolean;
@@ -12,9 +13,11 @@ export interface StoryCandidate {
 }
 
 function subjectsOf({ people, clubIds, roundUp }: StoryCandidate): string[] {
-  if (roundUp) return [];
+  // A post on two players joins the first one's story, since joining both would fuse them.
+  const [person] = people;
+  if (roundUp || person === undefined) return [];
   // One outlet writes Gyökeres and another Gyokeres.
-  return people.flatMap((name) => clubIds.map((clubId) => `${foldName(name)}\n${clubId}`));
+  return clubIds.map((clubId) => `${foldName(person)}\n${clubId}`);
 }
 
 function byTime(a: StoryCandidate, b: StoryCandidate): number {
@@ -22,7 +25,7 @@ function byTime(a: StoryCandidate, b: StoryCandidate): number {
 }
 
 /**
- * Groups posts into stories. Two posts are linked when they share a person and a club and lie within
+ * Groups posts into stories. Two posts are linked when they share their main subject and a club and lie within
  * 72 hours of each other; a story is everything joined by links, so order of arrival plays no part.
  * Every post is in exactly one group. Groups, and the ids in each, are oldest first.
  */

@@ -37,6 +37,11 @@ test('an outlet does not cite itself', () => {
   }
 });
 
+test('an unlisted account is cited by its handle', () => {
+  const { byline } = understood(account('FabrizioRomano', `${TITLE}, as @club_watcher reports.`));
+  assert.deepEqual(byline.cited, { id: 'club-watcher', name: '@club_watcher', nameKo: null });
+});
+
 test('The Athletic is known by its path, and is paywalled', () => {
   const at = (originalUrl) => understood({ title: TITLE, sourceName: 'A Feed', originalUrl });
   const athletic = at('https://www.nytimes.com/athletic/1/arsenal/');

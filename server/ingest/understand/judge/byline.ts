@@ -2,7 +2,7 @@ import type { Byline, Poster } from '@/contract/schemas/news';
 import type { Glossary, Named, Reporter } from '@/server/ingest/glossary/entries';
 import { foldName } from '@/server/ingest/glossary/fold-name';
 import { perGlossary } from '@/server/ingest/glossary/per-glossary';
-import { CITING_AFTER, CITING_BEFORE } from '../lexicon/subjects';
+import { CITED_HANDLE, CITING_AFTER, CITING_BEFORE } from '../lexicon/subjects';
 import type { Gist } from './gist';
 
 export interface Credit {
@@ -48,6 +48,8 @@ function outletAt(url: string, glossary: Glossary): Reporter | undefined {
 }
 
 function citedIn(gist: Gist, own: Poster[]): Poster | null {
+  const isOwn = (name: string): boolean => own.some(({ id }) => id === slugOf(name));
+  const isArticle = gist.reading.post.sourceKind === 'outlet';
   const cited = gist.all
     .flatMap(({ slots }) => slots)
     .flatMap(({ mention, before, after }) => {
@@ -55,9 +57,13 @@ function citedIn(gist: Gist, own: Poster[]): Poster | null {
       const cites = opensPost || CITING_BEFORE.test(before) || CITING_AFTER.test(after);
       return mention.kind === 'reporter' && cites ? mention.reporter : [];
     })
-    .filter((reporter) => own.every(({ id }) => id !== slugOf(reporter.name)));
+    .filter(({ name, outlet }) => !isOwn(name) && !(isArticle && isOwn(outlet ?? '')));
   const best = cited.find(({ kind }) => kind === 'person') ?? cited[0];
-  return best ? listed(best) : null;
+  if (best) return listed(best);
+  const handle = gist.all
+    .map(({ sentence }) => CITED_HANDLE.exec(sentence.text)?.[0])
+    .find(Boolean);
+  return handle && !isOwn(handle) ? unlisted(handle) : null;
 }
 
 function postersOf(

@@ -15,29 +15,29 @@ const THEN_SAID = new RegExp(`^ ${SAYS}\\b`);
 /** Fewer words are a phrase in the reporter's own sentence. */
 const FEWEST_WORDS = 4;
 
+function speakerOf({ text, role, mentions }: Sentence, open: number, close: number): string | null {
+  const people = mentions.filter((mention) => mention.kind === 'person');
+  const after = people.find(({ start, end }) => {
+    const between = text.slice(close, start);
+    return (
+      start >= close &&
+      (SAID_BY.test(between) || (/^,? $/.test(between) && THEN_SAID.test(text.slice(end))))
+    );
+  });
+  if (after) return after.name;
+  // A headline's "X: '…' - Y" may be about X and spoken by anyone.
+  if (role === 'headline' && close < text.length && text.slice(0, open).endsWith(': ')) return null;
+  // In "X on Y: “…”" only the first name can be the speaker.
+  const [first] = people;
+  return first && INTRODUCES.test(text.slice(first.end, open)) ? first.name : null;
+}
+
 function quoteIn(sentence: Sentence): Understanding['quote'] {
   const match = QUOTATION.exec(sentence.text);
   const text = (match?.[1] ?? match?.[2] ?? '').trim().replace(/,$/, '');
   if (!match || text.split(' ').length < FEWEST_WORDS) return null;
-  const close = match.index + match[0].length;
-  for (const mention of sentence.mentions) {
-    if (mention.kind !== 'person') continue;
-    const between = sentence.text.slice(
-      Math.min(mention.end, close),
-      Math.max(match.index, mention.start),
-    );
-    const speaks =
-      mention.end <= match.index
-        ? INTRODUCES.test(between)
-        : mention.start >= close &&
-          (SAID_BY.test(between) ||
-            (/^,? $/.test(between) && THEN_SAID.test(sentence.text.slice(mention.end))));
-    if (speaks) return { sentence, text, speaker: mention.name };
-    // In "X on Y: “…”" only the first name can be the speaker.
-    if (mention.end <= match.index && sentence.text.slice(0, match.index).endsWith(': '))
-      return null;
-  }
-  return null;
+  const speaker = speakerOf(sentence, match.index, match.index + match[0].length);
+  return speaker ? { sentence, text, speaker } : null;
 }
 
 /** The first words in quotation marks whose speaker the same sentence names. */

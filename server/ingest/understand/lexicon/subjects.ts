@@ -58,3 +58,7 @@ export const CITING_AFTER = following(`
   (has |have |is |are )?(first )?(report|reports|reported|reporting|says|claims?|reveals?|revealed|understands?|confirms|called)
   and REPORTER (report|reported|say|claim)
 `);
+
+/** An account that the glossary lacks, credited for a report. */
+export const CITED_HANDLE =
+  /(?<=\b(?:per|via|according to|reported by|revealed by) )@\w+|@\w+(?= (?:has )?(?:reports?|reported|called)\b)/;
