@@ -2,6 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.footballnews';
 
+// The light palette's `ground` and `action`. Expo reads this file without the app's aliases.
+const GROUND = '#F5F6F2';
+const GREEN = '#15803D';
+
 const config: ExpoConfig = {
   name: '풋볼 브리핑',
   slug: 'football-news',
@@ -9,10 +13,24 @@ const config: ExpoConfig = {
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  backgroundColor: GROUND,
   ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleDevelopmentRegion: 'ko' } },
-  android: { package: APP_ID },
-  web: { output: 'single', lang: 'ko' },
-  plugins: [['expo-router', { sitemap: false }], 'expo-font', 'expo-image', 'expo-web-browser'],
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: GREEN },
+  },
+  web: { output: 'single', lang: 'ko', favicon: './assets/favicon.png' },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 120, backgroundColor: GROUND },
+    ],
+    'expo-font',
+    'expo-image',
+    'expo-web-browser',
+  ],
   experiments: { typedRoutes: true, baseUrl: '/app' },
 };
 

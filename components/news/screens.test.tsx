@@ -1,0 +1,131 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
+import { RefreshControl } from 'react-native';
+import FeedTab from '@/app/(tabs)/feed';
+import HomeTab from '@/app/(tabs)/index';
+import IssuePage from '@/app/clusters/[id]';
+import AllIssuesPage from '@/app/issues';
+import NewsPage from '@/app/news/[id]';
+import PosterPage from '@/app/poster/[id]';
+import { aNewsItem, ARSENAL, CHELSEA } from '@/components/testing/news';
+import { answerApi, renderInApp } from '@/components/testing/render';
+import { router } from '@/components/testing/router';
+import { useSavedContent } from '@/hooks/stores/savedContent';
+import { ApiError } from '@/lib/api/client';
+
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+  WebBrowserResultType: { LOCKED: 'locked' },
+}));
+
+const item = aNewsItem();
+const list = (...items) => ({ items, nextCursor: null });
+const issueAt = (rank) => ({
+  id: `issue-${rank}`,
+  titleKo: `${rank}번째 이슈`,
+  itemIds: [item.id],
+  sourceCount: 3,
+  latestAt: item.postedAt,
+  score: 10 - rank,
+  teamIds: item.teamIds,
+  latest: item,
+});
+
+function serve(replies) {
+  answerApi({
+    'GET /health': { status: 'ok', mode: 'sample' },
+    'GET /teams': list(ARSENAL, CHELSEA),
+    'GET /news/newer': { count: 0 },
+    'GET /comments': list(),
+    ...replies,
+  });
+}
+
+beforeEach(() => useSavedContent.setState(useSavedContent.getInitialState()));
+
+describe('the feed', () => {
+  test('a card has its poster and time, opens the original in the app, and opens the item', async () => {
+    serve({ 'GET /news': list(item) });
+    renderInApp(<FeedTab />);
+    expect(await screen.findByText('마라 퀼')).toBeOnTheScreen();
+    expect(screen.getByText(/터치라인 포스트 · 12분\s전/)).toBeOnTheScreen();
+    expect(await screen.findByText(/샘플 데이터/)).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByRole('link', { name: '원문 보기 · touchline.example' }));
+    expect(openBrowserAsync).toHaveBeenCalledWith(item.originalUrl, expect.anything());
+    fireEvent.press(screen.getByText(item.titleKo));
+    expect(router.navigate).toHaveBeenCalledWith({
+      pathname: '/news/[id]',
+      params: { id: item.id },
+    });
+  });
+
+  test('pulling down shows what is new', async () => {
+    serve({ 'GET /news': list(item) });
+    renderInApp(<FeedTab />);
+    await screen.findByText(item.titleKo);
+    serve({ 'GET /news': list(aNewsItem({ id: 'item-2', titleKo: '방금 들어온 소식' }), item) });
+    await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    expect(await screen.findByText('방금 들어온 소식')).toBeOnTheScreen();
+  });
+
+  test('a team with no news says so', async () => {
+    serve({ 'GET /news': ({ team }) => (team ? list() : list(item)) });
+    renderInApp(<FeedTab />);
+    fireEvent.press(await screen.findByRole('radio', { name: '아스날' }));
+    expect(await screen.findByText('아직 이 팀의 소식이 없어요')).toBeOnTheScreen();
+  });
+
+  test('with no server it shows the saved copy and says so', async () => {
+    useSavedContent.setState({ items: [item] });
+    answerApi({});
+    renderInApp(<FeedTab />);
+    expect(await screen.findByText(/저장된 내용/)).toBeOnTheScreen();
+    expect(screen.getByText(item.titleKo)).toBeOnTheScreen();
+  });
+});
+
+describe('an item', () => {
+  test('shows both spellings, each sentence once, and the original on request', async () => {
+    const originalSentences = ['Chelsea have agreed a deal.'];
+    serve({ 'GET /news/item-1': { ...item, originalSentences, story: [] } });
+    renderInApp(<NewsPage />, { id: item.id });
+    expect(await screen.findByText('마라 퀼 Mara Quill')).toBeOnTheScreen();
+    expect(screen.getAllByText(/영입에 합의했다/)).toHaveLength(1);
+    expect(screen.getByText('메디컬은 목요일로 잡혔다.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('이적 단계: 메디컬')).toBeOnTheScreen();
+
+    fireEvent.press(screen.getByText('원문 문장 보기'));
+    expect(screen.getByText(originalSentences[0])).toBeOnTheScreen();
+  });
+
+  test('that was withdrawn says so, and leaves the saved copy', async () => {
+    useSavedContent.setState({ items: [item] });
+    serve({ 'GET /news/item-1': () => Promise.reject(new ApiError('not_found')) });
+    renderInApp(<NewsPage />, { id: item.id });
+    expect(await screen.findByText('내려간 소식이에요')).toBeOnTheScreen();
+    expect(useSavedContent.getState().items).toEqual([]);
+  });
+});
+
+test("a poster's page is headed with both spellings", async () => {
+  serve({ 'GET /news': list(item) });
+  renderInApp(<PosterPage />, { id: 'mara-quill' });
+  expect(await screen.findByText('마라 퀼 (Mara Quill)')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Home', HomeTab, 5],
+  ['All issues', AllIssuesPage, 7],
+])('%s ranks its share of the issues', async (_, Page, shown) => {
+  serve({ 'GET /clusters': list(...[1, 2, 3, 4, 5, 6, 7].map(issueAt)) });
+  renderInApp(<Page />);
+  await waitFor(() => expect(screen.getAllByText(/번째 이슈/)).toHaveLength(shown));
+});
+
+test("an issue shows its summary and each report's poster", async () => {
+  serve({ 'GET /clusters/issue-1': { ...issueAt(1), summaryKo: '합친 요약이다.', items: [item] } });
+  renderInApp(<IssuePage />, { id: 'issue-1' });
+  expect(await screen.findByText('합친 요약이다.')).toBeOnTheScreen();
+  expect(screen.getByText('마라 퀼')).toBeOnTheScreen();
+});
