@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { failureText } from '@/lib/api/client';
 import { showToast } from './stores/toast';
@@ -13,8 +12,14 @@ export interface Loaded<Value> {
   refresh: () => void;
 }
 
+interface Query<Value> {
+  data: Value | undefined;
+  error: Error | null;
+  refetch: () => Promise<{ error: Error | null }>;
+}
+
 /** A query as a screen needs it, with a saved copy to show until the server answers. */
-export function useLoaded<Value>(query: UseQueryResult<Value>, saved?: Value): Loaded<Value> {
+export function useLoaded<Value>(query: Query<Value>, saved?: Value): Loaded<Value> {
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh(): Promise<void> {

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import 'react-native-gesture-handler/jestSetup';
-import { queryClient } from '@/lib/api/queryClient';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -29,14 +28,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The timers that clear unused queries would keep Jest from exiting.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, gcTime: Infinity, retry: false },
-  mutations: { ...mutations, gcTime: Infinity },
-});
-
 beforeEach(async () => {
+  // Loaded here rather than above, so that a test file's own mocks apply to what it imports.
+  const { queryClient } = jest.requireActual('@/lib/api/queryClient');
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  // The timers that clear unused queries would keep Jest from exiting.
+  queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity, retry: false },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
   queryClient.clear();
   await AsyncStorage.clear();
 });
