@@ -1,4 +1,237 @@
+import type { Club, Competition } from '../../glossary/entries';
+import type { Amount, Sentence } from '../reading';
+
+/** A club as a post names it. `entry` is null for one that the glossary lacks. */
+export interface Side {
+  name: string;
+  entry: Club | null;
+}
+
+/** A person, with what the post itself says of them. Korean words come from phrases/vocabulary.ts. */
+export interface Figure {
+  /** Null for "he" or "the Brazil winger", until the post settles who that is. */
+  name: string | null;
+  nameKo?: string;
+  shortKo?: string;
+  club?: Side;
+  formerClub?: Side;
+  countryKo?: string;
+  age?: number;
+  positionKo?: string;
+  /** Set for a manager or an official, and never for a player. */
+  jobKo?: string;
+  /** The glossary's club for them. It may withhold a guess, and is never written. */
+  listedClubId?: string;
+}
+
+export interface Sum {
+  amount: Amount;
+  bound: 'exact' | 'upTo' | 'about' | 'over' | 'initial';
+}
+
+/** Things that are negotiated, and so pass through steps. */
+export type DealKind =
+  | 'move'
+  /** A deal with a player that may be a signing or a renewal. */
+  | 'unclearDeal'
+  | 'contract'
+  | 'appointment'
+  | 'exit'
+  | 'stay'
+  | 'release'
+  | 'recall'
+  | 'sacking'
+  | 'resignation'
+  | 'retirement';
+
+export type Kind =
+  DealKind | 'injury' | 'ban' | 'charge' | 'fine' | 'redCard' | 'death' | 'result' | 'cupDraw';
+
+export type DealStep =
+  | 'linked'
+  | 'monitoring'
+  | 'interest'
+  | 'shortlisted'
+  | 'target'
+  | 'topTarget'
+  | 'joinedRace'
+  | 'inRace'
+  | 'leadingRace'
+  | 'valued'
+  | 'notForSale'
+  | 'requested'
+  | 'enquiry'
+  | 'contact'
+  | 'talks'
+  | 'talksHeld'
+  | 'advancedTalks'
+  | 'bid'
+  | 'bidReceived'
+  | 'bidRejected'
+  | 'bidAccepted'
+  | 'clauseTriggered'
+  | 'agreed'
+  | 'personalTerms'
+  | 'medical'
+  | 'medicalUnderWay'
+  | 'medicalPassed'
+  | 'medicalFailed'
+  | 'done'
+  | 'refused'
+  | 'cooled'
+  | 'withdrew'
+  | 'stalled'
+  | 'inDoubt'
+  | 'collapsed';
+
+export type InjuryStep = 'injured' | 'out' | 'doubtful' | 'surgery' | 'training' | 'back';
+
+/** How a step is held. A claim with no mood states it as fact. */
+export type Mood =
+  | 'set'
+  | 'expected'
+  | 'close'
+  | 'could'
+  | 'preparing'
+  | 'planning'
+  | 'trying'
+  | 'considering'
+  | 'wanting'
+  | 'willing'
+  | 'confident'
+  | 'decided'
+  | 'needed'
+  | NegativeMood;
+
+export const NEGATIVE_MOODS = [
+  'not',
+  'notYet',
+  'willNot',
+  'unlikely',
+  'noPlan',
+  'unwilling',
+  'denied',
+] as const;
+type NegativeMood = (typeof NEGATIVE_MOODS)[number];
+
+export interface DealTerms {
+  fee?: Sum;
+  addOns?: Sum;
+  hasAddOns?: true;
+  /** What the fee could rise to. */
+  ceiling?: Sum;
+  price?: 'free' | 'undisclosed';
+  clubRecord?: true;
+  basis?: 'loan' | 'permanent';
+  loanFee?: Sum;
+  buyClause?: 'option' | 'obligation' | 'none';
+  buyFee?: Sum;
+  releaseClause?: Sum;
+  hasSellOn?: true;
+  sellOnPercent?: number;
+  weeklyWage?: Sum;
+  years?: number;
+  months?: number;
+  seasonLong?: true;
+  untilYear?: number;
+  /** A month, 여름 or 시즌 종료. */
+  untilKo?: string;
+  extraYear?: true;
+  conditionKo?: string;
+  /** The window that the move is for. */
+  windowKo?: string;
+  jobKo?: string;
+  predecessor?: Figure;
+}
+
+export interface Absence {
+  bodyPartKo?: string;
+  harmKo?: string;
+  suspected?: true;
+  /** A length of time or a number of matches, from `count` to `countTo` of `unitKo`. */
+  count?: number;
+  countTo?: number;
+  range?: [number, number];
+  unitKo?: string;
+  countBound?: 'upTo' | 'about' | 'atLeast' | 'further';
+  /** A length with no figure, such as 수주. */
+  spellKo?: string;
+  seasonOver?: true;
+  touchline?: true;
+  offenceKo?: string;
+  fine?: Sum;
+  ageAtDeath?: number;
+}
+
+export interface Match {
+  opponent?: Side;
+  competition?: Competition;
+  /** Goals for and against `club`, once the claim is settled. */
+  score?: [number, number];
+  outcome?: 'won' | 'lost' | 'drew';
+  venue?: 'home' | 'away';
+  ground?: Side;
+  roundKo?: string;
+  comeback?: true;
+  scorers?: Figure[];
+  twoGoals?: Figure;
+  hatTrick?: Figure;
+  winningGoal?: Figure;
+}
+
+/** What the rules can read from a clause. */
+export interface Facts extends DealTerms, Absence, Match {
+  kind?: Kind;
+  step?: DealStep | InjuryStep;
+  mood?: Mood;
+  /** Whose act it is. A `party` is a club that may be buying or selling. */
+  lead?: 'buyer' | 'seller' | 'party' | 'person';
+  /** The clause's subject, where that is a club; otherwise the club that the event is at. */
+  club?: Side;
+  /** Further clubs in the subject. */
+  otherClubs?: Side[];
+  /** The club across the table. */
+  partner?: Side;
+  from?: Side;
+  to?: Side;
+  person?: Figure;
+  otherPeople?: Figure[];
+  /** What the person becomes or stops being: "as Leeds head coach". */
+  role?: Figure;
+  /** Such as 공식 for a bid, or 구두 for an agreement. */
+  bidKo?: string;
+  agreementKo?: string;
+  dayKo?: string;
+  /** The verb ends in -ing, so a one-off act has not happened yet. */
+  ongoing?: true;
+  past?: true;
+  hedged?: true;
+  speaker?: Figure;
+  /** The speaker "says" it, which may be an opinion, and does not "confirm" it. */
+  asserted?: true;
+  announcer?: Side;
+  official?: true;
+  hereWeGo?: true;
+  gossip?: true;
+  /** Named in a label before the clause, as in "Jo Bloggs transfer news:". */
+  topic?: Figure;
+  topicClub?: Side;
+}
+
+/** A clause's facts, with its people and the roles of its clubs settled. */
+export interface Claim extends Facts {
+  kind: Kind;
+}
+
 /** One thing that happened, read from a post. */
 export interface NewsEvent {
-  kind: string;
+  /** The post's main point, holding every term that the post gives for it. */
+  main: Claim;
+  /** Other steps of the same story, such as a medical that is booked. */
+  further: Claim[];
+  sentences: Sentence[];
+}
+
+export function isNegative({ mood }: Facts): boolean {
+  return NEGATIVE_MOODS.some((negative) => negative === mood);
 }

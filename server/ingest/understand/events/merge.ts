@@ -1,0 +1,131 @@
+import { isNegative, type Claim, type Facts } from './event';
+import { differ, sameSide } from './settle';
+
+type Field = keyof Facts;
+
+/** Facts that only make sense together. A group is taken whole from one clause. */
+const PRICE: Field[] = ['fee', 'addOns', 'hasAddOns', 'ceiling', 'price'];
+const TIME_OUT: Field[] = [
+  'count',
+  'countTo',
+  'range',
+  'unitKo',
+  'countBound',
+  'spellKo',
+  'seasonOver',
+  'untilKo',
+  'untilYear',
+  'competition',
+  'roundKo',
+  'opponent',
+];
+const singly = (...fields: Field[]): Field[][] => fields.map((field) => [field]);
+
+const DEAL_GROUPS: Field[][] = [
+  ['buyClause', 'buyFee'],
+  ['hasSellOn', 'sellOnPercent'],
+  ['years', 'months', 'seasonLong'],
+  ['untilYear', 'untilKo'],
+  ...singly('basis', 'clubRecord', 'loanFee', 'releaseClause', 'weeklyWage', 'extraYear'),
+  ...singly('conditionKo', 'windowKo', 'jobKo', 'predecessor'),
+];
+const HARM: Field[] = ['bodyPartKo', 'harmKo', 'suspected'];
+const MATCH_GROUPS = singly(
+  'competition',
+  'roundKo',
+  'scorers',
+  'twoGoals',
+  'hatTrick',
+  'winningGoal',
+);
+
+const holds = (facts: Facts, group: Field[]): boolean =>
+  group.some((field) => facts[field] !== undefined);
+
+function take(main: Claim, other: Facts, group: Field[]): Claim {
+  return { ...main, ...Object.fromEntries(group.map((field) => [field, other[field]])) };
+}
+
+/** Takes each group that `main` lacks, or that `other` repeats with more in it. */
+function fill(main: Claim, other: Facts, groups: Field[][]): Claim {
+  const extendsMain = (group: Field[]): boolean =>
+    group.every((field) => main[field] === undefined || main[field] === other[field]);
+  return groups.reduce(
+    (claim, group) =>
+      holds(other, group) && extendsMain(group) ? take(claim, other, group) : claim,
+    main,
+  );
+}
+
+/** Steps at which a sum is the price of the deal, and not a bid or a valuation. */
+const PRICED_STEPS = new Set<Facts['step']>([
+  'agreed',
+  'done',
+  'bidAccepted',
+  'clauseTriggered',
+  'personalTerms',
+  'medical',
+  'medicalUnderWay',
+  'medicalPassed',
+]);
+
+function mergeDeal(main: Claim, other: Facts): Claim {
+  const bothPriced = PRICED_STEPS.has(main.step) && (!other.step || PRICED_STEPS.has(other.step));
+  const sameStep = main.step === other.step;
+  const { basis } = other;
+  if (isNegative(other) !== isNegative(main)) return main;
+  if (!bothPriced && !sameStep) return basis ? fill(main, { basis }, [['basis']]) : main;
+  const merged = fill(main, other, DEAL_GROUPS);
+  // A headline rounds the fee and adds the add-ons in, so the body's breakdown replaces it.
+  const fuller = other.fee && (other.hasAddOns ?? other.ceiling) && !main.addOns;
+  const priced = !holds(main, PRICE) || fuller ? take(merged, other, PRICE) : merged;
+  return sameStep ? fill(priced, other, singly('bidKo', 'agreementKo')) : priced;
+}
+
+function mergeInjury(main: Claim, other: Facts): Claim {
+  const vague =
+    !main.bodyPartKo || (main.bodyPartKo === other.bodyPartKo && main.harmKo === '부상');
+  const hurt = vague && holds(other, HARM) ? take(main, other, HARM) : main;
+  if (other.step !== 'out' || isNegative(other) || isNegative(main)) return hurt;
+  const open = main.step === 'injured' || (main.step === 'out' && !holds(main, TIME_OUT));
+  if (open) return take(hurt, other, ['step', 'mood', ...TIME_OUT]);
+  return main.step === 'out' ? fill(hurt, other, [['mood']]) : hurt;
+}
+
+function mergeResult(main: Claim, other: Facts): Claim {
+  if (!other.club) return fill(main, other, MATCH_GROUPS);
+  const flipped = sameSide(other.club, main.opponent) || sameSide(other.opponent, main.club);
+  const [club, opponent] = flipped ? [other.opponent, other.club] : [other.club, other.opponent];
+  const score = other.score && flipped ? ([other.score[1], other.score[0]] as const) : other.score;
+  const outcome = flipped ? OPPOSITE[other.outcome ?? 'drew'] : other.outcome;
+  const anotherMatch =
+    differ(club, main.club) ||
+    differ(opponent, main.opponent) ||
+    outcome !== main.outcome ||
+    (score && main.score && String(score) !== String(main.score));
+  if (anotherMatch) return main;
+  const comeback = flipped ? undefined : other.comeback;
+  const told: Facts = { ...other, opponent, comeback, score: score && [...score] };
+  return fill(main, told, [...MATCH_GROUPS, ...singly('opponent', 'score', 'comeback')]);
+}
+const OPPOSITE = { won: 'lost', lost: 'won', drew: 'drew' } as const;
+
+/** Adds what another clause about the same event says. Where they disagree, the first one stands. */
+export function merge(main: Claim, other: Facts): Claim {
+  switch (main.kind) {
+    case 'result':
+      return mergeResult(main, other);
+    case 'injury':
+      return mergeInjury(main, other);
+    case 'ban':
+    case 'charge':
+    case 'fine':
+    case 'death':
+      return fill(main, other, singly('offenceKo', 'fine', 'ageAtDeath'));
+    case 'redCard':
+    case 'cupDraw':
+      return main;
+    default:
+      return mergeDeal(main, other);
+  }
+}

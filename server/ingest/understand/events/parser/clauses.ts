@@ -1,0 +1,104 @@
+import type { Sentence } from '@/server/ingest/understand/reading';
+import type { Facts } from '../event';
+import { GRAMMAR } from '../phrases';
+import { REVERSING_WORDS, UNSETTLING_WORDS } from '../phrases/surroundings';
+import { foldNames } from './fold';
+import { parserOf, type Parse } from './grammar';
+import { END, tokenize, type Token } from './tokens';
+
+export interface Clause extends Parse {
+  start: number;
+}
+
+export interface ParsedSentence {
+  sentence: Sentence;
+  tokens: Token[];
+  /** What a label before the news says, or the whole sentence where it is only a label. */
+  label: Facts;
+  onlyLabel: boolean;
+  /** The first one opens the sentence. Reading stops at the first words that no rule covers. */
+  clauses: Clause[];
+  /** The unread rest may take back what the clauses say. */
+  contested: boolean;
+}
+
+/** Real news sentences are well under these. Longer ones are left to the model. */
+const MOST_CHARACTERS = 500;
+const MOST_TOKENS = 90;
+
+type Parser = ReturnType<typeof parserOf>;
+
+const factCount = ({ facts }: Parse): number => Object.keys(facts).length;
+
+/** The longest reading that ends where a clause may end; of equals, the one that says most. */
+function statementAt(parse: Parser, tokens: readonly Token[], start: number): Clause | undefined {
+  const mayEnd = ({ end }: Parse): boolean =>
+    tokens[end]?.key === END ||
+    parse('background', end).length > 0 ||
+    parse('joint', end).some((joint) => parse('statement', joint.end).length > 0);
+  const best = parse('statement', start)
+    .toSorted((a, b) => b.end - a.end || factCount(b) - factCount(a))
+    .find(mayEnd);
+  return best && { ...best, start };
+}
+
+/** "X passes medical and signs for Leeds": the second verb takes the first one's subject and mood. */
+function withSharedSubject(
+  tokens: readonly Token[],
+  first: Clause,
+  at: number,
+): Clause | undefined {
+  const subject = tokens[first.start];
+  if (!subject || tokens[at - 1]?.key !== 'and' || tokens[at]?.type !== 'word') return undefined;
+  const joined = [subject, ...tokens.slice(at)];
+  const clause = statementAt(parserOf(GRAMMAR, joined), joined, 0);
+  if (!clause) return undefined;
+  const facts = { ...clause.facts, mood: clause.facts.mood ?? first.facts.mood };
+  return { start: at, end: clause.end + at - 1, facts };
+}
+
+function clausesFrom(parse: Parser, tokens: readonly Token[], first: Clause): Clause[] {
+  const clauses = [first];
+  for (let last: Clause | undefined = first; last;) {
+    last = parse('joint', last.end)
+      .map(({ end }) => statementAt(parse, tokens, end) ?? withSharedSubject(tokens, first, end))
+      .find(Boolean);
+    if (last) clauses.push(last);
+  }
+  return clauses;
+}
+
+/** A hedge at the end of a sentence covers all of it, even past words that were cut. */
+function hedgesAfter(parse: Parser, tokens: readonly Token[], from: number): Facts {
+  const found = tokens.flatMap((_, at) => (at < from ? [] : parse('source', at)));
+  return {
+    ...(found.some(({ facts }) => facts.hedged) && { hedged: true }),
+    ...(found.some(({ facts }) => facts.gossip) && { gossip: true }),
+  };
+}
+
+export function parseSentence(sentence: Sentence): ParsedSentence {
+  const tooLong = sentence.text.length > MOST_CHARACTERS;
+  const tokens = tooLong ? [] : foldNames(tokenize(sentence));
+  const unread = { sentence, tokens, label: {}, onlyLabel: false, clauses: [], contested: false };
+  if (tokens.length > MOST_TOKENS) return unread;
+
+  const parse = parserOf(GRAMMAR, tokens);
+  const openings = [{ end: 0, facts: {} }, ...parse('opening', 0)].sort((a, b) => b.end - a.end);
+  const [longest] = openings as [Parse];
+  if (longest.end >= tokens.length - 1) return { ...unread, label: longest.facts, onlyLabel: true };
+  const labelled = { ...unread, label: longest.facts };
+  if (tokens.some(({ key }) => key === '?')) return labelled;
+
+  for (const opening of openings) {
+    const first = statementAt(parse, tokens, opening.end);
+    if (!first) continue;
+    const clauses = clausesFrom(parse, tokens, first);
+    const rest = tokens.slice(clauses.at(-1)?.end);
+    if (rest.some(({ key }) => UNSETTLING_WORDS.has(key))) return labelled;
+    const label = { ...opening.facts, ...hedgesAfter(parse, tokens, first.end) };
+    const contested = rest.some(({ key }) => REVERSING_WORDS.has(key));
+    return { ...unread, label, clauses, contested };
+  }
+  return labelled;
+}

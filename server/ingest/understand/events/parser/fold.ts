@@ -1,0 +1,150 @@
+import type { Figure, Side, Sum } from '../event';
+import { BOUNDS, CLUB_WORDS, DESCRIPTIONS, ROLES } from '../phrases/vocabulary';
+import { phraseAt, typed, type Token } from './tokens';
+
+/** A token that stands for the next `length` tokens. */
+type Fold = { token: Token; length: number } | null;
+type Folder = (tokens: readonly Token[], at: number) => Fold;
+
+const LONGEST_DESCRIPTION = 16;
+const LONGEST_ASIDE = 20;
+
+const keysAt = (tokens: readonly Token[], at: number, count: number): string =>
+  tokens
+    .slice(at, at + count)
+    .map((token) => token.key)
+    .join(' ');
+
+/** "Over" is a bound in "a fee over £9m", and not in "talks over £9m move". */
+const BEFORE_OVER = new Set(['fee', 'worth', 'for', 'of', 'package', 'be', 'earn', 'pay']);
+
+/** "Up to €70m (£60m)" is one sum. */
+const foldSum: Folder = (tokens, at) => {
+  if (tokens[at]?.key === 'over' && !BEFORE_OVER.has(tokens[at - 1]?.key ?? '')) return null;
+  const lead = phraseAt(tokens, at, BOUNDS);
+  const money = tokens[at + (lead?.length ?? 0)];
+  if (money?.type !== 'MONEY') return null;
+  let length = (lead?.length ?? 0) + 1;
+  if (keysAt(tokens, at + length, 3) === '( MONEY )') length += 3;
+  else if (keysAt(tokens, at + length, 2) === '/ MONEY') length += 2;
+  const bound = lead?.entry ?? 'exact';
+  const sum: Sum = { amount: money.value.amount, bound: bound === 'ceiling' ? 'upTo' : bound };
+  return { token: typed(bound === 'ceiling' ? 'CEILING' : 'MONEY', sum), length };
+};
+
+/** "Turkish giants Galatasaray" is one club. The words before it also mark an unlisted name as one. */
+const foldClub: Folder = (tokens, at) => {
+  let end = at;
+  let described = false;
+  for (; end < at + LONGEST_DESCRIPTION; end += 1) {
+    const token = tokens[end];
+    const kind = token && CLUB_WORDS.get(token.key);
+    if (token?.type === 'CLUB' && described) return { token, length: end - at + 1 };
+    const unlisted = token?.type === 'PERSON' && !token.value.nameKo && token.value.name;
+    if (unlisted && described && end - at > 1) {
+      return { token: typed('CLUB', { name: unlisted, entry: null }), length: end - at + 1 };
+    }
+    if (!kind || (end === at && token.key === 'club')) return null;
+    described = kind === 'last';
+  }
+  return null;
+};
+
+function ageAt(tokens: readonly Token[], at: number): { age: number; length: number } | null {
+  const token = tokens[at];
+  if (token?.type !== 'NUMBER') return null;
+  if (['yo', 'y/o'].includes(keysAt(tokens, at + 1, 1))) return { age: token.value, length: 2 };
+  const spelled = ['year old', 'years old'].includes(keysAt(tokens, at + 1, 2));
+  return spelled ? { age: token.value, length: 3 } : null;
+}
+
+/** The length of ", 23," or ", who left in May," after a name. */
+function asideLength(tokens: readonly Token[], at: number): number {
+  if (keysAt(tokens, at, 3) === ', NUMBER ,' || keysAt(tokens, at, 3) === '( NUMBER )') return 3;
+  const mark = keysAt(tokens, at, 2) === ', who' ? ',' : tokens[at]?.key === '-' ? '-' : null;
+  const close = tokens.slice(at + 1, at + LONGEST_ASIDE).findIndex(({ key }) => key === mark);
+  const resumes = ['is', 'has', 'will'].includes(keysAt(tokens, at + close + 2, 1));
+  return close > 0 && resumes ? close + 2 : 0;
+}
+
+const JOINED_BY_AND = new Set(['CLUB', 'COUNTRY', 'former', 'ex']);
+
+/** "Former Leeds and Wales goalkeeper X" is one person, and "the Wales goalkeeper" one role. */
+const foldPerson: Folder = (tokens, at) => {
+  const figure: Figure = { name: null };
+  const clubs: Side[] = [];
+  let former = false;
+  /** A club or country describes a person only through a possessive or a role after it. */
+  let dangling = false;
+  let best: Fold = null;
+  const described = (): Figure => ({ ...figure, ...(clubs.length === 1 && { club: clubs[0] }) });
+
+  for (let end = at; end < at + LONGEST_DESCRIPTION;) {
+    const token = tokens[end];
+    if (!token) break;
+    const before = end > at ? tokens[end - 1]?.key : undefined;
+    if (token.type === 'PERSON') {
+      if (dangling) break;
+      const person = { ...token.value, ...described(), name: token.value.name };
+      if (figure.positionKo) delete person.jobKo;
+      return {
+        token: typed('PERSON', person),
+        length: end - at + 1 + asideLength(tokens, end + 1),
+      };
+    }
+    const role = phraseAt(tokens, end, ROLES);
+    const age = ageAt(tokens, end);
+    let length = 1;
+    if (role ?? age) {
+      Object.assign(figure, role?.entry ?? { age: age?.age });
+      length = role?.length ?? age?.length ?? 1;
+      dangling = false;
+      best = { token: typed('ROLE', described()), length: end + length - at };
+    } else if (token.type === 'CLUB') {
+      if (before === 'CLUB' || (best && before !== 'and' && !former && !figure.age)) break;
+      if (former) figure.formerClub ??= token.value;
+      else clubs.push(token.value);
+      dangling = true;
+    } else if (token.type === 'COUNTRY') figure.countryKo ??= token.value;
+    else if (token.key === 'former' || token.key === 'ex') former = true;
+    else if (token.key === "'s" && (before === 'CLUB' || before === 'COUNTRY')) dangling = false;
+    else if (token.key === 'and') {
+      const joins = JOINED_BY_AND.has(tokens[end + 1]?.key ?? '');
+      if (!joins || (before !== 'CLUB' && before !== 'COUNTRY')) break;
+      // "Leeds and Hull striker X" may be a club, and then another club's striker.
+      if (!former && before === 'CLUB' && tokens[end + 1]?.type === 'CLUB') break;
+    } else {
+      length = phraseAt(tokens, end, DESCRIPTIONS)?.length ?? 0;
+      if (length === 0) break;
+    }
+    end += length;
+  }
+  return best;
+};
+
+/** "Four and a half" is one number. */
+const foldHalf: Folder = (tokens, at) => {
+  const token = tokens[at];
+  if (token?.type !== 'NUMBER' || keysAt(tokens, at + 1, 2) !== 'and half') return null;
+  return { token: typed('NUMBER', token.value + 0.5), length: 3 };
+};
+
+const foldPronoun: Folder = (tokens, at) =>
+  ['he', 'him'].includes(keysAt(tokens, at, 1))
+    ? { token: typed('ROLE', { name: null }), length: 1 }
+    : null;
+
+function foldWith(tokens: readonly Token[], folder: Folder): Token[] {
+  const folded: Token[] = [];
+  for (let at = 0; at < tokens.length;) {
+    const fold = folder(tokens, at);
+    folded.push(fold?.token ?? (tokens[at] as Token));
+    at += fold?.length ?? 1;
+  }
+  return folded;
+}
+
+/** Makes one token of each sum, club and person, with the words that describe it. */
+export function foldNames(tokens: Token[]): Token[] {
+  return [foldHalf, foldSum, foldClub, foldPerson, foldPronoun].reduce(foldWith, tokens);
+}

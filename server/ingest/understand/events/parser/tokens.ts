@@ -1,0 +1,139 @@
+import type { Competition } from '@/server/ingest/glossary/entries';
+import type { Mention, Sentence } from '@/server/ingest/understand/reading';
+import type { Figure, Side, Sum } from '../event';
+import { NUMBER_WORDS, SILENT_WORDS, TIME_UNITS } from '../phrases/vocabulary';
+
+interface TokenValues {
+  CLUB: Side;
+  PERSON: Figure;
+  /** A person described but not named. */
+  ROLE: Figure;
+  COUNTRY: string;
+  COMPETITION: Competition;
+  OUTLET: null;
+  MONEY: Sum;
+  /** "Could rise to £60m". */
+  CEILING: Sum;
+  NUMBER: number;
+  YEAR: number;
+  /** Two small numbers around a dash: a score or a range. */
+  PAIR: [number, number];
+  SEASON: null;
+}
+export type TokenType = keyof TokenValues;
+
+export type Token =
+  | { [T in TokenType]: { type: T; key: T; value: TokenValues[T] } }[TokenType]
+  /** `key` is the word in lower case, or the punctuation mark. */
+  | { type: 'word'; key: string; value: string };
+
+export function typed<T extends TokenType>(type: T, value: TokenValues[T]): Token {
+  return { type, key: type, value } as Token;
+}
+
+const word = (key: string, value = key): Token => ({ type: 'word', key, value });
+
+/** The last token of every sentence. */
+export const END = '.';
+
+const PIECE =
+  /(?<season>20\d\d[-/–]\d\d(?:\d\d)?\b)|(?<pair>\b\d\d?[-–]\d\d?\b)|\d+(?:[.,]\d+)*(?:(?:st|nd|rd|th)\b)?|[@#]\w+|n't|'s\b|y\/o|\p{L}+?(?=n't)|[\p{L}\p{M}]+|(?<=\s)[-–—](?=\s)|[–—]|\.{2,}|[,;:!?…|()"'%+&~/]/gu;
+
+const SPELLINGS: Record<string, string> = {
+  "n't": 'not',
+  wo: 'will',
+  '&': 'and',
+  '–': '-',
+  '—': '-',
+  '|': '-',
+  '…': '-',
+  '...': '-',
+  '..': '-',
+};
+
+function pieceToken({ 0: text, groups }: RegExpExecArray): Token {
+  const lower = text.toLowerCase();
+  if (groups?.season) return typed('SEASON', null);
+  if (groups?.pair) return typed('PAIR', text.split(/[-–]/).map(Number) as [number, number]);
+  if (/^(19|20)\d\d$/.test(text)) return typed('YEAR', Number(text));
+  if (/^\d+(\.\d+)?$/.test(text)) return typed('NUMBER', Number(text));
+  if (NUMBER_WORDS.includes(lower)) return typed('NUMBER', NUMBER_WORDS.indexOf(lower) + 1);
+  if (text.startsWith('@')) return typed('OUTLET', null);
+  return word(Object.hasOwn(SPELLINGS, lower) ? (SPELLINGS[lower] ?? lower) : lower, text);
+}
+
+function plainTokens(text: string, afterName: boolean): Token[] {
+  // After a name, a lone "s" or apostrophe is a possessive: Brightons, Wolves'.
+  const marked = afterName ? text.replace(/^(?:s|')(?=\s)/, "'s") : text;
+  return [...marked.matchAll(PIECE)].map(pieceToken);
+}
+
+function mentionTokens(mention: Mention, text: string): Token[] {
+  const possessive = /'s?$/.test(text) ? [word("'s")] : [];
+  switch (mention.kind) {
+    case 'club': {
+      const { club } = mention;
+      const lostApostrophe = [club.name, ...club.aliases].some((name) => `${name}s` === text);
+      const side = typed('CLUB', { name: club.name, entry: club });
+      return [side, ...(lostApostrophe ? [word("'s")] : possessive)];
+    }
+    case 'person': {
+      const { name, entry } = mention;
+      const known = entry && {
+        nameKo: entry.nameKo,
+        shortKo: entry.shortKo,
+        listedClubId: entry.clubId ?? undefined,
+        ...(entry.role === 'manager' && { jobKo: '감독' }),
+      };
+      return [typed('PERSON', { name, ...known }), ...possessive];
+    }
+    case 'country':
+      return [typed('COUNTRY', mention.country.shortKo), ...possessive];
+    case 'competition':
+      return [typed('COMPETITION', mention.competition)];
+    case 'reporter':
+      return [typed('OUTLET', null)];
+    case 'amount':
+      return [typed('MONEY', { amount: mention.amount, bound: 'exact' })];
+  }
+}
+
+/** "A month" is one month. Other articles, and adverbs that change no fact, go. */
+function withoutSilentWords(tokens: Token[]): Token[] {
+  return tokens.flatMap((token, index) => {
+    const counted = token.key === 'a' && TIME_UNITS.has(tokens[index + 1]?.key ?? '');
+    if (counted) return [typed('NUMBER', 1)];
+    return SILENT_WORDS.has(token.key) ? [] : [token];
+  });
+}
+
+/** The sentence as words, marks, numbers and names. Hyphens inside a word split it. */
+export function tokenize({ text: original, mentions }: Sentence): Token[] {
+  const text = original.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+  const tokens: Token[] = [];
+  let position = 0;
+  for (const mention of mentions) {
+    tokens.push(...plainTokens(text.slice(position, mention.start), position > 0));
+    tokens.push(...mentionTokens(mention, text.slice(mention.start, mention.end)));
+    position = mention.end;
+  }
+  tokens.push(...plainTokens(text.slice(position), position > 0));
+  return [...withoutSilentWords(tokens), word(END)];
+}
+
+/** How many tokens the longest of these phrases covers at `at`, with its entry. */
+export function phraseAt<T>(
+  tokens: readonly Token[],
+  at: number,
+  phrases: ReadonlyMap<string, T>,
+): { length: number; entry: T } | null {
+  let found = null;
+  let text = '';
+  for (const [index, token] of tokens.slice(at, at + LONGEST_PHRASE).entries()) {
+    text = index === 0 ? token.key : `${text} ${token.key}`;
+    const entry = phrases.get(text);
+    if (entry !== undefined) found = { length: index + 1, entry };
+  }
+  return found;
+}
+const LONGEST_PHRASE = 5;

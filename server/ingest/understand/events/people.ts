@@ -1,0 +1,32 @@
+import type { Facts, Figure } from './event';
+import type { ParsedSentence } from './parser/clauses';
+import type { Token } from './parser/tokens';
+import { differ } from './settle';
+
+export const peopleIn = (tokens: readonly Token[]): Figure[] =>
+  tokens.flatMap((token) => (token.type === 'PERSON' ? token.value : []));
+
+/** Whether "the Brazil winger" or "he" can be this person. */
+export function canBe(role: Figure, person: Figure): boolean {
+  if (role.name !== null) return role.name === person.name;
+  if (differ(role.club, person.club)) return false;
+  if (role.positionKo && person.jobKo) return false;
+  if (role.jobKo && person.positionKo) return false;
+  return !role.countryKo || !person.countryKo || role.countryKo === person.countryKo;
+}
+
+/** The person with everything that the post says of them. Two clubs for them cancel out. */
+export function describe(person: Figure, sentences: ParsedSentence[], roles: Figure[]): Figure {
+  const named = sentences.flatMap(({ tokens }) => peopleIn(tokens));
+  const figures = [person, ...roles, ...named.filter(({ name }) => name === person.name)];
+  const whole: Figure = Object.assign({}, ...figures.toReversed());
+  const club = figures.some((figure) => differ(figure.club, whole.club)) ? undefined : whole.club;
+  return { ...whole, club, jobKo: whole.positionKo ? undefined : whole.jobKo };
+}
+
+/** Whom the clause is about, where it names or describes somebody. */
+export function personOf(facts: Facts, topic: Figure | undefined): Figure | undefined {
+  const { person } = facts;
+  if (!person || person.name !== null) return person;
+  return topic && canBe(person, topic) ? { ...person, ...topic } : undefined;
+}

@@ -1,0 +1,145 @@
+import type { Phrases } from '../parser/pattern';
+import { DAYS, koreanRules, MONTHS } from './vocabulary';
+
+/** What every subject shares: who acts, how certain it is, when, and who says so. */
+export const common: Phrases = {
+  statement: ['<report>? <clause> <source>*', '<fragment> <source>*', '<source> <source>*'],
+
+  /** A label before the news, such as "Jo Bloggs transfer news:" or "EXCL |". */
+  opening: [
+    '<label> (,? <label>)* (:|-|!|,|.) <teller>?',
+    '<label>* <subjectLabel> <label>* (:|-) (<label> (:|-))?',
+    '<teller>',
+    'more on (<subjectLabel>|<label>|and)* (story|deal)? (revealed earlier? today)? (.|:)',
+    ['football? (gossip|transfer rumours) :', { gossip: true, hedged: true }],
+    ['official (and|,)? confirmed', { official: true }],
+  ],
+  label: [
+    'excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more',
+    'transfer|transfers|football|injury|contract|ROLE|report|reports|sources|YEAR|deadline day',
+    ['official', { official: true }],
+    ['here we go', { hereWeGo: true }],
+    ['gossip|(paper|papers) talk|rumours', { gossip: true, hedged: true }],
+  ],
+  subjectLabel: [
+    'PERSON:topic ((to|and) CLUB)?',
+    'CLUB:topicClub',
+    'CLUB (v|vs) CLUB',
+    'COMPETITION:competition',
+  ],
+  teller: ['excl|exclusive|breaking', ['understand', { hedged: true }]],
+
+  report: [
+    ['CLUB:announcer <aux> can? <pleased>? (confirm~|announce~|say~) that?', { official: true }],
+    'PERSON:speaker <aux> (confirm~|reveal~|announce~) that?',
+    ['PERSON:speaker <aux> (say~|insist~|admit~) that?', { asserted: true }],
+    [
+      '(OUTLET news? (understands|has been told|reports)|sources say|it is understood) that?',
+      { hedged: true },
+    ],
+    ['according to (OUTLET|reports) ,?', { hedged: true }],
+    'meanwhile ,?',
+  ],
+  pleased: ['(delighted|pleased|thrilled|excited|proud|happy) to'],
+  source: [
+    ['(,|-|!)? here we go', { hereWeGo: true }],
+    '(,|-)? (done deal|all done|(exclusive? story|plan) confirmed|as (expected|planned))',
+    ',? as exclusively? (revealed|reported) (earlier? today|earlier|yesterday|last week)?',
+    ',? as OUTLET (and? OUTLET)* (reports|report|reported|called|revealed)',
+    ',? (via|per|with|after|post)? OUTLET (and? OUTLET)*',
+    [
+      ',? (OUTLET news? (understands|has been told)|according to (OUTLET|reports)|sources say)',
+      { hedged: true },
+    ],
+    [', it has been confirmed to OUTLET news?', { hedged: true }],
+    ['- (report|reports|sources)', { hedged: true }],
+    ['-? (paper|papers) talk', { gossip: true, hedged: true }],
+    [', CLUB:announcer (have|has)? (confirm~|announce~)', { official: true }],
+    ', (PERSON:speaker has? (confirm~|reveal~)|(confirms|reveals) PERSON:speaker)',
+    [', (PERSON:speaker says|says PERSON:speaker)', { asserted: true }],
+  ],
+
+  clubs: ['CLUB:club ((, CLUB:otherClubs)* ,? and CLUB:otherClubs)? all?', 'they|we|club'],
+  who: ['PERSON:person', 'ROLE:person'],
+  people: ['<who> ((, PERSON:otherPeople)* and PERSON:otherPeople)?'],
+  /** "Leeds target X" and "Leeds-bound X" are just X. */
+  subject: ['(CLUB (and CLUB)? (target|linked|bound))? <people> ,?'],
+
+  aux: ['(has|have)? (is|are|been|remain|remains|continue~ to)?'],
+  mood: ['<aux> <hedge>? (<wrapper> (be|have)?)?'],
+  hedge: [
+    ['(reportedly|apparently) <aux>', { hedged: true }],
+    [
+      '(understood|believed|said|thought|reported|appear|appears) to (be|have been?)?',
+      { hedged: true },
+    ],
+  ],
+  wrapper: [
+    [
+      'will|to|gonna|(all? set|poised|due|about|going|scheduled|primed|on course) (to|for)',
+      { mood: 'set' },
+    ],
+    [
+      '(expected|likely|(look|looks) (set|likely)|tipped|expect~) to|will likely|is likely to',
+      { mood: 'expected' },
+    ],
+    ['(look|looks) set for', { mood: 'expected' }],
+    [
+      '(close|closer|(move~|edge~|get~) (close|closer)) to|on (verge|brink) of|near~',
+      { mood: 'close' },
+    ],
+    [
+      'close~ in on|closing on|(in process of|working to)? (finalising|finalizing)',
+      { mood: 'close' },
+    ],
+    ['could|may|might', { mood: 'could' }],
+    [
+      '(ready|preparing|prepare|prepares) to|prepare|prepares|preparing|readying|line~ up',
+      { mood: 'preparing' },
+    ],
+    ['(plan|plans|planning|intend|intends) to?', { mood: 'planning' }],
+    [
+      '(looking|look|looks|trying|pushing|push|working|aiming|aim|seeking|attempting|racing) (to|for|on)',
+      { mood: 'trying' },
+    ],
+    ['plot|plots|plotting', { mood: 'trying' }],
+    [
+      'consider|considers|considering|weigh~ up?|explore|explores|exploring|mull~ over?',
+      { mood: 'considering' },
+    ],
+    [
+      '(want|wants|hope|hopes|hoping|keen|eager|determined|desperate|would like) to',
+      { mood: 'wanting' },
+    ],
+    ['(willing|prepared|open|happy) to|open~ (door|doors) to', { mood: 'willing' }],
+    ['confident (of|to|they (will|can))', { mood: 'confident' }],
+    ['(decide~|choose~|opt~) to', { mood: 'decided' }],
+    ['((do|does|did)? not|never) been?', { mood: 'not' }],
+    ['not yet been?|yet to', { mood: 'notYet' }],
+    ['will not|not going to|(decide~|opt~) (not to|against)', { mood: 'willNot' }],
+    ['(unlikely|not (expected|likely)) to', { mood: 'unlikely' }],
+    [
+      '(do|does)? not (plan|planning|intend|looking) to|no (plan|plans|intention) (to|of)|rule~ out',
+      { mood: 'noPlan' },
+    ],
+    ['((do|does) not want|reluctant|unwilling|not (willing|prepared)) to', { mood: 'unwilling' }],
+  ],
+
+  day: koreanRules('dayKo', {
+    ...DAYS,
+    'this week': '이번 주',
+    'next week': '다음 주',
+    '(this|at|over) weekend': '이번 주말',
+    '(in|within) next (hours|days)|in coming (hours|days)|soon|shortly|imminently': '곧',
+  }),
+  when: ['(on|for|later|earlier)? <day> (morning|afternoon|evening|night)?'],
+  untilMonth: koreanRules('untilKo', { ...MONTHS, summer: '여름' }),
+  until: [
+    '(until|till|through|to) (<untilMonth> of?)? YEAR:untilYear',
+    'until <untilMonth>',
+    [
+      '(until end|for (rest|remainder)) of (this|SEASON)? (season|campaign)',
+      { untilKo: '시즌 종료' },
+    ],
+  ],
+};

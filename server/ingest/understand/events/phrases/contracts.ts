@@ -1,0 +1,63 @@
+import type { Phrases } from '../parser/pattern';
+
+const CLUB_RENEWS = { kind: 'contract', lead: 'party' } as const;
+const PERSON_RENEWS = { kind: 'contract', lead: 'person' } as const;
+
+/** Renewals. "New" or "extension" must be there: a bare contract may be a signing. */
+export const contracts: Phrases = {
+  contractWord: [
+    '<length>|long term|improved|bumper|lucrative|CLUB:club|MONEY:weeklyWage (per|NUMBER) week',
+  ],
+  newContract: [
+    '(new|improved|fresh) <contractWord>* (contract|deal|terms) (offer|proposal)?',
+    '<contractWord>* (contract|deal)? (extension|renewal)',
+  ],
+  atClub: ['(at|with|from|to (stay|remain) (at|with)) (CLUB:club|club)'],
+
+  aim: [
+    ['<newContract> (with|for) <who>', CLUB_RENEWS],
+    ['<who> <newContract>', CLUB_RENEWS],
+    [
+      "(extend|extending|renew|renewing) (<who> 's? (contract|deal|stay)|contract of <who>)",
+      CLUB_RENEWS,
+    ],
+  ],
+  act: [
+    ["(extend~|renew~) (<who> 's? (contract|deal|stay)|contract of <who>)", CLUB_RENEWS],
+    ['(hand~|give~|reward~|tie~ down?|sign~) <who> down? (with|to)? <newContract>', CLUB_RENEWS],
+  ],
+  wish: [['(sign|signing)? <newContract> <atClub>?', PERSON_RENEWS]],
+  ownAct: [
+    [
+      '(sign~|pen~|handed|given|commit~ to|put pen to paper on) <newContract> <atClub>?',
+      PERSON_RENEWS,
+    ],
+    ['(extend~|renew~) CLUB:club? (contract|deal|stay) <atClub>?', PERSON_RENEWS],
+  ],
+  clause: [
+    [
+      '<clubs> <mood> <sharedProgress> with <who> (over|on|about|for) <newContract> <atClub>? <term>*',
+      CLUB_RENEWS,
+    ],
+    [
+      '<clubs> <mood> (offer|offers|offering) <who> <newContract> <term>*',
+      { ...CLUB_RENEWS, step: 'bid' },
+    ],
+    [
+      '<clubs> <mood> (open~|begin~|start~|hold|resume~|in) contract <talksNoun> with <who> <term>*',
+      { ...CLUB_RENEWS, step: 'talks' },
+    ],
+    [
+      '(CLUB:club and <who>|<who> and CLUB:club) <mood> (open~|begin~|start~|hold|resume~|in) contract <talksNoun> <term>*',
+      { ...CLUB_RENEWS, step: 'talks' },
+    ],
+    [
+      '<subject> <mood> (open~|begin~|start~|hold|resume~|in) contract <talksNoun> <atClub>? <term>*',
+      { ...PERSON_RENEWS, step: 'talks' },
+    ],
+    [
+      '<subject> <aux> offered <newContract> (by CLUB:club|<atClub>)? <term>*',
+      { ...CLUB_RENEWS, step: 'bid' },
+    ],
+  ],
+};

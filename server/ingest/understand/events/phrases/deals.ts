@@ -1,0 +1,180 @@
+import type { Phrases } from '../parser/pattern';
+import { koreanRules } from './vocabulary';
+
+/**
+ * The steps that any deal passes through, crossed with what it is for. The files for moves,
+ * contracts and managers add what a club aims at (`aim`) and what a person aims at (`wish`).
+ */
+export const deals: Phrases = {
+  clause: [
+    '<clubs> <mood> <progress> <link>? <aim> <term>*',
+    ['<clubs> <mood> <act> <term>*', { step: 'done' }],
+    ['<clubs> <aux> <hedge>? <wrapper> <aim> <term>*', { step: 'done' }],
+    ['<subject> <mood> <ownProgress> <link>? <wish> <term>*', { lead: 'person' }],
+    ['<subject> <mood> <ownAct> <term>*', { step: 'done', lead: 'person' }],
+    ['<subject> <aux> <hedge>? <wrapper> <wish> <term>*', { step: 'done', lead: 'person' }],
+    [
+      '<subject> <aux> (tell~|inform~) (club|CLUB:from) that? ROLE <mood> <ownAct> <term>*',
+      { step: 'done', lead: 'person' },
+    ],
+    ['<clubs> <aux> <denial> <progress>? <link>? <aim> <term>*', { mood: 'denied' }],
+  ],
+  link: ['to|of|in|on|over|about|for|regarding'],
+  denial: ['(deny~|dismiss~) ((reports|rumours|claims) (of|about))?'],
+  across: ['with (CLUB:partner|ROLE)'],
+
+  talksNoun: [
+    '(initial|formal|direct|concrete|positive|fresh|further|new|active|early|preliminary|ongoing|transfer)* (talks|negotiations|discussions)',
+  ],
+  agreementWord: [
+    'full|total|complete|club to club',
+    ...koreanRules('agreementKo', { 'verbal|verbally': '구두', pre: '사전' }),
+  ],
+  inPrinciple: [['in principle', { agreementKo: '원칙적' }]],
+
+  /** Steps that a club or a person can take. */
+  sharedProgress: [
+    [
+      '(in|open~|begin~|start~|enter~|resume~|continue~|holding|hold|holds) <talksNoun> <across>?',
+      { step: 'talks' },
+    ],
+    ['(negotiating|discussing|negotiate|discuss|discusses) <across>?', { step: 'talks' }],
+    ['(held|had) <talksNoun> <across>?', { step: 'talksHeld' }],
+    [
+      '(in|at) (advanced|final) (stages of)? <talksNoun> <across>?|advancing in <talksNoun> <across>?',
+      { step: 'advancedTalks' },
+    ],
+    ['<agreementWord>? agree~ terms? <inPrinciple>? <across>?', { step: 'agreed' }],
+    [
+      '(reach~|strike~)? <agreementWord>* agreement <inPrinciple>? (in place)? <across>?',
+      { step: 'agreed' },
+    ],
+    ['(complete~|seal~|finalise~|finalize~|wrap~ up|secure~|clinch~)', { step: 'done' }],
+    [
+      '(interested|keen)|(show~|express~|register~|retain~|maintain~|hold~|have|has|renew~|rekindle~|revive~|step~ up|accelerate~)? <interestNoun>',
+      { step: 'interest' },
+    ],
+    ['no interest', { step: 'interest', mood: 'not' }],
+    ['linked (with|to)', { step: 'linked' }],
+  ],
+  interestNoun: ['(strong|genuine|concrete|serious|firm|long standing)? interest'],
+
+  progress: [
+    '<sharedProgress>',
+    ['strike~', { step: 'agreed' }],
+    [
+      '(confirm~|announce~|can confirm|<pleased> (confirm|announce))',
+      { step: 'done', official: true },
+    ],
+    [
+      '(eye|eyes|eyeing|target|targets|targeting|chase|chasing|pursue|pursues|pursuing)',
+      { step: 'target' },
+    ],
+    ['want|wants', { step: 'done', mood: 'wanting' }],
+    '<raceStep>',
+  ],
+  raceStep: [
+    [
+      '(make~|in|renew~|reopen~|establish~|initiate~) (initial|direct|fresh|formal|new)? (contact|contacts|approach) ((with|to) CLUB:partner)?',
+      { step: 'contact' },
+    ],
+    [
+      '(approach|approaches|contact|contacts|(have|has) (approached|contacted)) CLUB:partner',
+      { step: 'contact' },
+    ],
+    [
+      'make~ (initial|fresh|formal)? (enquiry|enquiries|inquiry) ((with|to) CLUB:partner)?|enquire~|inquire~',
+      { step: 'enquiry' },
+    ],
+    [
+      '(join~|enter~) (race|battle|chase|hunt)|(rival|rivals|join|joins) CLUB (and CLUB)? in (race|battle|chase|hunt)',
+      { step: 'joinedRace' },
+    ],
+    [
+      'in (race|running|hunt)|(rival|battle|compete with|competing with) CLUB (and CLUB)?|battle|battling|competing',
+      { step: 'inRace' },
+    ],
+    [
+      '(lead|leads|leading) (race|chase)|(emerge~ as)? (favourites|frontrunners|front runners)|in pole position',
+      { step: 'leadingRace' },
+    ],
+    [
+      '(pull~|drop~) out of race?|withdraw~ from race?|walk~ away from|(end~|drop~|abandon~) (interest|pursuit)|give~ up on',
+      { step: 'withdrew' },
+    ],
+    ['cool~ interest', { step: 'cooled' }],
+  ],
+  ownProgress: [
+    '<sharedProgress>',
+    ['(reject~|turn~ down|snub~|decline~|refuse~) chance?', { step: 'refused' }],
+    ['(ask~|request~) club?', { step: 'requested' }],
+    ['want|wants|favour|favours|prefer|prefers|would prefer', { step: 'done', mood: 'wanting' }],
+    ['agree~ personal terms <across>? (ahead of)?', { step: 'personalTerms' }],
+    ['accept~|say~ yes', { step: 'agreed' }],
+  ],
+
+  /** A step with its parties left unsaid: "Medical booked on Monday", "No bid yet". */
+  fragment: [
+    '<state> <stateDetail>*',
+    '<who> <mood> <medicalAct> <stateDetail>*',
+    ['<who> <mood> agree~ personal terms <stateDetail>*', { step: 'personalTerms' }],
+  ],
+  stateDetail: [
+    '<term>',
+    'between (clubs|parties|NUMBER clubs|all parties)|at this stage|so far|overnight',
+  ],
+  medicalNoun: ['medical (test|tests|checks)?'],
+  medicalAct: [
+    ['(undergo|have|take|complete)? <medicalNoun> ((at|with) CLUB:to)?', { step: 'medical' }],
+    ['(undergoing|having) <medicalNoun> ((at|with) CLUB:to)?', { step: 'medicalUnderWay' }],
+    [
+      '(passes|passed|completes|completed) <medicalNoun> ((at|with) CLUB:to)?',
+      { step: 'medicalPassed' },
+    ],
+    ['fail~ <medicalNoun> ((at|with) CLUB:to)?', { step: 'medicalFailed' }],
+  ],
+  state: [
+    [
+      '<medicalNoun> (and (contract? signing|formal steps))? <aux> (booked|scheduled|planned|set|to follow|next|<when>|(will|to) take place)',
+      { step: 'medical', mood: 'set' },
+    ],
+    ['<medicalNoun> <aux> (expected|likely)', { step: 'medical', mood: 'expected' }],
+    ['<medicalNoun> <aux> (underway|under way|ongoing|taking place)', { step: 'medicalUnderWay' }],
+    ['<medicalNoun> <aux> (completed|passed|done)', { step: 'medicalPassed' }],
+    ['no <medicalNoun> <aux> (booked|scheduled|planned)? yet?', { step: 'medical', mood: 'not' }],
+    [
+      'personal terms <aux> (agreed|in place|done)|agreement (reached|done|in place)? (on personal terms|with ROLE)',
+      { step: 'personalTerms' },
+    ],
+    [
+      'personal terms <aux> (not yet? been?|yet to be) agreed yet?',
+      { step: 'personalTerms', mood: 'notYet' },
+    ],
+    [
+      '<agreementWord>* (agreement|deal) <aux> (reached|in place|agreed)|all agreed',
+      { step: 'agreed' },
+    ],
+    ['<agreementWord> agreement', { step: 'agreed' }],
+    [
+      '(no (agreement|deal) (reached|agreed|on fee)?|nothing <aux> agreed) yet?',
+      { step: 'agreed', mood: 'not' },
+    ],
+    [
+      '(club to club)? <talksNoun> (between clubs)? <aux> (ongoing|underway|under way|continue|continuing|progressing well?)',
+      { step: 'talks' },
+    ],
+    [
+      '(<talksNoun>|deal) <aux> (advanced|(at|in) (advanced|final) (stage|stages))|advanced <talksNoun> (ongoing|underway)?',
+      { step: 'advancedTalks' },
+    ],
+    ['no (club to club)? <talksNoun> (taking place)? yet?', { step: 'talks', mood: 'not' }],
+    [
+      'no (direct|formal)? (contact|contacts|approach) (made|taking place)? yet?',
+      { step: 'contact', mood: 'not' },
+    ],
+    ['no <bidNoun> <aux> (made|sent|submitted|received)? yet?', { step: 'bid', mood: 'not' }],
+    ['<bidNoun> <aux> (made|sent|submitted)', { step: 'bid' }],
+    ['<bidNoun> (<aux>|was) (rejected|turned down) (by CLUB:from)?', { step: 'bidRejected' }],
+    ['<bidNoun> (<aux>|was) accepted (by CLUB:from)?', { step: 'bidAccepted' }],
+  ],
+};

@@ -1,0 +1,69 @@
+import type { Phrases } from '../parser/pattern';
+
+const HIRES = { kind: 'appointment', lead: 'buyer' } as const;
+const TAKES_JOB = { kind: 'appointment', lead: 'person' } as const;
+
+/** Managers and officials arriving and leaving, and deaths. */
+export const managers: Phrases = {
+  asJob: [
+    '(as|to become|to be)? ROLE:role ((of|at) CLUB:to)?',
+    "as PERSON:predecessor 's? (successor|replacement)",
+    'to (replace|succeed) PERSON:predecessor (as ROLE:role)?',
+  ],
+  post: ['(role|post|job|position)'],
+  vacancy: [['CLUB:to (ROLE? job|ROLE role)|ROLE:role (job|role|vacancy)', TAKES_JOB]],
+
+  aim: [
+    ['(<deal> <across>? to)? (appoint|appointing|hire|hiring|name) <who> <asJob>?', HIRES],
+    ['(appointment of <who>|<who> appointment) <asJob>?', HIRES],
+    ['<who> (as|to become) ROLE:role', HIRES],
+  ],
+  act: [
+    ['(re? appoint~|hire~) <who> <asJob>?', HIRES],
+    ['name~ <who> <asJob>', HIRES],
+    ['(sack~|dismiss~|fire~) <who> (as ROLE:role)?', { kind: 'sacking', lead: 'seller' }],
+    ['part~ (ways|company) with <who>', { kind: 'exit', lead: 'seller' }],
+  ],
+  wish: [
+    ['(become|becoming|be named|be appointed as?|take over as) ROLE:role', TAKES_JOB],
+    ['(take|taking) (over|charge) (at|of) CLUB:to', TAKES_JOB],
+    [
+      '(replace|replacing|succeed|succeeding) PERSON:predecessor (as ROLE:role|at CLUB:to)',
+      TAKES_JOB,
+    ],
+    '(take|taking)? <vacancy>',
+  ],
+  ownAct: [
+    ['(appointed|named|announced|confirmed|unveiled) <asJob>', TAKES_JOB],
+    ['(join~|return~ to) CLUB:to as ROLE:role', TAKES_JOB],
+    ['take~ (over|charge) ((at|of) CLUB:to|as ROLE:role)', TAKES_JOB],
+    ['(replace~|succeed~) PERSON:predecessor ((as|to become) ROLE:role|at CLUB:to)', TAKES_JOB],
+    ['sign~ (<dealWord>* (contract|deal)) (as|to become) ROLE:role', TAKES_JOB],
+    ['(sacked|dismissed|fired) (by CLUB:from)? (as ROLE:role)?', { kind: 'sacking' }],
+    [
+      '(step~ down|stand~ down|resign~) (from <post>)? (as ROLE:role (of (CLUB:from|club))?|(at|from) CLUB:from)?',
+      { kind: 'resignation' },
+    ],
+    ['(leave~|depart~) (CLUB:from? <post>)? as ROLE:role', { kind: 'exit' }],
+    ['(leave~|depart~) (CLUB:from <post>|<post> (at|with) CLUB:from)', { kind: 'exit' }],
+  ],
+  clause: [
+    [
+      '<clubs> <mood> <sharedProgress> with <who> (over|about) (becoming ROLE:role|ROLE:role (job|role|vacancy)|(succeeding|replacing) PERSON:predecessor (as ROLE:role)?)',
+      HIRES,
+    ],
+    [
+      '<subject> <aux> (emerge~ as)? (favourite|frontrunner|front runner|leading (candidate|contender)) (for|to) <wish>',
+      { ...TAKES_JOB, step: 'leadingRace' },
+    ],
+    [
+      '<subject> <aux> (early? (candidate|contender)|in (frame|running|contention)) (for|to) <wish>',
+      { ...TAKES_JOB, step: 'shortlisted' },
+    ],
+    [
+      '<subject> has? (dies|died) (,? aged NUMBER:ageAtDeath|at (age of)? NUMBER:ageAtDeath)?',
+      { kind: 'death', lead: 'person' },
+    ],
+  ],
+  fragment: ['<who> (replaces|succeeds|will replace) PERSON:predecessor'],
+};

@@ -1,0 +1,128 @@
+import type { Phrases } from '../parser/pattern';
+import { koreanRules } from './vocabulary';
+
+const WON = { kind: 'result', outcome: 'won' } as const;
+const LOST = { kind: 'result', outcome: 'lost' } as const;
+const DREW = { kind: 'result', outcome: 'drew' } as const;
+
+/** Results, scorers and cup draws. `club` is the side that the outcome is told for. */
+export const results: Phrases = {
+  colour: [
+    'dramatic|late|comfortable|deserved|narrow|thrilling|stunning|superb|emphatic|convincing|vital',
+    'crucial|precious|impressive|battling|hard fought|shock|famous|miserable|dominant|routine|nervy',
+    'brilliant|fine|early|stoppage time|injury time|last gasp|(first|second) half|deflected|heavy',
+    'NUMBER man|stubborn|sorry|wasteful|ruthless|clinical|entertaining|frustrating|much needed',
+  ],
+  resultWord: [
+    '<colour>',
+    'PAIR:score',
+    'COMPETITION:competition',
+    '<round>',
+    ['home', { venue: 'home' }],
+    ['away', { venue: 'away' }],
+    ['comeback', { comeback: true }],
+  ],
+  round: koreanRules('roundKo', {
+    'first leg': '1차전',
+    'second leg': '2차전',
+    'third round': '3라운드',
+    'fourth round': '4라운드',
+    'fifth round': '5라운드',
+    'quarter (final|finals)': '8강',
+    'semi (final|finals)': '4강',
+    final: '결승',
+    'play off round?|playoff': '플레이오프',
+    'pre season friendly?|friendly': '친선 경기',
+  }),
+  us: ['<colour>* CLUB:club'],
+  them: ['<colour>* CLUB:opponent side?'],
+  against: ['(over|against|with|to|by) <them>', ['(away? at|away to) <them>', { venue: 'away' }]],
+  matchDetail: [
+    'PAIR:score',
+    '<against>',
+    'in COMPETITION:competition <round>? (clash|tie|match|game)?',
+    'in <round> (of COMPETITION:competition <round>?)?',
+    ['at home', { venue: 'home' }],
+    ['away (from home)?', { venue: 'away' }],
+    'at CLUB:ground',
+    'on (monday|tuesday|wednesday|thursday|friday|saturday|sunday) night?|today|tonight',
+    '(thanks to|with|through|courtesy of) <goals>',
+  ],
+  outcome: [
+    ['<resultWord>* (win|victory)', WON],
+    ['<resultWord>* (defeat|loss)', LOST],
+    ['<resultWord>* draw', DREW],
+    ['goalless draw', { ...DREW, score: [0, 0] }],
+  ],
+  beat: [
+    'beat~|defeats|thrash~|hammer~|crush~|edge~ past?|see~ off|stun~|sink~|overcome|overcame|rout~',
+    '(ease~|cruise~|sweep~|brush~) (past|aside)|outclass~|demolish~',
+  ],
+  rally: [['(come~ from behind|fight~ back|rally~) to', { comeback: true }], 'hold~ on to'],
+  earn: ['earn~|secure~|seal~|claim~|snatch~|grab~|clinch~|rescue~|salvage~|give~|record~|scrape~'],
+
+  scorerList: ['PERSON:scorers ((, PERSON:scorers)* ,? and PERSON:scorers)?'],
+  goals: [
+    '<colour>* (goal|goals|strike|strikes) (from|by) <scorerList>',
+    "<scorerList> 's? <colour>* (goal|goals|strike|strikes|header|penalty|stunner|free kick|equaliser|volley)",
+    "PERSON:twoGoals 's? <colour>* (double|brace)",
+    "PERSON:hatTrick 's? <colour>* hat trick",
+    "PERSON:winningGoal 's? <colour>* winner",
+  ],
+  scoring: [
+    '<scorerList> score~ (<colour>* (goal|penalty|header|equaliser)|only goal|late|in (injury|stoppage) time)?',
+    'PERSON:twoGoals (score~|strike~|net~|hit~) (twice|<colour>* (double|brace))',
+    'PERSON:hatTrick (score~|net~|hit~) <colour>* hat trick',
+    'PERSON:winningGoal (score~|net~|hit~|head~) <colour>* (winner|winning goal)',
+  ],
+  told: [
+    ['<us> <rally>? <beat> <them> <matchDetail>*', WON],
+    ['<us> <rally>? win~ <matchDetail>*', WON],
+    ['<us> lose~ <matchDetail>*', LOST],
+    ['<us> (are|were)? (beaten|thrashed|hammered) <matchDetail>*', LOST],
+    ['<us> <rally>? draw~ <matchDetail>*', DREW],
+    '<us> <rally>? (<earn>|suffer~|(fall~|slump~|ease~|cruise~) to) <outcome> <matchDetail>*',
+    '<us> (are|were)? (held to|forced to settle for) <outcome> <matchDetail>*',
+  ],
+  gift: [
+    '<earn> <us> <outcome> <matchDetail>*',
+    '<earn> <outcome> <matchDetail>* for <us> <matchDetail>*',
+    '(fire~|inspire~|help~) <us> to <outcome> <matchDetail>*',
+  ],
+  clause: [
+    ['CLUB:club PAIR:score CLUB:opponent', { kind: 'result', venue: 'home' }],
+    '<told>',
+    '<scoring> as <told>',
+    '(<goals>|<scoring> to) <gift>',
+    ['CLUB:club (will|to)? (face|play|meet) CLUB:opponent in <tie> draw', { kind: 'cupDraw' }],
+    [
+      'CLUB:club <aux> (drawn (against|with|to (face|play))|draw|draws) CLUB:opponent in <tie>',
+      { kind: 'cupDraw' },
+    ],
+    [
+      'CLUB:club <aux> drawn at home (to|against) CLUB:opponent in <tie>',
+      { kind: 'cupDraw', venue: 'home' },
+    ],
+    [
+      'CLUB:club <aux> drawn away (to|at|against) CLUB:opponent in <tie>',
+      { kind: 'cupDraw', venue: 'away' },
+    ],
+    [
+      '<tie> draw (:|-) CLUB:club (will|to)? (face|play|meet|get) CLUB:opponent',
+      { kind: 'cupDraw' },
+    ],
+    [
+      '<tie> draw (:|-) CLUB:club (will|to)? host CLUB:opponent',
+      { kind: 'cupDraw', venue: 'home' },
+    ],
+    [
+      '<tie> draw (:|-) CLUB:club (will|to)? (visit|travel to) CLUB:opponent',
+      { kind: 'cupDraw', venue: 'away' },
+    ],
+  ],
+  tie: ['COMPETITION:competition <round>?', '<round> of COMPETITION:competition'],
+  fragment: [
+    ['<scoring>', { kind: 'result' }],
+    ['<goals>', { kind: 'result' }],
+  ],
+};

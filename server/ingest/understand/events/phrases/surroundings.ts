@@ -1,0 +1,37 @@
+import type { Phrases } from '../parser/pattern';
+import { wordsOf } from './vocabulary';
+
+/** What may stand after a clause and go unwritten. Anything else there means it was misread. */
+export const surroundings: Phrases = {
+  /** Begins another statement, which is read too. */
+  joint: ['(,|-)? (and|but|while|with|\\+|plus)', ',|-|;|:|!'],
+  /** Begins background, which is never read: it may tell of another year or another person. */
+  background: [
+    '(,|-)? (after|following|amid|despite|as|ahead of|before|having|who|where|when|in (bid|attempt) to)',
+    'to (boost|bolster|strengthen|continue|solve|end|add|fill|replace|go|move|leave|keep|extend|maintain|pile|reach|claim|stay|become)',
+    ',? (and|but|while|with|\\+)|-|:|;|!',
+    ', (plus|which|CLUB|PERSON|ROLE|making|leaving|ending|including|ahead)',
+  ],
+};
+
+/** After a clause, these make it a condition, an opinion or history. */
+export const UNSETTLING_WORDS = new Set(
+  wordsOf(`if|unless|should|provided|providing|depending|whether|says|said|say|claims|claim|believes|
+    believe|thinks|insists|urges|demand|demands|predicts|suggests|joked|jokes|ago|otd|anniversary|
+    untrue|false|fake|denied|denies|deny|quiz|archive`),
+);
+
+/** After a clause that reports progress, these may take it back. */
+export const REVERSING_WORDS = new Set(
+  wordsOf('but|although|though|however|before|until|collapse|collapses|collapsed|hijack|hijacked'),
+);
+
+/** A headline with one of these is a feature or an opinion, whatever its first sentence recalls. */
+export const FEATURE_WORDS = new Set(
+  wordsOf('?|why|how|what|inside|analysis|quiz|archive|podcast|remembering|remembered|preview'),
+);
+
+export const SPEECH_WORDS = new Set(
+  wordsOf(`says|said|insists|admits|claims|believes|hails|praises|slams|criticises|salutes|interview|
+    reaction|urges|warns|explains|defends|reveals|laments|blames`),
+);

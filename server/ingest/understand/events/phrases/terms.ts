@@ -1,0 +1,113 @@
+import type { Phrases } from '../parser/pattern';
+import { koreanRules } from './vocabulary';
+
+/** The terms of a deal: money, length, loans and clauses. They may come in any order. */
+export const terms: Phrases = {
+  /** Before a noun: "a club-record £40m five-year deal". */
+  dealWord: [
+    'MONEY:fee <addOns>?',
+    '<length>',
+    '<window>',
+    ['(club|british)? record breaking?', {}],
+    ['club record', { clubRecord: true }],
+    ['(straight|dry|initial)? loan', { basis: 'loan' }],
+    ["season long|season 's", { seasonLong: true }],
+    ['permanent', { basis: 'permanent' }],
+    ['free', { price: 'free' }],
+    ['undisclosed', { price: 'undisclosed' }],
+    ['reported', { hedged: true }],
+    'transfer|total|(long|short) term|big money|shock|surprise|sensational|stunning|huge|major',
+    'blockbuster|ambitious|audacious|late|potential|possible|proposed|double|lucrative|bumper',
+  ],
+  deal: [
+    '<dealWord>* (deal|move|transfer|switch|package|fee|contract) <worth>?',
+    ['<dealWord>* loan spell?', { basis: 'loan' }],
+  ],
+  worth: [
+    '(worth|of|at|around|totalling|valued at)? MONEY:fee <addOns>?',
+    '(that|which)? CEILING:ceiling',
+    ['(believed|understood|reported|thought) to be worth? MONEY:fee <addOns>?', { hedged: true }],
+  ],
+  addOns: [
+    [
+      '(fee|fixed fee?|guaranteed payment?)? (,|,? (plus|\\+|and|with)) (further|additional)? MONEY:addOns (in|of)? <extras>',
+      { hasAddOns: true },
+    ],
+    ['(plus|\\+) MONEY:addOns', { hasAddOns: true }],
+    ['fee? ,? (plus|\\+) <extras>', { hasAddOns: true }],
+  ],
+  extras: ['(achievable|potential|possible|performance related)? (add ons|bonuses|variables)'],
+
+  length: [
+    'initial? NUMBER:years (year|years|yr|y)',
+    'initial? NUMBER:months (month|months)',
+    ['NUMBER:years \\+ NUMBER (year|yr|y)', { extraYear: true }],
+  ],
+  window: koreanRules('windowKo', { january: '1월', summer: '여름', winter: '겨울', july: '7월' }),
+
+  buyClause: [
+    [
+      '(option|right) to (buy|purchase|make (deal|move|it) permanent)|(buy|purchase) option clause? (not mandatory)?',
+      { buyClause: 'option' },
+    ],
+    [
+      'obligation to (buy|purchase)|(buy|purchase) obligation|mandatory buy (option|clause)',
+      { buyClause: 'obligation' },
+    ],
+  ],
+  clauseOfDeal: [
+    '<buyClause> ((for|at|worth|of|set at) reported? MONEY:buyFee)? included?',
+    'MONEY:buyFee <buyClause>',
+    ['no (buy option|option|option to buy|buy) clause? included?', { buyClause: 'none' }],
+    ['(NUMBER:sellOnPercent (%|per cent|percent))? sell on clause? included?', { hasSellOn: true }],
+    [
+      'option (of|for|to extend (by|for)) (further|additional|another|extra)? (NUMBER? (year|season)|NUMBER months)',
+      { extraYear: true },
+    ],
+    'MONEY:loanFee loan fee',
+  ],
+
+  term: [
+    'from CLUB:from',
+    'with CLUB:partner',
+    '(for|in|on|as) <deal>',
+    'for reported? MONEY:fee <addOns>?',
+    '<worth>',
+    ', (that|which)? CEILING:ceiling',
+    ['on loan', { basis: 'loan' }],
+    ['for (duration of)? SEASON? (season|campaign)', { seasonLong: true }],
+    ['on permanent basis|permanently', { basis: 'permanent' }],
+    ['(on|for) free|as free agent', { price: 'free' }],
+    ',? (valid|running)? <until>',
+    '(that|which) (runs|will run|(will keep|keeps) ROLE at (club|CLUB)) <until>',
+    ',? (with|plus|and|\\+|including|which includes) <clauseOfDeal>',
+    ',? (including <extras>|<extras> included)',
+    '(this|in|for) <window> (transfer? window)?',
+    ['next summer', { windowKo: '다음 여름' }],
+    '<when>',
+    'with immediate effect|this month',
+    ',? (subject to|pending) <condition>',
+    ['after (leaving|being released by) CLUB', {}],
+  ],
+  condition: koreanRules('conditionKo', {
+    'ROLE clearance': '국제 이적 승인',
+    'work permit|visa': '워크퍼밋 발급',
+    'work permit (and|/) ROLE clearance': '워크퍼밋 발급과 국제 이적 승인',
+    medical: '메디컬',
+  }),
+
+  /** Terms with no verb, or with only the deal as subject: "Loan until June", "The fee is £9m". */
+  fragment: [
+    '<deal> <aux> (agreed|confirmed)? <term>* (agreed|confirmed|included)?',
+    'MONEY:fee <addOns>? (fixed|guaranteed)? <term>*',
+    '<deal> (is|will be) (<worth>|valid <until>|for <length>|on loan) <term>*',
+    '<deal> (runs|will run|lasts) (<until>|for <length>) <term>*',
+    '<deal> (includes|will include|features|has) (<clauseOfDeal>|MONEY:fee <addOns>) <term>*',
+    '(agreement|deal) (is|will be)? valid? <until>',
+    "(it|this) (is|'s|will be) <deal> <term>*",
+    '<clauseOfDeal> <term>*',
+    '<who> <mood> earn MONEY:weeklyWage (per|NUMBER) week',
+    '<who> <mood> (sign~|pen~|agree~|join~ on) <dealWord>* <length> (deal|contract) (at CLUB)? <term>*',
+    '<clubs> will pay CLUB? MONEY:fee <addOns>? (for <who>)?',
+  ],
+};

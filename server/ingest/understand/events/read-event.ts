@@ -1,0 +1,138 @@
+import type { Reading } from '../reading';
+import type { Claim, Facts, Figure, NewsEvent, Side } from './event';
+import { parseSentence, type ParsedSentence } from './parser/clauses';
+import { canBe, describe, peopleIn, personOf } from './people';
+import { FEATURE_WORDS, SPEECH_WORDS } from './phrases/surroundings';
+import { isEarly, safeguard } from './safeguards';
+import { sameSide, settle } from './settle';
+import { growStory, isAbout, placeClauses } from './story';
+
+/** News is at the top of a post. Nothing further down is read. */
+const MOST_SENTENCES = 10;
+
+interface Post {
+  sentences: ParsedSentence[];
+  headline: ParsedSentence | undefined;
+  /** The first sentence of the body that is more than a label. */
+  lead: ParsedSentence | undefined;
+  /** What the labels before the news say. */
+  label: Facts;
+  postingClub: Side | undefined;
+}
+
+function parsePost({ sentences: all, postingClub }: Reading): Post {
+  const sentences = all.slice(0, MOST_SENTENCES).map(parseSentence);
+  const headline = sentences.find(({ sentence }) => sentence.role === 'headline');
+  const lead = sentences.find((parsed) => parsed !== headline && !parsed.onlyLabel);
+  const top = sentences.slice(0, lead ? sentences.indexOf(lead) + 1 : undefined);
+  return {
+    sentences,
+    headline,
+    lead,
+    label: Object.assign({}, ...top.map(({ label }) => label).reverse()),
+    postingClub: postingClub ? { name: postingClub.name, entry: postingClub } : undefined,
+  };
+}
+
+/** Whom "the Ajax midfielder" in the main clause can mean. */
+function topicOf(
+  { label, lead, headline }: Post,
+  source: ParsedSentence,
+  facts: Facts,
+): Figure | undefined {
+  const led = lead?.clauses[0]?.facts;
+  if (source === headline && led?.person?.name && !label.gossip) {
+    const agrees = !label.topic || label.topic.name === led.person.name;
+    if (agrees && (label.topic ?? led.kind === facts.kind)) return led.person;
+    if (!agrees) return undefined;
+  }
+  if (facts.speaker && !facts.person?.positionKo && facts.kind !== 'injury') return facts.speaker;
+  return label.topic;
+}
+
+/** An opinion is not an event. People speak for themselves, and managers for their injured. */
+function isHearsay({ speaker, asserted, person, kind }: Facts, topic?: Figure): boolean {
+  if (speaker)
+    return !!asserted && speaker.name !== person?.name && !(speaker.jobKo && kind === 'injury');
+  // "A Pundit: Leeds will sign X" is the pundit talking.
+  return !!topic && !!person && topic.name !== person.name && kind !== 'result';
+}
+
+function mainClaim(post: Post, source: ParsedSentence): Claim | null {
+  const facts = source.clauses[0]?.facts;
+  if (!facts?.kind) return null;
+  const { topic, topicClub, competition, ...marks } = post.label;
+  const person = personOf(facts, topicOf(post, source, facts));
+  if (facts.person && !person) return null;
+  const announcer = facts.announcer ?? post.postingClub;
+  const clubLeads = facts.lead !== undefined && facts.lead !== 'person';
+  const claim: Claim = {
+    ...marks,
+    ...(facts.kind === 'result' && { competition }),
+    ...facts,
+    kind: facts.kind,
+    person,
+    announcer,
+    club: facts.club ?? (clubLeads ? (announcer ?? topicClub) : undefined),
+  };
+  if (isHearsay(claim, source.label.topic && topic)) return null;
+  if (source.contested && !isEarly(claim)) return null;
+  if (!person) return settle(claim);
+
+  const roles = placeClauses(post.sentences)
+    .filter((placed) => isAbout(placed, claim))
+    .flatMap(({ clause }) => clause.facts.person ?? [])
+    .filter((role) => canBe(role, person));
+  return settle(withAnnouncer({ ...claim, person: describe(person, post.sentences, roles) }, post));
+}
+
+/** A club announces its own business: "Leeds confirm X has joined Hull" is a Leeds player leaving. */
+function withAnnouncer(claim: Claim, { postingClub }: Post): Claim {
+  const { announcer, kind, lead, to } = claim;
+  if (!announcer) return claim;
+  const official = postingClub ? true : claim.official;
+  if (kind === 'move' || kind === 'appointment') {
+    if (lead !== 'person' || claim.role?.club) return { ...claim, official };
+    return {
+      ...claim,
+      official,
+      to: to ?? (sameSide(announcer, claim.from) ? undefined : announcer),
+    };
+  }
+  return { ...claim, official, club: claim.club ?? announcer };
+}
+
+/** A first sentence stands for the post only when the headline is plain news of the same thing. */
+function headlineAllows(headline: ParsedSentence | undefined, claim: Claim): boolean {
+  if (!headline || (headline.label.gossip && !headline.tokens.some(isPaperTalk))) return true;
+  const { tokens } = headline;
+  if (tokens.some(({ key }) => FEATURE_WORDS.has(key))) return false;
+  const people = peopleIn(tokens);
+  const namesClub = tokens.some(
+    (token) =>
+      token.type === 'CLUB' &&
+      [claim.club, claim.opponent, claim.to, claim.from].some((side) =>
+        sameSide(side, token.value),
+      ),
+  );
+  if (!claim.person) return namesClub && !tokens.some(({ key }) => SPEECH_WORDS.has(key));
+  return (
+    people.some(({ name }) => name === claim.person?.name) || (people.length === 0 && namesClub)
+  );
+}
+const isPaperTalk = ({ key }: { key: string }): boolean => key === 'talk';
+
+function eventFrom(post: Post, source: ParsedSentence | undefined): NewsEvent | null {
+  const main = source && mainClaim(post, source);
+  if (!main || (source !== post.headline && !headlineAllows(post.headline, main))) return null;
+  if (!main.person && source.tokens.some(({ key }) => SPEECH_WORDS.has(key))) return null;
+  const rest = placeClauses(post.sentences).filter(({ clause }) => clause !== source.clauses[0]);
+  const event = growStory(main, source, rest);
+  return event && safeguard(event, post.sentences);
+}
+
+/** The post's main point, or null where that is not an event or is not certain. */
+export function readEvent(reading: Reading): NewsEvent | null {
+  const post = parsePost(reading);
+  return eventFrom(post, post.headline) ?? eventFrom(post, post.lead);
+}

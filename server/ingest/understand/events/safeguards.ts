@@ -1,0 +1,96 @@
+import { isNegative, type Claim, type NewsEvent, type Sum } from './event';
+import type { ParsedSentence } from './parser/clauses';
+import type { Token } from './parser/tokens';
+import { peopleIn } from './people';
+import { wordsOf } from './phrases/vocabulary';
+
+/** Checks of the finished record against the words of the post that no rule read. */
+
+const anyOf = (list: string): ((token: Token) => boolean) => {
+  const words = new Set(wordsOf(list));
+  return ({ key }) => words.has(key);
+};
+const isLoanWord = anyOf('loan|loaned|borrow');
+const isPastWord = anyOf('spent|spell|spells|last|previously|had|was|loans');
+const isInjuryWord = anyOf('injury|injured|injuries|surgery|operation');
+const isBanWord = anyOf('ban|banned|suspension|suspended');
+const isTieBreak = anyOf('penalties|shootout|shoot|aggregate|extra|abandoned');
+const isNeutralGround = anyOf('final|wembley|shield|friendly|pre|tour');
+const isOneOffMatch = (token: Token): boolean =>
+  token.type === 'COMPETITION' && /Shield|Super Cup|World Cup/.test(token.value.name);
+const isStandIn = anyOf('interim|caretaker');
+
+/** A headline's flat "£100m" is "up to £100m" if the post says so anywhere. */
+function withBound(sum: Sum | undefined, tokens: Token[]): Sum | undefined {
+  if (sum?.bound !== 'exact') return sum;
+  const bounded = tokens.find(
+    (token) =>
+      (token.type === 'MONEY' || token.type === 'CEILING') &&
+      token.value.bound !== 'exact' &&
+      token.value.amount.value === sum.amount.value &&
+      token.value.amount.currency === sum.amount.currency,
+  );
+  return (bounded?.value as Sum | undefined) ?? sum;
+}
+
+/** Whether the post speaks of a loan that may be this move. */
+function mentionsLoan(main: Claim, sentences: ParsedSentence[]): boolean {
+  return sentences.some(({ tokens }) => {
+    const players = peopleIn(tokens).filter(({ jobKo }) => !jobKo);
+    const aboutOthers =
+      players.length > 0 && players.every(({ name }) => name !== main.person?.name);
+    return tokens.some(isLoanWord) && !tokens.some(isPastWord) && !aboutOthers;
+  });
+}
+
+/** Steps that promise nothing about the kind of deal. */
+const EARLY_STEPS = new Set<Claim['step']>([
+  'linked',
+  'monitoring',
+  'interest',
+  'shortlisted',
+  'target',
+  'topTarget',
+  'joinedRace',
+  'inRace',
+  'leadingRace',
+  'enquiry',
+  'contact',
+  'valued',
+  'notForSale',
+]);
+
+export const isEarly = (claim: Claim): boolean => EARLY_STEPS.has(claim.step) || isNegative(claim);
+
+function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
+  const tokens = sentences.flatMap((sentence) => sentence.tokens);
+  switch (main.kind) {
+    case 'move':
+    case 'unclearDeal':
+    case 'exit': {
+      const basis = main.basis ?? ((main.buyClause ?? main.loanFee) && 'loan');
+      if (!basis && !isEarly(main) && mentionsLoan(main, sentences)) return null;
+      return { ...main, basis, fee: withBound(main.fee, tokens) };
+    }
+    case 'appointment':
+      return tokens.some(isStandIn) && main.jobKo !== '임시 감독' ? null : main;
+    case 'injury': {
+      const hurt =
+        main.harmKo !== undefined || (tokens.some(isInjuryWord) && !tokens.some(isBanWord));
+      return hurt || main.step === 'training' ? main : null;
+    }
+    case 'result':
+      if (!main.score || !main.opponent || tokens.some(isTieBreak)) return null;
+      if (sentences[0]?.tokens.some(({ type }) => type === 'YEAR')) return null;
+      return tokens.some(isNeutralGround) || tokens.some(isOneOffMatch)
+        ? { ...main, venue: undefined }
+        : main;
+    default:
+      return main;
+  }
+}
+
+export function safeguard(event: NewsEvent, sentences: ParsedSentence[]): NewsEvent | null {
+  const main = checkMain(event.main, sentences);
+  return main && { ...event, main };
+}

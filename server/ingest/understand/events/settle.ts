@@ -1,0 +1,104 @@
+import type { Claim, Facts, Figure, Kind, Side } from './event';
+
+export const sameSide = (a?: Side, b?: Side): boolean => a !== undefined && a.name === b?.name;
+export const differ = (a?: Side, b?: Side): boolean => !!a && !!b && a.name !== b.name;
+
+/** Acts that happen once. With -ing, they are still to come. */
+const ONE_OFF_STEPS = new Set<Facts['step']>(['done', 'agreed', 'bid', 'clauseTriggered', 'out']);
+const DEPARTURES = new Set<Kind>(['exit', 'release', 'recall', 'sacking', 'resignation']);
+
+function settleTime(claim: Claim): Claim {
+  if (claim.mood || !ONE_OFF_STEPS.has(claim.step)) return claim;
+  // "Signs this week" is a plan, and "has signed this week" a fact.
+  const planned = claim.step === 'done' && claim.dayKo !== undefined && !claim.past;
+  return claim.ongoing || planned ? { ...claim, mood: 'set' } : claim;
+}
+
+/** A club in a deal buys or sells according to whose player the post says he is. */
+function settleParty(claim: Claim, person: Figure): Claim | null {
+  const clubs = [claim.club, claim.partner, ...(claim.otherClubs ?? [])].flatMap((c) => c ?? []);
+  const owner = claim.from ?? person.club;
+  const others = clubs.filter((club) => !sameSide(club, owner));
+  if (!owner) {
+    const [club, partner] = clubs;
+    if (clubs.length > 2) return null;
+    return { ...claim, kind: partner ? 'move' : claim.kind, club, partner, otherClubs: undefined };
+  }
+  if (others.length === 0) return claim.kind === 'move' ? { ...claim, from: owner } : claim;
+  if (others.length > 1 && claim.partner) return null;
+  const [to, ...otherClubs] = others;
+  return { ...claim, kind: 'move', lead: 'buyer', club: to, to, from: owner, otherClubs };
+}
+
+const ACROSS_THE_TABLE = new Set<Facts['step']>([
+  'enquiry',
+  'contact',
+  'talks',
+  'talksHeld',
+  'advancedTalks',
+  'agreed',
+  'done',
+]);
+
+function settleMove(claim: Claim, person: Figure): Claim | null {
+  const partner = ACROSS_THE_TABLE.has(claim.step) ? claim.partner : undefined;
+  if (claim.lead === 'party') return settleParty(claim, person);
+  if (claim.lead === 'seller') {
+    const from = claim.club ?? person.club;
+    return differ(from, person.club) ? null : { ...claim, from, to: claim.to ?? partner };
+  }
+  if (claim.lead === 'buyer') {
+    const to = claim.club ?? claim.role?.club;
+    const from = claim.from ?? partner ?? person.club;
+    if (!to || differ(to, claim.to) || differ(from, partner)) return null;
+    if (claim.otherClubs?.some((club) => sameSide(club, from))) {
+      return settleParty({ ...claim, from }, person);
+    }
+    return { ...claim, to, from: sameSide(from, to) ? undefined : from };
+  }
+  const to = claim.to ?? claim.role?.club ?? (differ(partner, person.club) ? partner : undefined);
+  const from = claim.from ?? person.club;
+  return { ...claim, to, from: sameSide(from, to) ? undefined : from };
+}
+
+function settleResult(claim: Claim): Claim | null {
+  const { score, club, opponent, ground } = claim;
+  if (sameSide(club, opponent)) return null;
+  const venue = claim.venue ?? (sameSide(ground, club) ? 'home' : undefined);
+  if (!score) return { ...claim, venue };
+  const [high, low] = [Math.max(...score), Math.min(...score)];
+  const byOrder = score[0] > score[1] ? 'won' : 'lost';
+  const outcome = claim.outcome ?? (high === low ? 'drew' : byOrder);
+  if ((outcome === 'drew') !== (high === low)) return null;
+  return { ...claim, venue, outcome, score: outcome === 'won' ? [high, low] : [low, high] };
+}
+
+/** Gives each club its role, or null where the clause contradicts itself. */
+export function settle(unsettled: Claim): Claim | null {
+  const claim = settleTime(unsettled);
+  const { kind, person, role } = claim;
+  if (kind === 'result') return settleResult(claim);
+  if (!person) return claim;
+
+  const jobKo = role?.jobKo;
+  if (DEPARTURES.has(kind)) {
+    const from = claim.from ?? claim.club ?? role?.club ?? person.club;
+    const clubActs = kind === 'sacking' || kind === 'release' || kind === 'recall';
+    const lead = clubActs && from ? 'seller' : claim.lead;
+    return { ...claim, from, lead, jobKo: jobKo ?? person.jobKo };
+  }
+  if (kind === 'move' || kind === 'appointment') {
+    const hired = kind === 'appointment' || jobKo !== undefined || person.jobKo !== undefined;
+    if (kind === 'appointment' && role && !jobKo) return null;
+    const settled = settleMove(claim, person);
+    if (!settled || !hired) return settled;
+    return settled.to ? { ...settled, kind: 'appointment', jobKo } : null;
+  }
+  if (kind === 'unclearDeal') {
+    if (claim.lead === 'party') return settleParty(claim, person);
+    const elsewhere = differ(claim.club, person.club);
+    return elsewhere ? settle({ ...claim, kind: 'move', to: claim.club }) : claim;
+  }
+  const club = claim.club ?? claim.partner ?? person.club;
+  return kind === 'contract' && differ(club, person.club) ? null : { ...claim, club };
+}

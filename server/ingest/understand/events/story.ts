@@ -1,0 +1,138 @@
+import { isNegative, type Claim, type Facts, type Kind, type NewsEvent } from './event';
+import { merge } from './merge';
+import type { Clause, ParsedSentence } from './parser/clauses';
+import type { Token } from './parser/tokens';
+import { canBe } from './people';
+import { differ, sameSide, settle } from './settle';
+
+/** A clause, with every token of the post that comes before it. */
+export interface Placed {
+  clause: Clause;
+  parsed: ParsedSentence;
+  before: Token[];
+}
+
+export function placeClauses(sentences: ParsedSentence[]): Placed[] {
+  return sentences.flatMap((parsed, index) => {
+    const earlier = sentences.slice(0, index).flatMap(({ tokens }) => tokens);
+    return parsed.clauses.map((clause) => ({
+      clause,
+      parsed,
+      before: [...earlier, ...parsed.tokens.slice(0, clause.start)],
+    }));
+  });
+}
+
+const partiesOf = (claim: Claim): Facts['club'][] => [
+  claim.club,
+  claim.to,
+  claim.from,
+  claim.partner,
+  claim.opponent,
+  claim.person?.club,
+  claim.person?.formerClub,
+];
+
+/** A clause that names nobody goes on about the last player named. */
+export function isAbout({ clause: { facts }, before }: Placed, main: Claim): boolean {
+  const { person } = main;
+  if (!person) return facts.kind === main.kind;
+  if (facts.otherPeople ?? main.otherPeople) return facts.person?.name === person.name;
+  if (facts.person?.name) return facts.person.name === person.name;
+  if (main.gossip || (facts.person && !canBe(facts.person, person))) return false;
+  const last = before.findLast(
+    (token) => token.type === 'PERSON' && (!token.value.jobKo || person.jobKo),
+  );
+  return last?.type !== 'PERSON' || last.value.name === person.name;
+}
+
+/** A clause with no parties of its own belongs to the deal while no other club has been named. */
+function continues({ clause: { facts }, before }: Placed, main: Claim): boolean {
+  const lastClub = before.findLast((token) => token.type === 'CLUB');
+  const named = [lastClub?.value, facts.club, facts.partner, facts.to];
+  const known = (side: Facts['club']): boolean => partiesOf(main).some((p) => sameSide(p, side));
+  return named.every((side) => !side || known(side)) && !differ(facts.from, main.from);
+}
+
+/** What a vaguer kind may turn out to be, later in the post. */
+const CLARIFIED_BY: Partial<Record<Kind, Kind[]>> = {
+  unclearDeal: ['move', 'contract', 'appointment'],
+  move: ['move', 'appointment'],
+  exit: ['sacking', 'resignation'],
+};
+
+function clarify(main: Claim, other: Claim): Claim {
+  if (!CLARIFIED_BY[main.kind]?.includes(other.kind)) return main;
+  if (main.kind === 'exit') return { ...main, kind: other.kind, lead: other.lead };
+  if (other.kind === 'contract') return { ...main, kind: 'contract' };
+  const open = main.lead === 'party' || main.kind === 'unclearDeal';
+  const to = main.to ?? other.to;
+  if (!open) return { ...main, kind: other.kind, to, from: main.from ?? other.from };
+  if (!to || ![main.club, main.partner].some((side) => sameSide(side, to))) return main;
+  const from = [main.club, main.partner, other.from].find((side) => differ(side, to));
+  return {
+    ...main,
+    kind: other.kind,
+    lead: main.lead === 'person' ? 'person' : 'buyer',
+    club: to,
+    to,
+    from,
+  };
+}
+
+function addStep(event: NewsEvent, claim: Claim): NewsEvent {
+  const told = [event.main, ...event.further].some(
+    ({ kind, step, to }) => kind === claim.kind && step === claim.step && !differ(to, claim.to),
+  );
+  return told || !claim.step ? event : { ...event, further: [...event.further, claim] };
+}
+
+/** Adds a clause to the event. Null means that the post contradicts its own main point. */
+function addClause(event: NewsEvent, placed: Placed): NewsEvent | null {
+  const { main } = event;
+  const { facts } = placed.clause;
+  if (facts.speaker && facts.asserted && main.kind !== 'injury') return event;
+  if (!facts.kind) {
+    if (!continues(placed, main)) return event;
+    const { kind, person, to, from } = main;
+    const merged = { ...event, main: merge({ ...main, from: from ?? facts.from }, facts) };
+    return addStep(merged, { ...facts, kind, person, to, from, lead: undefined });
+  }
+
+  const claim = settle({ ...facts, kind: facts.kind, person: main.person });
+  if (!claim) return event;
+  const anotherDeal = differ(claim.to, main.to) || differ(claim.from, main.from);
+  // "The teenager" in another club's deal may be another player.
+  if (anotherDeal) return facts.person?.name ? addStep(event, claim) : event;
+  const clear = clarify(main, claim);
+  const sameEvent = clear.kind === claim.kind || claim.kind === 'unclearDeal';
+  if (!sameEvent) return addStep(event, claim);
+
+  const sameStep = claim.step === main.step;
+  if (sameStep && isNegative(claim) !== isNegative(main)) return null;
+  const agreed = sameStep && {
+    // A headline says "signs" of what its first sentence says is still to come.
+    mood: main.mood ?? claim.mood,
+    official: main.official ?? claim.official,
+  };
+  const marks = { hereWeGo: main.hereWeGo ?? claim.hereWeGo, hedged: main.hedged ?? claim.hedged };
+  const merged = merge({ ...clear, ...agreed, ...marks }, claim);
+  return addStep({ ...event, main: merged }, { ...claim, kind: clear.kind, lead: undefined });
+}
+
+/** Reads the rest of the post into the event of its main clause. */
+export function growStory(main: Claim, source: ParsedSentence, rest: Placed[]): NewsEvent | null {
+  let event: NewsEvent = { main, further: [], sentences: [source.sentence] };
+  for (const placed of rest) {
+    const { facts } = placed.clause;
+    const marked = facts.hereWeGo && !facts.kind && continues(placed, event.main);
+    if (!isAbout(placed, event.main)) continue;
+    if (placed.parsed.contested && placed.parsed !== source) continue;
+    const grown = addClause(event, placed);
+    if (!grown) return null;
+    if (marked) grown.main = { ...grown.main, hereWeGo: true };
+    const used = grown === event ? [] : [placed.parsed.sentence];
+    event = { ...grown, sentences: [...new Set([...grown.sentences, ...used])] };
+  }
+  return event;
+}

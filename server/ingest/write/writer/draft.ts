@@ -1,0 +1,12 @@
+import type { Highlight } from '@/contract/schemas/highlight';
+
+/** An event in Korean, before its source is credited and its lengths are fitted. */
+export interface Draft {
+  title: string;
+  /** What may follow the title, best first. The first that fits is used. */
+  titleTails: string[];
+  /** Sentences have no full stop yet. */
+  lead: string;
+  more: string[];
+  highlight: Highlight | null;
+}

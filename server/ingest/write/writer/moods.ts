@@ -1,0 +1,56 @@
+import type { Mood } from '@/server/ingest/understand/events/event';
+import { fill, type Slots } from './template';
+
+/** A title's wording and a sentence's. */
+export type Pair = [title: string, sentence: string];
+
+/** How one step is told. */
+export interface Wording {
+  /** As a noun, which is also its title: '{deal} 합의'. */
+  noun: string;
+  /** As a stem that takes 하다: '{deal}에 합의'. Without one, only `as` gives it a mood. */
+  stem?: string;
+  /** Wordings that replace the general one for a mood, or for a plain `fact`. */
+  as?: Partial<Record<Mood | 'fact', Pair>>;
+}
+
+const MOODS: Record<Mood | 'fact', Pair> = {
+  fact: ['{noun}', '{stem}했다'],
+  set: ['{noun} 예정', '{stem}할 예정이다'],
+  expected: ['{noun} 전망', '{stem}할 것으로 보인다'],
+  close: ['{noun} 근접', '{noun}에 근접했다'],
+  could: ['{noun} 가능성', '{stem}할 가능성이 있다'],
+  preparing: ['{noun} 준비', '{noun:을} 준비하고 있다'],
+  planning: ['{noun} 계획', '{stem}할 계획이다'],
+  trying: ['{noun} 추진', '{noun:을} 추진하고 있다'],
+  considering: ['{noun} 검토', '{noun:을} 검토하고 있다'],
+  wanting: ['{noun} 희망', '{noun:을} 원하고 있다'],
+  willing: ['{noun} 의향', '{stem}할 의향이 있다'],
+  confident: ['{noun} 자신', '{noun:을} 자신하고 있다'],
+  decided: ['{noun} 결정', '{stem}하기로 했다'],
+  needed: ['{noun} 필요', '{noun:이} 필요하다'],
+  not: ['{noun} 안 했다', '{stem}하지 않았다'],
+  notYet: ['{noun} 아직 안 했다', '아직 {stem}하지 않았다'],
+  willNot: ['{noun} 안 한다', '{stem}하지 않는다'],
+  unlikely: ['{noun} 가능성 낮아', '{stem}할 가능성은 낮다'],
+  noPlan: ['{noun} 계획 없어', '{stem}할 계획이 없다'],
+  unwilling: ['{noun} 원치 않아', '{noun:을} 원하지 않는다'],
+  denied: ['{noun}설 부인', '{noun}설을 부인했다'],
+};
+
+/** The step in the given mood, without its subject; undefined where Korean has no wording for it. */
+export function tell(
+  wording: Wording,
+  mood: Mood | undefined,
+  slots: { title: Slots; sentence: Slots },
+): Pair | undefined {
+  const pair = wording.as?.[mood ?? 'fact'] ?? (wording.stem ? MOODS[mood ?? 'fact'] : undefined);
+  const [title, sentence] = [slots.title, slots.sentence].map((given, index) =>
+    fill(pair?.[index], {
+      ...given,
+      noun: fill(wording.noun, given),
+      stem: fill(wording.stem, given),
+    }),
+  );
+  return title && sentence ? [title, sentence] : undefined;
+}

@@ -1,0 +1,78 @@
+import { visibleLength } from '@/contract/text';
+import type { Claim, NewsEvent } from '@/server/ingest/understand/events/event';
+import type { Understanding } from '@/server/ingest/understand/understanding';
+import type { KoreanCopy } from '../copy';
+import { trimToSummary, withParticle } from '../korean';
+import type { Draft } from './draft';
+import { introduce } from './names';
+import { writeAbsence } from './write-absence';
+import { writeDeal } from './write-deal';
+import { writeMatch } from './write-match';
+
+/** A title takes a tail only while it stays this short. */
+const TITLE_LENGTH = 38;
+
+function draftOf(event: NewsEvent): Draft | null {
+  switch (event.main.kind) {
+    case 'result':
+    case 'cupDraw':
+      return writeMatch(event);
+    case 'injury':
+    case 'ban':
+    case 'charge':
+    case 'fine':
+    case 'redCard':
+    case 'death':
+      return writeAbsence(event);
+    default:
+      return writeDeal(event);
+  }
+}
+
+/** Credits whoever the post credits. "~다는 소식이다" fits after any plain ending. */
+function credited(sentence: string, { speaker, person, hedged, gossip }: Claim): string {
+  const quoted = sentence
+    .replace(/(예정|계획|전망|입장)이다$/, '$1이라')
+    .replace(/상태다$/, '상태라');
+  if (speaker?.name === person?.name && speaker) return `${quoted}고 밝혔다`;
+  if (speaker)
+    return `${withParticle(introduce(speaker, speaker.club) ?? '', '은/는')} ${quoted}고 밝혔다`;
+  if (gossip) return `${quoted}는 보도가 나왔다`;
+  return hedged ? `${quoted}고 전해졌다` : sentence;
+}
+
+/** Two short sentences as one, where the first ends in a form that takes ~고. */
+function joined([first, second, ...rest]: string[]): string[] {
+  if (!first || !second) return first ? [first] : [];
+  const stem = /(?:[았었했됐쳤졌없있]|이)다$/.test(first) ? first.slice(0, -1) : undefined;
+  const noun = /(?:파운드|유로|달러|까지)다$/.test(first) ? `${first.slice(0, -1)}이` : undefined;
+  const link = stem ?? noun;
+  return link ? [`${link}고, ${second}`, ...rest] : [first, second, ...rest];
+}
+
+function titleOf({ title, titleTails }: Draft, { official, step, mood, kind }: Claim): string {
+  const announced = official && step === 'done' && !mood && kind !== 'unclearDeal';
+  const whole = announced ? `[오피셜] ${title}` : title;
+  const fitting = titleTails.map((tail) => `${whole}… ${tail}`);
+  return fitting.find((text) => visibleLength(text) <= TITLE_LENGTH) ?? whole;
+}
+
+/** The Korean of the post's event, or null where there is none or it cannot be told exactly. */
+export function writeCopy({ event }: Pick<Understanding, 'event'>): KoreanCopy | null {
+  const draft = event && draftOf(event);
+  if (!draft) return null;
+  const lead = credited(draft.lead, event.main);
+  const stopped = (more: string[]): string[] => [lead, ...more].map((sentence) => `${sentence}.`);
+  const [fuller, plainer] = [joined(draft.more), draft.more].map((more) =>
+    trimToSummary(stopped(more)),
+  );
+  if (!fuller || !plainer) return null;
+  const joins = fuller.length > plainer.length;
+  return {
+    titleKo: titleOf(draft, event.main),
+    summaryKo: joins ? fuller : plainer,
+    detailKo: stopped(joins ? joined(draft.more) : draft.more).join(' '),
+    highlight: draft.highlight,
+    originalSentences: event.sentences.map(({ text }) => text),
+  };
+}

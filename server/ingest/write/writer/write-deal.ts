@@ -1,0 +1,210 @@
+import type { Highlight } from '@/contract/schemas/highlight';
+import { clubRef } from '@/server/ingest/glossary';
+import {
+  isNegative,
+  type Claim,
+  type DealKind,
+  type DealStep,
+  type NewsEvent,
+} from '@/server/ingest/understand/events/event';
+import { amountParts, withParticle } from '../korean';
+import {
+  feeInKorean,
+  lengthInKorean,
+  STEPS_WITH_SUM,
+  termSentences,
+  untilInKorean,
+} from './deal-terms';
+import { AIMS, SPECIAL_STEPS, STEPS } from './deal-wordings';
+import type { Draft } from './draft';
+import { furtherStep } from './further-steps';
+import { tell, type Pair } from './moods';
+import { BOUND_WORDS, clubName, introduce, listOf, personName, type Register } from './names';
+import { fill, type Slots } from './template';
+
+const BASES = { loan: '임대', permanent: '완전' };
+const NEGOTIATING = new Set<Claim['step']>([
+  'talks',
+  'talksHeld',
+  'advancedTalks',
+  'agreed',
+  'contact',
+  'enquiry',
+]);
+
+function personWords(claim: Claim, register: Register, club: Claim['club']): string | undefined {
+  const { person, otherPeople = [] } = claim;
+  if (register === 'sentence' && otherPeople.length === 0) {
+    // The sentence names the job itself, so it is not said twice.
+    const jobIsNews = claim.kind === 'resignation' || (claim.jobKo && claim.kind === 'appointment');
+    const plain =
+      person && jobIsNews && !club && (claim.kind === 'resignation' || !person.formerClub);
+    return introduce(plain ? { ...person, jobKo: undefined } : person, club);
+  }
+  const names = listOf(
+    [person, ...otherPeople].map((one) => personName(one, register)),
+    register,
+  );
+  const titled = claim.kind !== 'appointment' && claim.kind !== 'resignation';
+  return fill('{names}[ {job}]', {
+    names,
+    job: titled ? (claim.jobKo ?? person?.jobKo) : undefined,
+  });
+}
+
+function slotsOf(claim: Claim, register: Register): Slots {
+  const { kind, lead, to, from, club, partner } = claim;
+  const across =
+    NEGOTIATING.has(claim.step) && lead !== 'person' && !sameAsSubject(claim) ? partner : undefined;
+  const comesFrom = (kind === 'move' || kind === 'appointment') && lead !== 'seller' && !across;
+  const owner = kind === 'appointment' ? claim.person?.club : from;
+  const person = personWords(claim, register, comesFrom && lead !== 'party' ? owner : undefined);
+  const name = personWords(claim, 'title', undefined);
+  const clubs = [lead === 'seller' ? from : club, ...(claim.otherClubs ?? [])];
+  const given: Slots = {
+    person,
+    name,
+    candidate: register === 'title' ? fill('{name}[ {job}]', { name, job: claim.jobKo }) : person,
+    subject: lead === 'person' ? person : listOf(clubs.map(clubName), register),
+    other: lead === 'person' ? clubName(to) : person,
+    to: clubName(to),
+    from: clubName(from),
+    club: clubName(club),
+    partner: clubName(partner),
+    across: clubName(across),
+    job: claim.jobKo,
+    basis: claim.basis && BASES[claim.basis],
+    loan: claim.basis === 'loan' ? BASES.loan : undefined,
+    free: claim.price === 'free' && !claim.mood ? '자유계약' : undefined,
+    fee: feeInKorean(claim, register),
+    bid: claim.bidKo,
+    agreement: claim.agreementKo,
+    agreed: claim.agreementKo === '원칙적' ? '원칙적으로' : claim.agreementKo,
+    day: claim.dayKo,
+  };
+  const [noun, stem = noun] = (lead && AIMS[kind as DealKind][lead]) ?? [];
+  return { ...given, deal: fill(noun, given), act: fill(stem, given) };
+}
+
+const sameAsSubject = ({ partner, club }: Claim): boolean => partner?.name === club?.name;
+
+/** The claim as a title and a sentence, each with its subject. */
+function tellDeal(claim: Claim): Pair | undefined {
+  const slots = { title: slotsOf(claim, 'title'), sentence: slotsOf(claim, 'sentence') };
+  const wording =
+    SPECIAL_STEPS[`${claim.kind} ${claim.lead} ${claim.step}`] ?? STEPS[claim.step as DealStep];
+  const told = wording && slots.title.deal && tell(wording, claim.mood, slots);
+  const [short, long] = [slots.title.subject, slots.sentence.subject];
+  if (!told || !short || !long) return undefined;
+  return [`${short}, ${told[0]}`, `${withParticle(long, '이/가')} ${told[1]}`];
+}
+
+const HALTED = new Set<Claim['step']>([
+  'bidRejected',
+  'medicalFailed',
+  'refused',
+  'cooled',
+  'withdrew',
+  'stalled',
+  'collapsed',
+  'notForSale',
+]);
+
+/** The step alone, as a reel shows it: the title's wording with every name taken out. */
+function stateOf(claim: Claim): string | undefined {
+  const blank = '\u0000';
+  const slots = {
+    deal: claim.step === 'done' ? '이적' : blank,
+    name: blank,
+    person: blank,
+    other: blank,
+    act: blank,
+    agreement: claim.agreementKo,
+  };
+  const wording = SPECIAL_STEPS[`move person ${claim.step}`] ?? STEPS[claim.step as DealStep];
+  const title = tell(wording, claim.mood, { title: slots, sentence: slots })?.[0];
+  return title
+    ?.split(' ')
+    .filter((word) => !word.includes(blank))
+    .join(' ')
+    .replace(/^위해 /, '');
+}
+
+const STATES: Partial<Record<DealStep, string>> = { linked: '이적설', target: '관심' };
+
+function highlightOf(claim: Claim): Highlight | null {
+  const person = personName(claim.person, 'sentence');
+  const { kind, to, from, step, mood } = claim;
+  if (!person || claim.otherPeople || claim.otherClubs?.length) return null;
+  const loan = claim.basis === 'loan';
+  const club = (kind === 'contract' ? claim.club : to)?.entry;
+  const action = { move: loan ? '임대 영입' : '영입', contract: '재계약', appointment: '선임' }[
+    kind as string
+  ];
+  if (claim.official && step === 'done' && !mood && club && action) {
+    const terms = untilInKorean(claim) ?? lengthInKorean(claim) ?? null;
+    return { kind: 'official', person, club: clubRef(club), action, terms };
+  }
+  const state = (!mood && STATES[step as DealStep]) || stateOf(claim);
+  if (kind !== 'move' || !to?.entry || !state) return null;
+  const sum = loan ? undefined : (claim.fee ?? claim.ceiling);
+  const bound = sum && (claim.hasAddOns && sum.bound === 'exact' ? 'initial' : sum.bound);
+  return {
+    kind: 'move',
+    person,
+    from: from?.entry ? clubRef(from.entry) : null,
+    to: clubRef(to.entry),
+    fee:
+      sum && bound ? { qualifier: BOUND_WORDS[bound] || null, ...amountParts(sum.amount) } : null,
+    loan,
+    state,
+    halted: HALTED.has(step) || isNegative(claim),
+  };
+}
+
+/** Once a deal is done, the steps that led to it are not news. */
+function stepsWorthTelling({ main, further }: NewsEvent): Claim[] {
+  const done = main.step === 'done' && !main.mood;
+  const talking = (claim: Claim): boolean => !!claim.step?.toLowerCase().includes('talks');
+  return further.filter(
+    (claim) => !(done && !claim.lead) && !(talking(claim) && talking(main) && !claim.lead),
+  );
+}
+
+export function writeDeal(event: NewsEvent): Draft | null {
+  const { main } = event;
+  const told = tellDeal(main);
+  if (!told) return null;
+  const further = stepsWorthTelling(event);
+  const steps = further.flatMap((claim) => {
+    const pair = claim.lead ? undefined : furtherStep(claim);
+    return pair ? [{ pair, against: isNegative(claim) || HALTED.has(claim.step) }] : [];
+  });
+  const sentencesOf = (against: boolean): string[] =>
+    steps.filter((step) => step.against === against).map(({ pair }) => pair[1]);
+  const asides = further.flatMap((claim) => (claim.lead && tellDeal(claim)?.[1]) || []);
+  const { price, others } = isNegative(main) ? { price: [], others: [] } : termSentences(main);
+
+  const showsFee = main.kind === 'move' && main.basis !== 'loan' && !isNegative(main);
+  const fee =
+    showsFee && main.step !== 'bid' && main.step !== 'valued'
+      ? feeInKorean(main, 'title')
+      : undefined;
+  const length =
+    untilInKorean(main) ??
+    fill('{length} 계약', { length: main.basis === 'loan' ? undefined : lengthInKorean(main) });
+  return {
+    title: told[0],
+    titleTails: [
+      main.hereWeGo && 'HERE WE GO',
+      steps.find(({ against }) => against)?.pair[0],
+      fee,
+      ...steps.map(({ pair }) => pair[0]),
+      main.price === 'free' && '자유계약',
+      !STEPS_WITH_SUM.has(main.step) && !isNegative(main) && length,
+    ].flatMap((tail) => tail || []),
+    lead: told[1],
+    more: [...sentencesOf(true), ...price, ...sentencesOf(false), ...others, ...asides],
+    highlight: highlightOf(main),
+  };
+}

@@ -1,0 +1,105 @@
+import type { Highlight } from '@/contract/schemas/highlight';
+import { clubRef } from '@/server/ingest/glossary';
+import type { Claim, NewsEvent } from '@/server/ingest/understand/events/event';
+import type { Draft } from './draft';
+import { clubName, listOf, personName, type Register } from './names';
+import { fill, fillEach, type Slots } from './template';
+
+const OUTCOMES = {
+  won: [
+    '{club}, {opponent}에 {score} {win}',
+    '{club:이} [{where}에서 ]{opponent:을} {score:으로} 꺾었다',
+  ],
+  lost: [
+    '{club}, {opponent}에 {score} 패배',
+    '{club:이} [{where}에서 ]{opponent}에 {score:으로} 졌다',
+  ],
+  drew: [
+    '{club}, {opponent:와} {score} 무승부',
+    '{club:이} [{where}에서 ]{opponent:와} {score:으로} 비겼다',
+  ],
+} as const;
+const CUP_DRAW = [
+  '{club}, {stage}에서 {opponent:와} 격돌',
+  '{club:이} 대진 추첨 결과 {where}에서 {opponent:와} 맞붙는다',
+] as const;
+
+const GOAL_TAILS = [
+  '{hatTrick} 해트트릭',
+  '{twoGoals} 멀티골',
+  '{winningGoal} 결승골',
+  '{scorers} 득점',
+];
+const GOAL_SENTENCES = [
+  '{hatTrick:이} 해트트릭을 기록했다',
+  '{twoGoals:이} 멀티골을 넣었다',
+  '{winningGoal:이} 결승골을 넣었다',
+  '{scorers:이} 골을 넣었다',
+];
+const VENUES = { home: '홈', away: '원정' };
+
+function slotsOf(claim: Claim, register: Register): Slots {
+  const stars = [claim.hatTrick, claim.twoGoals, claim.winningGoal];
+  const scorers = claim.scorers?.filter(({ name }) => !stars.some((star) => star?.name === name));
+  const stage = [claim.competition?.shortKo, claim.roundKo].filter(Boolean).join(' ');
+  const venue = claim.venue && VENUES[claim.venue];
+  return {
+    club: clubName(claim.club),
+    opponent: clubName(claim.opponent),
+    score: claim.score?.join('-'),
+    win: claim.comeback ? '역전승' : '승리',
+    stage,
+    where: fill('[{stage} ]{venue} 경기 | {stage}', { stage, venue }),
+    hatTrick: personName(claim.hatTrick, register),
+    twoGoals: personName(claim.twoGoals, register),
+    winningGoal: personName(claim.winningGoal, register),
+    scorers: listOf(scorers?.map((scorer) => personName(scorer, register)) ?? [], register),
+  };
+}
+
+/** The same match, told for the other side. */
+function turned(claim: Claim): Claim {
+  const { club, opponent, score, venue, outcome } = claim;
+  return {
+    ...claim,
+    club: opponent,
+    opponent: club,
+    score: score && [score[1], score[0]],
+    venue: venue && (venue === 'home' ? 'away' : 'home'),
+    outcome: outcome && ({ won: 'lost', lost: 'won', drew: 'drew' } as const)[outcome],
+    comeback: undefined,
+  };
+}
+
+/** A result is told for the league's club, and between two of them for the winner. */
+function fromLeagueSide(claim: Claim): Claim {
+  const [ours, theirs] = [claim.club, claim.opponent].map(
+    (side) => !!side?.entry?.leagueSeasons.length,
+  );
+  return (ours === theirs ? claim.outcome === 'lost' : theirs) ? turned(claim) : claim;
+}
+
+function highlightOf(told: Claim, note: string | undefined): Highlight | null {
+  const awayFirst = told.venue ? told.venue === 'away' : told.outcome === 'lost';
+  const { club, opponent, score } = awayFirst ? turned(told) : told;
+  if (!club?.entry || !opponent?.entry || !score) return null;
+  return {
+    kind: 'result',
+    first: clubRef(club.entry),
+    second: clubRef(opponent.entry),
+    firstScore: score[0],
+    secondScore: score[1],
+    note: note || null,
+  };
+}
+
+export function writeMatch({ main }: NewsEvent): Draft | null {
+  const claim = fromLeagueSide(main);
+  const [short, long] = [slotsOf(claim, 'title'), slotsOf(claim, 'sentence')];
+  const wording = claim.outcome ? OUTCOMES[claim.outcome] : CUP_DRAW;
+  const [title, lead] = [fill(wording[0], short), fill(wording[1], long)];
+  if (!title || !lead) return null;
+  const titleTails = fillEach(GOAL_TAILS, short);
+  const highlight = highlightOf(claim, titleTails[0] ?? short.stage);
+  return { title, titleTails, lead, more: fillEach(GOAL_SENTENCES, long), highlight };
+}
