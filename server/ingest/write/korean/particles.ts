@@ -1,18 +1,16 @@
 import { josa, numberToHangul } from 'es-hangul';
 
-export const PARTICLES = [
-  '이/가',
-  '은/는',
-  '을/를',
-  '와/과',
-  '으로/로',
-  '으로부터/로부터',
-  '으로서/로서',
-  '이라/라',
-  '이나/나',
-  '이랑/랑',
-] as const;
-export type Particle = (typeof PARTICLES)[number];
+export type Particle =
+  | '이/가'
+  | '은/는'
+  | '을/를'
+  | '와/과'
+  | '으로/로'
+  | '으로부터/로부터'
+  | '으로서/로서'
+  | '이라/라'
+  | '이나/나'
+  | '이랑/랑';
 
 /** Stand-ins for the three endings that particles tell apart. */
 const VOWEL = '가';
@@ -52,4 +50,37 @@ export function particleAfter(word: string, particle: Particle): string {
 
 export function withParticle(word: string, particle: Particle): string {
   return word + particleAfter(word, particle);
+}
+
+export interface Replacement {
+  start: number;
+  end: number;
+  word: string;
+}
+
+/** What follows a word, in the forms that it takes after a consonant and after a vowel. */
+const ENDINGS: [afterConsonant: string, afterVowel: string, found: RegExp][] = [
+  ['이었', '였', /^(?:이었|였)/],
+  ['이', '', /^이?(?=(?:다|라|라고|라는|나|랑|며)(?![가-힣]))/],
+  ['이', '가', /^[이가](?![가-힣])/],
+  ['은', '는', /^[은는](?![가-힣])/],
+  ['을', '를', /^[을를](?![가-힣])/],
+  ['과', '와', /^[과와](?=[의는도]?(?![가-힣]))/],
+];
+
+function mendParticle(word: string, rest: string): string {
+  if (/^으?로/.test(rest)) return rest.replace(/^으?로/, particleAfter(word, '으로/로'));
+  const ending = ENDINGS.find(([, , found]) => found.test(rest));
+  if (!ending) return rest;
+  const [afterConsonant, afterVowel, found] = ending;
+  return rest.replace(found, particleAfter(word, '이/가') === '이' ? afterConsonant : afterVowel);
+}
+
+/** Replaces spans, given in order, and makes each following particle agree with its new word. */
+export function replaceWords(text: string, replacements: readonly Replacement[]): string {
+  return replacements.reduce(
+    (result, { end, word }, index) =>
+      result + word + mendParticle(word, text.slice(end, replacements[index + 1]?.start)),
+    text.slice(0, replacements[0]?.start),
+  );
 }

@@ -1,0 +1,45 @@
+import { foldName } from '@/server/ingest/glossary';
+import { findKoreanNames } from '@/server/ingest/write/korean/names';
+import { without, type Source } from '../source';
+
+const OTHER_SCRIPT = /(?![\p{Script=Latin}가-힣])\p{L}|\uFFFD|[<>{}*`\\]/u;
+const REPEATED = /(\D{2,20}?)\1{2}|([가-힣])\2{3}|(\S+ \S+ \S+ ).*\3/u;
+const ABOUT_THE_TASK = /번역|한국어/;
+const POLITE_ENDING = /(?:[어아에예세해네]요|니까|십시오)[.!?]?$/;
+/** Korean takes a little under half the characters of its English. */
+const LENGTH_RATIO = { least: 0.2, most: 1.1 };
+const SLACK = 10;
+
+function englishFault({ text, mentions, glossary }: Source, korean: string): string | null {
+  const original = foldName(text);
+  const names = foldName(mentions.map(({ start, end }) => text.slice(start, end)).join(' '));
+  const rest = without(korean, findKoreanNames(korean, glossary));
+  for (const [word] of rest.matchAll(/\p{Script=Latin}{3,}/gu)) {
+    const folded = foldName(word);
+    const isAcronym = word === word.toUpperCase() && word.length <= 5;
+    const isName = /^\p{Lu}/u.test(word) && original.includes(folded);
+    if (!isAcronym && !isName && !names.includes(folded)) return `"${word}" is left in English`;
+  }
+  const count = (letters: RegExp): number => rest.match(letters)?.length ?? 0;
+  const latin = count(/\p{Script=Latin}/gu) - names.length;
+  return count(/[가-힣]/g) <= Math.max(latin, 1) ? 'the reply is not in Korean' : null;
+}
+
+/** Whether the reply is one plain piece of Korean of a believable length. */
+export function formFault(source: Source, korean: string): string | null {
+  const stray = OTHER_SCRIPT.exec(korean)?.[0];
+  if (stray && !source.text.includes(stray)) return `the Korean holds a stray "${stray}"`;
+  if (korean.length > source.text.length * LENGTH_RATIO.most + SLACK) {
+    return 'the reply is too long for its original';
+  }
+  if (korean.length < source.text.length * LENGTH_RATIO.least) {
+    return 'the reply is too short for its original';
+  }
+  if (korean.includes('\n')) return 'the reply has several lines';
+  if (REPEATED.test(korean)) return 'the Korean repeats itself';
+  if (ABOUT_THE_TASK.test(korean) && !/translat|korean/i.test(source.text)) {
+    return 'the reply talks about translating';
+  }
+  if (POLITE_ENDING.test(korean)) return 'the Korean has a conversational ending';
+  return englishFault(source, korean);
+}

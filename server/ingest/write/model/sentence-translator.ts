@@ -1,0 +1,90 @@
+import { LRUCache } from 'lru-cache';
+import { messageOf } from '@/server/operator-error';
+import type { SentenceMemory, Translation } from '../translator';
+import { faultOf } from './checks';
+import type { Completion, Engine, Reply } from './engines/engine';
+import { inHouseStyle } from './house-style';
+import { completionFor } from './prompt';
+import type { Source } from './source';
+
+export type Failure = Exclude<Translation, { outcome: 'written' }>;
+
+export interface SentenceTranslator {
+  /** The sentence's checked Korean, from memory or else from the model. */
+  translate(
+    source: Source,
+    options: { attempt: number; mayDownload: boolean },
+  ): Promise<string | Failure>;
+  close(): Promise<void>;
+}
+
+const PROBE: Completion = { prompt: 'Translate into Korean: Hello', seed: 1, maxTokens: 4 };
+
+export function createSentenceTranslator(
+  engine: Engine,
+  memory: SentenceMemory,
+  timeoutMs: number,
+): SentenceTranslator {
+  const underWay = new Set<AbortController>();
+  /** Sentences on which the engine has failed, through its own fault or theirs. */
+  const suspects = new LRUCache<string, true>({ max: 1000 });
+  let closed = false;
+
+  async function complete(completion: Completion): Promise<Reply> {
+    if (closed) throw new Error('the translator is closed');
+    const call = new AbortController();
+    const late = new Error(`no answer in ${timeoutMs / 1000} s`);
+    const timer = setTimeout(() => call.abort(late), timeoutMs);
+    underWay.add(call);
+    try {
+      return await engine.complete(completion, call.signal);
+    } finally {
+      clearTimeout(timer);
+      underWay.delete(call);
+    }
+  }
+
+  /**
+   * A sentence that fails again just after the engine answered a trivial prompt is itself at fault.
+   * Refusing it spends its attempts, so that it cannot hold up the queue for ever.
+   */
+  async function ask(source: Source, attempt: number): Promise<Reply | Failure> {
+    let engineWorks = false;
+    try {
+      if (suspects.has(source.text)) engineWorks = Boolean(await complete(PROBE));
+      const reply = await complete(completionFor(source, attempt));
+      suspects.delete(source.text);
+      return reply;
+    } catch (error) {
+      suspects.set(source.text, true);
+      return engineWorks && !closed
+        ? { outcome: 'refused', reason: `The model fails on this post: ${messageOf(error)}` }
+        : { outcome: 'unavailable', reason: `The model does not answer: ${messageOf(error)}` };
+    }
+  }
+
+  return {
+    async translate(source, { attempt, mayDownload }) {
+      const remembered = await memory.recall(source.text);
+      if (remembered !== null) return inHouseStyle(remembered, source);
+
+      const obstacle = closed ? 'The translator is closed' : await engine.obstacle({ mayDownload });
+      if (obstacle) return { outcome: 'unavailable', reason: obstacle };
+      const reply = await ask(source, attempt);
+      if ('outcome' in reply) return reply;
+
+      // No faithful reply is this long, and the rules below need never read one that is.
+      const ranOn = reply.cutOff || reply.text.length > source.text.length * 4 + 100;
+      const korean = ranOn ? '' : inHouseStyle(reply.text, source);
+      const fault = ranOn ? 'the reply did not end' : faultOf(source, korean);
+      if (fault) return { outcome: 'refused', reason: `Check failed: ${fault}` };
+      await memory.remember(source.text, korean);
+      return korean;
+    },
+    async close() {
+      closed = true;
+      for (const call of underWay) call.abort(new Error('the translator is closed'));
+      await engine.close();
+    },
+  };
+}
