@@ -99,6 +99,12 @@ each('transferStage', [
   ['Have Leeds signed Ivo Brandtner?', 'none'],
   ['If Ivo Brandtner joins Leeds, who drops out', 'none'],
   ['Ivo Brandtner joins Leeds transfer shortlist', 'none'],
+  ['Spurs have joined the list of clubs keen on Ivo Brandtner', 'none'],
+  ['Spurs have joined Leeds in the race to sign Ivo Brandtner', 'none'],
+  [
+    { title: 'Leeds want Ivo Brandtner transfer', text: 'Leeds have signed a winger already.' },
+    'none',
+  ],
   ['Leeds have not signed Ivo Brandtner', 'none'],
   ['Leeds move for Ivo Brandtner collapses after fee agreed', 'none'],
   [{ title: 'Leeds want Ivo Brandtner', text: 'No bid yet and no medical booked' }, 'none'],

@@ -1,6 +1,7 @@
 import type { Category } from '@/contract/kinds';
 import type { Club } from '@/server/ingest/glossary/entries';
 import {
+  LEGEND_AFTER,
   OPPONENT_AFTER,
   OPPONENT_BEFORE,
   PAST_CLUB_AFTER,
@@ -20,7 +21,7 @@ const clubSlots = (outlines: Outline[]): ClubSlot[] =>
   );
 
 const isPast = ({ before, after }: Slot): boolean =>
-  PAST_CLUB_BEFORE.test(before) || PAST_CLUB_AFTER.test(after);
+  PAST_CLUB_BEFORE.test(before) || PAST_CLUB_AFTER.test(after) || LEGEND_AFTER.test(after);
 
 const isOpponent = ({ before, after }: Slot): boolean =>
   OPPONENT_BEFORE.test(before) || OPPONENT_AFTER.test(after);
@@ -78,5 +79,7 @@ export function clubsOf(gist: Gist, angle: Angle): Club[] {
     const fallback = later.find(inLeague) ?? later[0];
     if (fallback) clubs.push(fallback);
   }
-  return [...new Set(clubs)];
+  // A club's legend is its news, as long as he has not gone to another.
+  const legends = clubSlots(gist.top).filter(({ after }) => LEGEND_AFTER.test(after));
+  return [...new Set(clubs.length > 0 ? clubs : legends.map(clubIn))];
 }

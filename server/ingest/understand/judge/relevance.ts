@@ -8,6 +8,7 @@ import {
   FORMATS,
   INTERNATIONAL,
   LEAGUE,
+  LEAGUE_MEMBERS,
   MASCULINE,
   OTHER_SPORTS,
   REPOST,
@@ -34,7 +35,7 @@ interface Topic {
 /** Below this, a post with none of the words of news is a caption or a cheer. */
 const FEWEST_WORDS = 10;
 
-function formatReason(gist: Gist, path: string): string | null {
+function formatReason(gist: Gist, { category }: Topic, path: string): string | null {
   const { post } = gist.reading;
   if (REPOST.test(post.title ?? post.text)) return SKIP.repost;
   if (ADVERT_TAG.test(post.text)) return SKIP.advert;
@@ -43,7 +44,10 @@ function formatReason(gist: Gist, path: string): string | null {
   const section = SECTIONS.find(([, names]) => segments.some((segment) => names.has(segment)));
   const [reason] = section ?? FORMATS.find(([, format]) => says(gist.top, format)) ?? [];
   const isVideo = segments.some((segment) => VIDEO_SECTIONS.has(segment));
-  return reason ?? (isVideo && !says(gist.lead, REPORTED_WORDS) ? SKIP.clip : null);
+  return (
+    reason ??
+    (isVideo && category !== 'transfer' && !says(gist.lead, REPORTED_WORDS) ? SKIP.clip : null)
+  );
 }
 
 function isWoman({ person }: Subject): boolean {
@@ -94,7 +98,7 @@ function angleReason(gist: Gist, topic: Topic): string | null {
       (clubInTop && hasLeagueClub) || (injured && (hasLeagueClub || hasLeaguePerson));
     return hasAngle || says(gist.top, LEAGUE) ? null : SKIP.international;
   }
-  if (hasLeagueClub) return null;
+  if (hasLeagueClub || says(gist.top, LEAGUE_MEMBERS)) return null;
   if (hasLeaguePerson && gist.league.hasSquads && topic.category === 'transfer') return null;
   if (topic.clubs.length > 0)
     return says(gist.top, LEAGUE) && topic.category === 'league' ? null : SKIP.otherLeague;
@@ -107,7 +111,7 @@ export function skipReasonOf(gist: Gist, topic: Topic): string | null {
   const path = URL.canParse(post.originalUrl)
     ? new URL(post.originalUrl).pathname.toLowerCase()
     : '';
-  const format = formatReason(gist, path);
+  const format = formatReason(gist, topic, path);
   if (format) return format;
   if (isWomens(gist, topic, path)) return SKIP.women;
   if (says(gist.top, OTHER_SPORTS)) return SKIP.otherSport;

@@ -11,6 +11,7 @@ import {
   OFFER,
   OFFICIAL_LABEL,
   PERSONAL_TERMS,
+  STILL_OPEN,
   STILL_TO_COME,
   CALLED_OFF,
   UNFINISHED,
@@ -49,7 +50,8 @@ function isOfficial(gist: Gist, lead: Outline[], all: Outline[]): boolean {
   if (says(gist.top, OFFICIAL_LABEL)) return !says(gist.top, UNFINISHED);
   // A reporter's "deal sealed" comes days before the announcement, with the medical still ahead.
   if (saysHereWeGo(gist) || states(all, MEDICAL, NOT_ARRANGED)) return false;
-  return states(gist.reading.post.title ? lead : gist.top, COMPLETED);
+  const leadCounts = gist.reading.post.title !== null && !says(gist.top, STILL_OPEN);
+  return states(leadCounts ? [...gist.top, ...lead] : gist.top, COMPLETED);
 }
 
 /** The furthest step that the post itself says is reached or booked. */

@@ -77,7 +77,7 @@ export const FORMATS: [reason: string, phrases: RegExp][] = [
   [
     SKIP.diversion,
     phrases(
-      'cartoon; david squires; \\| letters?; the knowledge; on this day; happy birthday; throwback',
+      'cartoon; david squires; \\| letters?; the knowledge; on this day; otd; happy birthday; throwback',
     ),
   ],
 ];
@@ -85,7 +85,7 @@ export const FORMATS: [reason: string, phrases: RegExp][] = [
 /** A clip is news only when its text reports what somebody says. */
 export const VIDEO_SECTIONS = wordSet('video videos watch av');
 export const REPORTED_WORDS = phrases(`
-  (?<!pundit )(PERSON|BOSS|captain) .. (says|feels|admits|believes|insists|confirms|defends|praises|hails|reveals)
+  (?<!pundit )(PERSON|BOSS|captain) .. (says|feels|admits|believes|insists|confirms|defends|praises|hails|reveals|calls)
 `);
 
 export const FANTASY = /FPL\b|Fantasy (?:Premier League|Football)/;
@@ -118,6 +118,9 @@ export const INTERNATIONAL = phrases(`
   (for|against|vs?|over|beat|beats|face|with) COUNTRY(?! (and COUNTRY )?ROLE); COUNTRY vs?; COUNTRY (?!ROLE).. SCORE; usmnt
 `);
 
+export const LEAGUE_MEMBERS = phrases(
+  '(?<!(former|ex) )premier league (clubs|sides|teams|referees?)',
+);
 export const LEAGUE = phrases(
   `(?<!(former|ex|for|for a) )premier league; prem; pl; epl; pgmol?; english top flight`,
 );

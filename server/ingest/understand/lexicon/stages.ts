@@ -4,13 +4,19 @@ export const HERE_WE_GO = phrases('here we go(?! again)');
 
 /** A completed move, as a club announces it or an outlet reports it. */
 export const COMPLETED = phrases(`
-  (has|have) (now |officially )?(signed|joined|re signed|rejoined)(?! (all |the |his )*(documents|paperwork|contracts?|race|up|talks|CLUB in))
-  (complete|completes|completed|seal|seals|sealed) .. (signing|move|transfer|switch|deal|loan|return|capture)
+  (has|have) (now |officially )?(re )?signed (for|from|on loan|.. (PERSON|ROLE))
+  (has|have) (now |officially )?(re)?joined (on|from|for|(?!.. (race|list|chase|hunt)).. CLUB(?! (and CLUB )?in (the )?(race|chas|pursu|monitor|talks|track)))
+  (completes?|seals?|(has|have) (now |officially )?(completed|sealed)) .. (signing|move|transfer|switch|deal|loan|return|capture)
   (announce|announces|announced|confirm|confirms|confirmed|unveil|unveils|unveiled) .. (signing|arrival|capture)
   (confirmed|unveiled|announced|signs in) as .. (ROLE|signing); signing (confirmed|announced); has made .. move to
-  (announce|announces) .. deal; CLUB (re )?(sign|signs|signed|land) (?!off|up|all|documents)[^ ]+
-  (PERSON|ROLE) (re )?(joins|rejoins)(?! (up|training|race|.. (\\w*list|race|training|radar|squad|camp))); (PERSON|ROLE) signs (for|from|on loan)
-  PERSON leaves CLUB (for|to join); beat CLUB to (the )?signing
+  announces? .. deal; CLUB (re )?(sign|signs|land) (?!off|up|all|documents).. (PERSON|ROLE)
+  (PERSON|ROLE) (re )?(joins|rejoins)(?! (up|.. (\\w*list|race|training|radar|squad|camp|tour)))
+  (PERSON|ROLE) signs (for|from|on loan); PERSON leaves CLUB (for|to join); beat CLUB to (the )?signing
+`);
+/** A headline with one of these is about a move that is still open, whatever its lead recalls. */
+export const STILL_OPEN = phrases(`
+  set (to|for); talks?; interest*; keen; eyes?; wants?; close to; clos(e|ing) in; bid; offer; linked; could
+  agree; agrees; agreed; future; race; consider*; rumours?; why; how
 `);
 export const OFFICIAL_LABEL = following("official (:|,|and confirmed|confirmed); it 's official");
 /** A club also speaks officially of talks, and of bids that it has turned down. */
@@ -59,7 +65,7 @@ export const NOT_BOOKED = preceding(`
 `);
 export const STILL_TO_COME = following(`
   (is |are |was |has |have )?(not|yet|still to|isn't|hasn't|soon|coming|expected|imminent|close|being planned|cancelled|postponed|failed)
-  .. (in the next|this week|next week|soon); , (coming )?soon; .. (is|now) (almost|nearly|close|imminent)
+  .. (in the next|this week|next week|soon); , (coming )?soon; .. (last (summer|year|season|month|january)|years? ago); .. (is|now) (almost|nearly|close|imminent)
 `);
 export const CALLED_OFF = following(
   "(is |was |has |have )?(been )?(not|yet|isn't|hasn't|cancelled|postponed|failed)",

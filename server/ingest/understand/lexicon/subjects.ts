@@ -4,12 +4,13 @@ const LIST = '((CLUB|COUNTRY) (, |and )?){0,3}';
 
 export const PAST_CLUB_BEFORE = preceding(`
   (former|ex|old|one time)( club| side| team)? ${LIST}(CLUB|COUNTRY) (and|,); (former|ex|old|one time)( club| side| team)?
-  (spells?|stints?|time|days|career|years) (at|with); (after|since|following) (leaving|departing|being (sacked|released) by)
+  (spells?|stints?|time|days|career|years) (at|with); since leaving; (after|since|following) being sacked by
   played for; (like|unlike|than)
 `);
-export const PAST_CLUB_AFTER = following(`
-  (and (CLUB|COUNTRY) )?(legend|icon|great|old boy|flop); (spell|stint|days|sacking)
-`);
+export const PAST_CLUB_AFTER = following(
+  '(and (CLUB|COUNTRY) )?(old boy|flop); spell; stint; days; sacking',
+);
+export const LEGEND_AFTER = following('(and (CLUB|COUNTRY) )?(legend|icon|great)');
 
 export const OPPONENT_BEFORE = preceding(`
   against; vs?; versus; (trip|visit|defeat|loss) (to|of|at|by); (face|faces|facing|host|hosts|hosting|play|visit)

@@ -33,7 +33,7 @@ export const TRANSFER = phrases(`
   shortlist*; swoop; hijack*; suitors; enquir*; asked (about|for) .. (PERSON|ROLE|info*)
   CLUB .. (eyes?|eyeing|target|targeting|want|chase|chasing|monitor|monitoring|tracking|pursue|pursuing|consider|considering|close in on|closing in on) .. (PERSON|ROLE)
   (release|buy|exit) clause; (option|obligation) to buy; asking price; price tag; free agent; (not|up) for sale
-  (wants?|asks?|set|expected|free|allowed|likely|ready|open|going|decided|decision) to leave; (will|could|can|may|won't|not) leave
+  (wants?|asks?|asked|set|expected|free|allowed|likely|ready|open|going|decided|decision) to leave; (will|could|can|may|won't|not) leave
   PERSON (leaves|has left|is leaving); (sell|selling|sold|buy) .. (PERSON|ROLE); new CLUB player
   (?<!(ROLE|PERSON) )(talks|negotiations|in contact|contacts) .. (for|over|about|with) .. (PERSON|ROLE); (bid|offer) from CLUB; as (a )?(top|main|priority) target; sell on; PERSON .. on CLUB ('s )?(list|radar); CLUB (are )?in talks
 `);
@@ -91,4 +91,6 @@ export const LEAGUE_AFFAIRS = phrases(`
 /** What is said of those who pick a team or play in it. */
 export const TEAM_WORK = phrases('BOSS; SCORE; goals?; scor*; win; victory; defeat; draw; squad');
 
-export const RESULT = phrases('SCORE; full time; (manager|goal) of the month');
+export const RESULT = phrases(
+  'SCORE; full time; fixtures; draw; official .. partner; (manager|goal) of the month',
+);

@@ -5,9 +5,9 @@ export const WOMENS_GIVEN_NAMES = wordSet(`
   abbie abby aggie aitana alessia alexandra alexia alice alisha alyssa amanda amber amy ana anna
   anneke annie aoba aoife ashleigh becky beth bethany caitlin carla caroline catarina catherine
   cathinka celin charlotte chiamaka chloe christine clara claudia courtney danielle daphne ebony
-  elena elisabeth elizabeth ella ellen ellie emily emma erin esme eva eveliina ewa fiona fran freya
+  eleanor elena elisabeth elizabeth ella ellen ellie emily emma erin esme eva eveliina ewa fiona fran freya
   frida fridolina gabby gemma geyse georgia grace guro hanna hannah hayley heather helen hinata holly
-  ingrid isabel isobel izzy jade janina jen jenna jennifer jess jessica jill johanna julia julie karen
+  ingrid isabel isobel issy izzy jade janina jen jenna jennifer jess jessica jill johanna julia julie karen
   kate katie kathrine keira kelly kerolin kerstin khadija khiara kirsty kyra laia laura lauren leah
   lena lia lily lina linda lindsey lisa lotte lucia lucy lydia maika manuela mapi maria mariona marta
   martha mary maya mayra megan melanie melissa melvine mia michelle millie missy molly naomi natalia

@@ -54,7 +54,8 @@ class Scanner {
     const run = this.runLength(at);
     // A listed word gives way to a longer name around it: Milan Škriniar, Jacob Murphy.
     const outgrown =
-      run > (match?.length ?? 0) && (!match?.senses.some(isCertain) || this.isGiven(at));
+      run > (match?.length ?? 0) &&
+      (!match?.senses.some(isCertain) || (match.length === 1 && this.isGiven(at)));
     if (match && !outgrown) return this.span(at, match.length, match.senses, match.lostApostrophe);
     if (run === 0) return null;
     const unlisted = this.span(at, run, this.variantSenses(at, run));

@@ -49,7 +49,7 @@ export function splitWords(text: string): Word[] {
 
 /** In A Headline Like This, or in capitals throughout, a capital says nothing about a word. */
 export function isTitleCase(words: Word[]): boolean {
-  const long = words.filter((word) => word.text.length > 3 && PLAIN_WORDS.has(word.key));
-  const verbLike = long.filter((word) => !word.opening);
-  return verbLike.length >= 3 && long.every((word) => word.capitalised);
+  const long = words.filter((word) => word.text.length > 3);
+  const plain = long.filter((word) => !word.opening && PLAIN_WORDS.has(word.key));
+  return plain.length >= Math.max(3, long.length / 3) && long.every((word) => word.capitalised);
 }
