@@ -1,43 +1,37 @@
 import { isTeamId } from '@/contract/teams';
 import type { Glossary } from '../glossary/entries';
 import type { CollectedPost } from '../post';
+import { readEvent } from './events/read-event';
 import { creditOf } from './judge/byline';
-import { categoryOf, isRoundUp } from './judge/category';
-import { clubsOf } from './judge/clubs';
 import { gistOf } from './judge/gist';
-import { subjectsOf } from './judge/people';
 import { quoteOf } from './judge/quote';
 import { skipReasonOf } from './judge/relevance';
-import { saysHereWeGo, stageOf } from './judge/stage';
+import { saysHereWeGo } from './judge/stage';
+import { topicOf } from './judge/topic';
 import { readPost } from './read-post';
 import type { Understanding } from './understanding';
 
 export function understand(post: CollectedPost, glossary: Glossary): Understanding {
   const reading = readPost(post, glossary);
   const gist = gistOf(reading, glossary);
-  const roundUp = isRoundUp(gist);
-  const category = categoryOf(gist);
-
-  const subjects = roundUp ? [] : subjectsOf(gist, category);
-
-  const people = subjects.map(({ person }) => person.name);
-  const clubs = clubsOf(gist, { category, people, roundUp });
-  const clubIds = clubs.map(({ id }) => id);
-  const isOneMove = category === 'transfer' && !roundUp;
+  const event = readEvent(reading);
+  const topic = topicOf(gist, event);
+  const clubIds = topic.clubs.map(({ id }) => id);
+  const people = topic.subjects.map(({ person }) => person);
   return {
     reading,
     originalText: reading.cleanedText,
-    skipReason: skipReasonOf(gist, { category, clubs, subjects }),
+    skipReason: skipReasonOf(gist, topic),
     ...creditOf(gist, glossary),
     clubIds,
     teamIds: clubIds.filter(isTeamId),
-    people,
-    unknownNames: subjects.flatMap(({ person }) => (person.entry ? [] : person.name)),
-    roundUp,
-    category,
-    transferStage: isOneMove ? stageOf(gist, people) : 'none',
-    hereWeGo: !roundUp && saysHereWeGo(gist),
-    event: null,
+    people: people.map(({ name }) => name),
+    unknownNames: people.flatMap(({ name, entry }) => (entry ? [] : name)),
+    roundUp: topic.roundUp,
+    category: topic.category,
+    transferStage: topic.stage,
+    hereWeGo: !topic.roundUp && saysHereWeGo(gist),
+    event,
     quote: quoteOf(gist.all.map(({ sentence }) => sentence)),
   };
 }

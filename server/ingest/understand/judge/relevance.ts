@@ -1,4 +1,3 @@
-import type { Category } from '@/contract/kinds';
 import type { Club } from '@/server/ingest/glossary/entries';
 import { foldName } from '@/server/ingest/glossary/fold-name';
 import {
@@ -25,12 +24,7 @@ import { outlineText } from '../text/outline';
 import { says, type Gist } from './gist';
 import type { Subject } from './people';
 import { quoteOf } from './quote';
-
-interface Topic {
-  category: Category;
-  clubs: Club[];
-  subjects: Subject[];
-}
+import type { Topic } from './topic';
 
 /** Below this, a post with none of the words of news is a caption or a cheer. */
 const FEWEST_WORDS = 10;

@@ -10,7 +10,7 @@ export const COMPLETED = phrases(`
   (announce|announces|announced|confirm|confirms|confirmed|unveil|unveils|unveiled) .. (signing|arrival|capture)
   (confirmed|unveiled|announced|signs in) as .. (ROLE|signing); signing (confirmed|announced); has made .. move to
   announces? .. deal; CLUB (re )?(sign|signs|land) (?!off|up|all|documents).. (PERSON|ROLE)
-  (PERSON|ROLE) (re )?(joins|rejoins)(?! (up|.. (\\w*list|race|training|radar|squad|camp|tour)))
+  (PERSON|ROLE) (re )?(joins|rejoins) (on|from|(?!up|.. (\\w*list|race|training|radar|squad|camp|tour)).. CLUB)
   (PERSON|ROLE) signs (for|from|on loan); PERSON leaves CLUB (for|to join); beat CLUB to (the )?signing
 `);
 /** A headline with one of these is about a move that is still open, whatever its lead recalls. */
@@ -26,7 +26,7 @@ export const UNFINISHED = phrases(
 /** What a club's own account says of an arrival or a departure. */
 export const CLUB_ANNOUNCEMENT = phrases(`
   (delighted|pleased|thrilled|excited|can) (to )?(announce|confirm) .. (sign*|arrival|loan|transfer)
-  (will spend|joins us|join us|signs|signed|has left|has moved|will join)
+  (has joined|will spend|joins us|join us|signs|signed|has left|has moved|will join)
 `);
 
 export const MEDICAL = phrases(`

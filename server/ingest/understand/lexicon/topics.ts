@@ -18,7 +18,7 @@ export const GOSSIP = phrases(
 export const TRANSFER = phrases(`
   transfers?; here we go; personal terms; to (re )?(sign|join) .. (PERSON|CLUB|ROLE); (CLUB|have|has) (re )?sign(s|ed)? .. (PERSON|ROLE)
   (signs?|signed|signing) (for|from|in as|in at|on loan); (signing|capture|sale|exit|departure) of .. (PERSON|ROLE|CLUB)
-  (in|to|on|about) signing; (complet*|confirm*|announc*|seal*|hails?) .. signing; (re)?joins? .. CLUB; (has|have) (re)?joined; signing (confirmed|announced); (pursuit|race) (of|for) .. (PERSON|ROLE); pay .. AMOUNT for; PERSON (joins|signs)
+  (in|to|on|about) signing; (complet*|confirm*|announc*|seal*|hails?) .. signing; (re)?joins? .. CLUB; (has|have) (re)?joined; signing (confirmed|announced); (pursuit|race) (of|for) .. (PERSON|ROLE); pay .. AMOUNT for; PERSON (joins (on|from)|signs)
   (set|close|wants?|agrees?|likely|expected|going) to (join|sign); (will|won't|not|could|is|'s) join(ing)?; joining CLUB
   loan (move|deal|switch|fee|bid|offer|spell ends|from|to|with|until|for); (on|season long|initial|CLUB|PERSON) loan(?! (CLUB|ROLE|at)); loaned
   (AMOUNT|formal|official|opening|new|first|second|third|improved|any|no|a|initial|record) (bid|proposal)s?(?! to)

@@ -1,0 +1,52 @@
+import { TRANSFER_STAGES, type Category, type TransferStage } from '@/contract/kinds';
+import type { Club } from '@/server/ingest/glossary/entries';
+import { isNegative, type NewsEvent } from '../events/event';
+import { eventFacts } from '../events/event-facts';
+import { categoryOf, isRoundUp } from './category';
+import { clubsOf } from './clubs';
+import type { Gist } from './gist';
+import { subjectsNamed, subjectsOf, type Subject } from './people';
+import { stageOf } from './stage';
+
+/** What a post is about. */
+export interface Topic {
+  roundUp: boolean;
+  category: Category;
+  subjects: Subject[];
+  clubs: Club[];
+  stage: TransferStage;
+}
+
+const namesOf = (subjects: Subject[]): string[] => subjects.map(({ person }) => person.name);
+
+/** The phrase rules see steps in clauses that the parser skipped, but only its record makes a move official. */
+function furtherStage(
+  event: NewsEvent,
+  parsed: TransferStage,
+  spotted: TransferStage,
+): TransferStage {
+  const { step } = event.main;
+  const isHalted =
+    isNegative(event.main) ||
+    step === 'collapsed' ||
+    step === 'withdrew' ||
+    step === 'medicalFailed';
+  if (isHalted || (spotted === 'official' && event.main.kind === 'move')) return parsed;
+  return TRANSFER_STAGES.indexOf(spotted) > TRANSFER_STAGES.indexOf(parsed) ? spotted : parsed;
+}
+
+/** An event's record settles whatever it holds. The phrase rules answer the rest. */
+export function topicOf(gist: Gist, event: NewsEvent | null): Topic {
+  const roundUp = isRoundUp(gist) || event?.main.gossip === true;
+  const facts = event && !roundUp ? eventFacts(event) : null;
+  const category = facts?.category ?? categoryOf(gist);
+  const recorded = subjectsNamed(gist, facts?.people ?? []);
+  const subjects = recorded.length > 0 || roundUp ? recorded : subjectsOf(gist, category);
+  const people = namesOf(subjects);
+  const clubs = [
+    ...new Set([...(facts?.clubs ?? []), ...clubsOf(gist, { category, people, roundUp })]),
+  ];
+  const spotted = category === 'transfer' && !roundUp ? stageOf(gist, people) : 'none';
+  const stage = event && facts ? furtherStage(event, facts.transferStage, spotted) : spotted;
+  return { roundUp, category, subjects, clubs, stage };
+}
