@@ -25,7 +25,9 @@ function furtherStage(
   parsed: TransferStage,
   spotted: TransferStage,
 ): TransferStage {
-  const { step } = event.main;
+  const { step, past } = event.main;
+  // A feature that recalls "he joined on loan" announces nothing.
+  if (past && parsed === 'official') return spotted;
   const isHalted =
     isNegative(event.main) ||
     step === 'collapsed' ||
@@ -39,13 +41,14 @@ function furtherStage(
 export function topicOf(gist: Gist, event: NewsEvent | null): Topic {
   const roundUp = isRoundUp(gist) || event?.main.gossip === true;
   const facts = event && !roundUp ? eventFacts(event) : null;
-  const category = facts?.category ?? categoryOf(gist);
   const recorded = subjectsNamed(gist, facts?.people ?? []);
+  const category =
+    (recorded[0]?.role === 'staff' ? undefined : facts?.category) ?? categoryOf(gist);
   const subjects = recorded.length > 0 || roundUp ? recorded : subjectsOf(gist, category);
   const people = namesOf(subjects);
-  const clubs = [
-    ...new Set([...(facts?.clubs ?? []), ...clubsOf(gist, { category, people, roundUp })]),
-  ];
+  const { postingClub } = gist.reading;
+  const named = [...(facts?.clubs ?? []), ...clubsOf(gist, { category, people, roundUp })];
+  const clubs = [...new Set(postingClub ? [postingClub, ...named] : named)];
   const spotted = category === 'transfer' && !roundUp ? stageOf(gist, people) : 'none';
   const stage = event && facts ? furtherStage(event, facts.transferStage, spotted) : spotted;
   return { roundUp, category, subjects, clubs, stage };

@@ -21,7 +21,7 @@ export const STILL_OPEN = phrases(`
 export const OFFICIAL_LABEL = following("official (:|,|and confirmed|confirmed); it 's official");
 /** A club also speaks officially of talks, and of bids that it has turned down. */
 export const UNFINISHED = phrases(
-  'talks; negotiations; bid; offer; approach; reject*; den(y|ies); not; no(?! buy| option)',
+  'talks; negotiations; bid; offer; approach; reject*; den(y|ies); not(?! mandatory); no(?! buy| option)',
 );
 /** What a club's own account says of an arrival or a departure. */
 export const CLUB_ANNOUNCEMENT = phrases(`
