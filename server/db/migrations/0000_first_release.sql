@@ -17,6 +17,30 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_provider_subject_unique" UNIQUE("provider","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" text PRIMARY KEY NOT NULL,
+	"match_id" text NOT NULL,
+	"author_id" text,
+	"body" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "announcements" (
+	"subject" text NOT NULL,
+	"team_id" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "announcements_subject_team_id_pk" PRIMARY KEY("subject","team_id")
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"platform" text NOT NULL,
+	"my_team_news" boolean NOT NULL,
+	"match_start" boolean NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "added_names" (
 	"name" text PRIMARY KEY NOT NULL,
 	"name_ko" text NOT NULL,
@@ -32,6 +56,37 @@ CREATE TABLE "source_posts" (
 	"posted_at" timestamp (3) with time zone,
 	"posted_date_only" boolean DEFAULT false NOT NULL,
 	"fetched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "fixture_calls" (
+	"name" text PRIMARY KEY NOT NULL,
+	"source" text NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"failing" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "matches" (
+	"id" text PRIMARY KEY NOT NULL,
+	"external_id" text,
+	"source" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"home_id" text NOT NULL,
+	"away_id" text NOT NULL,
+	"home_name" text NOT NULL,
+	"away_name" text NOT NULL,
+	"kickoff_at" timestamp (3) with time zone NOT NULL,
+	"kickoff_date_only" boolean NOT NULL,
+	"status" text NOT NULL,
+	"minute" integer,
+	"added_minute" integer,
+	"pause" text,
+	"home_score" integer,
+	"away_score" integer,
+	"live_until" timestamp (3) with time zone,
+	"lineups" jsonb NOT NULL,
+	"stats" jsonb NOT NULL,
+	"events" jsonb NOT NULL,
+	"complete" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "clusters" (
@@ -131,6 +186,9 @@ CREATE TABLE "rate_limits" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news_items" ADD CONSTRAINT "news_items_source_post_id_source_posts_id_fk" FOREIGN KEY ("source_post_id") REFERENCES "public"."source_posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news_items" ADD CONSTRAINT "news_items_cluster_id_clusters_id_fk" FOREIGN KEY ("cluster_id") REFERENCES "public"."clusters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "poll_options" ADD CONSTRAINT "poll_options_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -140,6 +198,10 @@ ALTER TABLE "votes" ADD CONSTRAINT "votes_option_id_poll_options_id_fk" FOREIGN 
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_news_item_id_news_items_id_fk" FOREIGN KEY ("news_item_id") REFERENCES "public"."news_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "chat_messages_match_id_sent_at_id_index" ON "chat_messages" USING btree ("match_id","sent_at","id");--> statement-breakpoint
+CREATE INDEX "chat_messages_author_id_index" ON "chat_messages" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "matches_kickoff_at_index" ON "matches" USING btree ("kickoff_at");--> statement-breakpoint
 CREATE INDEX "clusters_by_heat" ON "clusters" USING btree ("heat");--> statement-breakpoint
 CREATE INDEX "news_feed" ON "news_items" USING btree ("status","sort_at","id");--> statement-breakpoint
 CREATE INDEX "news_by_category" ON "news_items" USING btree ("category","status","sort_at","id");--> statement-breakpoint
