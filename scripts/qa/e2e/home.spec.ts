@@ -1,0 +1,44 @@
+import { expect, expectAccessible, test } from './support';
+import { cards, chip, minutesAgo, OWEN, storeNumbered, storeTransfer } from './support/news';
+
+test('Home ranks five issues, and "All issues" thirty', async ({ page, server }) => {
+  await storeNumbered(server, 32);
+  await page.goto('');
+  await expect(cards(page)).toHaveText([1, 2, 3, 4, 5].map((rank) => RegExp(`소식 ${rank}번`)));
+  await expectAccessible(page);
+  await page.getByRole('button', { name: '전체 이슈' }).click();
+  await expect(cards(page)).toHaveCount(30);
+});
+
+test('the team chosen on Home carries over to "All issues"', async ({ page, server }) => {
+  await storeTransfer(server);
+  await server.storeItem();
+  await page.goto('');
+  await chip(page, '리버풀').click();
+  await expect(page.getByText('아직 이 팀의 이슈가 없어요')).toBeVisible();
+  await chip(page, '첼시').click();
+  await page.getByRole('button', { name: '전체 이슈' }).click();
+  await expect(page.getByRole('heading', { name: '전체 이슈' })).toBeVisible();
+  await expect(cards(page)).toHaveText([/홍길동/]);
+  await chip(page, '전체').click();
+  await expect(cards(page)).toHaveCount(2);
+});
+
+test("an issue lists each report's poster and time, and opens one", async ({ page, server }) => {
+  const earlier = await storeTransfer(server, {
+    titleKo: '첼시, 홍길동에게 첫 제안',
+    sourceName: 'Harbour Sport',
+    byline: { authors: [OWEN], outlet: null, cited: null },
+    postedAt: minutesAgo(190),
+  });
+  const latest = await storeTransfer(server);
+  await page.goto('');
+  await page.getByRole('button', { name: latest.titleKo }).click();
+
+  await expect(page.getByRole('heading', { name: '보도 2건' })).toBeVisible();
+  await expect(page.getByRole('main')).toContainText(latest.summaryKo);
+  await expect(cards(page)).toHaveText([/마라 퀼.*12분\s전/, /오언 파이크.*3시간\s전/]);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: earlier.titleKo }).click();
+  await expect(page).toHaveURL(`news/${earlier.id}`);
+});
