@@ -12,15 +12,11 @@ import { hostOf } from '@/lib/links';
 
 export type Linked = Pick<NewsItem, 'originalUrl' | 'paywalled'>;
 
-function spokenLabel({ originalUrl, paywalled }: Linked): string {
-  return dotted(NEWS.openOriginal, hostOf(originalUrl), paywalled && NEWS.paywalled);
-}
-
 /** The link at the end of a byline, with the site that it leads to. */
 export function OriginalLink({ item }: { item: Linked }): ReactElement {
   const styles = useStyles();
   return (
-    <ExternalLink url={item.originalUrl} aria-label={spokenLabel(item)} style={styles.link}>
+    <ExternalLink url={item.originalUrl} style={styles.link}>
       <View style={styles.line}>
         {item.paywalled && (
           <AppText variant="tag" tone="hot">
@@ -43,7 +39,7 @@ export function OriginalLink({ item }: { item: Linked }): ReactElement {
 export function OriginalButton({ item }: { item: Linked }): ReactElement {
   const styles = useStyles();
   return (
-    <ExternalLink url={item.originalUrl} aria-label={spokenLabel(item)} style={styles.button}>
+    <ExternalLink url={item.originalUrl} style={styles.button}>
       <AppText variant="strong" tone="onFill">
         {NEWS.openOriginal}
       </AppText>

@@ -30,7 +30,7 @@ test('acceptance 1: a guest reads an item and opens its original', async ({
   await expect(article).toContainText(/\d\d:\d\d 게시 \(한국 시간\) · 12분 전/);
 
   const opened = context.waitForEvent('page');
-  await article.getByRole('link', { name: '원문 보기 · touchline.example' }).click();
+  await article.getByRole('link', { name: '원문 보기 touchline.example' }).click();
   await expect(await opened).toHaveURL(item.originalUrl);
 });
 

@@ -12,7 +12,7 @@ test('Home ranks five issues, and "All issues" thirty', async ({ page, server })
 
 test('the team chosen on Home carries over to "All issues"', async ({ page, server }) => {
   await storeTransfer(server);
-  await server.storeItem();
+  await server.storeItem({ people: ['Cheolsu Kim'] });
   await page.goto('');
   await chip(page, '리버풀').click();
   await expect(page.getByText('아직 이 팀의 이슈가 없어요')).toBeVisible();

@@ -43,8 +43,3 @@ export const test = base.extend<Fixtures>({
 export function openTab(page: Page, name: '홈' | '피드' | '릴스' | '투표' | 'LIVE' | 'MY') {
   return page.getByRole('tab', { name }).click();
 }
-
-/** Screens under the top one stay in the page, so text is looked for in the top one alone. */
-export function topScreen(page: Page) {
-  return page.getByRole('main');
-}

@@ -32,7 +32,11 @@ export function storeTransfer(server: TestServer, changes = {}) {
 /** Items titled `소식 1번` (the newest) to `소식 N번`. */
 export async function storeNumbered(server: TestServer, count: number) {
   for (let number = count; number > 0; number--) {
-    await server.storeItem({ titleKo: `소식 ${number}번`, postedAt: minutesAgo(number + 10) });
+    await server.storeItem({
+      titleKo: `소식 ${number}번`,
+      people: [`Player ${number}`],
+      postedAt: minutesAgo(number + 10),
+    });
   }
 }
 
