@@ -32,19 +32,23 @@ const reportersByName = perGlossary((glossary) => {
   );
 });
 
-/** The outlet whose site holds an address. The longest site wins: nytimes.com/athletic over nytimes.com. */
+/** Longest first, so that nytimes.com/athletic is tried before nytimes.com. */
+const sitesOf = perGlossary(({ reporters }) =>
+  reporters
+    .flatMap((outlet) => outlet.sites.map((site) => ({ outlet, site })))
+    .sort((a, b) => b.site.length - a.site.length)
+    .map(({ outlet, site }) => {
+      const [host = '', ...path] = site.split('/');
+      return { outlet, host: `.${host}`, path: ['', ...path, ''].join('/') };
+    }),
+);
+
 function outletAt(url: string, glossary: Glossary): Reporter | undefined {
   if (!URL.canParse(url)) return undefined;
   const { hostname, pathname } = new URL(url);
-  const holds = (site: string): boolean => {
-    const [host = '', ...path] = site.split('/');
-    return (
-      `.${hostname}`.endsWith(`.${host}`) && `${pathname}/`.startsWith(['', ...path, ''].join('/'))
-    );
-  };
-  return glossary.reporters
-    .flatMap((outlet) => outlet.sites.filter(holds).map((site) => ({ outlet, site })))
-    .sort((a, b) => b.site.length - a.site.length)[0]?.outlet;
+  const [host, path] = [`.${hostname}`, `${pathname}/`];
+  return sitesOf(glossary).find((site) => host.endsWith(site.host) && path.startsWith(site.path))
+    ?.outlet;
 }
 
 function citedIn(gist: Gist, own: Poster[]): Poster | null {

@@ -34,10 +34,11 @@ function categoryIn(scope: Outline[], gist: Gist, subjects: Subject[]): Category
     players.length === 0 &&
     !says(gist.top, SQUAD_BUILDING) &&
     !namesPlayer(gist.top);
+  if (!namesClub(scope) && players.length === 0 && says(scope, LEAGUE_AFFAIRS)) return 'league';
   if (says(scope, STAFF) && (players.length === 0 || !says(scope, TRANSFER))) return 'team';
   if (says(scope, RENEWAL) && !says(gist.lead, CHANGE_OF_CLUB))
     return players.length > 0 ? 'player' : 'team';
-  if (!namesClub(scope) && players.length === 0 && says(scope, LEAGUE_AFFAIRS)) return 'league';
+
   if (says(scope, TRANSFER)) return isOwnJob ? 'team' : 'transfer';
   if (players.length === 1 && says(scope, PLAYER_NEWS)) return 'player';
   return namesClub(scope) && says(scope, MATCH) ? 'team' : null;

@@ -45,7 +45,7 @@ export const STAFF_BEFORE = preceding(`
   BOSS; owner; chairman; chair; president; director; executive; ceo; chief; agent; pundit; referee; ref
 `);
 export const STAFF_AFTER = following(`
-  .. (sacked|appointed); .. (as|new|next|named|becomes) .. (BOSS|director); : .. BOSS; .. (sporting|technical) director
+  .. (sacked|appointed|(steps|stepped) down); .. (as|new|next|named|becomes) .. (BOSS|director); : .. BOSS; .. (sporting|technical) director
 `);
 export const PLAYER_BEFORE = preceding("ROLE; loanee; signing; year old; CLUB 's");
 export const PLAYER_AFTER = following(': .. ROLE; , (\\d\\d|who); scor*');

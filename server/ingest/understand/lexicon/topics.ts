@@ -68,12 +68,12 @@ export const SQUAD_BUILDING = phrases(
 );
 
 export const PLAYER_NEWS = phrases(`
-  injur*; ruled out; out for; sidelined; surgery; operation; hamstring; acl; ligament; knee; ankle; groin
+  injur*(?! time); ruled out; out for; sidelined; surgery; operation; hamstring; acl; ligament; knee; ankle; groin
   calf; thigh; fractur*; broken; concussion; scan; setback; fitness; fit; doubt; miss(es)?; recover*
   ban; banned; suspen*; charged?; fined; arrest*; court; trial; abuse*; retire*; player of the; surgical
 `);
 export const INJURY = phrases(`
-  injur*; ruled out; sidelined; surgery; hamstring; acl; ligament; fractur*; broken (arm|leg|foot|wrist)
+  injur*(?! time); ruled out; sidelined; surgery; hamstring; acl; ligament; fractur*; broken (arm|leg|foot|wrist)
 `);
 
 export const MATCH = phrases(`

@@ -107,6 +107,19 @@ function caseAgrees(listed: Word, written: Word, alone: boolean): boolean {
   return isAcronym ? written.text.startsWith(listed.text) : written.capitalised;
 }
 
+/** The senses of a node's spellings that the words from `at` really follow, in case and punctuation. */
+function sensesOf(node: Node | undefined, words: Word[], at: number): Sense[] {
+  return (node?.spellings ?? [])
+    .filter((spelling) =>
+      spelling.words.every((listed, offset) => {
+        const written = words[at + offset] as Word;
+        const joined = offset === 0 || written.gap !== 'other' || listed.gap === 'other';
+        return joined && caseAgrees(listed, written, spelling.words.length === 1);
+      }),
+    )
+    .map((spelling) => spelling.sense);
+}
+
 /** The longest listed name that starts at `words[at]`. */
 export function matchName(index: NameIndex, words: Word[], at: number): NameMatch | null {
   let best: NameMatch | null = null;
@@ -114,23 +127,11 @@ export function matchName(index: NameIndex, words: Word[], at: number): NameMatc
   for (let length = 1; node; length += 1) {
     const word = words[at + length - 1];
     if (!word) break;
-    const sensesAt = (end: Node | undefined): Sense[] =>
-      (end?.spellings ?? [])
-        .filter((spelling) =>
-          spelling.words.every((listed, offset) => {
-            const written = words[at + offset] as Word;
-            const joined = offset === 0 || written.gap !== 'other' || listed.gap === 'other';
-            return joined && caseAgrees(listed, written, length === 1);
-          }),
-        )
-        .map((spelling) => spelling.sense);
-    const exact = sensesAt(node.next.get(word.key));
-    const possessive = word.text.endsWith('s')
-      ? sensesAt(node.next.get(word.key.slice(0, -1)))
-      : [];
-    if (exact.length > 0) best = { length, senses: exact, lostApostrophe: false };
-    else if (possessive.length > 0) best = { length, senses: possessive, lostApostrophe: true };
+    const withoutS = word.text.endsWith('s') ? node.next.get(word.key.slice(0, -1)) : undefined;
     node = node.next.get(word.key);
+    const exact = sensesOf(node, words, at);
+    const senses = exact.length > 0 ? exact : sensesOf(withoutS, words, at);
+    if (senses.length > 0) best = { length, senses, lostApostrophe: exact.length === 0 };
   }
   return best;
 }

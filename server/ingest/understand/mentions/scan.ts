@@ -88,13 +88,11 @@ class Scanner {
   }
 
   private clubWithAffixes(at: number): Candidate | null {
-    const isAffix = (position: number): boolean =>
-      CLUB_AFFIXES.has(this.words[position]?.text ?? '');
-    const prefix = isAffix(at) && this.words[at + 1]?.gap === 'space' ? 1 : 0;
+    const prefix = this.isAffix(at) && this.words[at + 1]?.gap === 'space' ? 1 : 0;
     const match = this.listedAt(at + prefix);
     if (!match?.senses.some(isClub)) return null;
     const end = at + prefix + match.length;
-    const suffix = isAffix(end) && this.words[end]?.gap === 'space' ? 1 : 0;
+    const suffix = this.isAffix(end) && this.words[end]?.gap === 'space' ? 1 : 0;
     if (prefix + suffix === 0) return null;
     if ((this.listedAt(at)?.length ?? 0) >= end + suffix - at) return null;
     return this.span(at, end + suffix - at, match.senses);
@@ -111,6 +109,10 @@ class Scanner {
       lostApostrophe,
       titleCase: this.titleCase,
     };
+  }
+
+  private isAffix(at: number): boolean {
+    return CLUB_AFFIXES.has(this.words[at]?.text ?? '');
   }
 
   private isPlain(at: number): boolean {
