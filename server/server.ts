@@ -12,6 +12,7 @@ import { startIngest } from './ingest/start';
 import type { Stop } from './jobs';
 import { startMatches } from './matches/start';
 import { messageOf, OperatorError } from './operator-error';
+import { startSamplePolls } from './sample/polls';
 
 export type Worker = (context: Context) => Promise<Stop>;
 
@@ -20,6 +21,7 @@ const WORKERS: Worker[] = [
   startPush,
   startIngest,
   startMatches,
+  startSamplePolls,
   startAccountUpkeep,
   startDatabaseUpkeep,
 ];

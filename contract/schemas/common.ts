@@ -6,6 +6,7 @@ export const instant = z.iso.datetime();
 export const teamId = z.enum(TEAM_IDS);
 export const cursor = z.string().max(200);
 export const idParams = z.object({ id });
+export const pageQuery = z.object({ cursor: cursor.optional() });
 
 export interface List<Item> {
   items: Item[];

@@ -2,14 +2,12 @@ import { once } from 'node:events';
 import { systemClock } from '../clock';
 import type { Config } from '../config';
 import { createLog } from '../log';
-import { seedSamplePolls } from '../sample/polls';
 import { startServer } from '../server';
 
 export async function start(config: Config): Promise<void> {
   const log = createLog(config.settings.LOG_LEVEL);
   const signalled = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
-  const { context, url, stop } = await startServer(config, systemClock, log);
-  if (config.mode === 'sample') await seedSamplePolls(context);
+  const { url, stop } = await startServer(config, systemClock, log);
 
   const addresses = url ? [`App      ${url}/app/`, `Console  ${url}/moderator/`] : [];
   console.log([`Football News is running in ${config.mode} mode`, ...addresses].join('\n  '));
