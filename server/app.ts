@@ -1,7 +1,7 @@
 import { createServer } from 'node:http';
 import swagger from '@fastify/swagger';
 import { sql } from 'drizzle-orm';
-import Fastify, { type FastifyBaseLogger } from 'fastify';
+import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import {
   jsonSchemaTransform,
   jsonSchemaTransformObject,
@@ -16,6 +16,7 @@ import { commentRoutes } from './comments/routes';
 import type { Context } from './context';
 import { deviceRoutes } from './devices/routes';
 import type { Api } from './http/api';
+import { metricsRoutes } from './http/metrics';
 import { Refusal, replyWithError } from './http/refusal';
 import { ReplyCache } from './http/reply-cache';
 import { webRoutes } from './http/web';
@@ -37,6 +38,7 @@ const KEEP_ALIVE_MS = 72_000;
 
 const FEATURES: ((api: Api, context: Context, cache: ReplyCache) => void | Promise<void>)[] = [
   liveRoutes,
+  metricsRoutes,
   teamRoutes,
   newsRoutes,
   imageRoutes,
@@ -86,7 +88,7 @@ export async function buildApi(context: Context): Promise<Api> {
   const proxies = config.settings.TRUSTED_PROXIES;
   const api = Fastify({
     loggerInstance: log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: BODY_LIMIT_BYTES,
     trustProxy: proxies.length > 0 && proxies,
     frameworkErrors: replyWithError,

@@ -3,10 +3,7 @@ import { type DestinationStream, type Logger, pino, stdSerializers } from 'pino'
 import { messageOf } from './operator-error';
 
 function serializeError(error: unknown): object {
-  // Drizzle's own message lists the query's values, which may be tokens or what members wrote.
-  if (error instanceof DrizzleQueryError) {
-    return { message: messageOf(error.cause), query: error.query };
-  }
+  if (error instanceof DrizzleQueryError) return { message: messageOf(error), query: error.query };
   return error instanceof Error ? stdSerializers.err(error) : { message: messageOf(error) };
 }
 

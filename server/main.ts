@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Command, Option } from 'commander';
 import { type Config, readConfig, type Role } from './config';
 import { OperatorError } from './operator-error';
@@ -37,6 +38,24 @@ program
       inputs,
       translate,
     ),
+  );
+
+program
+  .command('backup')
+  .description('write the whole database to a file')
+  .argument('<file>')
+  .option('--live', 'the live database')
+  .action(async (file: string, options: ModeOptions) =>
+    (await import('./commands/backup')).backup(configFor(options), file),
+  );
+
+program
+  .command('restore')
+  .description('load a backup into an empty database')
+  .argument('<file>')
+  .option('--live', 'the live database')
+  .action(async (file: string, options: ModeOptions) =>
+    (await import('./commands/backup')).restore(configFor(options), file),
   );
 
 try {

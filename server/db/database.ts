@@ -1,3 +1,4 @@
+import type { SQL } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** The database, or a transaction on it. */
@@ -15,6 +16,11 @@ export interface Connection {
   /** Null for the embedded database, which has one process. */
   relay: Relay | null;
   close(): Promise<void>;
+}
+
+/** The rows of a query that the builder cannot express. */
+export async function rowsOf<Row>(db: Database, query: SQL): Promise<Row[]> {
+  return ((await db.execute(query)) as { rows: Row[] }).rows;
 }
 
 const DEADLOCK = '40P01';

@@ -1,6 +1,7 @@
 import { lt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { repeat, type Stop } from '../jobs';
+import { rowsOf } from './database';
 import { rateLimits } from './schema/system';
 
 const EVERY_MS = 60_000;
@@ -14,8 +15,8 @@ export async function startDatabaseUpkeep({ db, config, clock, log }: Context): 
     await db.delete(rateLimits).where(lt(rateLimits.expiresAt, clock()));
     if (config.databaseUrl) return;
     // The embedded database has no autovacuum and no checkpointer.
-    const { rows } = (await db.execute(STALE_TABLES)) as { rows: { name: string }[] };
-    for (const { name } of rows) await db.execute(sql`vacuum analyze ${sql.identifier(name)}`);
+    for (const { name } of await rowsOf<{ name: string }>(db, STALE_TABLES))
+      await db.execute(sql`vacuum analyze ${sql.identifier(name)}`);
     await db.execute(sql`checkpoint`);
   });
 }

@@ -56,6 +56,8 @@ interface Entry {
 /** Keeps the bytes of news replies, which are the same for every reader, by URL. */
 export class ReplyCache {
   private readonly entries = new LRUCache<string, Entry>({ max: MOST_ENTRIES, ttl: FRESH_MS });
+  /** Requests answered ahead of the router. */
+  hits = 0;
 
   constructor(events: Events) {
     events.on('news.changed', () => this.entries.clear());
@@ -65,8 +67,10 @@ export class ReplyCache {
   /** Answers ahead of the router when the bytes are at hand. */
   tryAnswer(request: IncomingMessage, response: ServerResponse): boolean {
     const ready = request.method === 'GET' ? this.entries.get(request.url!)?.ready : undefined;
-    ready?.send(request, response);
-    return ready !== undefined;
+    if (!ready) return false;
+    this.hits += 1;
+    ready.send(request, response);
+    return true;
   }
 
   /** Answers with what `load` gives. Requests that arrive meanwhile share the one load. */

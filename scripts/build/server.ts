@@ -1,0 +1,15 @@
+import { build } from 'esbuild';
+import { packagePath } from '@/server/paths';
+
+// The installed command runs this bundle, so that it needs no TypeScript loader.
+await build({
+  entryPoints: { 'football-news': packagePath('server', 'main.ts') },
+  outdir: packagePath('dist'),
+  tsconfig: packagePath('tsconfig.server.json'),
+  bundle: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  logLevel: 'warning',
+});
