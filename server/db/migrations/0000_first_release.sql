@@ -141,6 +141,13 @@ CREATE TABLE "news_items" (
 	CONSTRAINT "news_items_sourcePostId_unique" UNIQUE("source_post_id")
 );
 --> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" text PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"posted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "poll_options" (
 	"id" text PRIMARY KEY NOT NULL,
 	"poll_id" text NOT NULL,
