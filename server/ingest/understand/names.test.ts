@@ -39,6 +39,7 @@ describe('people', () =>
       'Fulham bid for Tavi van der Brekel as Van der Brekel waits',
       ['Tavi van der Brekel', 'Tavi van der Brekel'],
     ],
+    ['Leeds bid for Andre Garcia', ['Andre Garcia']],
     ['Everton watch Oriel Saka', ['Oriel Saka']],
     ['Leeds track Park Do-yun', ['Park Do-yun']],
     ['Leeds sign winger from Dravna Kolpec', []],

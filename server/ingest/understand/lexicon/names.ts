@@ -8,6 +8,9 @@ export const NAME_PARTICLES = wordSet(
 /** Given names that are also plain words, so that they can open a sentence as a name. */
 export const PLAIN_GIVEN_NAMES = wordSet('rob bill mark jack nick frank grant ray bob don ted sue');
 
+/** Given names that also open a question. */
+export const QUESTION_OPENERS = wordSet('will can may');
+
 /** Letters that a club's name may carry before or after it, as in SC Freiburg and Burnley FC. */
 export const CLUB_AFFIXES = wordSet(`
   FC AFC CF SC AC AS SS SSC US SV SL FK SK NK BK IF CA CD CR RC RCD UD OGC KRC KAA RSC TSG FSV VfL VfB
@@ -42,7 +45,7 @@ export const NOT_IN_PERSON_NAMES = wordSet(`
   dinamo dynamo olympique atletico deportivo racing inter union saint st san santa los las new
   stadium arena road lane ground street bridge village centre airport hotel hospital university
   school academy court league liga ligue serie bundesliga cup trophy shield championship premiership
-  rules boys eagles games series open prix award awards ballon euro euros fifa uefa efl wsl mls var pgmol fa pfa psr
+  rankings rules boys eagles games series open prix award awards ballon euro euros fifa uefa efl wsl mls var pgmol fa pfa psr
   sport sports news radio tv daily weekly podcast talk football soccer group holdings capital
   partners fund foundation association federation council police airways bank
   north south east west northern southern eastern western saudi

@@ -50,7 +50,7 @@ export const FORMATS: [reason: string, phrases: RegExp][] = [
   [
     SKIP.liveBlog,
     phrases(`
-      live (blog|updates|stream*|text|commentary|scores?); (-|:|\\|) live; live (:|\\|); as it happened
+      live (blog|updates|stream*|text|commentary|scores?); (-|:|\\||news|latest) live; live (:|\\|); as it happened
       clockwatch; matchday live; recap; follow (live|with us)
     `),
   ],
@@ -88,7 +88,7 @@ export const REPORTED_WORDS = phrases(`
   (?<!pundit )(PERSON|BOSS|captain) .. (says|feels|admits|believes|insists|confirms|defends|praises|hails|reveals|calls)
 `);
 
-export const FANTASY = /FPL\b|Fantasy (?:Premier League|Football)/;
+export const FANTASY = /FPL\b|Fantasy ?(?:Premier League|Football)/i;
 export const ADVERT_TAG = /#(?:ad|advert|sponsored)\b/i;
 export const REPOST = /^(?:RT|R to|RT by) @\w+/;
 
@@ -99,7 +99,7 @@ export const OTHER_SPORTS = phrases(`
 `);
 
 export const WOMEN = phrases(`
-  wsl2?; nwsl; uswnt; lioness; uwcl; women; womens; lionesses; ladies; female; feminin*; femeni*; frauen; lyonnes
+  wsl2?; nwsl; uswnt; lioness; uwcl; women; womens; lionesses; ladies; feminin*; femeni*; frauen; lyonnes
 `);
 export const FEMININE = phrases('she; her; herself');
 export const MASCULINE = phrases(

@@ -1,10 +1,10 @@
 import { following, phrases } from './phrases';
 
 export const ROUND_UP = phrases(`
-  gossip; papers? talk; papers :; transfer rumours; PERSON , PERSON , PERSON (,|and) PERSON; club by club
+  gossip; papers? talk; papers :; transfer rumou?rs; PERSON , PERSON , PERSON (,|and) PERSON; club by club
   CLUB .. PERSON , .. CLUB .. PERSON (,|and|, and) .. CLUB .. PERSON; rumour mill; round up; roundup; dealsheet
   latest updates on; (\\d+|three|four|five|six|seven|ten) (transfers|deals|signings|things)
-  talking points; team of the week; debrief; done deals; ins and outs
+  talking points; hits and misses; predicted lineups; team of the week; debrief; done deals; ins and outs
 `);
 export const MORE_STORIES = following(`
   plus :; also :; .. top stories; latest from .. (newspapers|papers); latest transfer news and headlines
@@ -25,7 +25,7 @@ export const TRANSFER = phrases(`
   bids? (for|from|of|AMOUNT|rejected|accepted); (buy|purchase) option
   (AMOUNT|permanent|summer|january|free|swap|saudi) (move|switch|offer|fee|package|target|sale|exit)
   AMOUNT .. (deal|move) (for|to sign|from|with CLUB); PERSON .. AMOUNT .. (deal|move); AMOUNT PERSON deal; swap deal
-  (move|switch|deal|offer|approach|race|enquiry|proposal|fee|terms) (for|to) .. (PERSON|CLUB|ROLE)
+  (move|switch|deal|offers?|approach|race|enquiry|proposal|fee|terms) (for|to) .. (PERSON|CLUB|ROLE)
   PERSON ('s )?(deal|move(?! on)|sale|switch|talks|interest|race|pursuit|to CLUB); CLUB (move(?! on| up| top| to)|switch|target(?! (win|top|title)))
   (deal|fee|agreement) (is |was |now )?(agreed|done|off|close|in place|sealed|reached|collapse*); done deal
   (agree*|reach*|seal*|complet*) .. (deal|fee|agreement); (CLUB|his|for|a|undergo*|pass*) medical(?! (staff|team)); medical (tests?|booked)
@@ -34,13 +34,13 @@ export const TRANSFER = phrases(`
   CLUB .. (eyes?|eyeing|target|targeting|want|chase|chasing|monitor|monitoring|tracking|pursue|pursuing|consider|considering|close in on|closing in on) .. (PERSON|ROLE)
   (release|buy|exit) clause; (option|obligation) to buy; asking price; price tag; free agent; (not|up) for sale
   (wants?|asks?|asked|set|expected|free|allowed|likely|ready|open|going|decided|decision) to leave; (will|could|can|may|won't|not) leave
-  PERSON (leaves|has left|is leaving); (sell|selling|sold|buy) .. (PERSON|ROLE); new CLUB player
+  PERSON (leaves CLUB|has left|is leaving); (sell|selling|sold|buy) .. (PERSON|ROLE); new CLUB player
   (?<!(ROLE|PERSON) )(talks|negotiations|in contact|contacts) .. (for|over|about|with) .. (PERSON|ROLE); (bid|offer) from CLUB; as (a )?(top|main|priority) target; sell on; PERSON .. on CLUB ('s )?(list|radar); CLUB (are )?in talks
 `);
 /** Words that suggest a move when the subject is a player and nothing else explains them. */
 export const TRANSFER_HINT = phrases(`
-  negotiations; talks; approach*; bids?; proposal; deal; agreement; fee; clause; exit; loan; race for
-  links; rumou?rs; PERSON ('s )?(future|replacement); leave; leaving; stay(s|ing)? at; his future; wanted by; wants? him
+  negotiations; (?<!(ROLE|PERSON) )talks; approach*; bids?; proposal; deal; agreement; fee; clause; exit; loan; race for
+  links; rumou?rs; PERSON ('s )?(future|replacement); (to|not) leave; leaving; stay(s|ing)? at; his future; wanted by; wants? him
 `);
 
 export const RENEWAL = phrases(`

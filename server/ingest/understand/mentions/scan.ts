@@ -5,11 +5,12 @@ import {
   NAME_PARTICLES,
   NOT_IN_PERSON_NAMES,
   PLACE_CUES,
+  QUESTION_OPENERS,
   ROLE_WORDS,
 } from '../lexicon/names';
 import { isTitleCase, splitWords, type Word } from '../text/words';
 import { matchName, type NameIndex, type Sense } from './name-index';
-import { isVariantOf } from './variants';
+import { personByVariant } from './variants';
 
 /** Words that may name something. With no senses, they are a name that the glossary lacks. */
 export interface Candidate {
@@ -68,16 +69,11 @@ class Scanner {
   private variantSenses(at: number, run: number): Sense[] {
     const surname = matchName(this.index, this.words, at + 1);
     if (surname?.length !== run - 1 || surname.lostApostrophe) return [];
-    const people = new Set(
-      surname.senses
-        .flatMap((sense) => (sense.type === 'surname' ? sense.person : []))
-        .filter((person) => isVariantOf(this.words[at]?.key ?? '', person)),
+    const namesakes = surname.senses.flatMap((sense) =>
+      sense.type === 'surname' ? sense.person : [],
     );
-    if (people.size !== 1) return [];
-    return [...people].map((entry) => ({
-      type: 'sure',
-      entity: { kind: 'person', name: entry.name, entry },
-    }));
+    const entry = personByVariant(this.words[at]?.key ?? '', [...new Set(namesakes)]);
+    return entry ? [{ type: 'sure', entity: { kind: 'person', name: entry.name, entry } }] : [];
   }
 
   private listedAt(at: number): ReturnType<typeof matchName> {
@@ -133,7 +129,8 @@ class Scanner {
     if (!this.isPlain(at)) return true;
     if (this.titleCase) return first && this.isGiven(at) && !this.isPlain(at + 1);
     // "Will Haaland start?" asks a question, where "Will Ferry signs" names a man.
-    if (word.key === 'will' && first && matchName(this.index, this.words, at + 1)) return false;
+    if (QUESTION_OPENERS.has(word.key) && first && matchName(this.index, this.words, at + 1))
+      return false;
     return !word.opening || this.isGiven(at);
   }
 

@@ -12,14 +12,20 @@ function oneLetterApart(a: string, b: string): boolean {
   return restA.slice(1) === restB.slice(1) || restA.slice(1) === restB || restA === restB.slice(1);
 }
 
-/** Whether a given name, folded, is this person's cut short (Dom) or misspelled (Victor for Vitor). */
-export function isVariantOf(given: string, person: Person): boolean {
-  const [listed = '', surname] = foldName(person.name).split(' ');
-  if (surname === undefined) return false;
-  if (given.length === 1 || given.length >= SHORTEST_PET_NAME) {
-    if (listed.startsWith(given)) return true;
-  }
-  return (
-    Math.min(given.length, listed.length) >= SHORTEST_MISSPELLING && oneLetterApart(given, listed)
-  );
+/**
+ * The one person whom a given name, cut short (Dom) or misspelled (Victor for Vitor), can mean among
+ * those with a surname. A common surname has bearers outside the glossary, so only an initial will do.
+ */
+export function personByVariant(given: string, namesakes: Person[]): Person | null {
+  const matches = namesakes.filter((person) => {
+    const [listed = '', surname] = foldName(person.name).split(' ');
+    if (surname === undefined) return false;
+    if (given.length === 1) return listed.startsWith(given);
+    if (namesakes.length > 1) return false;
+    if (given.length >= SHORTEST_PET_NAME && listed.startsWith(given)) return true;
+    return (
+      Math.min(given.length, listed.length) >= SHORTEST_MISSPELLING && oneLetterApart(given, listed)
+    );
+  });
+  return matches.length === 1 ? (matches[0] ?? null) : null;
 }
