@@ -41,6 +41,9 @@ export function readTable<Schema extends z.ZodObject>(
 
   return readRecords(file, lines, header).map(({ line, cells }) => {
     const place = `${file}, line ${line}`;
+    if (header.labels.every((label, index) => label === (cells[index] ?? ''))) {
+      throw new OperatorError(`${place}: the header is repeated`);
+    }
     const row = readRow(place, cells, header, fields, schema);
     if (!uniqueBy) return row;
     const key = uniqueBy(row);

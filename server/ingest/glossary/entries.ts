@@ -33,6 +33,8 @@ export interface Person extends Named {
   clubId: string | null;
   /** The name that headlines use alone: a surname, or a mononym such as Gabriel. */
   shortName: string;
+  /** Starting years of the Premier League seasons that they are known to have worked in. */
+  leagueSeasons: number[];
 }
 
 export interface Reporter extends Named {

@@ -73,6 +73,7 @@ function readPeople(file: string, clubsById: ReadonlyMap<string, Club>): Person[
     shortKo: row.shortKorean ?? surnameOf(row.korean),
     role: row.role,
     clubId: row.club ?? null,
+    leagueSeasons: row.leagueSeasons,
   }));
 }
 

@@ -29,7 +29,7 @@ const year = z
   .transform(Number);
 
 export const namedRow = z.object({
-  name: text,
+  name: text.regex(/\p{Script=Latin}/u, 'expected the name in Latin letters'),
   korean,
   shortKorean: korean.optional(),
   aliases: list,
@@ -59,6 +59,7 @@ export const personRow = namedRow.extend({
   shortName: text.optional(),
   role: lowerCase.pipe(z.enum(['player', 'manager', 'other'])).default('player'),
   club: lowerCase.optional(),
+  leagueSeasons: listOf(year),
 });
 
 export const reporterRow = namedRow.extend({

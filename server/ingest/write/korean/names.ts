@@ -33,7 +33,7 @@ function formsOf({ nameKo, shortKo, rivalsKo }: Named): Pick<Spelling, 'written'
   const givenName = nameKo.includes(' ') ? nameKo.split(' ')[0] : null;
   const rivals = rivalsKo.flatMap((written) => {
     const gap = (house: string): number => Math.abs(syllables(house) - syllables(written));
-    const alone = { written, house: gap(shortKo) < gap(nameKo) ? shortKo : nameKo };
+    const alone = { written, house: gap(shortKo) <= gap(nameKo) ? shortKo : nameKo };
     return givenName ? [alone, { written: `${givenName} ${written}`, house: nameKo }] : [alone];
   });
   return [...[nameKo, shortKo].map((house) => ({ written: house, house })), ...rivals];

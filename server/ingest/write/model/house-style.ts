@@ -34,7 +34,8 @@ const withPlainEndings = (korean: string): string =>
   korean.replace(/(?<![가-힣])([가-힣]*)([가-힣])니다/g, plainEnding);
 
 function withHouseAmounts(korean: string): string {
-  const echoed = findAmounts(korean).flatMap((mention) =>
+  // A particle touches its amount, as in £60m을, and would hide the m.
+  const echoed = findAmounts(korean.replace(/[가-힣]/g, '_')).flatMap((mention) =>
     mention.kind === 'amount' && !/^ ?[천백만억조\d]/.test(korean.slice(mention.end))
       ? [{ ...mention, word: amountInKorean(mention.amount) }]
       : [],

@@ -42,7 +42,13 @@ const wordsOf = (text: string): string =>
 function looseNamesOf(entry: Named): string[] {
   const names = [entry.name, ...entry.aliases];
   if ('weakAliases' in entry) return [...names, ...(entry.weakAliases as string[])];
-  return 'shortName' in entry ? [...names, entry.shortName as string] : names;
+  if (!('shortName' in entry)) return names;
+  const goesByGivenName = entry.nameKo.startsWith(`${entry.shortKo} `);
+  return [
+    ...names,
+    entry.shortName as string,
+    ...(goesByGivenName ? entry.name.split(' ', 1) : []),
+  ];
 }
 
 export function sourceOf(sentence: Sentence, glossary: Glossary): Source {

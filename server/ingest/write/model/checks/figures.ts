@@ -36,6 +36,8 @@ const WORD_PATTERNS = Object.entries(NUMBER_WORDS).map(
     [Number(value), new RegExp(`\\b(?:${words.replaceAll(' ', '|')})\\b`, 'i')] as const,
 );
 const SCALES: Record<string, number> = { k: 1e3, m: 1e6, b: 1e9 };
+/** Not a time or a scaled number, which Korean writes in other ways. */
+const PLAIN_NUMBER = /(?<![\w.:,])\d+(?:,\d{3})*(?![\w]|[.:,]\d| (?:[ap]m|million|billion|hours))/g;
 const CEILING_BEFORE = /\b(?:up to|as much as|(?:could|may|can) (?:reach|rise to)|rising to) $/i;
 const CEILING_KO = /최대|최고|까지|달할|이를|오를|늘어|상승/;
 
@@ -76,6 +78,14 @@ function amountFault(
   return null;
 }
 
+function lostNumber(text: string, numbers: KoreanNumber[]): string | undefined {
+  const values = new Set(numbers.map(({ value }) => value));
+  return text.match(PLAIN_NUMBER)?.find((written) => {
+    const value = Number(written.replaceAll(',', ''));
+    return value >= 5 && ![value, value + 2000, value - 2000].some((form) => values.has(form));
+  });
+}
+
 /** No amount is changed or lost, and no number is added. */
 export function figureFault(source: Source, korean: string): string | null {
   const { text, mentions, glossary, terms } = source;
@@ -96,5 +106,8 @@ export function figureFault(source: Source, korean: string): string | null {
   // Korean says 1년 for "a year" and 1위 for "top", but a 1 must not stand in for another figure.
   if (digits.every((digit) => numbers.some(({ value }) => value === digit))) allowed.add(1);
   const added = numbers.find(({ currency, value }) => !currency && !allowed.has(value));
-  return added ? `the number ${korean.slice(added.start, added.end)} is not in the original` : null;
+  if (added) return `the number ${korean.slice(added.start, added.end)} is not in the original`;
+  // A headline may be condensed, and a number below five may become a word such as 두.
+  const lost = source.role === 'body' && lostNumber(without(text, mentions), numbers);
+  return lost ? `the number ${lost} was lost` : null;
 }

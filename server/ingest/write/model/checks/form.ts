@@ -1,19 +1,47 @@
 import { foldName } from '@/server/ingest/glossary';
 import { findKoreanNames } from '@/server/ingest/write/korean/names';
-import { without, type Source } from '../source';
+import { entryOf, without, type Source } from '../source';
 
 const OTHER_SCRIPT = /(?![\p{Script=Latin}가-힣])\p{L}|\uFFFD|[<>{}*`\\]/u;
 const REPEATED = /(\D{2,20}?)\1{2}|([가-힣])\2{3}|(\S+ \S+ \S+ ).*\3/u;
 const ABOUT_THE_TASK = /번역|한국어/;
 const POLITE_ENDING = /(?:[어아에예세해네]요|니까|십시오)[.!?]?$/;
+const SENTENCE_ENDING = /(?:[다까가라자][.!?]?|["”’')]\.?)$/;
 /** Korean takes a little under half the characters of its English. */
 const LENGTH_RATIO = { least: 0.2, most: 1.1 };
 const SLACK = 10;
 
-function englishFault({ text, mentions, glossary }: Source, korean: string): string | null {
+/** The 2,350 syllables of KS X 1001, which are rows B0 to C8 of EUC-KR. News needs no others. */
+const EVERYDAY_SYLLABLES = new Set(
+  new TextDecoder('euc-kr').decode(
+    Uint8Array.from(
+      Array.from({ length: 2350 }, (_, at) => [
+        0xb0 + Math.floor(at / 94),
+        0xa1 + (at % 94),
+      ]).flat(),
+    ),
+  ),
+);
+
+/** A short line such as "Medical tomorrow." may have no verb in either language. */
+const isFullSentence = ({ role, text }: Source): boolean =>
+  role === 'body' && text.endsWith('.') && text.split(' ').length >= 8;
+
+function letterFault({ text, mentions, glossary }: Source, korean: string): string | null {
   const original = foldName(text);
   const names = foldName(mentions.map(({ start, end }) => text.slice(start, end)).join(' '));
   const rest = without(korean, findKoreanNames(korean, glossary));
+  const known = mentions
+    .filter(({ kind }) => kind !== 'reporter' && kind !== 'amount')
+    .filter(entryOf);
+  const unspelt = known
+    .map(({ start, end }) => text.slice(start, end))
+    .find((name) => rest.includes(name));
+  if (unspelt) return `"${unspelt}" is left in English`;
+  const rare = [...(rest.match(/[가-힣]/g) ?? [])].find(
+    (syllable) => !EVERYDAY_SYLLABLES.has(syllable),
+  );
+  if (rare) return `the Korean holds a stray "${rare}"`;
   for (const [word] of rest.matchAll(/\p{Script=Latin}{3,}/gu)) {
     const folded = foldName(word);
     const isAcronym = word === word.toUpperCase() && word.length <= 5;
@@ -41,5 +69,7 @@ export function formFault(source: Source, korean: string): string | null {
     return 'the reply talks about translating';
   }
   if (POLITE_ENDING.test(korean)) return 'the Korean has a conversational ending';
-  return englishFault(source, korean);
+  if (isFullSentence(source) && !SENTENCE_ENDING.test(korean))
+    return 'the Korean is not a sentence';
+  return letterFault(source, korean);
 }

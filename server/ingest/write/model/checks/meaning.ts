@@ -4,7 +4,7 @@ const anyOf = (phrases: string): RegExp =>
   new RegExp(`\\b(?:${phrases.trim().split(/,\s+/).join('|')})(?!\\w)`, 'i');
 
 const NOT_KO =
-  '않|없|(?<!잘)못|아[니닌님냐닐]|(?<![가-힣])안 ?[가-힣]|말[라아고]|불[가발참투확]|미[정확지완]|무[관산패승득실]|부[인정족]|거[절부]|실패|배제|제외|일축|모[르른]|어[렵려]|힘[들든]|전무';
+  '않|없|(?<!잘)못|아[니닌님냐닐]|(?<![가-힣])안[ 되된돼됐한했]|말[라아고]|불[가발참투확]|미[정확지완]|무[관산패승득실죄]|부[인정족]|거[절부]|실패|배제|제외|일축|모[르른]|어[렵려]|힘[들든]|전무|가능성[이은]? ?(?:낮|적|희박)';
 
 interface Rule {
   name: string;
@@ -55,8 +55,10 @@ const INVENTIONS: Rule[] = [
     english: anyOf(String.raw`
       not?, \w+n['’]t, (?:do|does|did|is|has|have|wo|ca)nt, cannot, never, neither, nor, none, nothing, nobody, without, yet, only, few,
       little, hardly, barely, un\w+, in(?:eligible|active|sufficient), \w+less, dis\w+, den\w+, reject\w*,
-      refus\w+, declin\w+, fail\w*, miss\w*, lack\w*, out, off, down, stop\w*, avoid\w*, block\w*,
-      snub\w*, resist\w*, rebuff\w*, collaps\w+, through, doubts?, absen\w+, sidelined, impossible,
+      refus\w+, declin\w+, fail\w*, miss\w*, lack\w*,
+      (?:rul\w+|is|be) out(?! of), out (?:for|until|injured|with), (?:is|called) off, turn\w* down,
+      stop\w*, avoid\w*, block\w*,
+      snub\w*, resist\w*, rebuff\w*, collaps\w+, f[ae]ll\w* through, doubts?, absen\w+, sidelined, impossible,
       ignor\w+, struggl\w+, remains?, still, far from, rather, instead, held, short, drought, wrong,
       quiet, silent, regardless, despite, until, unless, bann?\w*, lost, los(?:e|es|ing)`),
   },

@@ -9,9 +9,12 @@ import { entryOf, type Source } from '../source';
 
 /** A shorter surname, such as 포로 or 번, is often a plain word. */
 const DISTINCT_SYLLABLES = 3;
+const PRONOUNS = /\b(?:he|his|him|they|their|them|its|who|whose|which|the club|and|but)\b/gi;
 const SUBJECT_MARK = /^(?:[이가은는] |, )/;
 const OBJECT_MARK = /^(?:[을를의]|에게?|에서|으?로(?:부터)?) /;
 const DESCRIBES = /^(?:['’]s?| (?:boss|manager|star|captain|legend|\w+er|forward)) $/;
+/** As in "Leeds latest: …", where the club only files the headline. */
+const FILES_UNDER = /^ (?:latest|news|transfer news|injury news):/;
 const COMES_FROM = /^(?:에서|으?로부터) /;
 const GOES_TO = /^(?:으?로 |행)/;
 
@@ -52,10 +55,23 @@ function lostName(source: Source, korean: string, names: KoreanName[]): string |
       appears[index + 1] &&
       DESCRIBES.test(source.text.slice(mention.end, next.start));
     // A headline may be condensed; a sentence keeps all its clubs.
-    if (source.role === 'headline') return index === 0 && !describesNext;
+    const isLabel = describesNext || FILES_UNDER.test(source.text.slice(mention.end));
+    if (source.role === 'headline') return index === 0 && !isLabel;
     return index === 0 || mention.kind === 'club';
   });
   return lost ? source.text.slice(lost.start, lost.end) : null;
+}
+
+/** A pronoun or a second clause may bring its name back; beyond that, a name said again replaced another. */
+function repeatedName({ text, mentions }: Source, korean: string): string | null {
+  const entries = mentions.flatMap((mention) => entryOf(mention) ?? []);
+  const pronouns = text.match(PRONOUNS)?.length ?? 0;
+  const parts = entries.flatMap(({ nameKo, shortKo }) => [...nameKo.split(' '), shortKo]);
+  const isRepeated = (part: string): boolean => {
+    const holders = entries.filter(({ nameKo, shortKo }) => `${nameKo} ${shortKo}`.includes(part));
+    return korean.split(part).length - 1 > holders.length + pronouns;
+  };
+  return parts.find((part) => part.length > 1 && isRepeated(part)) ?? null;
 }
 
 /** Who does what to whom, as far as the particles after two clubs show it. */
@@ -103,6 +119,8 @@ export function nameFault(source: Source, korean: string): string | null {
       !nameParts.includes(korean.slice(start, end)),
   );
   if (added) return `${korean.slice(added.start, added.end)} is not in the original`;
+  const repeated = repeatedName(source, korean);
+  if (repeated) return `${repeated} is named more often than in the original`;
   const lost = lostName(source, korean, names);
   return lost ? `${lost} is missing from the Korean` : swapFault(source, korean, names);
 }
