@@ -18,6 +18,11 @@ export type ReactionKind = (typeof REACTION_KINDS)[number];
 export const COMMENT_TARGETS = ['news', 'poll', 'match'] as const;
 export type CommentTarget = (typeof COMMENT_TARGETS)[number];
 
+export const COMMENT_STATUSES = ['visible', 'hidden_by_mod', 'deleted'] as const;
+export type CommentStatus = (typeof COMMENT_STATUSES)[number];
+
+export const REPORT_STATES = ['open', 'upheld', 'dismissed'] as const;
+
 export const REPORT_REASONS = ['spam_ad', 'abuse', 'harassment_hate', 'sexual', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 

@@ -11,6 +11,8 @@ export const NICKNAME_LENGTH = { min: 2, max: 12 } as const;
 export const COMMENT_MAX_LENGTH = 500;
 export const COMMENTS_PER_MINUTE = 10;
 export const REPORTS_TO_HIDE = 5;
+export const REPORT_NOTE_MAX_LENGTH = 200;
+export const MINIMUM_AGE = 14;
 export const POLL_OPTIONS = { min: 2, max: 4 } as const;
 
 export const CHAT_MAX_LENGTH = 200;

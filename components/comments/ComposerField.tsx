@@ -1,0 +1,130 @@
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { Platform, type TextInputKeyPressEvent, type TextStyle } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField, type TextFieldHandle } from '@/components/ui/TextField';
+import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
+import { COMPOSER } from '@/constants/strings/comments';
+import { visibleLength } from '@/contract/text';
+import { draftAt, keepDraft, useDrafts } from '@/hooks/stores/drafts';
+import { themedStyles } from '@/hooks/usePalette';
+import { failureText } from '@/lib/api/client';
+
+/** The share of the limit from which the length is shown. */
+const NEARLY_FULL = 0.8;
+const IN_BROWSER = Platform.OS === 'web';
+
+export interface ComposerFieldProps {
+  /** Where the text is typed, such as `chat:<matchId>`. Each place keeps its own draft. */
+  draftKey: string;
+  words: Record<'label' | 'placeholder' | 'guestLabel' | 'guestPlaceholder' | 'sendLabel', string>;
+  mostCharacters: number;
+  multiline?: boolean;
+  /** Disables the box, and says why. */
+  closedBecause?: string;
+  /** If it rejects with an `ApiError`, the text stays and the reason is shown. */
+  onSend: (body: string) => Promise<unknown>;
+  ref?: Ref<TextFieldHandle>;
+}
+
+export function ComposerField(props: ComposerFieldProps): ReactElement {
+  const { draftKey, words, mostCharacters, multiline, closedBecause, onSend, ref } = props;
+  const styles = useStyles();
+  const input = useRef<TextFieldHandle>(null);
+  useImperativeHandle(ref, () => input.current!);
+  const length = useDrafts(({ texts }) => visibleLength(texts[draftKey]?.trim() ?? ''));
+  const [start, setStart] = useState(() => ({ text: draftAt(draftKey), restarts: 0 }));
+  const [refusal, setRefusal] = useState<string>();
+  const [busy, setBusy] = useState(false);
+  /** An input method can report one Enter twice, sooner than a render. */
+  const sending = useRef(false);
+
+  function removeSent(sent: string): void {
+    const now = draftAt(draftKey);
+    if (!now.startsWith(sent)) return;
+    const typedSince = now.slice(sent.length).trimStart();
+    keepDraft(draftKey, typedSince);
+    if (typedSince === '') input.current?.clear();
+    else setStart(({ restarts }) => ({ text: typedSince, restarts: restarts + 1 }));
+  }
+
+  async function send(): Promise<void> {
+    const typed = draftAt(draftKey);
+    const body = typed.trim();
+    if (sending.current || closedBecause || !body || visibleLength(body) > mostCharacters) return;
+    sending.current = true;
+    setBusy(true);
+    setRefusal(undefined);
+    try {
+      await onSend(body);
+      // Only now: a box cleared while a syllable is being composed gets that syllable back.
+      removeSent(typed);
+    } catch (error) {
+      setRefusal(failureText(error));
+    }
+    sending.current = false;
+    setBusy(false);
+  }
+
+  /** The syllable being composed is already in the text, so Enter need not wait for it. */
+  function sendOnEnter(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey } = event.nativeEvent as unknown as KeyboardEvent;
+    if (key !== 'Enter' || shiftKey) return;
+    event.preventDefault();
+    void send();
+  }
+
+  const tooLong = length > mostCharacters;
+  const count = length >= mostCharacters * NEARLY_FULL && COMPOSER.length(length, mostCharacters);
+  return (
+    <TextField
+      key={start.restarts}
+      ref={input}
+      label={words.label}
+      labelHidden
+      placeholder={closedBecause ?? words.placeholder}
+      defaultValue={start.text}
+      autoFocus={start.restarts > 0}
+      editable={!closedBecause}
+      aria-disabled={Boolean(closedBecause)}
+      multiline={multiline}
+      numberOfLines={IN_BROWSER ? 1 : undefined}
+      enterKeyHint={multiline && !IN_BROWSER ? 'enter' : 'send'}
+      submitBehavior={multiline ? 'newline' : 'submit'}
+      onSubmitEditing={multiline ? undefined : () => void send()}
+      onKeyPress={IN_BROWSER ? sendOnEnter : undefined}
+      onChangeText={(text) => {
+        keepDraft(draftKey, text);
+        setRefusal(undefined);
+      }}
+      error={tooLong ? COMPOSER.tooLong(length, mostCharacters) : refusal}
+      hint={(length > 0 && closedBecause) || count || undefined}
+      style={multiline && styles.growing}
+      trailing={
+        <IconButton
+          icon="arrow-up"
+          label={words.sendLabel}
+          tone="onFill"
+          aria-busy={busy}
+          disabled={Boolean(closedBecause) || busy || length === 0 || tooLong}
+          onPress={() => void send()}
+          style={styles.send}
+        />
+      }
+    />
+  );
+}
+
+const SEND_SIZE = SIZE.touch + SPACE.xs;
+
+const useStyles = themedStyles((palette) => ({
+  growing: {
+    maxHeight: SEND_SIZE * 2.5,
+    ...Platform.select({ web: { fieldSizing: 'content' } as TextStyle }),
+  },
+  send: {
+    width: SEND_SIZE,
+    height: SEND_SIZE,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.action,
+  },
+}));

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { PROVIDERS } from '../kinds';
+import { id, instant, teamId } from './common';
+
+const provider = z.enum(PROVIDERS);
+
+export const profile = z
+  .object({
+    userId: id,
+    nickname: z.string().nullable().describe('Null until onboarding'),
+    teamId: teamId.nullable(),
+    createdAt: instant,
+    status: z.enum(['active', 'suspended']),
+    suspendedUntil: instant.nullable(),
+    provider,
+  })
+  .meta({ id: 'Profile' });
+export type Profile = z.infer<typeof profile>;
+
+export const profileChange = z.object({
+  nickname: z.string().optional().describe('Left out, it stays as it is'),
+  teamId: teamId.nullish().describe('Left out, it stays as it is'),
+});
+export type ProfileChange = z.infer<typeof profileChange>;
+
+export const nicknameVerdict = z.object({
+  available: z.boolean(),
+  code: z.enum(['nickname_invalid', 'nickname_taken']).nullable(),
+});
+export type NicknameVerdict = z.infer<typeof nicknameVerdict>;
+
+export const offeredProvider = z.object({
+  provider,
+  sample: z.boolean().describe('Only `sample:<any name>` tokens work: the provider is not set up'),
+  webClientId: z.string().nullable().describe('Null when a browser cannot use this provider'),
+});
+export type OfferedProvider = z.infer<typeof offeredProvider>;
+
+export const socialProof = z.object({
+  provider,
+  token: z.string().describe("The provider's ID token, or Kakao's code when `redirectUri` is set"),
+  redirectUri: z.string().max(2000).optional(),
+  authorizationCode: z
+    .string()
+    .max(2000)
+    .nullish()
+    .describe("Apple's, which lets a deletion revoke the sign-in"),
+});
+export type SocialProof = z.infer<typeof socialProof>;
+
+export const signedIn = z.object({ token: z.string(), needsOnboarding: z.boolean(), profile });
+export type SignedIn = z.infer<typeof signedIn>;
+
+export const accountDeletion = z.object({
+  unlinkByHand: z
+    .boolean()
+    .describe(
+      "The server cannot end the link to the provider; the member can, in the provider's settings",
+    ),
+});
+export type AccountDeletion = z.infer<typeof accountDeletion>;

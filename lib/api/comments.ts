@@ -1,0 +1,38 @@
+import type {
+  Block,
+  Comment,
+  NewComment,
+  NewReport,
+  Report,
+  Thread,
+} from '@/contract/schemas/comments';
+import type { List } from '@/contract/schemas/common';
+import { api } from './client';
+
+export function fetchComments(thread: Thread, cursor?: string): Promise<List<Comment>> {
+  return api.get('/comments', { ...thread, cursor });
+}
+
+export function sendComment(comment: NewComment): Promise<Comment> {
+  return api.post('/comments', comment);
+}
+
+export function sendCommentDeletion(id: string): Promise<void> {
+  return api.delete(`/comments/${encodeURIComponent(id)}`);
+}
+
+export function sendReport(report: NewReport): Promise<Report> {
+  return api.post('/reports', report);
+}
+
+export async function fetchBlocks(): Promise<Block[]> {
+  return (await api.get<List<Block>>('/blocks')).items;
+}
+
+export function sendBlock(blockedId: string): Promise<Block> {
+  return api.put('/blocks', { blockedId });
+}
+
+export function sendUnblock(blockedId: string): Promise<void> {
+  return api.delete('/blocks', { blockedId });
+}
