@@ -23,6 +23,8 @@ const EVERYDAY_SYLLABLES = new Set(
   ),
 );
 
+const isAcronym = (word: string): boolean => /^[A-Z]{1,5}$/.test(word);
+
 /** A short line such as "Medical tomorrow." may have no verb in either language. */
 const isFullSentence = ({ role, text }: Source): boolean =>
   role === 'body' && text.endsWith('.') && text.split(' ').length >= 8;
@@ -36,7 +38,7 @@ function letterFault({ text, mentions, glossary }: Source, korean: string): stri
     .filter(entryOf);
   const unspelt = known
     .map(({ start, end }) => text.slice(start, end))
-    .find((name) => rest.includes(name));
+    .find((name) => rest.includes(name) && !isAcronym(name));
   if (unspelt) return `"${unspelt}" is left in English`;
   const rare = [...(rest.match(/[가-힣]/g) ?? [])].find(
     (syllable) => !EVERYDAY_SYLLABLES.has(syllable),
@@ -44,9 +46,9 @@ function letterFault({ text, mentions, glossary }: Source, korean: string): stri
   if (rare) return `the Korean holds a stray "${rare}"`;
   for (const [word] of rest.matchAll(/\p{Script=Latin}{3,}/gu)) {
     const folded = foldName(word);
-    const isAcronym = word === word.toUpperCase() && word.length <= 5;
     const isName = /^\p{Lu}/u.test(word) && original.includes(folded);
-    if (!isAcronym && !isName && !names.includes(folded)) return `"${word}" is left in English`;
+    if (!isAcronym(word) && !isName && !names.includes(folded))
+      return `"${word}" is left in English`;
   }
   const count = (letters: RegExp): number => rest.match(letters)?.length ?? 0;
   const latin = count(/\p{Script=Latin}/gu) - names.length;

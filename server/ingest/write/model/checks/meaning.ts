@@ -54,13 +54,13 @@ const INVENTIONS: Rule[] = [
       /지[는도]? (?:않|못)|(?<![가-힣])(?:안|못) ?[했한하된됐되]|아니[다었라]|(?<!수밖에 |[림짐]|틀림 )없[다었을는]|부인|거[절부]|무산/,
     english: anyOf(String.raw`
       not?, \w+n['’]t, (?:do|does|did|is|has|have|wo|ca)nt, cannot, never, neither, nor, none, nothing, nobody, without, yet, only, few,
-      little, hardly, barely, un\w+, in(?:eligible|active|sufficient), \w+less, dis\w+, den\w+, reject\w*,
+      little, hardly, barely, un(?!der|it|ion|veil)\w+, in(?:eligible|active|sufficient), \w+less, dis(?:miss|agree|like|allow|put)\w*, den\w+, reject\w*,
       refus\w+, declin\w+, fail\w*, miss\w*, lack\w*,
       (?:rul\w+|is|be) out(?! of), out (?:for|until|injured|with), (?:is|called) off, turn\w* down,
       stop\w*, avoid\w*, block\w*,
       snub\w*, resist\w*, rebuff\w*, collaps\w+, f[ae]ll\w* through, doubts?, absen\w+, sidelined, impossible,
       ignor\w+, struggl\w+, remains?, still, far from, rather, instead, held, short, drought, wrong,
-      quiet, silent, regardless, despite, until, unless, bann?\w*, lost, los(?:e|es|ing)`),
+      quiet, silent, regardless, despite, until, unless, bann?\w*`),
   },
   {
     name: 'loan',
