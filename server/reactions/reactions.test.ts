@@ -79,7 +79,11 @@ test('subscribers hear each change once', async (t) => {
 });
 
 test('the rate limit is per member and lifts after its window', async () => {
-  const [fan, other, { id }] = [await server.member(), await server.member(), await server.storeItem()];
+  const [fan, other, { id }] = [
+    await server.member(),
+    await server.member(),
+    await server.storeItem(),
+  ];
   const burst = Array.from({ length: REACTION_RATE.most + 2 }, () => react(fan, id));
   assert.equal((await Promise.all(burst)).filter(({ status }) => status === 429).length, 2);
   assert.equal((await react(other, id)).status, 200);

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/metrics';
+import { REACTION_NAMES, REACTIONS, SHARE } from '@/constants/strings/reactions';
+import { REACTION_KINDS } from '@/contract/kinds';
+import { shareItem } from '@/hooks/shareItem';
+import { isChosen, shownCount, useTally, type Counted } from '@/hooks/stores/counts';
+import { useOnline } from '@/hooks/useOnline';
+import { useFollowedCounts, useReact } from '@/hooks/useReactions';
+import type { Shareable } from '@/lib/shareText';
+import { PillButton } from './PillButton';
+
+const LOOKS = {
+  like: { icon: 'thumbs-o-up', chosenIcon: 'thumbs-up', lit: 'action' },
+  fire: { icon: 'fire', chosenIcon: 'fire', lit: 'hot' },
+  doubt: { icon: 'question-circle-o', chosenIcon: 'question-circle', lit: 'secondary' },
+} as const;
+
+/** A toggle button's state: phones have no `aria-pressed`. */
+const CHOSEN = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
+interface BarProps {
+  item: Counted & Shareable;
+  onComments: () => void;
+  /** In place of sharing the title and link. */
+  onShare?: () => void;
+}
+
+/** The bar alone, for a screen that follows the counts of whichever item is in view. */
+export function ReactionButtons({ item, onComments, onShare }: BarProps): ReactElement {
+  const tally = useTally(item);
+  const online = useOnline();
+  const react = useReact();
+  return (
+    <View role="group" aria-label={REACTIONS.bar} style={styles.bar}>
+      {REACTION_KINDS.map((kind) => {
+        const [chosen, count] = [isChosen(tally, kind), shownCount(tally, kind)];
+        const look = LOOKS[kind];
+        return (
+          <PillButton
+            key={kind}
+            aria-label={REACTIONS.counted(REACTION_NAMES[kind], count)}
+            {...{ [CHOSEN]: chosen }}
+            icon={chosen ? look.chosenIcon : look.icon}
+            lit={chosen ? look.lit : undefined}
+            count={count}
+            disabled={!online}
+            onPress={() => react(item, kind, !chosen)}
+          />
+        );
+      })}
+      <PillButton
+        aria-label={REACTIONS.counted(REACTIONS.comments, tally.commentCount)}
+        icon="comment-o"
+        count={tally.commentCount}
+        disabled={!online}
+        onPress={onComments}
+      />
+      <PillButton
+        aria-label={SHARE.share}
+        icon="share-alt"
+        onPress={onShare ?? (() => void shareItem(item))}
+      />
+    </View>
+  );
+}
+
+/** Like, fire, doubt, comments and share, with counts that follow other readers'. */
+export function ReactionBar(props: BarProps): ReactElement {
+  useFollowedCounts(props.item);
+  return <ReactionButtons {...props} />;
+}
+
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', gap: SPACE.xs + 2 } });
