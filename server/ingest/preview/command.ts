@@ -1,7 +1,126 @@
+import type { NewsRow } from '@/server/db/schema/news';
+import { systemClock } from '@/server/clock';
 import type { Config } from '@/server/config';
+import { createLog } from '@/server/log';
+import { loadGlossary } from '../glossary';
+import type { Glossary } from '../glossary/entries';
+import { itemFacts, MAX_ATTEMPTS } from '../publish/item-facts';
+import { groupStories } from '../stories/group-stories';
+import { understand } from '../understand/understand';
+import type { Understanding } from '../understand/understanding';
+import type { KoreanCopy } from '../write/copy';
+import { createTranslator } from '../write/model';
+import type { Translator } from '../write/translator';
+import { writeCopy } from '../write/writer/write-copy';
+import { readInputs } from './inputs';
 
-export async function preview(
-  _config: Config,
-  _inputs: string[],
-  _translate: boolean,
-): Promise<void> {}
+interface Outcome {
+  status: NewsRow['status'] | 'skipped';
+  engine?: NewsRow['engine'];
+  copy?: KoreanCopy;
+  reason?: string;
+}
+
+function openTranslator({ translator }: Config): Translator {
+  const known = new Map<string, string>();
+  return createTranslator(translator, {
+    memory: {
+      recall: async (original) => known.get(original) ?? null,
+      remember: async (original, korean) => void known.set(original, korean),
+    },
+    log: createLog('info', process.stderr),
+    clock: systemClock,
+    waitForDownload: true,
+  });
+}
+
+async function write(
+  understanding: Understanding,
+  glossary: Glossary,
+  translator: Translator | null,
+): Promise<Outcome> {
+  if (understanding.skipReason !== null) return { status: 'skipped' };
+  const written = writeCopy(understanding);
+  if (written) {
+    const longer = await translator?.lengthen({ understanding, glossary, attempt: 0 }, written);
+    const copy = longer?.outcome === 'written' ? longer.copy : written;
+    return { status: 'published', engine: 'writer', copy };
+  }
+  if (!translator) return { status: 'pending', reason: '--no-translate leaves the model out' };
+  for (let attempt = 0; ; attempt += 1) {
+    const result = await translator.translate({ understanding, glossary, attempt });
+    if (result.outcome === 'written') {
+      return { status: 'published', engine: 'model', copy: result.copy };
+    }
+    if (result.outcome === 'unavailable') return { status: 'pending', reason: result.reason };
+    if (attempt + 1 === MAX_ATTEMPTS) return { status: 'failed', reason: result.reason };
+  }
+}
+
+/** A cluster id for each post that can be part of a story, by the post's place in the list. */
+function clusterIds(posts: Understanding[], now: Date): Map<number, string> {
+  const candidates = posts.flatMap(({ skipReason, roundUp, people, clubIds, reading }, place) =>
+    skipReason === null && !roundUp && people.length > 0 && clubIds.length > 0
+      ? { id: String(place), people, clubIds, roundUp, at: reading.post.postedAt ?? now }
+      : [],
+  );
+  return new Map(
+    groupStories(candidates).flatMap((story, index) =>
+      story.map((place) => [Number(place), `story-${index + 1}`] as const),
+    ),
+  );
+}
+
+function lineOf(understanding: Understanding, outcome: Outcome, clusterId: string | null): string {
+  const { originalUrl, sourceName, authorHandle, postedAt, ...facts } = itemFacts(understanding);
+  const { teamIds, clubIds, category, transferStage, people, postedDateOnly, hereWeGo } = facts;
+  const { skipReason, originalText } = understanding;
+  const { status, engine = null, copy, reason = null } = outcome;
+  const { titleKo = null, summaryKo = null, detailKo = null } = copy ?? {};
+  return JSON.stringify({
+    ...{ originalUrl, sourceName, authorHandle, postedAt, relevant: skipReason === null },
+    ...{ skipReason, teamIds, clubIds, category, transferStage, people, clusterId, originalText },
+    ...{ titleKo, summaryKo, detailKo, status, engine },
+    ...{ statusReason: reason, postedDateOnly, hereWeGo, cited: facts.byline.cited?.name ?? null },
+  });
+}
+
+function totals(outcomes: Outcome[], seconds: number): string {
+  const count = (name: string): string =>
+    `${name} ${outcomes.filter(({ status, engine }) => status === name || engine === name).length}`;
+  const waiting = outcomes.findLast(({ status }) => status === 'pending');
+  return [
+    `${outcomes.length} posts, ${(seconds / (outcomes.length || 1)).toFixed(4)} s a post`,
+    `By status: ${['published', 'pending', 'failed', 'skipped'].map(count).join(', ')}`,
+    `By engine: ${['writer', 'model'].map(count).join(', ')}`,
+    ...(waiting ? [`Pending because: ${waiting.reason}`] : []),
+  ].join('\n');
+}
+
+/** Prints a JSON line for each distinct post, and stores nothing. */
+export async function preview(config: Config, inputs: string[], translate: boolean): Promise<void> {
+  // `preview ... | head` closes the pipe early, which is no fault.
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EPIPE') throw error;
+    process.exit();
+  });
+  const glossary = loadGlossary(config.settings.GLOSSARY_DIR);
+  const now = systemClock();
+  const posts = await readInputs(inputs, now);
+
+  const startedAt = performance.now();
+  const understood = posts.map((post) => understand(post, glossary));
+  const clusters = clusterIds(understood, now);
+  const translator = translate ? openTranslator(config) : null;
+  const outcomes: Outcome[] = [];
+  try {
+    for (const [place, understanding] of understood.entries()) {
+      const outcome = await write(understanding, glossary, translator);
+      outcomes.push(outcome);
+      console.log(lineOf(understanding, outcome, clusters.get(place) ?? null));
+    }
+  } finally {
+    await translator?.close();
+  }
+  console.error(totals(outcomes, (performance.now() - startedAt) / 1000));
+}
