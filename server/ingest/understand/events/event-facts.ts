@@ -27,6 +27,7 @@ const STAGE_OF_STEP: Partial<Record<NonNullable<Claim['step']>, TransferStage>> 
   bidAccepted: 'offer',
   clauseTriggered: 'offer',
   agreed: 'offer',
+  papersSigned: 'offer',
   personalTerms: 'personal_terms',
   medical: 'medical',
   medicalUnderWay: 'medical',

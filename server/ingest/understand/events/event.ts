@@ -20,6 +20,8 @@ export interface Figure {
   positionKo?: string;
   /** Set for a manager or an official, and never for a player. */
   jobKo?: string;
+  /** The glossary has them as an owner, director, referee or pundit. */
+  neverPlays?: true;
   /** The glossary's club for them. It may withhold a guess, and is never written. */
   listedClubId?: string;
 }
@@ -45,7 +47,17 @@ export type DealKind =
   | 'retirement';
 
 export type Kind =
-  DealKind | 'injury' | 'ban' | 'charge' | 'fine' | 'redCard' | 'death' | 'result' | 'cupDraw';
+  | DealKind
+  | 'injury'
+  | 'ban'
+  | 'charge'
+  | 'fine'
+  | 'deduction'
+  | 'leftOut'
+  | 'redCard'
+  | 'death'
+  | 'result'
+  | 'cupDraw';
 
 export type DealStep =
   | 'linked'
@@ -69,8 +81,12 @@ export type DealStep =
   | 'bidReceived'
   | 'bidRejected'
   | 'bidAccepted'
+  | 'rebuffed'
+  | 'hijacking'
+  | 'hasClause'
   | 'clauseTriggered'
   | 'agreed'
+  | 'papersSigned'
   | 'personalTerms'
   | 'medical'
   | 'medicalUnderWay'
@@ -109,6 +125,7 @@ export const NEGATIVE_MOODS = [
   'willNot',
   'unlikely',
   'noPlan',
+  'notTrying',
   'unwilling',
   'denied',
 ] as const;
@@ -118,13 +135,15 @@ export interface DealTerms {
   fee?: Sum;
   addOns?: Sum;
   hasAddOns?: true;
+  /** The post hedges the fee, and not the deal. */
+  feeReported?: true;
   /** What the fee could rise to. */
   ceiling?: Sum;
   price?: 'free' | 'undisclosed';
   clubRecord?: true;
   basis?: 'loan' | 'permanent';
   loanFee?: Sum;
-  buyClause?: 'option' | 'obligation' | 'none';
+  buyClause?: 'option' | 'obligation' | 'conditional' | 'none';
   buyFee?: Sum;
   releaseClause?: Sum;
   hasSellOn?: true;
@@ -194,6 +213,8 @@ export interface Facts extends DealTerms, Absence, Match {
   partner?: Side;
   from?: Side;
   to?: Side;
+  /** A country given in place of a club. */
+  abroadKo?: string;
   person?: Figure;
   otherPeople?: Figure[];
   /** What the person becomes or stops being: "as Leeds head coach". */
@@ -205,6 +226,7 @@ export interface Facts extends DealTerms, Absence, Match {
   /** The verb ends in -ing, so a one-off act has not happened yet. */
   ongoing?: true;
   past?: true;
+  perfect?: true;
   hedged?: true;
   speaker?: Figure;
   /** The speaker "says" it, which may be an opinion, and does not "confirm" it. */

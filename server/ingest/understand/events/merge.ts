@@ -4,7 +4,7 @@ import { differ, sameSide } from './settle';
 type Field = keyof Facts;
 
 /** Facts that only make sense together. A group is taken whole from one clause. */
-const PRICE: Field[] = ['fee', 'addOns', 'hasAddOns', 'ceiling', 'price'];
+const PRICE: Field[] = ['fee', 'addOns', 'hasAddOns', 'ceiling', 'price', 'feeReported'];
 const TIME_OUT: Field[] = [
   'count',
   'countTo',
@@ -18,6 +18,7 @@ const TIME_OUT: Field[] = [
   'competition',
   'roundKo',
   'opponent',
+  'abroadKo',
 ];
 const singly = (...fields: Field[]): Field[][] => fields.map((field) => [field]);
 
@@ -60,6 +61,7 @@ function fill(main: Claim, other: Facts, groups: Field[][]): Claim {
 /** Steps at which a sum is the price of the deal, and not a bid or a valuation. */
 const PRICED_STEPS = new Set<Facts['step']>([
   'agreed',
+  'papersSigned',
   'done',
   'bidAccepted',
   'clauseTriggered',
@@ -120,9 +122,11 @@ export function merge(main: Claim, other: Facts): Claim {
     case 'ban':
     case 'charge':
     case 'fine':
+    case 'deduction':
     case 'death':
       return fill(main, other, singly('offenceKo', 'fine', 'ageAtDeath'));
     case 'redCard':
+    case 'leftOut':
     case 'cupDraw':
       return main;
     default:

@@ -1,14 +1,22 @@
+import type { Glossary } from '@/server/ingest/glossary/entries';
 import type { Reading } from '../reading';
 import type { Claim, Facts, Figure, NewsEvent, Side } from './event';
 import { parseSentence, type ParsedSentence } from './parser/clauses';
 import { canBe, describe, peopleIn, personOf } from './people';
-import { FEATURE_WORDS, SPEECH_WORDS } from './phrases/surroundings';
-import { isEarly, safeguard } from './safeguards';
-import { sameSide, settle } from './settle';
+import {
+  FEATURE_WORDS,
+  NOT_IN_TEASERS,
+  SPEECH_WORDS,
+  UNSETTLING_WORDS,
+} from './phrases/surroundings';
+import { isReversible, safeguard } from './safeguards';
+import { differ, sameSide, settle } from './settle';
 import { growStory, isAbout, placeClauses } from './story';
 
 /** News is at the top of a post. Nothing further down is read. */
 const MOST_SENTENCES = 10;
+const LONGEST_TEASER = 12;
+const NO_PLACES = { countries: [], clubs: [] } as unknown as Glossary;
 
 interface Post {
   sentences: ParsedSentence[];
@@ -20,8 +28,10 @@ interface Post {
   postingClub: Side | undefined;
 }
 
-function parsePost({ sentences: all, postingClub }: Reading): Post {
-  const sentences = all.slice(0, MOST_SENTENCES).map(parseSentence);
+function parsePost({ sentences: all, postingClub }: Reading, glossary: Glossary): Post {
+  const sentences = all
+    .slice(0, MOST_SENTENCES)
+    .map((sentence) => parseSentence(sentence, glossary));
   const headline = sentences.find(({ sentence }) => sentence.role === 'headline');
   const lead = sentences.find((parsed) => parsed !== headline && !parsed.onlyLabel);
   const top = sentences.slice(0, lead ? sentences.indexOf(lead) + 1 : undefined);
@@ -58,6 +68,12 @@ function isHearsay({ speaker, asserted, person, kind }: Facts, topic?: Figure): 
   return !!topic && !!person && topic.name !== person.name && kind !== 'result';
 }
 
+/** In "Leeds: X named head coach" the label's club is the employer, if no other is named. */
+const onlyClub = ({ sentences, label }: Post): boolean =>
+  sentences[0]?.tokens.every(
+    (token) => token.type !== 'CLUB' || sameSide(token.value, label.topicClub),
+  ) === true;
+
 function mainClaim(post: Post, source: ParsedSentence): Claim | null {
   const facts = source.clauses[0]?.facts;
   if (!facts?.kind) return null;
@@ -73,10 +89,13 @@ function mainClaim(post: Post, source: ParsedSentence): Claim | null {
     kind: facts.kind,
     person,
     announcer,
+    to:
+      facts.to ??
+      (facts.kind === 'appointment' && !facts.role?.club && onlyClub(post) ? topicClub : undefined),
     club: facts.club ?? (clubLeads ? (announcer ?? topicClub) : undefined),
   };
   if (isHearsay(claim, source.label.topic && topic)) return null;
-  if (source.contested && !isEarly(claim)) return null;
+  if (source.contested && isReversible(claim)) return null;
   if (!person) return settle(claim);
 
   const roles = placeClauses(post.sentences)
@@ -92,21 +111,24 @@ function withAnnouncer(claim: Claim, { postingClub }: Post): Claim {
   if (!announcer) return claim;
   const official = postingClub ? true : claim.official;
   if (kind === 'move' || kind === 'appointment') {
-    if (lead !== 'person' || claim.role?.club) return { ...claim, official };
-    return {
-      ...claim,
-      official,
-      to: to ?? (sameSide(announcer, claim.from) ? undefined : announcer),
-    };
+    if (lead !== 'person') return { ...claim, official };
+    const target = to ?? claim.role?.club;
+    if (differ(target, announcer)) return { ...claim, official, from: claim.from ?? announcer };
+    return { ...claim, official, to: sameSide(announcer, claim.from) ? to : announcer };
   }
   return { ...claim, official, club: claim.club ?? announcer };
 }
+
+/** Under a headline, "X left Leeds" may be months old, where "X has left Leeds" is news. */
+const isRecalled = ({ past, perfect, kind, lead }: Claim): boolean =>
+  !!past && !perfect && kind !== 'result' && lead === 'person';
 
 /** A first sentence stands for the post only when the headline is plain news of the same thing. */
 function headlineAllows(headline: ParsedSentence | undefined, claim: Claim): boolean {
   if (!headline || (headline.label.gossip && !headline.tokens.some(isPaperTalk))) return true;
   const { tokens } = headline;
   if (tokens.some(({ key }) => FEATURE_WORDS.has(key))) return false;
+  if (isRecalled(claim)) return false;
   const people = peopleIn(tokens);
   const namesClub = tokens.some(
     (token) =>
@@ -120,7 +142,7 @@ function headlineAllows(headline: ParsedSentence | undefined, claim: Claim): boo
     people.some(({ name }) => name === claim.person?.name) || (people.length === 0 && namesClub)
   );
 }
-const isPaperTalk = ({ key }: { key: string }): boolean => key === 'talk';
+const isPaperTalk = ({ key }: { key: string }): boolean => key === 'talk' || key === 'papers';
 
 function eventFrom(post: Post, source: ParsedSentence | undefined): NewsEvent | null {
   const main = source && mainClaim(post, source);
@@ -131,8 +153,22 @@ function eventFrom(post: Post, source: ParsedSentence | undefined): NewsEvent | 
   return event && safeguard(event, post.sentences);
 }
 
+/** A reporter may open with a few words that state nothing: "X and Leeds, almost there!" */
+function eventAfterTeaser(post: Post): NewsEvent | null {
+  const { headline, lead, sentences } = post;
+  if (headline || !lead || lead.clauses[0]?.facts.kind || lead.tokens.length > LONGEST_TEASER)
+    return null;
+  if (lead.tokens.some(({ key }) => NOT_IN_TEASERS.has(key) || UNSETTLING_WORDS.has(key)))
+    return null;
+  const [teased, ...others] = peopleIn(lead.tokens);
+  if (others.length > 0) return null;
+  const next = sentences[sentences.indexOf(lead) + 1];
+  const event = eventFrom({ ...post, label: { topic: teased, ...post.label } }, next);
+  return event && (!teased || teased.name === event.main.person?.name) ? event : null;
+}
+
 /** The post's main point, or null where that is not an event or is not certain. */
-export function readEvent(reading: Reading): NewsEvent | null {
-  const post = parsePost(reading);
-  return eventFrom(post, post.headline) ?? eventFrom(post, post.lead);
+export function readEvent(reading: Reading, glossary: Glossary = NO_PLACES): NewsEvent | null {
+  const post = parsePost(reading, glossary);
+  return eventFrom(post, post.headline) ?? eventFrom(post, post.lead) ?? eventAfterTeaser(post);
 }

@@ -14,7 +14,7 @@ const isLoanWord = anyOf('loan|loaned|borrow');
 const isPastWord = anyOf('spent|spell|spells|last|previously|had|was|loans');
 const isInjuryWord = anyOf('injury|injured|injuries|surgery|operation');
 const isBanWord = anyOf('ban|banned|suspension|suspended');
-const isTieBreak = anyOf('penalties|shootout|shoot|aggregate|extra|abandoned');
+const isTieBreak = anyOf('shootout|shoot|aggregate|abandoned');
 const isNeutralGround = anyOf('final|wembley|shield|friendly|pre|tour');
 const isOneOffMatch = (token: Token): boolean =>
   token.type === 'COMPETITION' && /Shield|Super Cup|World Cup/.test(token.value.name);
@@ -60,7 +60,14 @@ const EARLY_STEPS = new Set<Claim['step']>([
   'notForSale',
 ]);
 
-export const isEarly = (claim: Claim): boolean => EARLY_STEPS.has(claim.step) || isNegative(claim);
+const isEarly = (claim: Claim): boolean => EARLY_STEPS.has(claim.step) || isNegative(claim);
+
+/** Whether a "but" that was not read could take the claim back. */
+export const isReversible = (claim: Claim): boolean =>
+  !isEarly(claim) && claim.step !== 'talks' && claim.kind !== 'result';
+
+const wentToPenalties = (tokens: Token[]): boolean =>
+  tokens.some(({ key }, at) => key === 'penalties' && tokens[at - 1]?.type !== 'NUMBER');
 
 function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
   const tokens = sentences.flatMap((sentence) => sentence.tokens);
@@ -80,7 +87,8 @@ function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
       return hurt || main.step === 'training' ? main : null;
     }
     case 'result':
-      if (!main.score || !main.opponent || tokens.some(isTieBreak)) return null;
+      if (!main.score || !main.opponent || tokens.some(isTieBreak) || wentToPenalties(tokens))
+        return null;
       if (sentences[0]?.tokens.some(({ type }) => type === 'YEAR')) return null;
       return tokens.some(isNeutralGround) || tokens.some(isOneOffMatch)
         ? { ...main, venue: undefined }

@@ -5,7 +5,7 @@ export const differ = (a?: Side, b?: Side): boolean => !!a && !!b && a.name !== 
 
 /** Acts that happen once. With -ing, they are still to come. */
 const ONE_OFF_STEPS = new Set<Facts['step']>(['done', 'agreed', 'bid', 'clauseTriggered', 'out']);
-const DEPARTURES = new Set<Kind>(['exit', 'release', 'recall', 'sacking', 'resignation']);
+export const DEPARTURES = new Set<Kind>(['exit', 'release', 'recall', 'sacking', 'resignation']);
 
 function settleTime(claim: Claim): Claim {
   if (claim.mood || !ONE_OFF_STEPS.has(claim.step)) return claim;
@@ -90,6 +90,7 @@ export function settle(unsettled: Claim): Claim | null {
   if (kind === 'move' || kind === 'appointment') {
     const hired = kind === 'appointment' || jobKo !== undefined || person.jobKo !== undefined;
     if (kind === 'appointment' && role && !jobKo) return null;
+    if (!hired && person.neverPlays) return null;
     const settled = settleMove(claim, person);
     if (!settled || !hired) return settled;
     return settled.to ? { ...settled, kind: 'appointment', jobKo } : null;

@@ -3,7 +3,7 @@ import { merge } from './merge';
 import type { Clause, ParsedSentence } from './parser/clauses';
 import type { Token } from './parser/tokens';
 import { canBe } from './people';
-import { differ, sameSide, settle } from './settle';
+import { DEPARTURES, differ, sameSide, settle } from './settle';
 
 /** A clause, with every token of the post that comes before it. */
 export interface Placed {
@@ -58,12 +58,19 @@ function continues({ clause: { facts }, before }: Placed, main: Claim): boolean 
 const CLARIFIED_BY: Partial<Record<Kind, Kind[]>> = {
   unclearDeal: ['move', 'contract', 'appointment'],
   move: ['move', 'appointment'],
-  exit: ['sacking', 'resignation'],
+  appointment: ['appointment'],
+  exit: ['exit', 'sacking', 'resignation'],
+  sacking: ['sacking'],
+  resignation: ['resignation', 'exit'],
 };
 
 function clarify(main: Claim, other: Claim): Claim {
   if (!CLARIFIED_BY[main.kind]?.includes(other.kind)) return main;
-  if (main.kind === 'exit') return { ...main, kind: other.kind, lead: other.lead };
+  if (DEPARTURES.has(main.kind)) {
+    const { kind, lead } = other.kind === 'exit' ? main : other;
+    const from = main.from ?? other.from;
+    return { ...main, kind, lead: kind === 'sacking' && from ? 'seller' : lead, from };
+  }
   if (other.kind === 'contract') return { ...main, kind: 'contract' };
   const open = main.lead === 'party' || main.kind === 'unclearDeal';
   const to = main.to ?? other.to;

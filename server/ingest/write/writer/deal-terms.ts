@@ -30,7 +30,12 @@ export function feeInKorean(claim: Facts, register: 'title' | 'sentence'): strin
   return fill('{fee}+옵션 {addOns} | {fee}+옵션', { fee, addOns: sumInKorean(claim.addOns) });
 }
 
-const BUY_CLAUSES = { option: '완전 영입 옵션', obligation: '의무 영입 조항', none: undefined };
+const BUY_CLAUSES = {
+  option: '완전 영입 옵션',
+  obligation: '의무 영입 조항',
+  conditional: '조건부 의무 영입 조항',
+  none: undefined,
+};
 
 function termSlots(claim: Claim): Slots {
   const loan = claim.basis === 'loan';
@@ -38,7 +43,7 @@ function termSlots(claim: Claim): Slots {
   const firm = settled || claim.mood === 'set' || claim.step?.startsWith('medical');
   const feeName = loan || claim.kind !== 'move' ? '계약 규모' : '이적료';
   return {
-    feeName: firm ? feeName : `거론되는 ${feeName}`,
+    feeName: `${firm ? (claim.feeReported ? '알려진 ' : '') : '거론되는 '}${feeName}`,
     fee: STEPS_WITH_SUM.has(claim.step) ? undefined : sumInKorean(claim.fee ?? claim.ceiling),
     addOns: STEPS_WITH_SUM.has(claim.step) ? undefined : sumInKorean(claim.addOns),
     extras: flag(claim.hasAddOns, '옵션'),
@@ -54,7 +59,7 @@ function termSlots(claim: Claim): Slots {
     noBuyClause: flag(claim.buyClause === 'none', BUY_CLAUSES.option),
     buyFee: sumInKorean(claim.buyFee),
     loanFee: sumInKorean(claim.loanFee),
-    releaseClause: sumInKorean(claim.releaseClause),
+    releaseClause: claim.step === 'hasClause' ? undefined : sumInKorean(claim.releaseClause),
     sellOn: flag(claim.hasSellOn, '셀온 조항'),
     percent: claim.sellOnPercent?.toString(),
     wage: sumInKorean(claim.weeklyWage),

@@ -101,6 +101,17 @@ export const STEPS: Record<DealStep, Wording> = {
     noun: '[{to}의 ]{name} 영입 제안 수락',
     stem: '{person}에 대한 [{to}의 ][{fee} 규모 ][{bid} ]영입 제안을 수락',
   },
+  rebuffed: {
+    noun: '[{to}의 ]{name} 영입 타진 거절',
+    stem: '{person}에 대한 [{to}의 ]영입 타진을 거절',
+  },
+  hijacking: {
+    noun: '{name} 하이재킹 시도',
+    stem: '{person} 하이재킹을 시도',
+    as: { fact: ['{noun}', '{person} 하이재킹에 나섰다'], trying: ['{noun}', '{stem}하고 있다'] },
+  },
+  hasClause: state('{clause} 바이아웃 보유', '{clause}의 바이아웃 조항을 갖고 있다'),
+  papersSigned: state('{deal} 서류 작업 완료', '[{across:와} ]{deal} 서류 작업을 마쳤다'),
   clauseTriggered: { noun: '{name} 바이아웃 발동', stem: '{person}의 바이아웃 조항을 발동' },
   agreed: { noun: '{deal} [{agreement} ]합의', stem: '[{across:와} ]{deal}에 [{agreed} ]합의' },
   personalTerms: { noun: '{other:와} 개인 합의', stem: '{other:와} 개인 조건에 합의' },

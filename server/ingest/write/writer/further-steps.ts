@@ -32,6 +32,7 @@ const FURTHER_STEPS: Record<string, Pair> = {
   'bidRejected fact': ['제안 거절', '[{fee} 규모의 ][{bid} ]제안은 거절됐다'],
   'bidAccepted fact': ['제안 수락', '[{fee} 규모의 ]제안이 받아들여졌다'],
   'clauseTriggered fact': ['바이아웃 발동', '바이아웃 조항이 발동됐다'],
+  'papersSigned fact': ['서류 작업 완료', '서류 작업을 마쳤다'],
   'collapsed fact': ['무산', '이적은 무산됐다'],
   'notForSale fact': ['판매 불가', '소속 구단은 판매 불가 입장이다'],
   'valued fact': ['몸값 {fee}', '몸값은 {fee:으로} 평가된다'],

@@ -34,6 +34,7 @@ const MOODS: Record<Mood | 'fact', Pair> = {
   willNot: ['{noun} 안 한다', '{stem}하지 않는다'],
   unlikely: ['{noun} 가능성 낮아', '{stem}할 가능성은 낮다'],
   noPlan: ['{noun} 계획 없어', '{stem}할 계획이 없다'],
+  notTrying: ['{noun} 추진 안 해', '{noun:을} 추진하고 있지 않다'],
   unwilling: ['{noun} 원치 않아', '{noun:을} 원하지 않는다'],
   denied: ['{noun}설 부인', '{noun}설을 부인했다'],
 };

@@ -90,6 +90,16 @@ const OTHER_KINDS: Partial<Record<Claim['kind'], Wording>> = {
     '[{offence:으로} ]벌금 {fine:을} 부과받았다',
     '[{offence:으로} ]벌금 {fine:을} 부과받을',
   ),
+  deduction: passive(
+    '승점 {count}점 삭감',
+    '[{offence:으로} ]승점 {count}점 삭감 징계를 받았다',
+    '[{offence:으로} ]승점 {count}점 삭감 징계를 받을',
+  ),
+  leftOut: passive(
+    '[{occasion} ]명단 제외',
+    '[{day} ][{occasion} ]경기 명단에서 빠졌다',
+    '[{day} ][{occasion} ]경기 명단에서 빠질',
+  ),
   redCard: { noun: '퇴장', as: { fact: ['[{occasion} ]퇴장', '[{occasion}에서 ]퇴장당했다'] } },
   death: { noun: '별세', as: { fact: ['[{age}세로 ]별세', '[{age}세를 일기로 ]세상을 떠났다'] } },
 };
@@ -101,13 +111,15 @@ function slotsOf(claim: Claim): Slots {
     harm: named && claim.suspected ? `${named} 의심` : named,
     suspected: claim.suspected && named,
     time: spanOf(claim) ?? untilInKorean(claim),
-    occasion: fill('{opponent}전 | {competition}[ {round}]', {
-      opponent: clubName(claim.opponent),
+    occasion: fill('{opponent}전 | {competition}[ {round}] | {round}', {
+      opponent: clubName(claim.opponent) ?? claim.abroadKo,
       competition: claim.competition?.shortKo,
       round: claim.roundKo,
     }),
     ban: claim.touchline ? '벤치 착석 금지' : '출전 정지',
     offence: claim.offenceKo,
+    count: claim.count?.toString(),
+    day: claim.dayKo,
     fine: sumInKorean(claim.fine),
     age: claim.ageAtDeath?.toString(),
   };

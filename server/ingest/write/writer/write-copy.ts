@@ -21,6 +21,8 @@ function draftOf(event: NewsEvent): Draft | null {
     case 'ban':
     case 'charge':
     case 'fine':
+    case 'deduction':
+    case 'leftOut':
     case 'redCard':
     case 'death':
       return writeAbsence(event);

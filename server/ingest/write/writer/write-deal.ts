@@ -19,7 +19,15 @@ import { AIMS, SPECIAL_STEPS, STEPS } from './deal-wordings';
 import type { Draft } from './draft';
 import { furtherStep } from './further-steps';
 import { tell, type Pair } from './moods';
-import { BOUND_WORDS, clubName, introduce, listOf, personName, type Register } from './names';
+import {
+  BOUND_WORDS,
+  clubName,
+  introduce,
+  listOf,
+  personName,
+  sumInKorean,
+  type Register,
+} from './names';
 import { fill, type Slots } from './template';
 
 const BASES = { loan: '임대', permanent: '완전' };
@@ -28,6 +36,7 @@ const NEGOTIATING = new Set<Claim['step']>([
   'talksHeld',
   'advancedTalks',
   'agreed',
+  'papersSigned',
   'contact',
   'enquiry',
 ]);
@@ -67,7 +76,9 @@ function slotsOf(claim: Claim, register: Register): Slots {
     candidate: register === 'title' ? fill('{name}[ {job}]', { name, job: claim.jobKo }) : person,
     subject: lead === 'person' ? person : listOf(clubs.map(clubName), register),
     other: lead === 'person' ? clubName(to) : person,
-    to: clubName(to),
+    to:
+      clubName(to) ??
+      (kind === 'move' ? (claim.abroadKo ?? claim.competition?.shortKo) : undefined),
     from: clubName(from),
     club: clubName(club),
     partner: clubName(partner),
@@ -77,6 +88,7 @@ function slotsOf(claim: Claim, register: Register): Slots {
     loan: claim.basis === 'loan' ? BASES.loan : undefined,
     free: claim.price === 'free' && !claim.mood ? '자유계약' : undefined,
     fee: feeInKorean(claim, register),
+    clause: sumInKorean(claim.releaseClause),
     bid: claim.bidKo,
     agreement: claim.agreementKo,
     agreed: claim.agreementKo === '원칙적' ? '원칙적으로' : claim.agreementKo,
@@ -101,6 +113,7 @@ function tellDeal(claim: Claim): Pair | undefined {
 
 const HALTED = new Set<Claim['step']>([
   'bidRejected',
+  'rebuffed',
   'medicalFailed',
   'refused',
   'cooled',

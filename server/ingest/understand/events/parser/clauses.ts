@@ -1,9 +1,10 @@
+import type { Glossary } from '@/server/ingest/glossary/entries';
 import type { Sentence } from '@/server/ingest/understand/reading';
 import type { Facts } from '../event';
 import { GRAMMAR } from '../phrases';
 import { REVERSING_WORDS, UNSETTLING_WORDS } from '../phrases/surroundings';
 import { foldNames } from './fold';
-import { parserOf, type Parse } from './grammar';
+import { Parser, type Parse } from './parser';
 import { END, tokenize, type Token } from './tokens';
 
 export interface Clause extends Parse {
@@ -26,17 +27,16 @@ export interface ParsedSentence {
 const MOST_CHARACTERS = 500;
 const MOST_TOKENS = 90;
 
-type Parser = ReturnType<typeof parserOf>;
-
 const factCount = ({ facts }: Parse): number => Object.keys(facts).length;
 
 /** The longest reading that ends where a clause may end; of equals, the one that says most. */
-function statementAt(parse: Parser, tokens: readonly Token[], start: number): Clause | undefined {
+function statementAt(parser: Parser, start: number): Clause | undefined {
   const mayEnd = ({ end }: Parse): boolean =>
-    tokens[end]?.key === END ||
-    parse('background', end).length > 0 ||
-    parse('joint', end).some((joint) => parse('statement', joint.end).length > 0);
-  const best = parse('statement', start)
+    parser.tokens[end]?.key === END ||
+    parser.phrase('background', end).length > 0 ||
+    parser.phrase('joint', end).some((joint) => parser.phrase('statement', joint.end).length > 0);
+  const best = parser
+    .phrase('statement', start)
     .toSorted((a, b) => b.end - a.end || factCount(b) - factCount(a))
     .find(mayEnd);
   return best && { ...best, start };
@@ -51,17 +51,18 @@ function withSharedSubject(
   const subject = tokens[first.start];
   if (!subject || tokens[at - 1]?.key !== 'and' || tokens[at]?.type !== 'word') return undefined;
   const joined = [subject, ...tokens.slice(at)];
-  const clause = statementAt(parserOf(GRAMMAR, joined), joined, 0);
+  const clause = statementAt(new Parser(GRAMMAR, joined), 0);
   if (!clause) return undefined;
   const facts = { ...clause.facts, mood: clause.facts.mood ?? first.facts.mood };
   return { start: at, end: clause.end + at - 1, facts };
 }
 
-function clausesFrom(parse: Parser, tokens: readonly Token[], first: Clause): Clause[] {
+function clausesFrom(parser: Parser, first: Clause): Clause[] {
   const clauses = [first];
   for (let last: Clause | undefined = first; last;) {
-    last = parse('joint', last.end)
-      .map(({ end }) => statementAt(parse, tokens, end) ?? withSharedSubject(tokens, first, end))
+    last = parser
+      .phrase('joint', last.end)
+      .map(({ end }) => statementAt(parser, end) ?? withSharedSubject(parser.tokens, first, end))
       .find(Boolean);
     if (last) clauses.push(last);
   }
@@ -69,34 +70,43 @@ function clausesFrom(parse: Parser, tokens: readonly Token[], first: Clause): Cl
 }
 
 /** A hedge at the end of a sentence covers all of it, even past words that were cut. */
-function hedgesAfter(parse: Parser, tokens: readonly Token[], from: number): Facts {
-  const found = tokens.flatMap((_, at) => (at < from ? [] : parse('source', at)));
+function hedgesAfter(parser: Parser, from: number): Facts {
+  const found = parser.tokens.flatMap((_, at) => (at < from ? [] : parser.phrase('source', at)));
   return {
     ...(found.some(({ facts }) => facts.hedged) && { hedged: true }),
     ...(found.some(({ facts }) => facts.gossip) && { gossip: true }),
   };
 }
 
-export function parseSentence(sentence: Sentence): ParsedSentence {
+/** Where the news starts in "'A high ceiling': Leeds sign X". Otherwise 0. */
+function afterQuotedLabel(tokens: readonly Token[]): number {
+  const colon = tokens.findIndex(({ key }) => key === ':');
+  return tokens[0]?.key === "'" && tokens[colon - 1]?.key === "'" ? colon + 1 : 0;
+}
+
+export function parseSentence(sentence: Sentence, glossary: Glossary): ParsedSentence {
   const tooLong = sentence.text.length > MOST_CHARACTERS;
-  const tokens = tooLong ? [] : foldNames(tokenize(sentence));
+  const tokens = tooLong ? [] : foldNames(tokenize(sentence), glossary);
   const unread = { sentence, tokens, label: {}, onlyLabel: false, clauses: [], contested: false };
   if (tokens.length > MOST_TOKENS) return unread;
 
-  const parse = parserOf(GRAMMAR, tokens);
-  const openings = [{ end: 0, facts: {} }, ...parse('opening', 0)].sort((a, b) => b.end - a.end);
+  const parser = new Parser(GRAMMAR, tokens);
+  const openings = [
+    { end: afterQuotedLabel(tokens), facts: {} },
+    ...parser.phrase('opening', 0),
+  ].sort((a, b) => b.end - a.end);
   const [longest] = openings as [Parse];
   if (longest.end >= tokens.length - 1) return { ...unread, label: longest.facts, onlyLabel: true };
   const labelled = { ...unread, label: longest.facts };
   if (tokens.some(({ key }) => key === '?')) return labelled;
 
   for (const opening of openings) {
-    const first = statementAt(parse, tokens, opening.end);
+    const first = statementAt(parser, opening.end);
     if (!first) continue;
-    const clauses = clausesFrom(parse, tokens, first);
+    const clauses = clausesFrom(parser, first);
     const rest = tokens.slice(clauses.at(-1)?.end);
     if (rest.some(({ key }) => UNSETTLING_WORDS.has(key))) return labelled;
-    const label = { ...opening.facts, ...hedgesAfter(parse, tokens, first.end) };
+    const label = { ...opening.facts, ...hedgesAfter(parser, first.end) };
     const contested = rest.some(({ key }) => REVERSING_WORDS.has(key));
     return { ...unread, label, clauses, contested };
   }

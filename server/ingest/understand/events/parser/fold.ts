@@ -1,10 +1,8 @@
+import type { Glossary } from '@/server/ingest/glossary/entries';
 import type { Figure, Side, Sum } from '../event';
 import { BOUNDS, CLUB_WORDS, DESCRIPTIONS, ROLES } from '../phrases/vocabulary';
-import { phraseAt, typed, type Token } from './tokens';
-
-/** A token that stands for the next `length` tokens. */
-type Fold = { token: Token; length: number } | null;
-type Folder = (tokens: readonly Token[], at: number) => Fold;
+import { foldPlace, foldUnlistedClub } from './places';
+import { phraseAt, typed, type Folder, type Token } from './tokens';
 
 const LONGEST_DESCRIPTION = 16;
 const LONGEST_ASIDE = 20;
@@ -32,6 +30,10 @@ const foldSum: Folder = (tokens, at) => {
   return { token: typed(bound === 'ceiling' ? 'CEILING' : 'MONEY', sum), length };
 };
 
+/** "Premier League Coventry sign", but not "in the Premier League Coventry lost". */
+const beforeClub = (tokens: readonly Token[], at: number): boolean =>
+  tokens[at + 1]?.type === 'CLUB' && tokens[at - 1]?.key !== 'in';
+
 /** "Turkish giants Galatasaray" is one club. The words before it also mark an unlisted name as one. */
 const foldClub: Folder = (tokens, at) => {
   let end = at;
@@ -44,8 +46,10 @@ const foldClub: Folder = (tokens, at) => {
     if (unlisted && described && end - at > 1) {
       return { token: typed('CLUB', { name: unlisted, entry: null }), length: end - at + 1 };
     }
-    if (!kind || (end === at && token.key === 'club')) return null;
-    described = kind === 'last';
+    if (!kind || (end === at && token.key === 'club' && tokens[at + 1]?.type !== 'CLUB'))
+      return null;
+    described =
+      kind === 'last' || (token.type === 'COMPETITION' && end === at && beforeClub(tokens, at));
   }
   return null;
 };
@@ -76,7 +80,7 @@ const foldPerson: Folder = (tokens, at) => {
   let former = false;
   /** A club or country describes a person only through a possessive or a role after it. */
   let dangling = false;
-  let best: Fold = null;
+  let best: ReturnType<Folder> = null;
   const described = (): Figure => ({ ...figure, ...(clubs.length === 1 && { club: clubs[0] }) });
 
   for (let end = at; end < at + LONGEST_DESCRIPTION;) {
@@ -92,7 +96,8 @@ const foldPerson: Folder = (tokens, at) => {
         length: end - at + 1 + asideLength(tokens, end + 1),
       };
     }
-    const role = phraseAt(tokens, end, ROLES);
+    const idiom = ['break', 'clearance', 'duty', 'ratings'].includes(keysAt(tokens, end + 1, 1));
+    const role = idiom ? null : phraseAt(tokens, end, ROLES);
     const age = ageAt(tokens, end);
     let length = 1;
     if (role ?? age) {
@@ -105,12 +110,13 @@ const foldPerson: Folder = (tokens, at) => {
       if (former) figure.formerClub ??= token.value;
       else clubs.push(token.value);
       dangling = true;
-    } else if (token.type === 'COUNTRY') figure.countryKo ??= token.value;
+    } else if (token.type === 'MONEY' && tokens[end + 1]?.key === 'rated') length = 2;
+    else if (token.type === 'COUNTRY') figure.countryKo ??= token.value;
     else if (token.key === 'former' || token.key === 'ex') former = true;
     else if (token.key === "'s" && (before === 'CLUB' || before === 'COUNTRY')) dangling = false;
     else if (token.key === 'and') {
       const joins = JOINED_BY_AND.has(tokens[end + 1]?.key ?? '');
-      if (!joins || (before !== 'CLUB' && before !== 'COUNTRY')) break;
+      if (!joins || (before !== 'CLUB' && before !== 'COUNTRY' && !former)) break;
       // "Leeds and Hull striker X" may be a club, and then another club's striker.
       if (!former && before === 'CLUB' && tokens[end + 1]?.type === 'CLUB') break;
     } else {
@@ -145,6 +151,15 @@ function foldWith(tokens: readonly Token[], folder: Folder): Token[] {
 }
 
 /** Makes one token of each sum, club and person, with the words that describe it. */
-export function foldNames(tokens: Token[]): Token[] {
-  return [foldHalf, foldSum, foldClub, foldPerson, foldPronoun].reduce(foldWith, tokens);
+export function foldNames(tokens: Token[], glossary: Glossary): Token[] {
+  const folders = [
+    foldHalf,
+    foldSum,
+    foldPlace(glossary),
+    foldUnlistedClub,
+    foldClub,
+    foldPerson,
+    foldPronoun,
+  ];
+  return folders.reduce(foldWith, tokens);
 }

@@ -5,6 +5,8 @@ import { NUMBER_WORDS, SILENT_WORDS, TIME_UNITS } from '../phrases/vocabulary';
 
 interface TokenValues {
   CLUB: Side;
+  /** The club whose ground it is. */
+  GROUND: Side;
   PERSON: Figure;
   /** A person described but not named. */
   ROLE: Figure;
@@ -15,6 +17,7 @@ interface TokenValues {
   /** "Could rise to £60m". */
   CEILING: Sum;
   NUMBER: number;
+  ORDINAL: null;
   YEAR: number;
   /** Two small numbers around a dash: a score or a range. */
   PAIR: [number, number];
@@ -27,6 +30,12 @@ export type Token =
   /** `key` is the word in lower case, or the punctuation mark. */
   | { type: 'word'; key: string; value: string };
 
+/** Gives one token for the `length` tokens at `at`, or null to leave them. */
+export type Folder = (
+  tokens: readonly Token[],
+  at: number,
+) => { token: Token; length: number } | null;
+
 export function typed<T extends TokenType>(type: T, value: TokenValues[T]): Token {
   return { type, key: type, value } as Token;
 }
@@ -36,12 +45,15 @@ const word = (key: string, value = key): Token => ({ type: 'word', key, value })
 /** The last token of every sentence. */
 export const END = '.';
 
+const LONGEST_PHRASE = 6;
+
 const PIECE =
-  /(?<season>20\d\d[-/–]\d\d(?:\d\d)?\b)|(?<pair>\b\d\d?[-–]\d\d?\b)|\d+(?:[.,]\d+)*(?:(?:st|nd|rd|th)\b)?|[@#]\w+|n't|'s\b|y\/o|\p{L}+?(?=n't)|[\p{L}\p{M}]+|(?<=\s)[-–—](?=\s)|[–—]|\.{2,}|[,;:!?…|()"'%+&~/]/gu;
+  /(?<season>20\d\d[-/–]\d\d(?:\d\d)?\b)|(?<pair>\b\d\d?[-–]\d\d?\b)|\d+(?:[.,]\d+)*(?:(?:st|nd|rd|th)\b)?|[@#]\w+|n't|'s\b|y\/o|\p{L}{1,6}(?=n't)|[\p{L}\p{M}]+|(?<=\s)[-–—](?=\s)|[–—]|\.{2,}|[,;:!?…|()"'%+&~/]/gu;
 
 const SPELLINGS: Record<string, string> = {
   "n't": 'not',
   wo: 'will',
+  gonna: 'will',
   '&': 'and',
   '–': '-',
   '—': '-',
@@ -57,14 +69,15 @@ function pieceToken({ 0: text, groups }: RegExpExecArray): Token {
   if (groups?.pair) return typed('PAIR', text.split(/[-–]/).map(Number) as [number, number]);
   if (/^(19|20)\d\d$/.test(text)) return typed('YEAR', Number(text));
   if (/^\d+(\.\d+)?$/.test(text)) return typed('NUMBER', Number(text));
+  if (/^\d+(st|nd|rd|th)$/.test(text)) return typed('ORDINAL', null);
   if (NUMBER_WORDS.includes(lower)) return typed('NUMBER', NUMBER_WORDS.indexOf(lower) + 1);
   if (text.startsWith('@')) return typed('OUTLET', null);
   return word(Object.hasOwn(SPELLINGS, lower) ? (SPELLINGS[lower] ?? lower) : lower, text);
 }
 
-function plainTokens(text: string, afterName: boolean): Token[] {
-  // After a name, a lone "s" or apostrophe is a possessive: Brightons, Wolves'.
-  const marked = afterName ? text.replace(/^(?:s|')(?=\s)/, "'s") : text;
+export function plainTokens(text: string, afterName = false): Token[] {
+  // After a name, a lone apostrophe is a possessive: Wolves'.
+  const marked = afterName ? text.replace(/^'(?=\s)/, "'s") : text;
   return [...marked.matchAll(PIECE)].map(pieceToken);
 }
 
@@ -73,9 +86,7 @@ function mentionTokens(mention: Mention, text: string): Token[] {
   switch (mention.kind) {
     case 'club': {
       const { club } = mention;
-      const lostApostrophe = [club.name, ...club.aliases].some((name) => `${name}s` === text);
-      const side = typed('CLUB', { name: club.name, entry: club });
-      return [side, ...(lostApostrophe ? [word("'s")] : possessive)];
+      return [typed('CLUB', { name: club.name, entry: club }), ...possessive];
     }
     case 'person': {
       const { name, entry } = mention;
@@ -84,6 +95,7 @@ function mentionTokens(mention: Mention, text: string): Token[] {
         shortKo: entry.shortKo,
         listedClubId: entry.clubId ?? undefined,
         ...(entry.role === 'manager' && { jobKo: '감독' }),
+        ...(entry.role === 'other' && { neverPlays: true as const }),
       };
       return [typed('PERSON', { name, ...known }), ...possessive];
     }
@@ -136,4 +148,3 @@ export function phraseAt<T>(
   }
   return found;
 }
-const LONGEST_PHRASE = 5;

@@ -15,11 +15,11 @@ export const common: Phrases = {
     ['official (and|,)? confirmed', { official: true }],
   ],
   label: [
-    'excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more',
-    'transfer|transfers|football|injury|contract|ROLE|report|reports|sources|YEAR|deadline day',
+    'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|plus',
+    'transfer|transfers|football|injury|contract|ROLE|report|reports|sources|YEAR|SEASON|deadline day|future|playoffs|roundup|round up',
     ['official', { official: true }],
     ['here we go', { hereWeGo: true }],
-    ['gossip|(paper|papers) talk|rumours', { gossip: true, hedged: true }],
+    ['gossip|(paper|papers) talk|papers|rumours', { gossip: true, hedged: true }],
   ],
   subjectLabel: [
     'PERSON:topic ((to|and) CLUB)?',
@@ -30,7 +30,11 @@ export const common: Phrases = {
   teller: ['excl|exclusive|breaking', ['understand', { hedged: true }]],
 
   report: [
-    ['CLUB:announcer <aux> can? <pleased>? (confirm~|announce~|say~) that?', { official: true }],
+    [
+      'CLUB:announcer <aux> can? <pleased>? (confirm~|announce~|reveal~|say~) that?',
+      { official: true },
+    ],
+    ['we <aux> can? <pleased>? (confirm|announce) that?', { official: true }],
     'PERSON:speaker <aux> (confirm~|reveal~|announce~) that?',
     ['PERSON:speaker <aux> (say~|insist~|admit~) that?', { asserted: true }],
     [
@@ -38,13 +42,13 @@ export const common: Phrases = {
       { hedged: true },
     ],
     ['according to (OUTLET|reports) ,?', { hedged: true }],
-    'meanwhile ,?',
+    'meanwhile ,?|as it stands|told',
   ],
   pleased: ['(delighted|pleased|thrilled|excited|proud|happy) to'],
   source: [
     ['(,|-|!)? here we go', { hereWeGo: true }],
     '(,|-)? (done deal|all done|(exclusive? story|plan) confirmed|as (expected|planned))',
-    ',? as exclusively? (revealed|reported) (earlier? today|earlier|yesterday|last week)?',
+    '(,|-)? as exclusively? (revealed|reported) (earlier? today|earlier|yesterday|last week)?',
     ',? as OUTLET (and? OUTLET)* (reports|report|reported|called|revealed)',
     ',? (via|per|with|after|post)? OUTLET (and? OUTLET)*',
     [
@@ -53,20 +57,23 @@ export const common: Phrases = {
     ],
     [', it has been confirmed to OUTLET news?', { hedged: true }],
     ['- (report|reports|sources)', { hedged: true }],
-    ['-? (paper|papers) talk', { gossip: true, hedged: true }],
+    ['-? (paper|papers) talk (and football transfer? gossip)?', { gossip: true, hedged: true }],
     [', CLUB:announcer (have|has)? (confirm~|announce~)', { official: true }],
     ', (PERSON:speaker has? (confirm~|reveal~)|(confirms|reveals) PERSON:speaker)',
     [', (PERSON:speaker says|says PERSON:speaker)', { asserted: true }],
   ],
 
-  clubs: ['CLUB:club ((, CLUB:otherClubs)* ,? and CLUB:otherClubs)? all?', 'they|we|club'],
+  clubs: [
+    'CLUB:club ((, CLUB:otherClubs)* ,? and CLUB:otherClubs)? all?',
+    'they|we|((north|west|south|east)? london|COMPETITION|COUNTRY)? club',
+  ],
   who: ['PERSON:person', 'ROLE:person'],
   people: ['<who> ((, PERSON:otherPeople)* and PERSON:otherPeople)?'],
   /** "Leeds target X" and "Leeds-bound X" are just X. */
   subject: ['(CLUB (and CLUB)? (target|linked|bound))? <people> ,?'],
 
-  aux: ['(has|have)? (is|are|been|remain|remains|continue~ to)?'],
-  mood: ['<aux> <hedge>? (<wrapper> (be|have)?)?'],
+  aux: ['(is|are|remain|remains|continue~ to)?', ['(has|have) been?', { perfect: true }]],
+  mood: ['<aux> <hedge>? (<wrapper> (be|have)?)?', "'s <wrapper> be?"],
   hedge: [
     ['(reportedly|apparently) <aux>', { hedged: true }],
     [
@@ -76,11 +83,11 @@ export const common: Phrases = {
   ],
   wrapper: [
     [
-      'will|to|gonna|(all? set|poised|due|about|going|scheduled|primed|on course) (to|for)',
+      'will|to|(all? set|poised|due|about|going|scheduled|primed|on course) (to|for)',
       { mood: 'set' },
     ],
     [
-      '(expected|likely|(look|looks) (set|likely)|tipped|expect~) to|will likely|is likely to',
+      '(expected|likely|(look|looks) (set|likely)|tipped|expect~|in line) to|will likely',
       { mood: 'expected' },
     ],
     ['(look|looks) set for', { mood: 'expected' }],
@@ -89,40 +96,44 @@ export const common: Phrases = {
       { mood: 'close' },
     ],
     [
-      'close~ in on|closing on|(in process of|working to)? (finalising|finalizing)',
+      'close~ in on|closing on|in process of|finalising|finalizing|NUMBER? step away from',
       { mood: 'close' },
     ],
-    ['could|may|might', { mood: 'could' }],
+    ['(could|may|might) (be set (to|for))?', { mood: 'could' }],
     [
       '(ready|preparing|prepare|prepares) to|prepare|prepares|preparing|readying|line~ up',
       { mood: 'preparing' },
     ],
     ['(plan|plans|planning|intend|intends) to?', { mood: 'planning' }],
     [
-      '(looking|look|looks|trying|pushing|push|working|aiming|aim|seeking|attempting|racing) (to|for|on)',
+      '(looking|look|looks|trying|pushing|push|working|aiming|aim|seeking|attempting|racing|work|step~ up efforts|intent|advancing|advance) (to|for|on)|seek|seeks|seeking',
       { mood: 'trying' },
     ],
     ['plot|plots|plotting', { mood: 'trying' }],
     [
-      'consider|considers|considering|weigh~ up?|explore|explores|exploring|mull~ over?',
+      'consider|considers|considering|weigh~ up?|explore|explores|exploring|mull~ over?|ponder~|(explore|exploring) options to',
       { mood: 'considering' },
     ],
     [
-      '(want|wants|hope|hopes|hoping|keen|eager|determined|desperate|would like) to',
+      '(want|wants|hope|hopes|hoping|keen|eager|determined|desperate|would like) to|hopeful of',
       { mood: 'wanting' },
     ],
     ['(willing|prepared|open|happy) to|open~ (door|doors) to', { mood: 'willing' }],
-    ['confident (of|to|they (will|can))', { mood: 'confident' }],
+    ['(confident|optimistic) (of|to|about|that? they (will|can))', { mood: 'confident' }],
     ['(decide~|choose~|opt~) to', { mood: 'decided' }],
     ['((do|does|did)? not|never) been?', { mood: 'not' }],
     ['not yet been?|yet to', { mood: 'notYet' }],
     ['will not|not going to|(decide~|opt~) (not to|against)', { mood: 'willNot' }],
     ['(unlikely|not (expected|likely)) to', { mood: 'unlikely' }],
     [
-      '(do|does)? not (plan|planning|intend|looking) to|no (plan|plans|intention) (to|of)|rule~ out',
+      '(do|does)? not (plan|planning|intend|looking) to|no current? (plan|plans|intention) (to|of)|rule~ out',
       { mood: 'noPlan' },
     ],
     ['((do|does) not want|reluctant|unwilling|not (willing|prepared)) to', { mood: 'unwilling' }],
+    [
+      'not (working|advancing|pushing) (on|to|for)|not (considering|exploring|pursuing)',
+      { mood: 'notTrying' },
+    ],
   ],
 
   day: koreanRules('dayKo', {
@@ -130,9 +141,15 @@ export const common: Phrases = {
     'this week': '이번 주',
     'next week': '다음 주',
     '(this|at|over) weekend': '이번 주말',
-    '(in|within) next (hours|days)|in coming (hours|days)|soon|shortly|imminently': '곧',
+    '(in|within) (next|coming|upcoming) (NUMBER (/ NUMBER)?)? (hours|hrs|h|days)|soon|shortly|imminently':
+      '곧',
+    'this (evening|morning|afternoon)': '오늘(현지 시간)',
   }),
   when: ['(on|for|later|earlier)? <day> (morning|afternoon|evening|night)?'],
+  /** A past so near that it is still news. */
+  lately: [
+    'yesterday|overnight|last (night|week)|earlier this week|in (recent|last) (NUMBER? (days|hours|h))|this (month|window)|at this stage|so far|for time being',
+  ],
   untilMonth: koreanRules('untilKo', { ...MONTHS, summer: '여름' }),
   until: [
     '(until|till|through|to) (<untilMonth> of?)? YEAR:untilYear',

@@ -12,10 +12,11 @@ export const contracts: Phrases = {
     '(new|improved|fresh) <contractWord>* (contract|deal|terms) (offer|proposal)?',
     '<contractWord>* (contract|deal)? (extension|renewal)',
   ],
-  atClub: ['(at|with|from|to (stay|remain) (at|with)) (CLUB:club|club)'],
+  atClub: ['(at|with|from|to (stay|remain) (at|with)) (CLUB:club|GROUND:club|club)'],
 
   aim: [
     ['<newContract> (with|for) <who>', CLUB_RENEWS],
+    ['(sign|tie) <who> (down)? (to|on) <newContract>', CLUB_RENEWS],
     ['<who> <newContract>', CLUB_RENEWS],
     [
       "(extend|extending|renew|renewing) (<who> 's? (contract|deal|stay)|contract of <who>)",
@@ -26,7 +27,13 @@ export const contracts: Phrases = {
     ["(extend~|renew~) (<who> 's? (contract|deal|stay)|contract of <who>)", CLUB_RENEWS],
     ['(hand~|give~|reward~|tie~ down?|sign~) <who> down? (with|to)? <newContract>', CLUB_RENEWS],
   ],
-  wish: [['(sign|signing)? <newContract> <atClub>?', PERSON_RENEWS]],
+  wish: [
+    [
+      '(sign|signing|commit future to CLUB:club by (signing|penning))? <newContract> <atClub>?',
+      PERSON_RENEWS,
+    ],
+    ['(extend|renew) (contract|deal) <atClub>?', PERSON_RENEWS],
+  ],
   ownAct: [
     [
       '(sign~|pen~|handed|given|commit~ to|put pen to paper on) <newContract> <atClub>?',
@@ -58,6 +65,18 @@ export const contracts: Phrases = {
     [
       '<subject> <aux> offered <newContract> (by CLUB:club|<atClub>)? <term>*',
       { ...CLUB_RENEWS, step: 'bid' },
+    ],
+    [
+      '<clubs> <mood> (offer|offers|offering|have offered) <newContract> to <who>',
+      { ...CLUB_RENEWS, step: 'bid' },
+    ],
+    [
+      "<who> 's <newContract> <atClub>? <aux> signed <term>*",
+      { ...PERSON_RENEWS, step: 'done', past: true },
+    ],
+    [
+      '<clubs> <aux> (halt~|pause~) contract <talksNoun> with <who>',
+      { ...CLUB_RENEWS, step: 'stalled' },
     ],
   ],
 };

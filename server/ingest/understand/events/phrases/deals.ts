@@ -18,13 +18,24 @@ export const deals: Phrases = {
       { step: 'done', lead: 'person' },
     ],
     ['<clubs> <aux> <denial> <progress>? <link>? <aim> <term>*', { mood: 'denied' }],
+    [
+      '<subject> <aux> (tell~|inform~) (club|CLUB:from) that? ROLE <aux> <wrapper> <wish> <term>*',
+      { step: 'done', lead: 'person' },
+    ],
+    ['<clubs> <aux> (tell~|inform~) CLUB that? they <mood> <act> <term>*', { step: 'done' }],
+    ["<subject> 's <ownProgress> <link>? <wish> <term>*", { lead: 'person' }],
+    ['<clubs> <mood> get <aim> (done|over line|sealed) <term>*', { step: 'done' }],
+    ['<clubs> <mood> get <aim> agreed <term>*', { step: 'agreed' }],
   ],
   link: ['to|of|in|on|over|about|for|regarding'],
-  denial: ['(deny~|dismiss~) ((reports|rumours|claims) (of|about))?'],
-  across: ['with (CLUB:partner|ROLE)'],
+  denial: [
+    'deny~ ((reports|rumours|claims) (of|about))?',
+    '(dismiss~|play~ down) (reports|rumours|claims) (of|about)',
+  ],
+  across: ['(<when>|<lately>)? with (CLUB:partner|ROLE side?) (<when>|<lately>)?'],
 
   talksNoun: [
-    '(initial|formal|direct|concrete|positive|fresh|further|new|active|early|preliminary|ongoing|transfer)* (talks|negotiations|discussions)',
+    '(initial|formal|direct|concrete|positive|fresh|further|new|active|early|preliminary|ongoing|transfer|official|club to club)* (talks|talk|negotiations|discussions)',
   ],
   agreementWord: [
     'full|total|complete|club to club',
@@ -35,21 +46,24 @@ export const deals: Phrases = {
   /** Steps that a club or a person can take. */
   sharedProgress: [
     [
-      '(in|open~|begin~|start~|enter~|resume~|continue~|holding|hold|holds) <talksNoun> <across>?',
+      '(in|open~|begin~|start~|enter~|resume~|continue~|holding|hold|holds|locked in|have) <talksNoun> <across>? (to (discuss|explore))?',
       { step: 'talks' },
     ],
     ['(negotiating|discussing|negotiate|discuss|discusses) <across>?', { step: 'talks' }],
-    ['(held|had) <talksNoun> <across>?', { step: 'talksHeld' }],
     [
-      '(in|at) (advanced|final) (stages of)? <talksNoun> <across>?|advancing in <talksNoun> <across>?',
+      '(held|had) (<talksNoun>|direct? (meeting|meetings)) <across>? (to (discuss|negotiate))?',
+      { step: 'talksHeld' },
+    ],
+    [
+      '(in|at) (advanced|final) (stages of)? <talksNoun> <across>?|advancing in <talksNoun> <across>?|make~ progress (in|with) <talksNoun> <across>?',
       { step: 'advancedTalks' },
     ],
-    ['<agreementWord>? agree~ terms? <inPrinciple>? <across>?', { step: 'agreed' }],
+    ['<agreementWord>? agree~ (terms|every detail)? <inPrinciple>? <across>?', { step: 'agreed' }],
     [
       '(reach~|strike~)? <agreementWord>* agreement <inPrinciple>? (in place)? <across>?',
       { step: 'agreed' },
     ],
-    ['(complete~|seal~|finalise~|finalize~|wrap~ up|secure~|clinch~)', { step: 'done' }],
+    ['(complete~|seal~|finalise~|finalize~|wrap~ up|tie~ up|secure~|clinch~)', { step: 'done' }],
     [
       '(interested|keen)|(show~|express~|register~|retain~|maintain~|hold~|have|has|renew~|rekindle~|revive~|step~ up|accelerate~)? <interestNoun>',
       { step: 'interest' },
@@ -57,11 +71,13 @@ export const deals: Phrases = {
     ['no interest', { step: 'interest', mood: 'not' }],
     ['linked (with|to)', { step: 'linked' }],
   ],
-  interestNoun: ['(strong|genuine|concrete|serious|firm|long standing)? interest'],
+  interestNoun: ['(strong|genuine|concrete|serious|firm|initial|long standing)? interest'],
 
   progress: [
     '<sharedProgress>',
     ['strike~', { step: 'agreed' }],
+    ['accelerate~|step~ up|advance on', { step: 'target' }],
+    ['(sign~|approve~) all? (documents|paperwork)', { step: 'papersSigned' }],
     [
       '(confirm~|announce~|can confirm|<pleased> (confirm|announce))',
       { step: 'done', official: true },
@@ -75,7 +91,7 @@ export const deals: Phrases = {
   ],
   raceStep: [
     [
-      '(make~|in|renew~|reopen~|establish~|initiate~) (initial|direct|fresh|formal|new)? (contact|contacts|approach) ((with|to) CLUB:partner)?',
+      '(make~|in|renew~|reopen~|establish~|initiate~|have|had) (initial|direct|fresh|formal|new|shock|club to club)* (contact|contacts|approach) (<when>|<lately>)? ((with|to) CLUB:partner <when>?)?',
       { step: 'contact' },
     ],
     [
@@ -83,15 +99,15 @@ export const deals: Phrases = {
       { step: 'contact' },
     ],
     [
-      'make~ (initial|fresh|formal)? (enquiry|enquiries|inquiry) ((with|to) CLUB:partner)?|enquire~|inquire~',
+      'make~ (initial|fresh|formal)? (enquiry|enquiries|inquiry) ((with|to) CLUB:partner)?|enquire~|inquire~|ask~ (CLUB:partner)? about',
       { step: 'enquiry' },
     ],
     [
-      '(join~|enter~) (race|battle|chase|hunt)|(rival|rivals|join|joins) CLUB (and CLUB)? in (race|battle|chase|hunt)',
+      '(join~|enter~) (race|battle|chase|hunt)|(rival|rivals|join|joins) CLUB (and CLUB)? in (race|battle|chase|hunt)|enter~ race with CLUB',
       { step: 'joinedRace' },
     ],
     [
-      'in (race|running|hunt)|(rival|battle|compete with|competing with) CLUB (and CLUB)?|battle|battling|competing',
+      'in (race|running|hunt)|(rival|battle|battling|compete with|competing with) (CLUB (and CLUB)?|(city|COMPETITION) (rivals|sides|clubs))|battle|battling|competing|fight|(face|faces|facing) (stiff|major|strong)? competition (from CLUB (and CLUB)?)?',
       { step: 'inRace' },
     ],
     [
@@ -121,7 +137,7 @@ export const deals: Phrases = {
   ],
   stateDetail: [
     '<term>',
-    'between (clubs|parties|NUMBER clubs|all parties)|at this stage|so far|overnight',
+    'between (clubs|parties|NUMBER clubs|all parties)|for ROLE:person|on ROLE side',
   ],
   medicalNoun: ['medical (test|tests|checks)?'],
   medicalAct: [
@@ -138,6 +154,7 @@ export const deals: Phrases = {
       '<medicalNoun> (and (contract? signing|formal steps))? <aux> (booked|scheduled|planned|set|to follow|next|<when>|(will|to) take place)',
       { step: 'medical', mood: 'set' },
     ],
+    ['(travel and)? <medicalNoun> <aux> being planned', { step: 'medical', mood: 'preparing' }],
     ['<medicalNoun> <aux> (expected|likely)', { step: 'medical', mood: 'expected' }],
     ['<medicalNoun> <aux> (underway|under way|ongoing|taking place)', { step: 'medicalUnderWay' }],
     ['<medicalNoun> <aux> (completed|passed|done)', { step: 'medicalPassed' }],
@@ -154,7 +171,8 @@ export const deals: Phrases = {
       '<agreementWord>* (agreement|deal) <aux> (reached|in place|agreed)|all agreed',
       { step: 'agreed' },
     ],
-    ['<agreementWord> agreement', { step: 'agreed' }],
+    ['<agreementWord> agreement|agreement with CLUB:partner|agreement done', { step: 'agreed' }],
+    ['all? (documents|paperwork) <aux> signed', { step: 'papersSigned' }],
     [
       '(no (agreement|deal) (reached|agreed|on fee)?|nothing <aux> agreed) yet?',
       { step: 'agreed', mood: 'not' },

@@ -1,7 +1,7 @@
 import type { Phrases } from '../parser/pattern';
 import { koreanRules } from './vocabulary';
 
-/** Bans, charges, fines and red cards. A charge is never written as a verdict. */
+/** Bans, charges, fines, red cards and being left out. A charge is never written as a verdict. */
 export const discipline: Phrases = {
   accused: [
     ['<subject>', { lead: 'person' }],
@@ -14,7 +14,7 @@ export const discipline: Phrases = {
     'violent conduct': '폭력 행위',
     '(breaching|breaking|breaches of) fa? (betting|gambling) rules|(betting|gambling) (breaches|offences)':
       '베팅 규정 위반',
-    '(breaching|breaking|breaches of) (financial|spending|psr) rules|(financial|psr) breaches':
+    '(breaching|breaking|breaches of) (european? financial|spending|psr|squad cost) rules|(financial|psr) breaches':
       '재정 규정 위반',
     'failing to control players': '선수단 통제 실패',
     doping: '도핑',
@@ -49,6 +49,22 @@ export const discipline: Phrases = {
     [
       '<subject> <aux> (sent off|shown straight? red card) (against CLUB:opponent|<occasion>)?',
       { kind: 'redCard', lead: 'person' },
+    ],
+    [
+      'CLUB:club <mood> (deducted|docked) NUMBER:count (point|points) <sanctionDetail>*',
+      { kind: 'deduction' },
+    ],
+    [
+      'CLUB:club <mood> (handed|given|hit with) NUMBER:count point deduction <sanctionDetail>*',
+      { kind: 'deduction' },
+    ],
+    [
+      '<subject> <aux> (not (on bench|in matchday? squad|(be)? part of CLUB:club? squad)|(left|dropped) (out of|from) CLUB:club? matchday? squad) once? (for CLUB:club)? (against CLUB:opponent)? <when>?',
+      { kind: 'leftOut', lead: 'person' },
+    ],
+    [
+      '<subject> will not be (part of|in) CLUB:club? squad (against CLUB:opponent)? <when>?',
+      { kind: 'leftOut', lead: 'person', mood: 'set' },
     ],
   ],
 };

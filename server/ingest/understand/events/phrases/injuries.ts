@@ -11,7 +11,7 @@ export const injuries: Phrases = {
     ankle: '발목',
     calf: '종아리',
     'groin|adductor': '사타구니',
-    'thigh|quad': '허벅지',
+    'thigh|quad|quadriceps': '허벅지',
     foot: '발',
     toe: '발가락',
     hip: '고관절',
@@ -89,14 +89,16 @@ export const injuries: Phrases = {
       "(rest|remainder) of COUNTRY? 's? COMPETITION:competition campaign?",
       { roundKo: '잔여 경기' },
     ],
-    "(<day> 's?)? (CLUB 's)? COMPETITION? <game> (against|with|at|to|v|vs) CLUB:opponent <when>?",
+    "(<day> 's?)? (CLUB 's)? (COUNTRY 's)? COMPETITION? <round>? <game> <when>? (against|with|at|to|v|vs) (CLUB:opponent|COUNTRY:abroadKo) <when>?",
+    "(COUNTRY 's)? COMPETITION? <round> <when>? against COUNTRY:abroadKo",
+    ["COUNTRY 's? (games|matches|squad|COMPETITION qualifiers)", { roundKo: '대표팀 경기' }],
     'CLUB:opponent <game>',
   ],
   /** Where and how it happened is not written. */
   occasion: [
     '(in|during) (training|warm up)|on international duty|(while)? playing for COUNTRY',
     "(in|during) ((CLUB|COUNTRY) 's?)? PAIR? COMPETITION? friendly? (win|victory|defeat|loss|draw|game|match) ((over|against|at|to|by|with) (CLUB|COUNTRY))?",
-    '(against|at) (CLUB|COUNTRY|COMPETITION)',
+    '(against|at) (CLUB|COUNTRY|COMPETITION|GROUND)',
     'on (monday|tuesday|wednesday|thursday|friday|saturday|sunday)|last (week|weekend)|today|tonight',
   ],
   injuryDetail: [
@@ -105,6 +107,7 @@ export const injuries: Phrases = {
     '(for|of) <missed>',
     '<until>',
     '<occasion>',
+    'injured',
   ],
   injuryStep: [
     ['<getHurt>|injured', { step: 'injured' }],
@@ -112,7 +115,11 @@ export const injuries: Phrases = {
       '(ruled? out (of action)?|sidelined|(ruled out|out|sidelined) <span>|unavailable)',
       { step: 'out' },
     ],
-    ['miss~ <missed>', { step: 'out' }],
+    ['(miss~|sit out) <missed>', { step: 'out' }],
+    [
+      "(forced to)? (withdraw~|pull~ out) (from|of) COUNTRY 's? COMPETITION? squad",
+      { step: 'out', roundKo: '대표팀 경기' },
+    ],
     ['<span> (out|on sidelines)', { step: 'out' }],
     ['(serious|major|injury|fitness)* (doubt|doubtful)', { step: 'doubtful' }],
     [
@@ -120,7 +127,7 @@ export const injuries: Phrases = {
       { step: 'surgery' },
     ],
     [
-      '(need|needs|require|requires) <bodyPart>? (surgery|operation) (on (<harm>|<bodyPart>))?',
+      '(need|needs|require|requires) <bodyPart>? (surgery|operation) (on (<harm>|<bodyPart>) (ROLE (suffered|sustained))?)?',
       { step: 'surgery', mood: 'needed' },
     ],
     ['(back in|return~ to|resume~) (full|team|first team)? training', { step: 'training' }],

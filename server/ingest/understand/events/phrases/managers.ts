@@ -6,7 +6,7 @@ const TAKES_JOB = { kind: 'appointment', lead: 'person' } as const;
 /** Managers and officials arriving and leaving, and deaths. */
 export const managers: Phrases = {
   asJob: [
-    '(as|to become|to be)? ROLE:role ((of|at) CLUB:to)?',
+    '(as|to become|to be)? ROLE:role ((of|at) (CLUB:to|GROUND:to))?',
     "as PERSON:predecessor 's? (successor|replacement)",
     'to (replace|succeed) PERSON:predecessor (as ROLE:role)?',
   ],
@@ -16,11 +16,12 @@ export const managers: Phrases = {
   aim: [
     ['(<deal> <across>? to)? (appoint|appointing|hire|hiring|name) <who> <asJob>?', HIRES],
     ['(appointment of <who>|<who> appointment) <asJob>?', HIRES],
-    ['<who> (as|to become) ROLE:role', HIRES],
+    ['<who> <asJob>', HIRES],
+    ['<deal> <inPrinciple>? for <who> to (take over|become) <asJob>', HIRES],
   ],
   act: [
     ['(re? appoint~|hire~) <who> <asJob>?', HIRES],
-    ['name~ <who> <asJob>', HIRES],
+    ['(name~|unveil~) <who> <asJob>', HIRES],
     ['(sack~|dismiss~|fire~) <who> (as ROLE:role)?', { kind: 'sacking', lead: 'seller' }],
     ['part~ (ways|company) with <who>', { kind: 'exit', lead: 'seller' }],
   ],
@@ -37,7 +38,10 @@ export const managers: Phrases = {
     ['(appointed|named|announced|confirmed|unveiled) <asJob>', TAKES_JOB],
     ['(join~|return~ to) CLUB:to as ROLE:role', TAKES_JOB],
     ['take~ (over|charge) ((at|of) CLUB:to|as ROLE:role)', TAKES_JOB],
-    ['(replace~|succeed~) PERSON:predecessor ((as|to become) ROLE:role|at CLUB:to)', TAKES_JOB],
+    [
+      '(replace~|succeed~) PERSON:predecessor ((as|to become) ROLE:role|at (CLUB:to|GROUND:to))',
+      TAKES_JOB,
+    ],
     ['sign~ (<dealWord>* (contract|deal)) (as|to become) ROLE:role', TAKES_JOB],
     ['(sacked|dismissed|fired) (by CLUB:from)? (as ROLE:role)?', { kind: 'sacking' }],
     [
@@ -46,6 +50,7 @@ export const managers: Phrases = {
     ],
     ['(leave~|depart~) (CLUB:from? <post>)? as ROLE:role', { kind: 'exit' }],
     ['(leave~|depart~) (CLUB:from <post>|<post> (at|with) CLUB:from)', { kind: 'exit' }],
+    ['is no longer ROLE:role', { kind: 'exit' }],
   ],
   clause: [
     [
@@ -57,12 +62,16 @@ export const managers: Phrases = {
       { ...TAKES_JOB, step: 'leadingRace' },
     ],
     [
-      '<subject> <aux> (early? (candidate|contender)|in (frame|running|contention)) (for|to) <wish>',
+      '<subject> <aux> (early? (candidate|contender)|among (candidates|contenders)|in (frame|running|contention)) (for|to) <wish>',
       { ...TAKES_JOB, step: 'shortlisted' },
     ],
     [
-      '<subject> has? (dies|died) (,? aged NUMBER:ageAtDeath|at (age of)? NUMBER:ageAtDeath)?',
+      '<subject> has? (dies|died) (,? (aged|age) NUMBER:ageAtDeath|at (age of)? NUMBER:ageAtDeath)?',
       { kind: 'death', lead: 'person' },
+    ],
+    [
+      '<subject> <aux> (pull~|drop~) out of (running|race) (for|to) <wish>',
+      { ...TAKES_JOB, step: 'withdrew' },
     ],
   ],
   fragment: ['<who> (replaces|succeeds|will replace) PERSON:predecessor'],

@@ -10,25 +10,28 @@ const MOVES = { kind: 'move', lead: 'person' } as const;
 /** Transfers and loans. */
 export const moves: Phrases = {
   /** A price before a name, as in "£15m Jo Bloggs", is a valuation and not a fee. */
-  wanted: ['(MONEY rated?)? <people>'],
+  wanted: ['MONEY? <people>'],
   signing: ['(sign|signing|re sign|re signing|land|landing|buy|buying|bring in|recruit) <wanted>'],
 
   aim: [
-    ['(<deal> <across>? to)? <signing>', BUYS],
+    ['(<deal> <inPrinciple>? <across>? to)? <signing>', BUYS],
+    ['<deal> for <who> to join', BUYS],
+    ['<who> as new signing', BUYS],
     ['<dealWord>* (signing|capture|arrival|addition) of <people>', BUYS],
     ['<dealWord>* (move|moving|swoop|raid) for <wanted>', BUYS],
     ['<dealWord>* <who> (signing|swoop)', BUYS],
-    ['<deal> <across>? (for|of|over) <wanted>', DEALS],
+    ['(<deal>|deals|<dealWord>* return) <inPrinciple>? <across>? (for|of|over) <wanted>', DEALS],
     ['<dealWord>* <who> <dealWord>* (move|transfer)', DEALS],
-    ['<dealWord>* <who> loan (deal|move)?', { ...DEALS, basis: 'loan' }],
+    ["<dealWord>* <who> 's? loan (deal|move)?", { ...DEALS, basis: 'loan' }],
     ['<dealWord>* <who> deal', { kind: 'unclearDeal', lead: 'party' }],
     ['(<deal> <across>? to)? (sell|selling|offload|cash in on) <people> (to CLUB:to)?', SELLS],
     ['<dealWord>* (sale of <people>|<who> sale) (to CLUB:to)?', SELLS],
+    ["<who> 's? exit", SELLS],
     ['<deal> for <who> to join CLUB:to', SELLS],
   ],
   act: [
     [
-      '(re? sign~|land~|buy~|bring~ in|snap~ up|recruit~|beat~ CLUB (and CLUB)? to (sign|signing of)|win~ race (for|to sign)) <wanted>',
+      '(re? sign~|land~|buy~|bring~ in|snap~ up|recruit~|beat~ CLUB (and CLUB)? to (sign|signing of)?|win~ race (for|to sign)|(break~|smash~) (club|transfer)* record to sign) <wanted>',
       BUYS,
     ],
     ['(sell~|offload~) <people> (to CLUB:to)?', SELLS],
@@ -39,7 +42,10 @@ export const moves: Phrases = {
       'recall~ <who> from loan spell? ((at|with) CLUB:partner)?',
       { kind: 'recall', lead: 'seller' },
     ],
-    ['recall~ <who> from CLUB:partner loan spell?', { kind: 'recall', lead: 'seller' }],
+    [
+      '(recall~|(activate~|trigger~) clause to recall) <who> (from CLUB:partner (loan spell?)?)?',
+      { kind: 'recall', lead: 'seller' },
+    ],
     [
       '(confirm~|announce~) (departure|exit) of <who>',
       { kind: 'exit', lead: 'seller', official: true },
@@ -47,23 +53,49 @@ export const moves: Phrases = {
   ],
 
   wish: [
-    ['(<deal> to)? (join|joining|sign for|signing for|move to|moving to) CLUB:to', MOVES],
+    [
+      '(<deal> to)? (join|joining|rejoin|sign for|signing for|(move|moving|heading) to) CLUB:to',
+      MOVES,
+    ],
+    ['<dealWord>* (GROUND:to <dealWord>* (move|switch)|(move|switch) to GROUND:to)', MOVES],
+    [
+      '<dealWord>* (move|moving|transfer|switch|return) to (COUNTRY:abroadKo|COMPETITION:competition)',
+      MOVES,
+    ],
+    ['<dealWord>* COUNTRY:abroadKo (move|switch)', MOVES],
+    ['<dealWord> <dealWord>* (move|transfer)|move away', MOVES],
     ['<dealWord>* (move|transfer|switch) (from CLUB:from)? to CLUB:to', MOVES],
     ['<dealWord>* loan (move|switch)? to CLUB:to', { ...MOVES, basis: 'loan' }],
     ['<dealWord>* CLUB:to <dealWord>* (move|transfer|switch)', MOVES],
     ['<dealWord>* CLUB:to loan', { ...MOVES, basis: 'loan' }],
     ['<dealWord>* (move|transfer|switch) from CLUB:from', MOVES],
-    ['(leave|leaving) (CLUB:from|club)?|CLUB:from? (exit|departure)', { kind: 'exit' }],
-    ['(stay|staying|remain|remaining) ((at|with) (CLUB:club|club))?', { kind: 'stay' }],
+    [
+      '(leave|leaving) (CLUB:from|GROUND:from|COMPETITION? club)?|(CLUB:from|GROUND:from)? (exit|departure)',
+      { kind: 'exit' },
+    ],
+    ['(stay|staying|remain|remaining) ((at|with) (CLUB:club|GROUND:club|club))?', { kind: 'stay' }],
   ],
   ownAct: [
-    ['(join~|rejoin~|sign~ (for|in at)|move~ to|switch~ to) CLUB:to', MOVES],
-    ['make~ <dealWord>* (CLUB:to (move|switch)|(move|switch) to CLUB:to)', MOVES],
-    ['leave~ CLUB:from (for|to join|and join~) CLUB:to', MOVES],
+    ['(join~|rejoin~|sign~ (for|in at)|(moves|moved|switches) to) CLUB:to', MOVES],
+    ['make~ <dealWord>* ((CLUB:to|GROUND:to) (move|switch)|(move|switch) to CLUB:to)', MOVES],
+    ['sign~ contract as ROLE:role', MOVES],
+    ['(join|joins|joined) <term> <term>*', MOVES],
+    [
+      '(travel~|fly~|flies|arrive~|on way) ((to|in) (CLUB|COUNTRY|manchester|london)|from COUNTRY|<when>)* (in order)? to (join CLUB:to|sign in at CLUB:to|become ROLE:role|complete move to CLUB:to)',
+      { ...MOVES, mood: 'set' },
+    ],
+    [
+      '(arrive~|travel~|on way) ((to|in) (COUNTRY|manchester|london)|<when>)* ahead of <wish>',
+      { mood: 'set' },
+    ],
+    ['leave~ (CLUB:from|club) (for|to join|and join~) CLUB:to', MOVES],
     ['(sign~ in? <when>? as|become~|(confirmed|announced|unveiled) as) ROLE:role', MOVES],
     ['(sign~|join~) <term>* from CLUB:from', MOVES],
-    ['(leave~|depart~|quit~) (CLUB:from|club)?', { kind: 'exit' }],
-    ['(stay~|remain~) ((at|with) (CLUB:club|club))|stay', { kind: 'stay' }],
+    ['(leave~|depart~|quit~) (CLUB:from|club)', { kind: 'exit' }],
+    [
+      '(stay~|remain~) ((at|with) (CLUB:club|club))|commit~ future to (CLUB:club|club)',
+      { kind: 'stay' },
+    ],
     ['released by CLUB:from', { kind: 'release' }],
     ['recalled (by CLUB:from)? from loan spell? ((at|with) CLUB:partner)?', { kind: 'recall' }],
     [
@@ -78,7 +110,7 @@ export const moves: Phrases = {
 
   bidWord: [
     '<dealWord>',
-    'written|concrete|fresh|another|any',
+    'written|concrete|fresh|another|any|latest|multiple|several|lowball',
     ...koreanRules('bidKo', {
       'official|formal': '공식',
       '(opening|first|initial) (official|formal)?': '첫',
@@ -90,10 +122,15 @@ export const moves: Phrases = {
     }),
   ],
   bidNoun: ['<bidWord>* (bid|bids|offer|offers|proposal) <worth>?'],
-  makeBid: ['make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in'],
+  makeBid: [
+    'make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|improve|increase',
+  ],
   forPlayer: ['(for|to sign) <wanted>'],
   turnDown: ['reject~|turn~ down|rebuff~|knock~ back|refuse~'],
-  theirBid: ["(CLUB:to 's?)? <bidNoun> (from CLUB:to)? <forPlayer> (from CLUB:to)?"],
+  theirBid: [
+    "(CLUB:to 's?)? <bidNoun> (from CLUB:to)? <forPlayer> (from CLUB:to|of MONEY:fee)?",
+    "(CLUB:to 's?)? <bidWord>* <who> (bid|offer) (from CLUB:to)?",
+  ],
 
   /** Steps whose object is the player, and which only a suitor takes. */
   pursuit: [
@@ -102,7 +139,7 @@ export const moves: Phrases = {
       { step: 'interest' },
     ],
     [
-      'among (NUMBER|several|number of)? (COMPETITION)? (clubs|sides|teams) (interested in|keen on) signing?',
+      '((among|join~ (list of)?) (NUMBER|several|number of)? COMPETITION? (clubs|sides|teams)|latest club) (who are)? (interested in|keen on) signing?',
       { step: 'interest' },
     ],
     ['no interest in', { step: 'interest', mood: 'not' }],
@@ -110,25 +147,31 @@ export const moves: Phrases = {
     ['consider|considers|considering', { step: 'done', mood: 'considering' }],
     ['close~ in on|closing on', { step: 'done', mood: 'close' }],
     [
-      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on|step~ up pursuit of|turn~ attention to',
+      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on signing?|(move|moves|make~ move|made move) for|switch~ focus to|step~ up pursuit of|turn~ attention to',
       { step: 'target' },
     ],
     [
-      'monitor~|track~|scout~|watching|keep~ (tabs|close? eye) on|send~ scouts to watch',
+      'monitor~|track~|scout~|watching|assess|assessing|look at|looking at|keep~ (tabs|close? eye) on|send~ scouts to watch',
       { step: 'monitoring' },
     ],
     ['shortlist~', { step: 'shortlisted' }],
     ['linked (with|to)', { step: 'linked' }],
     ['<raceStep> (for|over|about|in|of|on)', {}],
+    ['not (pursuing|targeting)', { step: 'target', mood: 'not' }],
+    ['like|likes|appreciate', { step: 'interest' }],
+    ['(approach~ CLUB:partner to ask for)', { step: 'enquiry' }],
+    ["hijack~ (CLUB 's? (move|deal|pursuit) (for|of))", { step: 'hijacking' }],
   ],
   rank: [
     [
-      '(main|top|priority|primary|number NUMBER|first choice) <window>? transfer? target|priority',
+      '(main|top|priority|primary|leading|(number|no) NUMBER|first choice) <window>? transfer? target|priority',
       { step: 'topTarget' },
     ],
     ['(key|potential|possible)? <window>? transfer? target', { step: 'target' }],
   ],
-  list: ['(shortlist|list|wishlist|wish list|radar) (of (options|targets))?'],
+  list: [
+    'transfer? (shortlist|list|wishlist|wish list|radar) (of wide? (options|targets))? (for <window> (/ <window>)?)?',
+  ],
 
   clause: [
     ["<clubs> <mood> <pursuit> <wanted> ('s? situation)? <term>*", BUYS],
@@ -145,7 +188,7 @@ export const moves: Phrases = {
     ['<clubs> <mood> make~ <who> enquiry', { ...BUYS, step: 'enquiry' }],
 
     [
-      "<clubs> <mood> (<makeBid>|test CLUB:from 's? resolve with)? <bidNoun> (to CLUB:from)? <forPlayer> (to CLUB:from)? <term>*",
+      "<clubs> <mood> (<makeBid>|test CLUB:from 's? resolve with)? <bidNoun> (to CLUB:from <worth>?)? <forPlayer> (to CLUB:from)? <term>*",
       { ...BUYS, step: 'bid' },
     ],
     ['<clubs> <mood> <makeBid>? <bidWord>* <who> (bid|offer) <term>*', { ...BUYS, step: 'bid' }],
@@ -200,7 +243,7 @@ export const moves: Phrases = {
 
     ['<subject> <aux> (emerge~ as)? <rank> (for|of) <clubs> <term>*', BUYS],
     [
-      '<subject> <aux> (wanted|targeted|pursued|eyed|chased) by <clubs> <term>*',
+      '<subject> <aux> (wanted|targeted|pursued|eyed|chased|lined up) by <clubs> <term>*',
       { ...BUYS, step: 'target' },
     ],
     [
@@ -212,7 +255,7 @@ export const moves: Phrases = {
       { ...BUYS, step: 'monitoring' },
     ],
     [
-      "<subject> <aux> (among names)? on (CLUB:club 's? <list>|<list> (of|at) <clubs>) <term>*",
+      "<subject> <aux> (among names|high)? on (CLUB:club 's? <list>|<list> (of|at) <clubs>) <term>*",
       { ...BUYS, step: 'shortlisted' },
     ],
     ['<subject> <aux> linked (with|to) CLUB:to <term>*', { ...MOVES, step: 'linked' }],
@@ -241,9 +284,12 @@ export const moves: Phrases = {
       { ...MOVES, step: 'medical', mood: 'set' },
     ],
 
-    ['<who> to CLUB:to <term>* (,|-|:)? here we go', { ...MOVES, step: 'agreed', hereWeGo: true }],
     [
-      '<who> to CLUB:to <term>* (,|-|:) (done deal|deal done|deal agreed)',
+      '<who> <term>* to CLUB:to <term>* (,|-|:)? here we go',
+      { ...MOVES, step: 'agreed', hereWeGo: true },
+    ],
+    [
+      '<who> <term>* to CLUB:to <term>* (,|-|:) (done deal|deal (done|agreed|signed|sealed))',
       { ...MOVES, step: 'agreed' },
     ],
     [
@@ -256,9 +302,88 @@ export const moves: Phrases = {
       { ...MOVES, step: 'done', mood: 'close' },
     ],
     ['<who> and CLUB:to , deal off', { ...MOVES, step: 'collapsed' }],
+    [
+      "<clubs> <mood> <turnDown> (<bidWord>* (approach|approaches|enquiry|enquiries) (from CLUB:to)? for|CLUB:to 's? (interest in|(approach|enquiry) for)) <who>",
+      { ...SELLS, step: 'rebuffed' },
+    ],
+    ['<clubs> <aux> fail~ (with|in) <bidNoun> <forPlayer>', { ...BUYS, step: 'bidRejected' }],
+    [
+      "CLUB:club 's? <bidNoun> (to CLUB:from)? <forPlayer> (was|is)? worth MONEY:fee <addOns>? package? <term>*",
+      { ...BUYS, step: 'bid' },
+    ],
+    ["CLUB:club 's? <bidNoun> <forPlayer> is? imminent", { ...BUYS, step: 'bid', mood: 'set' }],
+    [
+      '<clubs> <aux> consider <who> (not (available)? for sale|untouchable) <term>*',
+      { ...SELLS, step: 'notForSale' },
+    ],
+    [
+      '<clubs> <mood> set MONEY:fee (asking price|price tag|price) (for|on) <who>',
+      { ...SELLS, step: 'valued' },
+    ],
+    [
+      '<clubs> <aux> approached by CLUB:to <lately> (for|over|about) <who>',
+      { ...SELLS, step: 'contact' },
+    ],
+    [
+      '<clubs> <mood> agree~ <dealWord>* contract with <who> to join <term>*',
+      { ...BUYS, step: 'personalTerms' },
+    ],
+    [
+      '<subject> (interests|is of interest to|is interesting) <clubs>',
+      { ...BUYS, step: 'interest' },
+    ],
+    ['<subject> <aux> considered by <clubs>', { ...BUYS, step: 'done', mood: 'considering' }],
+    ['<subject> <mood> sold to CLUB:to <term>*', { ...MOVES, step: 'done' }],
+    [
+      '<subject> <aux> can leave (CLUB:from|club) <term>*',
+      { kind: 'exit', lead: 'person', step: 'done', mood: 'could' },
+    ],
+    [
+      '<subject> has secret? MONEY:releaseClause <window>? release clause (in contract)?',
+      { ...MOVES, step: 'hasClause' },
+    ],
+    [
+      '<subject> <mood> <sharedProgress> with CLUB:to (about|over) (joining (COMPETITION? club)?|<deal>) <term>*',
+      MOVES,
+    ],
+    [
+      '<subject> <aux> (picks|chooses|picked|chosen) CLUB:to over CLUB',
+      { ...MOVES, step: 'done', mood: 'wanting' },
+    ],
+    [
+      'all set for <who> to (be (announced|unveiled) as ROLE:role|join CLUB:to)',
+      { ...MOVES, step: 'done', mood: 'set' },
+    ],
+    [
+      'all set for CLUB:club to (confirm|announce|sign) <who> <term>*',
+      { ...BUYS, step: 'done', mood: 'set' },
+    ],
+    [
+      'no (active|direct)? (contact|contacts) (taking place)? between CLUB:club and CLUB:partner (for|over|about) <who>',
+      { ...DEALS, step: 'contact', mood: 'not' },
+    ],
+    [
+      'no <talksNoun> (taking place)? between CLUB:club and CLUB:partner (for|over|about) <who>',
+      { ...DEALS, step: 'talks', mood: 'not' },
+    ],
+    [
+      'no agreement yet? between CLUB:club and CLUB:partner (for|over) <who>',
+      { ...DEALS, step: 'agreed', mood: 'not' },
+    ],
+    ['no <bidNoun> yet? from CLUB:club for <who> yet?', { ...BUYS, step: 'bid', mood: 'not' }],
+    ['<who> and CLUB:to , (deal on|<talksNoun> (ongoing|underway))', { ...MOVES, step: 'talks' }],
+    ['<who> and CLUB:to , almost there', { ...MOVES, step: 'done', mood: 'close' }],
+    ['<namedMove> (<aux>|was) (confirmed|announced|completed)', { step: 'done' }],
+    [
+      '(congratulations|good luck) to <who> ,? who <aux> <ownAct> <term>*',
+      { step: 'done', lead: 'person' },
+    ],
   ],
   namedMove: [
-    ["<who> 's? <dealWord>* (move|transfer|switch|loan)? to CLUB:to", MOVES],
+    [
+      "<who> 's? <dealWord>* (move|transfer|switch)? (from CLUB:from)? to CLUB:to (from CLUB:from)?",
+      MOVES,
+    ],
     ["<who> 's? CLUB:to <dealWord>* (move|transfer|switch)", MOVES],
     [
       "CLUB:club 's? (<dealWord>* <who> (move|transfer|signing)|<dealWord>* (move|deal) (for|to sign) <who>)",

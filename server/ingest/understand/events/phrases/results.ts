@@ -11,6 +11,7 @@ export const results: Phrases = {
     'dramatic|late|comfortable|deserved|narrow|thrilling|stunning|superb|emphatic|convincing|vital',
     'crucial|precious|impressive|battling|hard fought|shock|famous|miserable|dominant|routine|nervy',
     'brilliant|fine|early|stoppage time|injury time|last gasp|(first|second) half|deflected|heavy',
+    '(first|second|third|fourth|fifth) (straight|successive|consecutive)?|another|big|huge|tense|decisive|classy',
     'NUMBER man|stubborn|sorry|wasteful|ruthless|clinical|entertaining|frustrating|much needed',
   ],
   resultWord: [
@@ -44,7 +45,7 @@ export const results: Phrases = {
     'in <round> (of COMPETITION:competition <round>?)?',
     ['at home', { venue: 'home' }],
     ['away (from home)?', { venue: 'away' }],
-    'at CLUB:ground',
+    'at GROUND:ground',
     'on (monday|tuesday|wednesday|thursday|friday|saturday|sunday) night?|today|tonight',
     '(thanks to|with|through|courtesy of) <goals>',
   ],
@@ -63,14 +64,17 @@ export const results: Phrases = {
 
   scorerList: ['PERSON:scorers ((, PERSON:scorers)* ,? and PERSON:scorers)?'],
   goals: [
-    '<colour>* (goal|goals|strike|strikes) (from|by) <scorerList>',
+    '<colour>* (goal|goals|strike|strikes|headers) (from|by) <scorerList>',
+    "PERSON:scorers 's ORDINAL minute (goal|strike|header|penalty)",
+    "PERSON:winningGoal 's ORDINAL minute winner",
     "<scorerList> 's? <colour>* (goal|goals|strike|strikes|header|penalty|stunner|free kick|equaliser|volley)",
     "PERSON:twoGoals 's? <colour>* (double|brace)",
     "PERSON:hatTrick 's? <colour>* hat trick",
     "PERSON:winningGoal 's? <colour>* winner",
   ],
   scoring: [
-    '<scorerList> score~ (<colour>* (goal|penalty|header|equaliser)|only goal|late|in (injury|stoppage) time)?',
+    '<scorerList> score~ (<colour>* (goal|penalty|header|equaliser)|only goal|late|opener|in (injury|stoppage) time|in ORDINAL minute)?',
+    '<scorerList> (was|were)? on target',
     'PERSON:twoGoals (score~|strike~|net~|hit~) (twice|<colour>* (double|brace))',
     'PERSON:hatTrick (score~|net~|hit~) <colour>* hat trick',
     'PERSON:winningGoal (score~|net~|hit~|head~) <colour>* (winner|winning goal)',
@@ -84,17 +88,30 @@ export const results: Phrases = {
     '<us> <rally>? (<earn>|suffer~|(fall~|slump~|ease~|cruise~) to) <outcome> <matchDetail>*',
     '<us> (are|were)? (held to|forced to settle for) <outcome> <matchDetail>*',
   ],
+  /** What a result did for a side. It is not written. */
+  advance: [
+    '(end~|extend~|maintain~|continue~) (NUMBER (game|match)|<colour>|winless|losing|winning|unbeaten|perfect)* (run|streak|start) (of NUMBER (games|matches|defeats) (without win)?)? (in COMPETITION:competition)?',
+    '(move~|climb~|went|go) up? (to|into)? (top|second|third|fourth|fifth) ((in|of) (COMPETITION:competition|table))?',
+    'return~ to winning ways|bounce~ back',
+    'start~ life under PERSON',
+  ],
   gift: [
     '<earn> <us> <outcome> <matchDetail>*',
     '<earn> <outcome> <matchDetail>* for <us> <matchDetail>*',
-    '(fire~|inspire~|help~) <us> to <outcome> <matchDetail>*',
+    '(fire~|inspire~|help~|lead~|led) <us> to <outcome> <matchDetail>*',
   ],
   clause: [
     ['CLUB:club PAIR:score CLUB:opponent', { kind: 'result', venue: 'home' }],
     '<told>',
     '<scoring> as <told>',
+    "<scoring> in <us> 's <outcome> <matchDetail>*",
+    '<us> <advance> with <outcome> <matchDetail>*',
+    '<scorerList> (fire~|fired) <us> to <outcome> <matchDetail>*',
     '(<goals>|<scoring> to) <gift>',
-    ['CLUB:club (will|to)? (face|play|meet) CLUB:opponent in <tie> draw', { kind: 'cupDraw' }],
+    [
+      'CLUB:club (will|to) (face|play|meet) CLUB:opponent in <tie> (after|following)? draw',
+      { kind: 'cupDraw' },
+    ],
     [
       'CLUB:club <aux> (drawn (against|with|to (face|play))|draw|draws) CLUB:opponent in <tie>',
       { kind: 'cupDraw' },

@@ -8,16 +8,16 @@ export const surroundings: Phrases = {
   /** Begins background, which is never read: it may tell of another year or another person. */
   background: [
     '(,|-)? (after|following|amid|despite|as|ahead of|before|having|who|where|when|in (bid|attempt) to)',
-    'to (boost|bolster|strengthen|continue|solve|end|add|fill|replace|go|move|leave|keep|extend|maintain|pile|reach|claim|stay|become)',
-    ',? (and|but|while|with|\\+)|-|:|;|!',
-    ', (plus|which|CLUB|PERSON|ROLE|making|leaving|ending|including|ahead)',
+    'to (boost|bolster|strengthen|continue|solve|end|add|fill|replace|go|move|leave|keep|extend|maintain|pile|reach|claim|stay|become|lift|make|cover|bring|top|set up|book|advance|climb|put|pave way)',
+    ',? (and|but|while|with|\\+)|,|-|:|;|!|\\(',
+    'in (boost|blow|search|first signing)|on back of|for (first|second|third) time',
   ],
 };
 
 /** After a clause, these make it a condition, an opinion or history. */
 export const UNSETTLING_WORDS = new Set(
   wordsOf(`if|unless|should|provided|providing|depending|whether|says|said|say|claims|claim|believes|
-    believe|thinks|insists|urges|demand|demands|predicts|suggests|joked|jokes|ago|otd|anniversary|
+    believe|thinks|insists|urges|demand|demands|predicts|suggests|demanded|joked|jokes|reckons|tips|warns|ago|otd|anniversary|
     untrue|false|fake|denied|denies|deny|quiz|archive`),
 );
 
@@ -35,3 +35,6 @@ export const SPEECH_WORDS = new Set(
   wordsOf(`says|said|insists|admits|claims|believes|hails|praises|slams|criticises|salutes|interview|
     reaction|urges|warns|explains|defends|reveals|laments|blames`),
 );
+
+/** An opening line with one of these says something, so the next line is not the main point. */
+export const NOT_IN_TEASERS = new Set(wordsOf('"|?|off|never|no|YEAR'));

@@ -7,6 +7,7 @@ export const terms: Phrases = {
   dealWord: [
     'MONEY:fee <addOns>?',
     '<length>',
+    'mammoth|statement|cut price|paid',
     '<window>',
     ['(club|british)? record breaking?', {}],
     ['club record', { clubRecord: true }],
@@ -15,7 +16,7 @@ export const terms: Phrases = {
     ['permanent', { basis: 'permanent' }],
     ['free', { price: 'free' }],
     ['undisclosed', { price: 'undisclosed' }],
-    ['reported', { hedged: true }],
+    ['reported', { feeReported: true }],
     'transfer|total|(long|short) term|big money|shock|surprise|sensational|stunning|huge|major',
     'blockbuster|ambitious|audacious|late|potential|possible|proposed|double|lucrative|bumper',
   ],
@@ -24,9 +25,12 @@ export const terms: Phrases = {
     ['<dealWord>* loan spell?', { basis: 'loan' }],
   ],
   worth: [
-    '(worth|of|at|around|totalling|valued at)? MONEY:fee <addOns>?',
+    '(worth|of|at|around|totalling|valued at)? MONEY:fee <addOns>? (total? package)?',
     '(that|which)? CEILING:ceiling',
-    ['(believed|understood|reported|thought) to be worth? MONEY:fee <addOns>?', { hedged: true }],
+    [
+      '(believed|understood|reported|thought) to be worth? MONEY:fee <addOns>?',
+      { feeReported: true },
+    ],
   ],
   addOns: [
     [
@@ -56,7 +60,7 @@ export const terms: Phrases = {
     ],
   ],
   clauseOfDeal: [
-    '<buyClause> ((for|at|worth|of|set at) reported? MONEY:buyFee)? included?',
+    '<buyClause> (,? (for|at|worth|of|set at) reported? MONEY:buyFee)? included?',
     'MONEY:buyFee <buyClause>',
     ['no (buy option|option|option to buy|buy) clause? included?', { buyClause: 'none' }],
     ['(NUMBER:sellOnPercent (%|per cent|percent))? sell on clause? included?', { hasSellOn: true }],
@@ -65,6 +69,9 @@ export const terms: Phrases = {
       { extraYear: true },
     ],
     'MONEY:loanFee loan fee',
+    ['conditional obligation to buy', { buyClause: 'conditional' }],
+    ['option (for|of) \\+ NUMBER (year|season)', { extraYear: true }],
+    'MONEY:releaseClause release clause',
   ],
 
   term: [
@@ -85,14 +92,19 @@ export const terms: Phrases = {
     '(this|in|for) <window> (transfer? window)?',
     ['next summer', { windowKo: '다음 여름' }],
     '<when>',
-    'with immediate effect|this month',
+    'with immediate effect|<lately>',
+    '(for|from) (summer YEAR|next season|season SEASON)',
+    '(at end of|when) (CLUB? contract expires?|season)',
+    'MONEY:fee <addOns>? (package|fee)',
     ',? (subject to|pending) <condition>',
-    ['after (leaving|being released by) CLUB', {}],
+    'after (leaving|being released by) CLUB',
+    'as ROLE:role',
+    ['as new signing', {}],
   ],
   condition: koreanRules('conditionKo', {
-    'ROLE clearance': '국제 이적 승인',
+    'international clearance': '국제 이적 승인',
     'work permit|visa': '워크퍼밋 발급',
-    'work permit (and|/) ROLE clearance': '워크퍼밋 발급과 국제 이적 승인',
+    'work permit (and|/) international clearance': '워크퍼밋 발급과 국제 이적 승인',
     medical: '메디컬',
   }),
 
@@ -108,6 +120,10 @@ export const terms: Phrases = {
     '<clauseOfDeal> <term>*',
     '<who> <mood> earn MONEY:weeklyWage (per|NUMBER) week',
     '<who> <mood> (sign~|pen~|agree~|join~ on) <dealWord>* <length> (deal|contract) (at CLUB)? <term>*',
-    '<clubs> will pay CLUB? MONEY:fee <addOns>? (for <who>)?',
+    '<clubs> will pay CLUB? (club record)? MONEY:fee <addOns>? (for <who>)?',
+    '<who> <mood> (join~|arrive~|move~) <term> <term>*',
+    '<deal> (is|will be) for? <deal> <term>*',
+    'salary covered (by CLUB)?',
+    ['(proposal|bid|offer) (worth|of)? MONEY:fee <addOns>? <term>*', { step: 'bid' }],
   ],
 };

@@ -22,7 +22,7 @@ export const TIME_UNITS = new Set(wordsOf('week|month|year'));
 export const SILENT_WORDS = new Set(
   wordsOf(`a|an|the|his|their|its|our|now|also|already|just|still|currently|actively|finally|both|
     again|very|really|formally|officially|successfully|seriously|strongly|closely|firmly|directly|
-    immediately|comfortably|fully|totally|completely|definitely|increasingly|sir`),
+    immediately|comfortably|fully|totally|completely|definitely|increasingly|sir|absolutely|slightly|even|always|hard|genuinely|effectively`),
 );
 
 export const BOUNDS = tableOf<Sum['bound'] | 'ceiling'>([
@@ -42,7 +42,7 @@ export const CLUB_WORDS = tableOf<'inner' | 'last'>([
   ['COUNTRY|COMPETITION|league|pro|top|flight|second|tier|division|fellow|newly|london', 'inner'],
   [
     `side|club|giants|outfit|rivals|champions|newcomers|neighbours|leaders|holders|relegated|
-     promoted|struggling|strugglers|hosts|winless|understrength|lowly|resurgent|dominant`,
+     promoted|struggling|strugglers|hosts|winless|understrength|rival|team|lowly|resurgent|dominant`,
     'last',
   ],
 ]);
@@ -65,7 +65,7 @@ export const ROLES = tableOf<Partial<Figure>>([
   ['talent|prospect|wonderkid|starlet|youngster|prodigy', position('유망주')],
   [
     `player|star|international|teenager|ace|veteran|graduate|legend|great|icon|duo|pair|
-    free agent|sensation|superstar|gem`,
+    free agent|footballer|trio|sensation|superstar|gem`,
     {},
   ],
   ['manager|head coach|boss', job('감독')],
@@ -77,6 +77,12 @@ export const ROLES = tableOf<Partial<Figure>>([
   ['goalkeeping coach|goalkeeper coach|head of goalkeeper coaching', job('골키퍼 코치')],
   ['set piece coach', job('세트피스 코치')],
   ['first team coach', job('1군 코치')],
+  ['head of first team goalkeeper coaching', job('골키퍼 코치')],
+  ['joint sporting director', job('공동 단장')],
+  [
+    'chief football officer|chief executive of football|chief executive officer of football|football chief',
+    job('축구 부문 최고책임자'),
+  ],
   ['sporting director|director of football', job('단장')],
   ['technical director', job('기술 이사')],
   ['head of recruitment', job('영입 총괄')],
@@ -93,7 +99,7 @@ export const DESCRIPTIONS = tableOf([
     `new|next|young|teenage|teen|talented|highly rated|experienced|versatile|attacking|defensive|
      central|holding|left sided|right sided|left footed|top|academy|youth|u NUMBER|under NUMBER|
      YEAR born|in form|in demand|promising|unsettled|wantaway|suspended|permanent|first choice|
-     long serving|COMPETITION winning|COMPETITION winner|exciting|club 's|first team`,
+     long serving|COMPETITION winning|COMPETITION winner|exciting|injured|legendary|b|veteran|out of favour|fit again|club 's|first team`,
     true,
   ],
 ]);
