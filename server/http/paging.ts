@@ -3,11 +3,11 @@ import { PAGE_SIZE } from '@/contract/limits';
 import type { List } from '@/contract/schemas/common';
 import { Refusal } from './refusal';
 
-const CURSOR = /^(\d{14})-([\w-]{1,64})$/;
+const CURSOR = /^(\d{13})-([\w-]{1,64})$/;
 
 /** A place in a list that is ordered by time, then id. Cursors compare as text in that order. */
 export function cursorAt(time: Date, id: string): string {
-  return `${String(Math.max(0, time.getTime())).padStart(14, '0')}-${id}`;
+  return `${String(Math.max(0, time.getTime())).padStart(13, '0')}-${id}`;
 }
 
 /** The rows on one side of a cursor, as a comparison that an index on (time, id) can seek to. */

@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { extname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyReply } from 'fastify';
-import { idParams } from '@/contract/schemas/common';
 import type { Context } from '../context';
 import { findItem } from '../news/detail';
 import { linkPreviewTags } from '../news/link-preview';
@@ -11,6 +9,8 @@ import type { Api } from './api';
 import { Refusal } from './refusal';
 
 const APP_BUILD = packagePath('dist', 'app');
+/** The build's own folders and top-level files. A screen's path may hold a dot too. */
+const BUILT_FILE = /^(_expo\/|assets\/|[^/]+\.\w+$)/;
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 async function sendAppPage(reply: FastifyReply, headTags: string = ''): Promise<FastifyReply> {
@@ -35,7 +35,7 @@ export async function webRoutes(api: Api, context: Context): Promise<void> {
   for (const path of ['/', '/app'])
     api.get(path, hidden, (_request, reply) => reply.redirect('/app/'));
 
-  api.get('/app/news/:id', { schema: { hide: true, params: idParams } }, async (request, reply) => {
+  api.get<{ Params: { id: string } }>('/app/news/:id', hidden, async (request, reply) => {
     const item = await findItem(context, request.params.id);
     const origin = context.config.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
     return sendAppPage(reply, item && linkPreviewTags(item, origin));
@@ -43,7 +43,7 @@ export async function webRoutes(api: Api, context: Context): Promise<void> {
 
   api.get<{ Params: { '*': string } }>('/app/*', hidden, (request, reply) => {
     const file = request.params['*'];
-    if (extname(file) === '') return sendAppPage(reply);
+    if (!BUILT_FILE.test(file)) return sendAppPage(reply);
     return reply.sendFile(file, HASHED_NAME.test(file) ? { maxAge: '1y', immutable: true } : {});
   });
 }
