@@ -29,6 +29,10 @@ for (const [saved, content] of Object.entries({
   'with tabs': CLEAN,
   'with commas': CLEAN.replaceAll('\t', ','),
   'with semicolons and spaces': CLEAN.replaceAll('\t', ' ; '),
+  'with a column of its own': CLEAN.replace('role', 'role\tChecked by').replace(
+    'manager',
+    'manager\tKim',
+  ),
   'on Windows': `\uFEFF${CLEAN.replaceAll('\n', '\r\n')}`,
   'as UTF-16': Buffer.from(`\uFEFF${CLEAN}`, 'utf16le'),
   'with decomposed Hangul': CLEAN.normalize('NFD'),

@@ -7,7 +7,6 @@ import { messageOf, OperatorError } from '../operator-error';
 const MAX_BYTES = 16 * 1024 * 1024;
 const MAX_TITLE_LINES = 50;
 const DELIMITERS = ['\t', ',', ';'];
-/** Columns for the operator's own use: a nameless one must stay empty. */
 const NOTE_COLUMNS = ['note', 'notes', 'comment', 'comments'];
 
 interface TableOptions<Row> {
@@ -97,10 +96,13 @@ function findHeader(file: string, lines: string[], schema: z.ZodObject): Header 
 function fieldsOf(file: string, header: Header, schema: z.ZodObject): (string | null)[] {
   const place = `${file}, line ${header.line}`;
   const known = Object.keys(schema.shape);
+  // While a column is absent, an unknown heading may be its name misspelt.
+  const keys = header.labels.map(columnKey);
+  const hasEveryColumn = known.every((name) => keys.includes(columnKey(name)));
   const fields = header.labels.map((label) => {
     const key = columnKey(label);
     const field = known.find((name) => columnKey(name) === key) ?? null;
-    if (field || !key || NOTE_COLUMNS.includes(key)) return field;
+    if (field || !key || NOTE_COLUMNS.includes(key) || hasEveryColumn) return field;
     throw new OperatorError(
       `${place}: unknown column "${label}". The columns are ${known.map(labelOf).join(', ')}, notes`,
     );

@@ -19,6 +19,7 @@ export interface Club extends Named {
   handles: string[];
   /** Home grounds. */
   grounds: string[];
+  /** The country whose league it plays in. */
   country: string;
   /** Starting years of its Premier League seasons, as far back as the glossary goes. */
   leagueSeasons: number[];

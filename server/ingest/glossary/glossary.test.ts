@@ -75,6 +75,7 @@ for (const [row, message] of [
   ['New Player\t뉴 플레이어\t\t\t\tarsnal', /people\.tsv, line \d+, column club: "arsnal"/],
   ['Martin Odegaard\t마틴', /"martin odegaard" is already on line/],
   ['New Player\t?? ???', /column korean: .* UTF-8/],
+  ['<b>New Player</b>\t뉴 플레이어', /column name: .*plain text/],
   ['뉴 플레이어\tNew Player', /column name: .*Latin/],
 ] as const) {
   test(`a faulty row stops the load with ${message.source}`, (t) => {

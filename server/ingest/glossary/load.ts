@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { TEAM_IDS } from '@/contract/teams';
 import { OperatorError } from '@/server/operator-error';
 import { packagePath } from '@/server/paths';
@@ -14,17 +14,18 @@ const BY_NAME = { uniqueBy: (row: { name: string }) => foldName(row.name) };
 /** Throws an OperatorError that names the file, line and column of the first fault. */
 export function loadGlossary(directory = packagePath('data', 'glossary')): Glossary {
   const file = (table: string): string => join(directory, `${table}.tsv`);
-  const clubs = readClubs(file('clubs'));
+  const countries = readTable(file('countries'), countryRow, BY_NAME).map((row) => ({
+    ...named(row),
+    demonyms: row.demonyms,
+  }));
+  const clubs = readClubs(file('clubs'), countries);
   const clubsById = new Map(clubs.map((club) => [club.id, club]));
   return {
     clubs,
     clubsById,
     people: readPeople(file('people'), clubsById),
     reporters: readReporters(file('reporters')),
-    countries: readTable(file('countries'), countryRow, BY_NAME).map((row) => ({
-      ...named(row),
-      demonyms: row.demonyms,
-    })),
+    countries,
     competitions: readTable(file('competitions'), namedRow, BY_NAME).map(named),
     terms: readTable(file('terms'), termRow).map(({ english, korean, otherKorean }) => ({
       english,
@@ -44,8 +45,15 @@ function named(row: z.output<typeof namedRow>): Named {
   };
 }
 
-function readClubs(file: string): Club[] {
-  const clubs = readTable(file, clubRow, { uniqueBy: (row) => row.id }).map((row) => ({
+function readClubs(file: string, countries: Named[]): Club[] {
+  const countryNames = new Map(countries.map(({ name }) => [foldName(name), name]));
+  const schema = clubRow.extend({
+    country: z
+      .string()
+      .transform((name) => countryNames.get(foldName(name)))
+      .pipe(z.string('no country in countries.tsv has this name')),
+  });
+  const clubs = readTable(file, schema, { uniqueBy: (row) => row.id }).map((row) => ({
     ...named(row),
     id: row.id,
     weakAliases: row.weakAliases,

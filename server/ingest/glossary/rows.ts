@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-const text = z.string().max(120);
+const text = z
+  .string()
+  .max(120)
+  .regex(/^[^\p{Cc}<>*`]*$/u, 'expected plain text')
+  .overwrite((value) => value.replace(/[‘’]/g, "'"));
 const korean = text.refine(
   (value) => !value.includes('?'),
   'letters were lost. Save the file as UTF-8',
@@ -43,7 +47,6 @@ export const clubRow = z.object({
   hashtags: listOf(text.transform((tag) => tag.replace(/^#?/, '#'))),
   handles,
   grounds: list,
-  country: text,
   leagueSeasons: listOf(year),
   code: z
     .string()
