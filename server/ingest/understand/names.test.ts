@@ -40,6 +40,7 @@ describe('people', () =>
       ['Tavi van der Brekel', 'Tavi van der Brekel'],
     ],
     ['Leeds bid for Andre Garcia', ['Andre Garcia']],
+    ['Leeds want Tavinho as winger Tavinho waits', ['Tavinho', 'Tavinho']],
     ['Everton watch Oriel Saka', ['Oriel Saka']],
     ['Leeds track Park Do-yun', ['Park Do-yun']],
     ['Leeds sign winger from Dravna Kolpec', []],

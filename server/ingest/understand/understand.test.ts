@@ -22,6 +22,8 @@ each('skipReason', [
   ['Premier League clubs vote on salary cap', null],
   ['Chelsea chief Sarah Holt defends ticket prices', null],
   ['Arsenal winger Saka injured on World Cup duty', null],
+  [{ text: 'Arteta: “We have to defend much better than that”.' }, null],
+  ['Real Madrid want Bukayo Saka', null],
   ['Saka given betting ban as Arsenal appeal', null],
   [at('/videos/1', 'Arteta says Arsenal deserved more'), null],
   [at('/videos/1', 'The best of Arsenal against Leeds'), SKIP.clip],
@@ -88,6 +90,7 @@ each('category', [
   ['How summer signing Wirtz found his form at Liverpool', 'player'],
   ['Fulham agree deal to appoint Ivo Brandtner as head coach', 'team'],
   ['Leeds 0-4 Arsenal: Saka scores twice', 'team'],
+  ['Fulham set-piece coach Ivo Brandtner joins Chelsea', 'team'],
   ['Premier League changes VAR rules', 'league'],
 ]);
 

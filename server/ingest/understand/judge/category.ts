@@ -15,7 +15,7 @@ import {
   GOSSIP,
 } from '../lexicon/topics';
 import type { Outline } from '../text/outline';
-import { playersIn, says, type Gist } from './gist';
+import { says, type Gist } from './gist';
 import { subjectsOf, type Subject } from './people';
 
 export function isRoundUp(gist: Gist): boolean {
@@ -24,16 +24,13 @@ export function isRoundUp(gist: Gist): boolean {
 
 const namesClub = (scope: Outline[]): boolean => scope.some(({ text }) => text.includes(' CLUB '));
 
-const namesPlayer = (scope: Outline[]): boolean =>
-  scope.some(({ sentence }) => playersIn(sentence).length > 0);
-
 function categoryIn(scope: Outline[], gist: Gist, subjects: Subject[]): Category | null {
   const players = subjects.filter(({ role }) => role !== 'staff');
   const isOwnJob =
     subjects.length > 0 &&
     players.length === 0 &&
     !says(gist.top, SQUAD_BUILDING) &&
-    !namesPlayer(gist.top);
+    subjectsOf(gist, 'transfer').every(({ role }) => role !== 'player');
   if (!namesClub(scope) && players.length === 0 && says(scope, LEAGUE_AFFAIRS)) return 'league';
   if (says(scope, STAFF) && (players.length === 0 || !says(scope, TRANSFER))) return 'team';
   if (says(scope, RENEWAL) && !says(gist.lead, CHANGE_OF_CLUB))

@@ -41,7 +41,7 @@ export function says(outlines: Outline[], phrases: RegExp): boolean {
 }
 
 /** The people in a sentence who are not known to be managers or officials. */
-export function playersIn(sentence: Sentence): string[] {
+function playersIn(sentence: Sentence): string[] {
   return sentence.mentions.flatMap((mention) =>
     mention.kind === 'person' && (mention.entry?.role ?? 'player') === 'player' ? mention.name : [],
   );

@@ -12,8 +12,8 @@ const seasonsOf = perGlossary(({ clubs }) =>
 
 export interface League {
   clubIds: ReadonlySet<string>;
-  /** The glossary's squads are those of its last season, and say little about an earlier one. */
-  hasSquads: boolean;
+  /** The year in which the season starts. */
+  season: number | null;
 }
 
 /** The league's clubs on a date. Outside the glossary's seasons, the nearest one stands in. */
@@ -23,5 +23,5 @@ export function leagueOn(date: Date | null, glossary: Glossary): League {
     ? date.getUTCFullYear() - (date.getUTCMonth() < SEASON_TURNS_IN_MONTH ? 1 : 0)
     : Infinity;
   const season = seasons.findLast((known) => known.year <= year) ?? seasons[0];
-  return { clubIds: season?.ids ?? new Set(), hasSquads: season === seasons.at(-1) };
+  return { clubIds: season?.ids ?? new Set(), season: season?.year ?? null };
 }

@@ -1,4 +1,3 @@
-import type { Club } from '@/server/ingest/glossary/entries';
 import { foldName } from '@/server/ingest/glossary/fold-name';
 import {
   ADVERT_TAG,
@@ -20,6 +19,7 @@ import {
 } from '../lexicon/off-topic';
 import { INJURY, PLAYER_NEWS, RENEWAL, RESULT, STAFF, TEAM_WORK } from '../lexicon/topics';
 import { WOMEN_IN_FOOTBALL, WOMENS_GIVEN_NAMES } from '../lexicon/women';
+import type { Entity } from '../reading';
 import { outlineText } from '../text/outline';
 import { says, type Gist } from './gist';
 import type { Subject } from './people';
@@ -74,29 +74,32 @@ function isChatter(gist: Gist, { category }: Topic): boolean {
   return postingClub !== null || cleanedText.split(/\s+/, FEWEST_WORDS).length < FEWEST_WORDS;
 }
 
-function angleReason(gist: Gist, topic: Topic): string | null {
-  const isLeagueClub = (club: Club): boolean => gist.league.clubIds.has(club.id);
-  const hasLeagueClub = topic.clubs.some(isLeagueClub);
-  const hasLeaguePerson = topic.subjects.some(({ person }) =>
-    gist.league.clubIds.has(person.entry?.clubId ?? ''),
-  );
-  if (
-    topic.category !== 'transfer' &&
-    says(topic.clubs.length > 0 ? gist.top : gist.lead, INTERNATIONAL)
-  ) {
-    const clubInTop = gist.top.some(({ sentence }) =>
-      sentence.mentions.some((mention) => mention.kind === 'club' && isLeagueClub(mention.club)),
-    );
-    const injured = says(gist.lead, INJURY) && topic.category === 'player';
-    const hasAngle =
-      (clubInTop && hasLeagueClub) || (injured && (hasLeagueClub || hasLeaguePerson));
-    return hasAngle || says(gist.top, LEAGUE) ? null : SKIP.international;
+function angleReason(gist: Gist, { category, clubs, subjects }: Topic): string | null {
+  const { clubIds, season } = gist.league;
+  const isInLeague = (entity: Entity): boolean =>
+    entity.kind === 'club'
+      ? clubIds.has(entity.club.id)
+      : entity.kind === 'person' && !!entity.entry?.leagueSeasons.some((year) => year === season);
+  const inTop = gist.top.flatMap(({ sentence }) => sentence.mentions).filter(isInLeague);
+  const hasClub = clubs.some(({ id }) => clubIds.has(id));
+  const hasSubject = subjects.some(({ person }) => isInLeague(person));
+
+  if (category !== 'transfer' && says(clubs.length > 0 ? gist.top : gist.lead, INTERNATIONAL)) {
+    const namesClub = hasClub && inTop.some(({ kind }) => kind === 'club');
+    const injured = category === 'player' && says(gist.lead, INJURY) && (hasClub || hasSubject);
+    return namesClub || injured || says(gist.top, LEAGUE) ? null : SKIP.international;
   }
-  if (hasLeagueClub || says(gist.top, LEAGUE_MEMBERS)) return null;
-  if (hasLeaguePerson && gist.league.hasSquads && topic.category === 'transfer') return null;
-  if (topic.clubs.length > 0)
-    return says(gist.top, LEAGUE) && topic.category === 'league' ? null : SKIP.otherLeague;
-  return says(gist.lead, LEAGUE) || hasLeaguePerson ? null : SKIP.otherLeague;
+  if (hasClub || says(gist.top, LEAGUE_MEMBERS)) return null;
+  const playsInLeagueNow = subjects.some(({ person }) => clubIds.has(person.entry?.clubId ?? ''));
+  // With only clubs from elsewhere named, a league player's move is still league news.
+  const isLeagueNews =
+    clubs.length > 0
+      ? (category === 'transfer' && hasSubject) || (category === 'league' && says(gist.top, LEAGUE))
+      : hasSubject ||
+        playsInLeagueNow ||
+        inTop.some(({ kind }) => kind === 'person') ||
+        says(gist.lead, LEAGUE);
+  return isLeagueNews ? null : SKIP.otherLeague;
 }
 
 /** Why a post is not news of the men's Premier League, or null when it is. */

@@ -45,7 +45,7 @@ export const NOT_IN_PERSON_NAMES = wordSet(`
   dinamo dynamo olympique atletico deportivo racing inter union saint st san santa los las new
   stadium arena road lane ground street bridge village centre airport hotel hospital university
   school academy court league liga ligue serie bundesliga cup trophy shield championship premiership
-  rankings rules boys eagles games series open prix award awards ballon euro euros fifa uefa efl wsl mls var pgmol fa pfa psr
+  kong rankings rules boys eagles games series open prix award awards ballon euro euros fifa uefa efl wsl mls var pgmol fa pfa psr
   sport sports news radio tv daily weekly podcast talk football soccer group holdings capital
   partners fund foundation association federation council police airways bank
   north south east west northern southern eastern western saudi

@@ -64,7 +64,7 @@ export const FORMATS: [reason: string, phrases: RegExp][] = [
     SKIP.listing,
     phrases(`
       (how|where) to (watch|follow|listen|stream|buy); tv channel; what (time|channel); on tv
-      free streams?; today on REPORTER
+      free streams?; livestream*; today on REPORTER
     `),
   ],
   [

@@ -37,12 +37,12 @@ export const SIDE_PERSON_AFTER = following(`
 `);
 
 export const SPEAKER_AFTER = following(`
-  (on|about) .. PERSON; .. (concerned|delighted|impressed|pleased) .. PERSON;   (lauds|says|said|tells|told|hails|praises|backs|defends|confirms|reveals|admits|insists|explains|urges|warns|criticises|slams|believes|claims|wants)
+  (on|about) .. PERSON; : " .. PERSON; .. (concerned|delighted|impressed|pleased) .. PERSON;   (lauds|says|said|tells|told|hails|praises|backs|defends|confirms|reveals|admits|insists|explains|urges|warns|criticises|slams|believes|claims|wants)
 `);
 export const SPEAKER_BEFORE = preceding('says; said; claims; insists; admits; -; according to');
 
 export const STAFF_BEFORE = preceding(`
-  BOSS; owner; chairman; chair; president; director; executive; ceo; chief; agent; pundit; referee; ref
+  BOSS; owner; chairman; chair; president; director; executive; ceo; chief; agent; pundit; referee; ref; guru; scout; analyst; assistant; doctor
 `);
 export const STAFF_AFTER = following(`
   .. (sacked|appointed|(steps|stepped) down); .. (as|new|next|named|becomes) .. (BOSS|director); : .. BOSS; .. (sporting|technical) director

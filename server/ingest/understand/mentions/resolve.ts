@@ -48,6 +48,16 @@ function sureEntity(candidate: Candidate): Entity | null {
   return entities[0] ?? null;
 }
 
+const hasPersonCue = ({ before, after }: Candidate): boolean =>
+  ROLE_WORDS.has(before?.key ?? '') || PERSON_VERBS.has(after?.key ?? '');
+
+/** One unlisted word that its sentence shows to be a person: "right-back Juanlu". */
+const isCuedMononym = (candidate: Candidate): boolean =>
+  candidate.senses.length === 0 &&
+  isOneWord(candidate) &&
+  !PLAIN_WORDS.has(keyOf(candidate)) &&
+  hasPersonCue(candidate);
+
 function remember(people: Map<string, PersonEntity[]>, key: string, person: PersonEntity): void {
   const known = people.get(key) ?? [];
   // Two namesakes already make a word ambiguous, so more need not be kept.
@@ -74,6 +84,7 @@ export function contextOf(candidates: Candidate[], clubIds: string[], index: Nam
       candidate.senses.length === 1 && !PLAIN_WORDS.has(key) && !index.givenNames.has(key);
     if (sense?.type === 'surname' && isDistinct && sense.person.clubId)
       context.squadIds.add(sense.person.clubId);
+    if (isCuedMononym(candidate)) remember(context.byGivenName, key, unlistedPerson(candidate));
     if (entity?.kind !== 'person') continue;
     if (entity.entry?.clubId) context.squadIds.add(entity.entry.clubId);
     const [given = '', ...rest] = splitWords(entity.name).map((word) => word.key);
@@ -111,9 +122,6 @@ function citedReporter({ senses, words, before, after }: Candidate): Entity | nu
   return cued ? { kind: 'reporter', reporter: sense.reporter } : null;
 }
 
-const hasPersonCue = ({ before, after }: Candidate): boolean =>
-  ROLE_WORDS.has(before?.key ?? '') || PERSON_VERBS.has(after?.key ?? '');
-
 function listedPerson(candidate: Candidate, people: Person[], context: Context): Person | null {
   const key = keyOf(candidate);
   const at = (clubIds: Set<string>): Person[] => people.filter((p) => clubIds.has(p.clubId ?? ''));
@@ -130,6 +138,9 @@ function listedPerson(candidate: Candidate, people: Person[], context: Context):
   const capitalCounts = !candidate.words[0]?.opening && context.clubIds.size > 0;
   return local ?? (capitalCounts ? only(people) : null);
 }
+
+const preferFullNames = (people: PersonEntity[]): PersonEntity[] =>
+  people.length > 1 ? people.filter(({ name }) => name.includes(' ')) : people;
 
 function shortNamedPerson(candidate: Candidate, context: Context): Entity | null {
   const key = keyOf(candidate);
@@ -150,9 +161,8 @@ function shortNamedPerson(candidate: Candidate, context: Context): Entity | null
     return isMononym ? unlistedPerson(candidate) : null;
   }
   if (candidate.senses.length > 0) return citedReporter(candidate);
-  const byGivenName = only(context.byGivenName.get(key) ?? []);
-  if (byGivenName) return byGivenName;
-  return !PLAIN_WORDS.has(key) && hasPersonCue(candidate) ? unlistedPerson(candidate) : null;
+  const known = context.byGivenName.get(key) ?? [];
+  return only(preferFullNames(known));
 }
 
 /** What a candidate names, or null when the post does not settle it. */
