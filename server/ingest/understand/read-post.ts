@@ -6,6 +6,7 @@ import { entityNamed, nameIndexOf, type NameIndex } from './mentions/name-index'
 import { contextOf } from './mentions/resolve';
 import { scanNames } from './mentions/scan';
 import type { Reading, Sentence } from './reading';
+import { outletAt } from './sites';
 import { cleanText } from './text/clean';
 import { splitSentences } from './text/sentences';
 
@@ -41,7 +42,8 @@ export function readPost(post: CollectedPost, glossary: Glossary): Reading {
     ...bodySentences.map((text) => ({ text, role: 'body' as const })),
   ];
 
-  const postingClub = postingClubOf(post, index);
+  // An outlet's feed about a club may bear the club's name.
+  const postingClub = outletAt(post.originalUrl, glossary) ? null : postingClubOf(post, index);
   const taggedClubs = [...title.tags, ...body.tags].flatMap((tag) => clubNamed(tag, index) ?? []);
   const cleanedText = [headline, ...body.lines.filter((line) => line !== headline)]
     .join('\n')

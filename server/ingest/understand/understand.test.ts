@@ -24,6 +24,7 @@ each('skipReason', [
   ['Arsenal winger Saka injured on World Cup duty', null],
   [{ text: 'Arteta: “We have to defend much better than that”.' }, null],
   ['Real Madrid want Bukayo Saka', null],
+  [{ title: 'Leeds name new shirt sponsor', text: "It covers the men's and women's teams." }, null],
   ['Saka given betting ban as Arsenal appeal', null],
   [at('/videos/1', 'Arteta says Arsenal deserved more'), null],
   [at('/videos/1', 'The best of Arsenal against Leeds'), SKIP.clip],

@@ -14,7 +14,7 @@ import type { Understanding } from './understanding';
 export function understand(post: CollectedPost, glossary: Glossary): Understanding {
   const reading = readPost(post, glossary);
   const gist = gistOf(reading, glossary);
-  const event = readEvent(reading);
+  const event = readEvent(reading, glossary);
   const topic = topicOf(gist, event);
   const clubIds = topic.clubs.map(({ id }) => id);
   const people = topic.subjects.map(({ person }) => person);

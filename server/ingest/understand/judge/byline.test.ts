@@ -57,7 +57,7 @@ test("an outlet's feeds and its account are one source", () => {
     sourceName,
     originalUrl: 'https://www.bbc.co.uk/sport/football/1',
   });
-  const keys = [feed('BBC Arsenal'), feed('BBC Sport'), account('BBCSport')].map(
+  const keys = [feed('Arsenal'), feed('BBC Sport'), account('BBCSport')].map(
     (post) => understood(post).sourceKey,
   );
   assert.deepEqual(keys, ['bbc-sport', 'bbc-sport', 'bbc-sport']);

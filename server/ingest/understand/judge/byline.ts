@@ -3,6 +3,7 @@ import type { Glossary, Named, Reporter } from '@/server/ingest/glossary/entries
 import { foldName } from '@/server/ingest/glossary/fold-name';
 import { perGlossary } from '@/server/ingest/glossary/per-glossary';
 import { CITED_HANDLE, CITING_AFTER, CITING_BEFORE } from '../lexicon/subjects';
+import { outletAt } from '../sites';
 import type { Gist } from './gist';
 
 export interface Credit {
@@ -31,25 +32,6 @@ const reportersByName = perGlossary((glossary) => {
     ),
   );
 });
-
-/** Longest first, so that nytimes.com/athletic is tried before nytimes.com. */
-const sitesOf = perGlossary(({ reporters }) =>
-  reporters
-    .flatMap((outlet) => outlet.sites.map((site) => ({ outlet, site })))
-    .sort((a, b) => b.site.length - a.site.length)
-    .map(({ outlet, site }) => {
-      const [host = '', ...path] = site.split('/');
-      return { outlet, host: `.${host}`, path: ['', ...path, ''].join('/') };
-    }),
-);
-
-function outletAt(url: string, glossary: Glossary): Reporter | undefined {
-  if (!URL.canParse(url)) return undefined;
-  const { hostname, pathname } = new URL(url);
-  const [host, path] = [`.${hostname}`, `${pathname}/`];
-  return sitesOf(glossary).find((site) => host.endsWith(site.host) && path.startsWith(site.path))
-    ?.outlet;
-}
 
 function citedIn(gist: Gist, own: Poster[]): Poster | null {
   const isOwn = (name: string): boolean => own.some(({ id }) => id === slugOf(name));

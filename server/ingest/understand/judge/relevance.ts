@@ -1,6 +1,8 @@
 import { foldName } from '@/server/ingest/glossary/fold-name';
+import type { CollectedPost } from '@/server/ingest/post';
 import {
   ADVERT_TAG,
+  BOTH_TEAMS,
   FANTASY,
   FEMININE,
   FORMATS,
@@ -22,6 +24,7 @@ import { WOMEN_IN_FOOTBALL, WOMENS_GIVEN_NAMES } from '../lexicon/women';
 import type { Entity } from '../reading';
 import { outlineText } from '../text/outline';
 import { says, type Gist } from './gist';
+import type { League } from './league';
 import type { Subject } from './people';
 import { quoteOf } from './quote';
 import type { Topic } from './topic';
@@ -29,19 +32,20 @@ import type { Topic } from './topic';
 /** Below this, a post with none of the words of news is a caption or a cheer. */
 const FEWEST_WORDS = 10;
 
+function markedReason({ title, text, sourceName }: CollectedPost): string | null {
+  if (REPOST.test(title ?? text)) return SKIP.repost;
+  if (ADVERT_TAG.test(text)) return SKIP.advert;
+  return !title && FANTASY.test(`${sourceName} ${text}`) ? SKIP.quiz : null;
+}
+
 function formatReason(gist: Gist, { category }: Topic, path: string): string | null {
-  const { post } = gist.reading;
-  if (REPOST.test(post.title ?? post.text)) return SKIP.repost;
-  if (ADVERT_TAG.test(post.text)) return SKIP.advert;
-  if (FANTASY.test(post.sourceName) || (!post.title && FANTASY.test(post.text))) return SKIP.quiz;
-  const segments = post.sourceKind === 'outlet' ? path.split('/') : [];
+  const segments = gist.reading.post.sourceKind === 'outlet' ? path.split('/') : [];
   const section = SECTIONS.find(([, names]) => segments.some((segment) => names.has(segment)));
-  const [reason] = section ?? FORMATS.find(([, format]) => says(gist.top, format)) ?? [];
+  const format = section ?? FORMATS.find(([, phrases]) => says(gist.top, phrases));
+  if (format) return format[0];
   const isVideo = segments.some((segment) => VIDEO_SECTIONS.has(segment));
-  return (
-    reason ??
-    (isVideo && category !== 'transfer' && !says(gist.lead, REPORTED_WORDS) ? SKIP.clip : null)
-  );
+  const reportsNews = category === 'transfer' || says(gist.lead, REPORTED_WORDS);
+  return isVideo && !reportsNews ? SKIP.clip : null;
 }
 
 function isWoman({ person }: Subject): boolean {
@@ -52,37 +56,35 @@ function isWoman({ person }: Subject): boolean {
 
 function isWomens(gist: Gist, { category, subjects }: Topic, path: string): boolean {
   // A woman who runs a club or a ministry is in the men's news too; one who plays is not.
-  const plays = ({ role }: Subject): boolean =>
-    role === 'player' || (role === 'unknown' && category !== 'team');
-  if (
-    subjects.some((subject) => isWoman(subject) && (plays(subject) || says(gist.lead, TEAM_WORK)))
-  )
+  const isOnPitch = category !== 'team' || says(gist.lead, TEAM_WORK);
+  if (subjects.some((subject) => isWoman(subject) && (isOnPitch || subject.role === 'player')))
     return true;
-  if (says(gist.all, WOMEN) || WOMEN.test(` ${outlineText(path)}`)) return true;
+  if (says(gist.top, WOMEN) || WOMEN.test(` ${outlineText(path)}`))
+    return !says(gist.top, BOTH_TEAMS);
+  if (says(gist.all, WOMEN)) return !says(gist.all, BOTH_TEAMS);
   return says(gist.all, FEMININE) && !says(gist.all, MASCULINE);
 }
 
 /** A club's account is mostly promotion, so its posts of any length must state some news. */
 function isChatter(gist: Gist, { category }: Topic): boolean {
   const { cleanedText, postingClub, sentences } = gist.reading;
-  if (
-    category === 'transfer' ||
-    [STAFF, RENEWAL, PLAYER_NEWS].some((news) => says(gist.lead, news))
-  )
-    return false;
-  if (says(gist.lead, RESULT) || quoteOf(sentences.slice(0, 1))) return false;
+  const statesNews = [STAFF, RENEWAL, PLAYER_NEWS, RESULT].some((news) => says(gist.lead, news));
+  if (category === 'transfer' || statesNews || quoteOf(sentences.slice(0, 1))) return false;
   return postingClub !== null || cleanedText.split(/\s+/, FEWEST_WORDS).length < FEWEST_WORDS;
 }
 
+function isInLeague(entity: Entity, { clubIds, season }: League): boolean {
+  if (entity.kind === 'club') return clubIds.has(entity.club.id);
+  return entity.kind === 'person' && !!entity.entry?.leagueSeasons.some((year) => year === season);
+}
+
 function angleReason(gist: Gist, { category, clubs, subjects }: Topic): string | null {
-  const { clubIds, season } = gist.league;
-  const isInLeague = (entity: Entity): boolean =>
-    entity.kind === 'club'
-      ? clubIds.has(entity.club.id)
-      : entity.kind === 'person' && !!entity.entry?.leagueSeasons.some((year) => year === season);
-  const inTop = gist.top.flatMap(({ sentence }) => sentence.mentions).filter(isInLeague);
-  const hasClub = clubs.some(({ id }) => clubIds.has(id));
-  const hasSubject = subjects.some(({ person }) => isInLeague(person));
+  const { league } = gist;
+  const inTop = gist.top
+    .flatMap(({ sentence }) => sentence.mentions)
+    .filter((mention) => isInLeague(mention, league));
+  const hasClub = clubs.some(({ id }) => league.clubIds.has(id));
+  const hasSubject = subjects.some(({ person }) => isInLeague(person, league));
 
   if (category !== 'transfer' && says(clubs.length > 0 ? gist.top : gist.lead, INTERNATIONAL)) {
     const namesClub = hasClub && inTop.some(({ kind }) => kind === 'club');
@@ -90,16 +92,15 @@ function angleReason(gist: Gist, { category, clubs, subjects }: Topic): string |
     return namesClub || injured || says(gist.top, LEAGUE) ? null : SKIP.international;
   }
   if (hasClub || says(gist.top, LEAGUE_MEMBERS)) return null;
-  const playsInLeagueNow = subjects.some(({ person }) => clubIds.has(person.entry?.clubId ?? ''));
-  // With only clubs from elsewhere named, a league player's move is still league news.
-  const isLeagueNews =
-    clubs.length > 0
-      ? (category === 'transfer' && hasSubject) || (category === 'league' && says(gist.top, LEAGUE))
-      : hasSubject ||
-        playsInLeagueNow ||
-        inTop.some(({ kind }) => kind === 'person') ||
-        says(gist.lead, LEAGUE);
-  return isLeagueNews ? null : SKIP.otherLeague;
+  if (clubs.length > 0) {
+    // With only clubs from elsewhere named, a league player's move is still league news.
+    const isLeagueNews =
+      category === 'transfer' ? hasSubject : category === 'league' && says(gist.top, LEAGUE);
+    return isLeagueNews ? null : SKIP.otherLeague;
+  }
+  const inSquad = subjects.some(({ person }) => league.clubIds.has(person.entry?.clubId ?? ''));
+  const namesPerson = hasSubject || inSquad || inTop.some(({ kind }) => kind === 'person');
+  return namesPerson || says(gist.lead, LEAGUE) ? null : SKIP.otherLeague;
 }
 
 /** Why a post is not news of the men's Premier League, or null when it is. */
@@ -108,7 +109,7 @@ export function skipReasonOf(gist: Gist, topic: Topic): string | null {
   const path = URL.canParse(post.originalUrl)
     ? new URL(post.originalUrl).pathname.toLowerCase()
     : '';
-  const format = formatReason(gist, topic, path);
+  const format = markedReason(post) ?? formatReason(gist, topic, path);
   if (format) return format;
   if (isWomens(gist, topic, path)) return SKIP.women;
   if (says(gist.top, OTHER_SPORTS)) return SKIP.otherSport;

@@ -6,7 +6,9 @@ export const NAME_PARTICLES = wordSet(
 );
 
 /** Given names that are also plain words, so that they can open a sentence as a name. */
-export const PLAIN_GIVEN_NAMES = wordSet('rob bill mark jack nick frank grant ray bob don ted sue');
+export const PLAIN_GIVEN_NAMES = wordSet(`
+  rob bill mark jack nick frank grant ray bob don ted ken pat rod drew guy jay terry bobby jimmy
+`);
 
 /** Given names that also open a question. */
 export const QUESTION_OPENERS = wordSet('will can may');

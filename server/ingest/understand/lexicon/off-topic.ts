@@ -101,6 +101,9 @@ export const OTHER_SPORTS = phrases(`
 export const WOMEN = phrases(`
   wsl2?; nwsl; uswnt; lioness; uwcl; women; womens; lionesses; ladies; feminin*; femeni*; frauen; lyonnes
 `);
+export const BOTH_TEAMS = phrases(
+  "men ('s )?(and|or) women; women ('s )?(and|or) men; men 's (team|side)",
+);
 export const FEMININE = phrases('she; her; herself');
 export const MASCULINE = phrases(
   'he; his; him; himself; wife; girlfriend; partner; mother; daughter; woman',

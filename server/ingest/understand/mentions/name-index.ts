@@ -56,7 +56,10 @@ function buildIndex(glossary: Glossary): NameIndex {
   const addSure = (names: string[], entity: Entity): void => add(names, { type: 'sure', entity });
 
   for (const club of glossary.clubs) {
-    const tags = [...tagged('#', club.hashtags), ...tagged('@', club.handles)];
+    const tags = [
+      ...tagged('#', [...club.hashtags, ...club.handles]),
+      ...tagged('@', club.handles),
+    ];
     // Reporters also write a tag without its mark: ManCity, LFC.
     const bare = tags.map((tag) => tag.slice(1)).filter((tag) => /FC$|^Man[A-Z]/.test(tag));
     addSure([...namesOf(club), ...asHashtags(namesOf(club)), ...tags, ...bare], {
