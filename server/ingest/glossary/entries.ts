@@ -28,6 +28,13 @@ export interface Club extends Named {
   color: string;
 }
 
+/** A manager's time at a club. Months are YYYY-MM and inclusive; `to` is null while it lasts. */
+export interface Spell {
+  clubId: string;
+  from: string;
+  to: string | null;
+}
+
 export interface Person extends Named {
   role: 'player' | 'manager' | 'other';
   /** The club on the squad list's date. It settles which person a surname means, and is never news. */
@@ -36,6 +43,7 @@ export interface Person extends Named {
   shortName: string;
   /** Starting years of the Premier League seasons that they are known to have worked in. */
   leagueSeasons: number[];
+  spells: Spell[];
 }
 
 export interface Reporter extends Named {

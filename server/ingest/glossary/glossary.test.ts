@@ -30,6 +30,13 @@ test('every club and person is found by each of their names', () => {
   }
 });
 
+test("a manager's spells are read, with the last one open", () => {
+  assert.deepEqual(findPerson(glossary, 'Andoni Iraola')?.spells, [
+    { clubId: 'bournemouth', from: '2023-07', to: '2026-05' },
+    { clubId: 'liverpool', from: '2026-06', to: null },
+  ]);
+});
+
 test('accents, case and hyphens do not tell names apart, and Hangul stays whole', () => {
   assert.equal(foldName('Ødegaard'), foldName('ODEGAARD'));
   assert.equal(foldName('Kadıoğlu'), foldName('Kadioglu'));
@@ -76,6 +83,8 @@ for (const [row, message] of [
   ['Martin Odegaard\t마틴', /"martin odegaard" is already on line/],
   ['New Player\t?? ???', /column korean: .* UTF-8/],
   ['<b>New Player</b>\t뉴 플레이어', /column name: .*plain text/],
+  ['New Coach\t뉴 코치\t\t\tmanager\t\t\tarsenal 2026', /column spells: .*such as/],
+  ['New Coach\t뉴 코치\t\t\tmanager\t\t\tarsnal 2026-01..', /column spells: .*no club/],
   ['뉴 플레이어\tNew Player', /column name: .*Latin/],
 ] as const) {
   test(`a faulty row stops the load with ${message.source}`, (t) => {

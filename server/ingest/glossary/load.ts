@@ -71,16 +71,20 @@ function readClubs(file: string, countries: Named[]): Club[] {
 }
 
 function readPeople(file: string, clubsById: ReadonlyMap<string, Club>): Person[] {
-  const schema = personRow.refine((row) => !row.club || clubsById.has(row.club), {
-    path: ['club'],
-    error: 'no club in clubs.tsv has this id',
-  });
+  const error = 'no club in clubs.tsv has this id';
+  const schema = personRow
+    .refine((row) => !row.club || clubsById.has(row.club), { path: ['club'], error })
+    .refine((row) => row.spells.every(({ clubId }) => clubsById.has(clubId)), {
+      path: ['spells'],
+      error,
+    });
   return readTable(file, schema, BY_NAME).map((row) => ({
     ...named(row),
     shortName: row.shortName ?? surnameOf(row.name),
     shortKo: row.shortKorean ?? surnameOf(row.korean),
     role: row.role,
     clubId: row.club ?? null,
+    spells: row.spells,
     leagueSeasons: row.leagueSeasons,
   }));
 }

@@ -29,6 +29,7 @@ export function withPeople(glossary: Glossary, additions: readonly PersonAdditio
       role: addition.role ?? known?.role ?? 'player',
       clubId: addition.clubId ?? known?.clubId ?? null,
       leagueSeasons: addition.leagueSeasons ?? known?.leagueSeasons ?? [],
+      spells: addition.spells ?? known?.spells ?? [],
     });
   }
   return { ...glossary, people: [...people.values()] };

@@ -32,6 +32,15 @@ const year = z
   .regex(/^(19|20)\d\d$/, 'expected the years in which seasons began, such as 2025; 2026')
   .transform(Number);
 
+const SPELL = /^([a-z0-9-]+) (\d{4}-(?:0[1-9]|1[0-2])) ?\.\. ?(\d{4}-(?:0[1-9]|1[0-2]))?$/;
+const spell = lowerCase
+  .regex(SPELL, 'expected a club and months, such as arsenal 2019-12.. or fulham 2021-07..2026-05')
+  .transform((written) => {
+    const [, clubId = '', from = '', to = null] = SPELL.exec(written) ?? [];
+    return { clubId, from, to };
+  })
+  .refine(({ from, to }) => to === null || from <= to, 'a spell ends before it begins');
+
 export const namedRow = z.object({
   name: text.regex(/\p{Script=Latin}/u, 'expected the name in Latin letters'),
   korean,
@@ -63,6 +72,7 @@ export const personRow = namedRow.extend({
   role: lowerCase.pipe(z.enum(['player', 'manager', 'other'])).default('player'),
   club: lowerCase.optional(),
   leagueSeasons: listOf(year),
+  spells: listOf(spell),
 });
 
 export const reporterRow = namedRow.extend({
