@@ -22,8 +22,8 @@ function figure(fontSize: number, lineHeight: number): TextStyle {
 
 export const TYPE_SCALE = {
   hero: text(32, 44, '800'),
-  display: text(26, 35, '800'),
-  title: text(22, 31, '800'),
+  display: text(24, 33, '800'),
+  title: text(21, 30, '800'),
   heading: text(17, 25, '700'),
   lead: text(17, 27, '600'),
   reading: text(16, 26, '400'),

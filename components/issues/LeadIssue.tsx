@@ -25,7 +25,8 @@ export function LeadIssue({ issue }: { issue: IssueCluster }): ReactElement {
     <Card role="article" flush style={styles.card}>
       <LinearGradient
         colors={[hotTint, card]}
-        locations={[0, 0.6]}
+        start={{ x: 1, y: 0 }}
+        end={{ x: 0.55, y: 0.55 }}
         style={StyleSheet.absoluteFill}
       />
       <Touchable onPress={() => open(issue.id)} style={styles.story}>

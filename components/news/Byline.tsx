@@ -22,28 +22,45 @@ export function Byline({ item, otherSources = 0 }: Props): ReactElement {
   const openPoster = useOpen('/poster/[id]');
   const { poster, name, outlet, cited } = creditOf(item);
   const time = postedAgo(item, useNow());
-  const context = dotted(outlet, cited, otherSources > 0 && NEWS.otherSources(otherSources));
+  const facts = dotted(otherSources > 0 && NEWS.otherSources(otherSources), time);
 
   return (
-    <View style={styles.row}>
-      <Touchable
-        accessibilityHint={NEWS.postsBy(name)}
-        onPress={() => poster && openPoster(poster.id)}
-        style={styles.poster}>
-        <PosterAvatar name={name} size={32} />
-        <View style={styles.words}>
-          <AppText variant="label" numberOfLines={1}>
-            {name}
-          </AppText>
-          <AppText variant="small" tone="secondary">
-            {dotted(context, time.replaceAll(' ', '\u00A0'))}
-          </AppText>
-        </View>
-      </Touchable>
-      <OriginalLink item={item} />
+    <View>
+      <View style={styles.row}>
+        <Touchable
+          accessibilityHint={NEWS.postsBy(name)}
+          onPress={() => poster && openPoster(poster.id)}
+          style={styles.poster}>
+          <PosterAvatar name={name} size={AVATAR} />
+          <View style={styles.words}>
+            <AppText variant="label" numberOfLines={2}>
+              {name}
+            </AppText>
+            {/* On a narrow screen the outlet gives way, never the time. */}
+            <View style={styles.facts}>
+              {outlet && (
+                <AppText variant="small" tone="secondary" numberOfLines={1} style={styles.outlet}>
+                  {outlet}
+                </AppText>
+              )}
+              <AppText variant="small" tone="secondary" style={styles.time}>
+                {outlet ? ` · ${facts}` : facts}
+              </AppText>
+            </View>
+          </View>
+        </Touchable>
+        <OriginalLink item={item} />
+      </View>
+      {cited && (
+        <AppText variant="tag" tone="secondary" style={styles.cited}>
+          {cited}
+        </AppText>
+      )}
     </View>
   );
 }
+
+const AVATAR = 32;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
@@ -55,4 +72,8 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
   },
   words: { flex: 1 },
+  facts: { flexDirection: 'row' },
+  outlet: { flexShrink: 1 },
+  time: { maxWidth: '100%' },
+  cited: { marginLeft: AVATAR + SPACE.sm, marginBottom: SPACE.xs },
 });

@@ -55,7 +55,7 @@ const useStyles = themedStyles((palette) => ({
   link: {
     minHeight: SIZE.touch,
     minWidth: SIZE.touch,
-    maxWidth: '38%',
+    maxWidth: '36%',
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

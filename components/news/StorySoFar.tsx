@@ -27,7 +27,7 @@ interface StepProps {
 function Step({ step, current, last }: StepProps): ReactElement {
   const styles = useStyles();
   const open = useOpen('/news/[id]');
-  const { name, outlet } = creditOf(step);
+  const { name } = creditOf(step);
   const time = postedAgo(step, useNow());
   const Row = current ? View : Touchable;
   return (
@@ -42,7 +42,7 @@ function Step({ step, current, last }: StepProps): ReactElement {
             {dotted(step.transferStage !== 'none' && STAGE_NAMES[step.transferStage], name)}
           </AppText>
           <AppText variant="small" tone="secondary">
-            {dotted(outlet, time)}
+            {time}
           </AppText>
           {step.first && <Tag label={DETAIL.firstReport} tone="action" />}
           {step.hereWeGo && <Tag label={NEWS.hereWeGo} tone="hot" />}

@@ -36,7 +36,6 @@ function Content<Value>({ subject, gone, scroller, children }: Props<Value>): Re
       <ScreenBody
         ref={scroller}
         refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}>
-        <SampleNote />
         {children(value)}
       </ScreenBody>
     </>
@@ -47,7 +46,9 @@ function Content<Value>({ subject, gone, scroller, children }: Props<Value>): Re
 export function DetailPage<Value>(props: Props<Value>): ReactElement {
   return (
     <Screen>
-      <BackHeader title={props.title} trailing={props.trailing} />
+      <BackHeader title={props.title} trailing={props.trailing}>
+        <SampleNote />
+      </BackHeader>
       <Content {...props} />
     </Screen>
   );

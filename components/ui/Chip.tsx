@@ -47,11 +47,17 @@ export function ChipRow({ label, children }: { label: string; children: ReactNod
 
 const useStyles = themedStyles((palette) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  row: { flexDirection: 'row', gap: SPACE.xs + 2, paddingHorizontal: SPACE.lg },
   target: { minHeight: SIZE.touch, minWidth: SIZE.touch, justifyContent: 'center' },
-  pill: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, borderRadius: RADIUS.pill },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    borderRadius: RADIUS.pill,
+  },
   loud: {
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.md + 2,
     paddingVertical: SPACE.sm,
     backgroundColor: palette.card,
     borderWidth: 1,

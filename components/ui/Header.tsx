@@ -44,11 +44,13 @@ export function TabHeader({
 
 interface BackHeaderProps {
   title?: string;
+  /** In place of a title. */
+  children?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** The top of a page on the root stack. */
-export function BackHeader({ title, trailing }: BackHeaderProps): ReactElement {
+export function BackHeader({ title, children, trailing }: BackHeaderProps): ReactElement {
   const goBack = useGoBack();
   return (
     <View style={styles.bar}>
@@ -58,14 +60,22 @@ export function BackHeader({ title, trailing }: BackHeaderProps): ReactElement {
           <AppText role="heading" aria-level={1} variant="heading" numberOfLines={1}>
             {title}
           </AppText>
-        ) : null}
+        ) : (
+          children
+        )}
       </View>
       {trailing}
     </View>
   );
 }
 
-export function SectionHeading({ title, trailing }: BackHeaderProps): ReactElement {
+export function SectionHeading({
+  title,
+  trailing,
+}: {
+  title: string;
+  trailing?: ReactNode;
+}): ReactElement {
   return (
     <View style={styles.section}>
       <AppText role="heading" aria-level={2} variant="heading" style={styles.fill}>

@@ -79,7 +79,7 @@ test('a card leads with poster, time and link, and marks what a reader should kn
   await page.goto('feed');
 
   await expect(cards(page)).toHaveText([
-    /터치라인 포스트.*마라 퀼 인용 · 12분\s전.*유료.*touchline\.example.*홍길동.*이적 · 메디컬.*HERE WE GO.*기계 번역/,
+    /터치라인 포스트.*12분\s전.*유료.*touchline\.example.*마라 퀼 인용.*홍길동.*이적 · 메디컬.*HERE WE GO.*기계 번역/,
     /게시\s시각\s미상/,
     /2024년\s3월\s9일/,
   ]);
