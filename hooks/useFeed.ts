@@ -6,6 +6,7 @@ import { failureText } from '@/lib/api/client';
 import { fetchNews } from '@/lib/api/news';
 import { queryClient } from '@/lib/api/queryClient';
 import { itemsOfPages, matchesFilter } from '@/lib/feed';
+import { noteCounts } from './stores/counts';
 import { saveFeedTop, useSavedContent } from './stores/savedContent';
 import { showToast } from './stores/toast';
 
@@ -27,6 +28,7 @@ export interface Feed {
 
 async function fetchPage(filter: NewsFilter, cursor?: string): Promise<List<NewsItem>> {
   const page = await fetchNews(filter, cursor);
+  noteCounts(page.items);
   if (!cursor && !Object.values(filter).some(Boolean)) saveFeedTop([page]);
   return page;
 }

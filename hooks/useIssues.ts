@@ -5,6 +5,7 @@ import type { ClusterDetail, IssueCluster } from '@/contract/schemas/news';
 import type { TeamId } from '@/contract/teams';
 import { fetchIssue, fetchIssues } from '@/lib/api/news';
 import { queryClient } from '@/lib/api/queryClient';
+import { noteCounts } from './stores/counts';
 import { saving, useSavedContent } from './stores/savedContent';
 import { useLoaded, type Loaded } from './useLoaded';
 
@@ -41,7 +42,14 @@ function pieceTogether(id: string): ClusterDetail | undefined {
 }
 
 export function useIssue(id: string): Loaded<ClusterDetail | null> {
-  const query = useQuery({ queryKey: [ISSUE_KEY, id], queryFn: () => fetchIssue(id) });
+  const query = useQuery({
+    queryKey: [ISSUE_KEY, id],
+    queryFn: async () => {
+      const issue = await fetchIssue(id);
+      noteCounts(issue?.items ?? []);
+      return issue;
+    },
+  });
   return useLoaded(
     query,
     useMemo(() => pieceTogether(id), [id]),

@@ -4,6 +4,7 @@ import type { ClusterDetail, NewsDetail, NewsItem } from '@/contract/schemas/new
 import { fetchNewsDetail } from '@/lib/api/news';
 import { queryClient } from '@/lib/api/queryClient';
 import { itemsOfPages } from '@/lib/feed';
+import { noteCounts } from './stores/counts';
 import { forgetSavedItem, useSavedContent } from './stores/savedContent';
 import { FEED_KEY, type FeedPages } from './useFeed';
 import { ISSUE_KEY } from './useIssues';
@@ -38,7 +39,8 @@ function dropFromLists(id: string): void {
 
 async function fetchOrDrop(id: string): Promise<NewsDetail | null> {
   const detail = await fetchNewsDetail(id);
-  if (!detail) dropFromLists(id);
+  if (detail) noteCounts([detail]);
+  else dropFromLists(id);
   return detail;
 }
 

@@ -5,6 +5,7 @@ import { fetchPoll, fetchPolls } from '@/lib/api/polls';
 import { queryClient } from '@/lib/api/queryClient';
 import { isOpen, withTally } from '@/lib/polls';
 import { saving, useSavedContent } from './stores/savedContent';
+import { useMember } from './stores/session';
 import { useLiveMessage, useSubscription } from './useLive';
 import { useLoaded, type Loaded } from './useLoaded';
 import { useNow } from './useNow';
@@ -20,7 +21,7 @@ async function fetchPage(cursor?: string): Promise<List<Poll>> {
   return page;
 }
 
-/** Changes a poll in the list, on its page and in the saved copy alike. */
+/** Changes a poll in the list and on its page alike. */
 export function updatePoll(id: string, change: (poll: Poll) => Poll): void {
   const changed = (poll: Poll): Poll => (poll.id === id ? change(poll) : poll);
   queryClient.setQueriesData<Poll | null>(
@@ -37,20 +38,21 @@ export function refetchPolls(): void {
   for (const key of [LIST_KEY, POLL_KEY]) void queryClient.invalidateQueries({ queryKey: [key] });
 }
 
-interface PollList extends Loaded<Poll[]> {
+export interface LoadedPolls extends Loaded<Poll[]> {
   /** The newest open poll. */
   today: Poll | undefined;
   loadMore: (() => void) | undefined;
 }
 
 /** Every poll, newest first. Offline, the last one alone. */
-export function usePolls(): PollList {
+export function usePolls(): LoadedPolls {
   const query = useInfiniteQuery({
-    queryKey: [LIST_KEY],
+    queryKey: [LIST_KEY, useMember()?.userId],
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
+    staleTime: 0,
     refetchInterval: NEW_POLL_CHECK_MS,
   });
   const saved = useSavedContent((content) => content.poll);
@@ -68,7 +70,11 @@ export function useTodaysPoll(): Poll | undefined {
 }
 
 export function usePoll(id: string): Loaded<Poll | null> {
-  const query = useQuery({ queryKey: [POLL_KEY, id], queryFn: () => fetchPoll(id) });
+  const query = useQuery({
+    queryKey: [POLL_KEY, id, useMember()?.userId],
+    queryFn: () => fetchPoll(id),
+    staleTime: 0,
+  });
   const listed = usePolls().value?.find((poll) => poll.id === id);
   return useLoaded(query, listed);
 }

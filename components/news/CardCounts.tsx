@@ -6,6 +6,7 @@ import { SPACE } from '@/constants/metrics';
 import type { Tone } from '@/constants/palettes';
 import { FEED } from '@/constants/strings/news';
 import type { NewsItem } from '@/contract/schemas/news';
+import { useCounts } from '@/hooks/stores/counts';
 
 interface CountProps {
   icon: IconName;
@@ -28,7 +29,7 @@ function Count({ icon, tone, count, spoken }: CountProps): ReactElement | null {
 
 /** All reactions together, and the comments. A zero is left out. */
 export function CardCounts({ item }: { item: NewsItem }): ReactElement {
-  const { reactionCounts, commentCount } = item;
+  const { reactionCounts, commentCount } = useCounts(item);
   const reactions = reactionCounts.like + reactionCounts.fire + reactionCounts.doubt;
   return (
     <View style={styles.counts}>

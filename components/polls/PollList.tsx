@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { SectionHeading } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
+import { POLLS } from '@/constants/strings/polls';
+import { useNow } from '@/hooks/useNow';
+import { useOpen } from '@/hooks/useOpen';
+import type { LoadedPolls } from '@/hooks/usePolls';
+import { dotted } from '@/lib/byline';
+import { isOpen, totalVotes } from '@/lib/polls';
+import { koreanDay } from '@/lib/time';
+import { PollCard } from './PollCard';
+
+/** Today's poll to vote in, and the earlier ones below it. */
+export function PollList({ polls }: { polls: LoadedPolls }): ReactElement {
+  const { value, today, error, refresh, loadMore } = polls;
+  const now = useNow();
+  const open = useOpen('/poll/[id]');
+  if (!value) return error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />;
+  const earlier = value.filter((poll) => poll !== today);
+  return (
+    <>
+      {today ? (
+        <PollCard poll={today}>
+          <Button
+            label={POLLS.discuss}
+            icon="comment-o"
+            kind="quiet"
+            compact
+            onPress={() => open(today.id)}
+          />
+        </PollCard>
+      ) : (
+        <Card>
+          <EmptyState icon="bar-chart" title={POLLS.noneToday} hint={POLLS.noneTodayHint} />
+        </Card>
+      )}
+      {earlier.length > 0 && (
+        <>
+          <SectionHeading title={POLLS.past} />
+          <Card flush>
+            {earlier.map((poll, index) => (
+              <ListRow
+                key={poll.id}
+                label={poll.question}
+                detail={dotted(
+                  isOpen(poll, now) ? POLLS.open : koreanDay(poll.opensAt),
+                  POLLS.votes(totalVotes(poll)),
+                )}
+                divided={index > 0}
+                onPress={() => open(poll.id)}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+      {loadMore && <Button label={POLLS.more} kind="secondary" compact onPress={loadMore} />}
+    </>
+  );
+}
