@@ -41,6 +41,7 @@ describe('people', () =>
     ],
     ['Leeds bid for Andre Garcia', ['Andre Garcia']],
     ['Leeds want Tavinho as winger Tavinho waits', ['Tavinho', 'Tavinho']],
+    ['Leeds To Sign Wonderkid Ivo Brandtner In £9m Deal', ['Ivo Brandtner']],
     ['Everton watch Oriel Saka', ['Oriel Saka']],
     ['Leeds track Park Do-yun', ['Park Do-yun']],
     ['Leeds sign winger from Dravna Kolpec', []],

@@ -13,6 +13,7 @@ import {
   TRANSFER,
   TRANSFER_HINT,
   GOSSIP,
+  UNNAMED_PLAYER,
 } from '../lexicon/topics';
 import type { Outline } from '../text/outline';
 import { says, type Gist } from './gist';
@@ -31,13 +32,19 @@ function categoryIn(scope: Outline[], gist: Gist, subjects: Subject[]): Category
     players.length === 0 &&
     !says(gist.top, SQUAD_BUILDING) &&
     subjectsOf(gist, 'transfer').every(({ role }) => role !== 'player');
-  if (!namesClub(scope) && players.length === 0 && says(scope, LEAGUE_AFFAIRS)) return 'league';
+  const namesTeam =
+    namesClub(scope) ||
+    players.length > 0 ||
+    subjects.some(({ person }) => person.entry?.role === 'manager');
+  if (!namesTeam && says(scope, LEAGUE_AFFAIRS)) return 'league';
   if (says(scope, STAFF) && (players.length === 0 || !says(scope, TRANSFER))) return 'team';
   if (says(scope, RENEWAL) && !says(gist.lead, CHANGE_OF_CLUB))
     return players.length > 0 ? 'player' : 'team';
 
   if (says(scope, TRANSFER)) return isOwnJob ? 'team' : 'transfer';
-  if (players.length === 1 && says(scope, PLAYER_NEWS)) return 'player';
+  const isOnePlayer =
+    players.length === 1 || (subjects.length === 0 && says(scope, UNNAMED_PLAYER));
+  if (isOnePlayer && says(scope, PLAYER_NEWS)) return 'player';
   return namesClub(scope) && says(scope, MATCH) ? 'team' : null;
 }
 

@@ -4,6 +4,7 @@ import {
   COLLAPSE,
   COMPLETED,
   FUTURE_INSIDE,
+  HEARSAY,
   HERE_WE_GO,
   MEDICAL,
   NOT_BOOKED,
@@ -52,6 +53,10 @@ function isOfficial(gist: Gist, lead: Outline[], all: Outline[]): boolean {
   if (saysHereWeGo(gist) || states(all, MEDICAL, NOT_ARRANGED)) return false;
   const leadCounts = gist.reading.post.title !== null && !says(gist.top, STILL_OPEN);
   return states(leadCounts ? [...gist.top, ...lead] : gist.top, COMPLETED);
+}
+
+export function isHearsay(gist: Gist): boolean {
+  return gist.reading.postingClub === null && says(gist.top, HEARSAY);
 }
 
 /** The furthest step that the post itself says is reached or booked. */

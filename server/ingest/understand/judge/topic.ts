@@ -6,7 +6,7 @@ import { categoryOf, isRoundUp } from './category';
 import { clubsOf } from './clubs';
 import type { Gist } from './gist';
 import { subjectsNamed, subjectsOf, type Subject } from './people';
-import { stageOf } from './stage';
+import { isHearsay, stageOf } from './stage';
 
 /** What a post is about. */
 export interface Topic {
@@ -50,6 +50,7 @@ export function topicOf(gist: Gist, event: NewsEvent | null): Topic {
   const named = [...(facts?.clubs ?? []), ...clubsOf(gist, { category, people, roundUp })];
   const clubs = [...new Set(postingClub ? [postingClub, ...named] : named)];
   const spotted = category === 'transfer' && !roundUp ? stageOf(gist, people) : 'none';
-  const stage = event && facts ? furtherStage(event, facts.transferStage, spotted) : spotted;
+  const furthest = event && facts ? furtherStage(event, facts.transferStage, spotted) : spotted;
+  const stage = furthest === 'official' && isHearsay(gist) ? 'offer' : furthest;
   return { roundUp, category, subjects, clubs, stage };
 }

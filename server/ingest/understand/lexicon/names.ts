@@ -62,12 +62,16 @@ export const NAME_NEIGHBOURS = wordSet(`
   january february march april june july august september october november december
 `);
 
+/** Only a title-case headline gives these a capital. */
+export const SMALL_WORDS = wordSet('in to for as at of and on with from by is after over');
+
 /** Before an unknown name, these suggest a club or a place. */
 export const PLACE_CUES = wordSet('at in side club outfit giants joins joined join near the');
 
 /** Names that hold a club's or a person's name and mean something else. */
 export const LOOKALIKES = [
   'Buckingham Palace',
+  'Chelsea Flower Show',
   'Alexandra Palace',
   'Sporting Director',
   'Sporting director',

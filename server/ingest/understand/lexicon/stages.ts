@@ -10,14 +10,18 @@ export const COMPLETED = phrases(`
   (announce|announces|announced|confirm|confirms|confirmed|unveil|unveils|unveiled) .. (signing|arrival|capture)
   (confirmed|unveiled|announced|signs in) as .. (ROLE|signing); signing (confirmed|announced); has made .. move to
   announces? .. deal; CLUB (re )?(sign|signs|land) (?!off|up|all|documents).. (PERSON|ROLE)
-  (PERSON|ROLE) (re )?(joins|rejoins) (on|from|(?!up|.. (\\w*list|race|training|radar|squad|camp|tour)).. CLUB)
-  (PERSON|ROLE) signs (for|from|on loan); PERSON leaves CLUB (for|to join); beat CLUB to (the )?signing
+  (PERSON|ROLE) (re )?(joins|rejoins) (on|from|(?!up|.. (\\w*list|race|training|radar|squad|camp|tour|board|staff|protest)).. CLUB)
+  (PERSON|ROLE) signs (on loan|(for|from) ([a-z]+ side )?CLUB); PERSON leaves CLUB (for|to join|to sign for); beat CLUB to (the )?signing
 `);
 /** A headline with one of these is about a move that is still open, whatever its lead recalls. */
 export const STILL_OPEN = phrases(`
   set (to|for); talks?; interest*; keen; eyes?; wants?; close to; clos(e|ing) in; bid; offer; linked; could
   agree; agrees; agreed; future; race; consider*; rumours?; why; how
 `);
+/** A signing that the post only passes on has not been announced. */
+export const HEARSAY = phrases(
+  'reportedly; reports? :; claims?; claimed; according to; rumou?rs?; allegedly',
+);
 export const OFFICIAL_LABEL = following("official (:|,|and confirmed|confirmed); it 's official");
 /** A club also speaks officially of talks, and of bids that it has turned down. */
 export const UNFINISHED = phrases(
@@ -42,7 +46,7 @@ export const PERSONAL_TERMS = phrases(`
 export const OFFER = phrases(`
   (make|makes|made|submit*|send|sends|sent|lodge*|table|tables|tabled|launch*|present*|receive*|improve|increase) .. (bid|offer|proposal)s?
   (reject*|accept*|turn* down|rebuff*|refuse*|knock* back) .. (bid|offer|proposal)s?
-  (bid|offer|proposal)s? .. (rejected|accepted|turned down|submitted|sent|made|rebuffed|refused|received|on the table)
+  (bid|offer|proposal)s? .. (rejected|accepted|knocked back|turned down|submitted|sent|made|rebuffed|refused|received|on the table)
   CLUB (have )?(bid|offer|offered) AMOUNT; (agree|agrees|agreed|agreeing|strike|struck) .. (deal|fee|move|loan|transfer|package|sale)
   (agree|agrees|agreed) to (sign|sell|loan|pay); (deal|fee|move|loan|transfer|all) .. agreed
   (reach|reaches|reached|have|has) .. agreement; agreement .. (reached|done|in place|sealed|found)
@@ -57,7 +61,7 @@ export const NOT_YET = preceding(`
   no; not; never; without; \\w+n't; if; once; before; when
   (could|may|might|would|should|can|will|must|to) (now |soon |also |be |have |finally |then )*(be|have|now|soon)
   could; may; might; would; should; can; will; must; to
-  (close to|closing in on|close in on|near|nearing|verge of|brink of|consider*|prepar*|plan*|weigh*|ready|await*|waiting for|hope*|want*|seek*|expect*|push* for|work* on|can get|almost|nearly)( [^ ,:]+){0,2}
+  (close to|closing in on|close in on|near|nearing|verge of|brink of|consider*|prepar*|plan*|weigh*|ready|await*|waiting for|hope*|want*|seek*|expect*|push* for|work* on|can get|almost|nearly|all but)( [^ ,:]+){0,2}
 `);
 /** A medical counts once it is booked, so the future tense does not cancel it. */
 export const NOT_BOOKED = preceding(`

@@ -8,7 +8,7 @@ export const PAST_CLUB_BEFORE = preceding(`
   played for; (like|unlike|than)
 `);
 export const PAST_CLUB_AFTER = following(
-  '(and (CLUB|COUNTRY) )?(old boy|flop); spell; stint; days; sacking',
+  '(and (CLUB|COUNTRY) )?old boy; spell; stint; days; sacking',
 );
 export const LEGEND_AFTER = following('(and (CLUB|COUNTRY) )?(legend|icon|great)');
 

@@ -30,6 +30,7 @@ export const TRANSFER = phrases(`
   (deal|fee|agreement) (is |was |now )?(agreed|done|off|close|in place|sealed|reached|collapse*); done deal
   (agree*|reach*|seal*|complet*) .. (deal|fee|agreement); (CLUB|his|for|a|undergo*|pass*) medical(?! (staff|team)); medical (tests?|booked)
   interest(ed)? (in|from) .. (PERSON|CLUB|ROLE|mov*); (CLUB|an|their|concrete|strong|genuine) interest; keen on; linked (with|to)
+  (sign|announce) PERSON; (january|summer|CLUB) raid; (make|made) contact; (for|over|on) AMOUNT (rated )?ROLE; PERSON departure
   shortlist*; swoop; hijack*; suitors; enquir*; asked (about|for) .. (PERSON|ROLE|info*)
   CLUB .. (eyes?|eyeing|target|targeting|want|chase|chasing|monitor|monitoring|tracking|pursue|pursuing|consider|considering|close in on|closing in on) .. (PERSON|ROLE)
   (release|buy|exit) clause; (option|obligation) to buy; asking price; price tag; free agent; (not|up) for sale
@@ -72,6 +73,9 @@ export const PLAYER_NEWS = phrases(`
   calf; thigh; fractur*; broken; concussion; scan; setback; fitness; fit; doubt; miss(es)?; recover*
   ban; banned; suspen*; charged?; fined; arrest*; court; trial; abuse*; retire*; player of the; surgical
 `);
+export const UNNAMED_PLAYER = phrases(
+  "CLUB ('s )?(star|ace|goalkeeper|defender|midfielder|winger|forward|striker|captain)",
+);
 export const INJURY = phrases(`
   injur*(?! time); ruled out; sidelined; surgery; hamstring; acl; ligament; fractur*; broken (arm|leg|foot|wrist)
 `);

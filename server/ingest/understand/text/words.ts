@@ -1,5 +1,6 @@
 import { foldName } from '@/server/ingest/glossary/fold-name';
 import { PLAIN_WORDS } from '../lexicon/english';
+import { SMALL_WORDS } from '../lexicon/names';
 
 export interface Word {
   /** As written, without a possessive ending. A tag keeps its # or @. */
@@ -51,5 +52,9 @@ export function splitWords(text: string): Word[] {
 export function isTitleCase(words: Word[]): boolean {
   const long = words.filter((word) => word.text.length > 3);
   const plain = long.filter((word) => !word.opening && PLAIN_WORDS.has(word.key));
-  return plain.length >= Math.max(3, long.length / 3) && long.every((word) => word.capitalised);
+  const hasSmallCapital = words.some(
+    (word) => word.capitalised && !word.opening && SMALL_WORDS.has(word.key),
+  );
+  const isMostlyPlain = plain.length >= Math.max(3, long.length / 3);
+  return (hasSmallCapital || isMostlyPlain) && long.every((word) => word.capitalised);
 }
