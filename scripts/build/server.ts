@@ -10,6 +10,6 @@ await build({
   packages: 'external',
   platform: 'node',
   format: 'esm',
-  target: 'node20',
+  target: 'node20.19',
   logLevel: 'warning',
 });

@@ -1,17 +1,34 @@
-// Node 20's test runner takes no globs, so this lists the files for it.
+// Runs the tests in the given folders. Node 20's test runner takes no globs, so this lists them.
+// With --postgres they run on a PostgreSQL server that is started for them.
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { startPostgres } from './postgres-server';
 
-const files = ['contract', 'server'].flatMap((folder) =>
+const { values, positionals: folders } = parseArgs({
+  options: { postgres: { type: 'boolean' } },
+  allowPositionals: true,
+});
+
+const files = folders.flatMap((folder) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter((name) => name.endsWith('.test.ts'))
     .map((name) => join(folder, name)),
 );
 
+const postgres = values.postgres ? await startPostgres() : null;
 const { status } = spawnSync(
   process.execPath,
-  ['--import', 'tsx', '--test', '--test-reporter=spec', ...files],
-  { stdio: 'inherit' },
+  [
+    // Each file loads the embedded database anew, and ends before optimising it would pay.
+    '--liftoff-only',
+    ...['--import', 'tsx', '--test', '--test-reporter=spec'],
+    `--test-concurrency=${availableParallelism()}`,
+    ...files,
+  ],
+  { stdio: 'inherit', env: { ...process.env, TEST_DATABASE_URL: postgres?.url } },
 );
+postgres?.remove();
 process.exit(status ?? 1);

@@ -23,7 +23,10 @@ export function httpClient(url: string, headers: Record<string, string> = {}) {
 const PATIENCE_MS = 30_000;
 
 /** Asks until `check` gives something truthy, and returns that. */
-export async function eventually(check, what = String(check)) {
+export async function eventually<Result>(
+  check: () => Result | Promise<Result>,
+  what = String(check),
+) {
   const deadline = Date.now() + PATIENCE_MS;
   for (;;) {
     const result = await check();
@@ -36,7 +39,7 @@ export async function eventually(check, what = String(check)) {
 /** A socket on /live that keeps what it hears. */
 export async function openSocket(url: string, token?: string) {
   const webSocket = new WebSocket(`${url.replace('http', 'ws')}/live`);
-  const heard = [];
+  const heard: ReturnType<typeof JSON.parse>[] = [];
   webSocket.on('message', (frame) => heard.push(JSON.parse(String(frame))));
   await once(webSocket, 'open');
   webSocket.on('error', () => undefined);

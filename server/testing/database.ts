@@ -9,7 +9,7 @@ import { MIGRATIONS } from '../db/migration-files';
 import { packagePath } from '../paths';
 
 /** When set, the tests run on this PostgreSQL server instead of the embedded database. */
-export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+export const POSTGRES_URL = process.env.TEST_DATABASE_URL ?? null;
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'football-news-'));
 
@@ -30,14 +30,14 @@ async function embeddedTemplate() {
   return template;
 }
 
-async function administer(serverUrl, statement) {
+async function administer(serverUrl: string, statement: string) {
   const client = new pg.Client(serverUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
 /** An empty database, as the settings that name it. */
-export async function createTestDatabase(postgresUrl = POSTGRES_URL) {
+export async function createTestDatabase(postgresUrl: string | null = POSTGRES_URL) {
   const DATA_DIR = scratchFolder();
   const removeFolder = () => rmSync(DATA_DIR, { recursive: true, force: true });
   if (!postgresUrl) {

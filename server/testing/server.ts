@@ -60,9 +60,9 @@ export async function startTestServer({
           ...{ nickname, nicknameKey: nickname.toLowerCase(), teamId },
         })
         .returning();
-      const token = await openSession(context, user.id);
+      const token = await openSession(context, user!.id);
       return {
-        userId: user.id,
+        userId: user!.id,
         nickname,
         token,
         ...httpClient(url, { authorization: `Bearer ${token}` }),
