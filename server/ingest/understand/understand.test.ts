@@ -59,6 +59,9 @@ each('clubIds', [
   ['Tottenham loanee scores for Westerlo', ['tottenham', 'westerlo']],
   ['Real Madrid want Bukayo Saka', ['real-madrid']],
   ['Cole Palmer out for six weeks', []],
+  [on('2025-01-20', 'Maresca on Cole Palmer: “He is out for weeks”'), ['chelsea']],
+  [on('2026-08-20', 'Maresca: “We must defend much better”'), ['man-city']],
+  [on('2026-03-20', 'Maresca: “I am enjoying the rest”'), []],
   [
     { title: 'Leeds bid for Ivo Brandtner', text: 'The Chelsea winger is keen.' },
     ['leeds', 'chelsea'],

@@ -2,6 +2,7 @@ import type { Category } from '@/contract/kinds';
 import type { Club } from '@/server/ingest/glossary/entries';
 import {
   LEGEND_AFTER,
+  OPENS_WITH_SPEAKER,
   OPPONENT_AFTER,
   OPPONENT_BEFORE,
   PAST_CLUB_AFTER,
@@ -51,6 +52,11 @@ function furtherSources(
   return about(gist.reading.post.title ? gist.lead : gist.all, people);
 }
 
+/** A manager's words are his club's news, though he seldom needs to name it. */
+function speakersClub({ top, managersClub }: Gist): Club | null {
+  return says(top, OPENS_WITH_SPEAKER) ? managersClub : null;
+}
+
 /** The clubs that a post is about, in the order that it names them. A player's club is never inferred. */
 export function clubsOf(gist: Gist, angle: Angle): Club[] {
   const { postingClub, taggedClubs } = gist.reading;
@@ -64,7 +70,8 @@ export function clubsOf(gist: Gist, angle: Angle): Club[] {
       .filter(isCurrent);
 
   const isTeamNews = angle.category === 'team';
-  const clubs = [...(postingClub ? [postingClub] : []), ...subjectsIn(gist.top, isTeamNews)];
+  const ownClub = postingClub ?? speakersClub(gist);
+  const clubs = [...(ownClub ? [ownClub] : []), ...subjectsIn(gist.top, isTeamNews)];
   for (const sentence of furtherSources(gist, angle, clubs)) {
     clubs.push(...subjectsIn([sentence], isTeamNews && says(gist.top, MATCH)));
     if (new Set(clubs).size >= 2 && clubs.some(inLeague)) break;
@@ -76,7 +83,8 @@ export function clubsOf(gist: Gist, angle: Angle): Club[] {
       ...taggedClubs.filter(isCurrent),
       ...subjectsIn(gist.lead, isTeamNews),
     ];
-    const fallback = later.find(inLeague) ?? later[0];
+    const unnamed = clubs.length === 0 && formerClubs.size === 0 ? gist.managersClub : null;
+    const fallback = later.find(inLeague) ?? later[0] ?? unnamed;
     if (fallback) clubs.push(fallback);
   }
   // A club's legend is its news, as long as he has not gone to another.

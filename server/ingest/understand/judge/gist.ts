@@ -1,13 +1,15 @@
-import type { Glossary } from '@/server/ingest/glossary/entries';
+import type { Club, Glossary } from '@/server/ingest/glossary/entries';
 import type { Reading, Sentence } from '../reading';
 import { outline, type Outline } from '../text/outline';
-import { leagueOn, type League } from './league';
+import { clubManagedBy, leagueOn, type League } from './league';
 
 /** A post's sentences in the shape that the phrase lists match, by how much each says of its point. */
 export interface Gist {
   reading: Reading;
   /** The league on the post's date. */
   league: League;
+  /** The club of a sitting manager who opens the post, as in "Arteta on Saka: …". */
+  managersClub: Club | null;
   /** The headline, or the first sentence of a post that has none. */
   top: Outline[];
   /** The top and the sentence after it. */
@@ -27,8 +29,11 @@ export function gistOf(reading: Reading, glossary: Glossary): Gist {
     slots.length === 0 &&
     text.trim().split(' ').length <= SHORTEST_STATEMENT;
   const topLength = all[0] && isPrelude(all[0]) ? 2 : 1;
+  const opener = all[topLength - 1]?.sentence.mentions.find((mention) => mention.kind === 'person');
+  const managedId = opener?.entry && clubManagedBy(opener.entry, reading.post.postedAt);
   return {
     reading,
+    managersClub: glossary.clubsById.get(managedId ?? '') ?? null,
     league: leagueOn(reading.post.postedAt, glossary),
     top: all.slice(0, topLength),
     lead: all.slice(0, topLength + 1),

@@ -1,4 +1,4 @@
-import type { Glossary } from '@/server/ingest/glossary/entries';
+import type { Glossary, Person } from '@/server/ingest/glossary/entries';
 import { indexBy, perGlossary } from '@/server/ingest/glossary/per-glossary';
 
 /** The last round is played in May, and by June the news belongs to the coming season's clubs. */
@@ -14,6 +14,15 @@ export interface League {
   clubIds: ReadonlySet<string>;
   /** The year in which the season starts. */
   season: number | null;
+}
+
+/** The club that a manager was in charge of on a date. */
+export function clubManagedBy(person: Person, date: Date | null): string | null {
+  const month = date?.toISOString().slice(0, 7);
+  const spell = person.spells.findLast(({ from, to }) =>
+    month ? from <= month && month <= (to ?? month) : to === null,
+  );
+  return spell?.clubId ?? null;
 }
 
 /** The league's clubs on a date. Outside the glossary's seasons, the nearest one stands in. */

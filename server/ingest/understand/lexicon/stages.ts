@@ -10,7 +10,7 @@ export const COMPLETED = phrases(`
   (announce|announces|announced|confirm|confirms|confirmed|unveil|unveils|unveiled) .. (signing|arrival|capture)
   (confirmed|unveiled|announced|signs in) as .. (ROLE|signing); signing (confirmed|announced); has made .. move to
   announces? .. deal; CLUB (re )?(sign|signs|land) (?!off|up|all|documents).. (PERSON|ROLE)
-  (PERSON|ROLE) (re )?(joins|rejoins) (on|from|(?!up|.. (\\w*list|race|training|radar|squad|camp|tour|board|staff|protest)).. CLUB)
+  (PERSON|ROLE) (re )?(joins|rejoins) (on|from|(?!up|.. ((short|hit|wish)?list|race|training|radar|squad|camp|tour|board|staff|protest)).. CLUB)
   (PERSON|ROLE) signs (on loan|(for|from) ([a-z]+ side )?CLUB); PERSON leaves CLUB (for|to join|to sign for); beat CLUB to (the )?signing
 `);
 /** A headline with one of these is about a move that is still open, whatever its lead recalls. */
@@ -59,7 +59,7 @@ export const OFFER = phrases(`
 export const NOT_YET = preceding(`
   (no|not|never|nor|without|yet to|\\w+n't|deny|denies|denied|if|unless|once|until|before|whether|when|why|how) ([^ ,:]+ ){0,4}[^ ,:]+
   no; not; never; without; \\w+n't; if; once; before; when
-  (could|may|might|would|should|can|will|must|to) (now |soon |also |be |have |finally |then )*(be|have|now|soon)
+  (could|may|might|would|should|can|will|must|to) (now |soon |also |be |have |finally |then ){0,2}(be|have|now|soon)
   could; may; might; would; should; can; will; must; to
   (close to|closing in on|close in on|near|nearing|verge of|brink of|consider*|prepar*|plan*|weigh*|ready|await*|waiting for|hope*|want*|seek*|expect*|push* for|work* on|can get|almost|nearly|all but)( [^ ,:]+){0,2}
 `);

@@ -39,6 +39,9 @@ export const SIDE_PERSON_AFTER = following(`
 export const SPEAKER_AFTER = following(`
   (on|about) .. PERSON; : " .. PERSON; .. (concerned|delighted|impressed|pleased) .. PERSON;   (lauds|says|said|tells|told|hails|praises|backs|defends|confirms|reveals|admits|insists|explains|urges|warns|criticises|slams|believes|claims|wants)
 `);
+export const OPENS_WITH_SPEAKER = following(
+  'PERSON (: "|on|when asked|says|confirms|backs|insists|admits)',
+);
 export const SPEAKER_BEFORE = preceding('says; said; claims; insists; admits; -; according to');
 
 export const STAFF_BEFORE = preceding(`
