@@ -2,15 +2,17 @@ import type { Sentence } from '@/server/ingest/understand/reading';
 
 const FEWEST_WORDS = 5;
 const CLAUSE_START =
-  /,? (?:after|amid|following|despite|ahead of|while|as) |, (?:with|having|who|which|[a-z]+ing) | [-–—] /g;
+  /,? (?:after|amid|following|despite|ahead of|while|as(?= (?:they|he) )) |, (?:as|with|having|who|which|[a-z]+ing) | [-–—] /g;
 /** A tail that qualifies, reverses or attributes the head is part of its meaning. */
 const NEEDED_TAIL =
-  /\b(?:but|if|unless|although|though|only|pending|subject to|provided|according|sa(?:ys?|id)|claims?|reports?|reported|den(?:y|ies|ied)|insists?|believes?|demands?|sources?|fake|false)\b/i;
+  /\b(?:but|if|unless|although|though|only|pending|subject to|provided|according|sa(?:ys?|id)|claims?|reports?|reported|den(?:y|ies|ied)|insists?|believes?|demands?|sources?|fake|false|loan|option|obligation|add-ons)\b/i;
 const DEPENDENT_HEAD = /^(?:if|when|after|although|while|despite|as|with|following)\b/i;
-/** Verbs whose "as" brings their complement, not a new clause. */
-const TAKES_AS =
-  /\b(?:sees?|seen|view|regard|name|appoint|identif|describ|eye|join|return|confirm|announc|unveil|replac|emerg|step|sack|resign|quit|such|well|much|soon|early|far)/i;
-const QUOTE_OF_SEVERAL_SENTENCES = /^[^"“]*(["“])[^"“”]{20,}?[.!?](?= \p{Lu}[^"“”]*["”]\.?$)/u;
+const UNFINISHED_HEAD =
+  /\b(?:until|till|only|just|even|shortly|soon|straight|days?|weeks?|hours?|and|but|or|that|is|are|was|were|comes?|came|named|looks?)$/i;
+/** As in "The sight of X after scoring is familiar". */
+const VERB_STILL_TO_COME = /^[a-z]+ing .*\b(?:is|was|has|will)\b/;
+const DASH = / [-–—] /;
+const QUOTE_OF_SEVERAL_SENTENCES = /^[^"“]*(["“])[^"“”]{20,}?[.!](?= \p{Lu}[^"“”]*["”]\.?$)/u;
 
 const wordCount = (text: string): number => text.trim().split(' ').length;
 const endsInsideQuotation = (head: string): boolean =>
@@ -19,10 +21,11 @@ const endsInsideQuotation = (head: string): boolean =>
 function canCut(head: string, joint: string, tail: string): boolean {
   if (wordCount(head) < FEWEST_WORDS || DEPENDENT_HEAD.test(head)) return false;
   if (endsInsideQuotation(head) || NEEDED_TAIL.test(tail)) return false;
-  if (/ as $/.test(joint)) return wordCount(tail) >= FEWEST_WORDS && !TAKES_AS.test(head);
+  if (tail.includes('?') || VERB_STILL_TO_COME.test(tail)) return false;
+  if (UNFINISHED_HEAD.test(head) || DASH.test(head)) return false;
   // "X, who joined in May, has left" has its verb after the aside.
   if (joint.startsWith(',')) return !tail.includes(', ');
-  return !/[-–—]/.test(joint) || (wordCount(tail) >= FEWEST_WORDS && !/ [-–—] /.test(tail));
+  return !DASH.test(joint) || (wordCount(tail) >= FEWEST_WORDS && !DASH.test(tail));
 }
 
 function upTo(sentence: Sentence, end: number, closing: string): Sentence {
@@ -37,7 +40,11 @@ function upTo(sentence: Sentence, end: number, closing: string): Sentence {
 export function leadClause(sentence: Sentence): Sentence | null {
   const { text, mentions, role } = sentence;
   const quote = QUOTE_OF_SEVERAL_SENTENCES.exec(text);
-  if (quote && !/^ (?:But|However)\b/.test(text.slice(quote[0].length))) {
+  if (
+    quote &&
+    !quote[0].includes('?') &&
+    !/^ (?:But|However)\b/.test(text.slice(quote[0].length))
+  ) {
     return upTo(sentence, quote[0].length, quote[1] === '“' ? '”' : '"');
   }
   for (const { 0: joint, index } of text.matchAll(CLAUSE_START)) {

@@ -1,7 +1,10 @@
 import { LRUCache } from 'lru-cache';
+import { MAX_WRITE_ATTEMPTS } from '@/contract/limits';
 import { messageOf } from '@/server/operator-error';
 import type { SentenceMemory, Translation } from '../translator';
 import { faultOf } from './checks';
+import { formFault } from './checks/form';
+import { createTrackRecord, readAlike } from './checks/track-record';
 import type { Completion, Engine, Reply } from './engines/engine';
 import { inHouseStyle } from './house-style';
 import { completionFor } from './prompt';
@@ -20,6 +23,11 @@ export interface SentenceTranslator {
 
 const PROBE: Completion = { prompt: 'Translate into Korean: Hello', seed: 1, maxTokens: 4 };
 
+const refusal = (fault: string): Failure => ({
+  outcome: 'refused',
+  reason: `Check failed: ${fault}`,
+});
+
 export function createSentenceTranslator(
   engine: Engine,
   memory: SentenceMemory,
@@ -28,6 +36,7 @@ export function createSentenceTranslator(
   const underWay = new Set<AbortController>();
   /** Sentences on which the engine has failed, through its own fault or theirs. */
   const suspects = new LRUCache<string, true>({ max: 1000 });
+  const record = createTrackRecord();
   let closed = false;
 
   async function complete(completion: Completion): Promise<Reply> {
@@ -63,6 +72,18 @@ export function createSentenceTranslator(
     }
   }
 
+  async function askAndCheck(source: Source, attempt: number): Promise<string | Failure> {
+    const reply = await ask(source, attempt);
+    if ('outcome' in reply) return reply;
+    // No faithful reply is this long, and the rules below need never read one that is.
+    const ranOn = reply.cutOff || reply.text.length > source.text.length * 4 + 100;
+    const korean = ranOn ? '' : inHouseStyle(reply.text, source);
+    const malformed = ranOn ? 'the reply did not end' : formFault(source, korean);
+    record.add({ wellFormed: !malformed });
+    const fault = malformed ?? faultOf(source, korean);
+    return fault ? refusal(fault) : korean;
+  }
+
   return {
     async translate(source, { attempt, mayDownload }) {
       const remembered = await memory.recall(source.text);
@@ -70,14 +91,13 @@ export function createSentenceTranslator(
 
       const obstacle = closed ? 'The translator is closed' : await engine.obstacle({ mayDownload });
       if (obstacle) return { outcome: 'unavailable', reason: obstacle };
-      const reply = await ask(source, attempt);
-      if ('outcome' in reply) return reply;
-
-      // No faithful reply is this long, and the rules below need never read one that is.
-      const ranOn = reply.cutOff || reply.text.length > source.text.length * 4 + 100;
-      const korean = ranOn ? '' : inHouseStyle(reply.text, source);
-      const fault = ranOn ? 'the reply did not end' : faultOf(source, korean);
-      if (fault) return { outcome: 'refused', reason: `Check failed: ${fault}` };
+      const korean = await askAndCheck(source, attempt);
+      if (typeof korean !== 'string') return korean;
+      if (record.isErratic()) {
+        const again = await askAndCheck(source, attempt + MAX_WRITE_ATTEMPTS);
+        if (typeof again !== 'string') return again;
+        if (!readAlike(korean, again, source.glossary)) return refusal('two translations disagree');
+      }
       await memory.remember(source.text, korean);
       return korean;
     },

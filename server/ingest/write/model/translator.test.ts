@@ -97,6 +97,23 @@ test('a fault in the summary refuses the post, and one in the detail ends it ear
   assert.equal(copy.detailKo, copy.summaryKo);
 });
 
+test('after malformed replies, Korean that passes must be written twice alike', async (t) => {
+  const text = 'Chelsea trained well this week.';
+  const replies = [
+    'Chelsea 훈련 잘했다.',
+    'Chelsea 훈련 잘했다.',
+    'Chelsea 훈련 잘했다.',
+    '첼시는 구름을 비롯해 찾아온다.',
+    '첼시는 이름에 방석이 있다.',
+  ];
+  replies.push('첼시는 이번 주 훈련을 잘했다.', '첼시는 이번 주에 훈련을 잘 마쳤다.');
+  const { translator } = await setUp(t, () => replies.shift() ?? '');
+  const tryOnce = async () => outcomeOf(await translator.translate(jobFor({ text })));
+  for (let round = 0; round < 3; round += 1) assert.match(await tryOnce(), /English/);
+  assert.match(await tryOnce(), /two translations disagree/);
+  assert.equal(await tryOnce(), 'written');
+});
+
 test('a lead that is too long is shortened in English and translated again', async (t) => {
   const clause = 'Tottenham will rebuild the north stand';
   const whole = `${clause} after a long review of ticket prices, transport links, safety rules, local jobs, noise levels and the wishes of residents and businesses around the ground.`;

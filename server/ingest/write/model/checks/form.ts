@@ -7,8 +7,8 @@ const REPEATED = /(\D{2,20}?)\1{2}|([가-힣])\2{3}|(\S+ \S+ \S+ ).*\3/u;
 const ABOUT_THE_TASK = /번역|한국어/;
 const POLITE_ENDING = /(?:[어아에예세해네]요|니까|십시오)[.!?]?$/;
 const SENTENCE_ENDING = /(?:[다까가라자][.!?]?|["”’')]\.?)$/;
-/** Korean takes a little under half the characters of its English. */
-const LENGTH_RATIO = { least: 0.2, most: 1.1 };
+/** Korean takes about half the characters of its English, and a condensed headline fewer. */
+const LENGTH_RATIO = { headline: 0.2, body: 0.28, most: 1.1 };
 const SLACK = 10;
 
 /** The 2,350 syllables of KS X 1001, which are rows B0 to C8 of EUC-KR. News needs no others. */
@@ -62,7 +62,7 @@ export function formFault(source: Source, korean: string): string | null {
   if (korean.length > source.text.length * LENGTH_RATIO.most + SLACK) {
     return 'the reply is too long for its original';
   }
-  if (korean.length < source.text.length * LENGTH_RATIO.least) {
+  if (korean.length < source.text.length * LENGTH_RATIO[source.role]) {
     return 'the reply is too short for its original';
   }
   if (korean.includes('\n')) return 'the reply has several lines';

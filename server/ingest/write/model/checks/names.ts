@@ -5,6 +5,7 @@ import {
   type KoreanName,
   type Spelling,
 } from '@/server/ingest/write/korean/names';
+import type { Mention } from '@/server/ingest/understand/reading';
 import { entryOf, type Source } from '../source';
 
 /** A shorter surname, such as 포로 or 번, is often a plain word. */
@@ -38,28 +39,29 @@ function personAppears(entry: Named, korean: string): boolean {
   );
 }
 
-function lostName(source: Source, korean: string, names: KoreanName[]): string | null {
-  const subjects = source.mentions.filter(({ kind }) => kind === 'club' || kind === 'person');
-  const appears = subjects.map((mention) => {
+function lostName(
+  { text, role, mentions }: Source,
+  korean: string,
+  names: KoreanName[],
+): string | null {
+  const written = ({ start, end }: Mention): string => text.slice(start, end);
+  const appears = (mention: Mention): boolean => {
     const entry = entryOf(mention);
-    if (!entry || korean.includes(source.text.slice(mention.start, mention.end))) return true;
+    if (!entry || korean.includes(written(mention))) return true;
     if (mention.kind === 'person') return personAppears(entry, korean);
     return names.some((name) => isOf(name, entry));
-  });
-  const lost = subjects.find((mention, index) => {
-    if (appears[index]) return false;
-    // In "Arsenal winger Saka", the club only describes the subject.
-    const next = subjects[index + 1];
-    const describesNext =
-      next?.kind === 'person' &&
-      appears[index + 1] &&
-      DESCRIBES.test(source.text.slice(mention.end, next.start));
-    // A headline may be condensed; a sentence keeps all its clubs.
-    const isLabel = describesNext || FILES_UNDER.test(source.text.slice(mention.end));
-    if (source.role === 'headline') return index === 0 && !isLabel;
-    return index === 0 || mention.kind === 'club';
-  });
-  return lost ? source.text.slice(lost.start, lost.end) : null;
+  };
+  const subjects = mentions.filter(({ kind }) => kind === 'club' || kind === 'person');
+  const [first, next] = subjects;
+  if (!first) return null;
+  // In "Arsenal winger Saka", the club only describes the subject.
+  const describesNext =
+    next?.kind === 'person' && DESCRIBES.test(text.slice(first.end, next.start));
+  const subject = describesNext || FILES_UNDER.test(text.slice(first.end)) ? next : first;
+  // A headline may be condensed to its subject; a sentence keeps everyone.
+  const needed = role === 'body' ? subjects : [subject ?? first];
+  const lost = needed.find((mention) => !appears(mention));
+  return lost ? written(lost) : null;
 }
 
 /** A pronoun or a second clause may bring its name back; beyond that, a name said again replaced another. */
