@@ -2,8 +2,8 @@ import type { Socket } from 'node:net';
 import * as ws from 'ws';
 import { type ServerMessage, SOCKET_LIMITS } from '@/contract/live';
 
-/** The least time between two writes to a topic's sockets. A quiet topic is written at once. */
-const BATCH_MS = 80;
+/** The pause after writing to a topic's sockets, left for other work. A quiet topic has no wait. */
+const BATCH_MS = 50;
 
 const { Sender } = ws as unknown as {
   Sender: { frame(data: Buffer, options: object): Buffer[] };
@@ -83,7 +83,7 @@ function condense(messages: ServerMessage[]): ServerMessage[] {
 }
 
 function flush(topic: Topic): void {
-  topic.flushedAt = performance.now();
   const frames = Buffer.concat(condense(topic.waiting.splice(0)).flatMap(frameOf));
   for (const listener of topic.listeners) write(listener, frames);
+  topic.flushedAt = performance.now();
 }
