@@ -69,6 +69,7 @@ export type DealStep =
   | 'joinedRace'
   | 'inRace'
   | 'leadingRace'
+  | 'wonRace'
   | 'valued'
   | 'notForSale'
   | 'requested'
@@ -220,7 +221,7 @@ export interface Facts extends DealTerms, Absence, Match {
   /** What the person becomes or stops being: "as Leeds head coach". */
   role?: Figure;
   /** Such as 공식 for a bid, or 구두 for an agreement. */
-  bidKo?: string;
+  qualifierKo?: string;
   agreementKo?: string;
   dayKo?: string;
   /** The verb ends in -ing, so a one-off act has not happened yet. */

@@ -60,6 +60,7 @@ function fill(main: Claim, other: Facts, groups: Field[][]): Claim {
 
 /** Steps at which a sum is the price of the deal, and not a bid or a valuation. */
 const PRICED_STEPS = new Set<Facts['step']>([
+  'wonRace',
   'agreed',
   'papersSigned',
   'done',
@@ -79,9 +80,10 @@ function mergeDeal(main: Claim, other: Facts): Claim {
   if (!bothPriced && !sameStep) return basis ? fill(main, { basis }, [['basis']]) : main;
   const merged = fill(main, other, DEAL_GROUPS);
   // A headline rounds the fee and adds the add-ons in, so the body's breakdown replaces it.
-  const fuller = other.fee && (other.hasAddOns ?? other.ceiling) && !main.addOns;
+  const capped = other.fee?.bound === 'upTo' && main.fee?.bound === 'exact';
+  const fuller = other.fee && (other.hasAddOns ?? other.ceiling ?? capped) && !main.addOns;
   const priced = !holds(main, PRICE) || fuller ? take(merged, other, PRICE) : merged;
-  return sameStep ? fill(priced, other, singly('bidKo', 'agreementKo')) : priced;
+  return sameStep ? fill(priced, other, singly('qualifierKo', 'agreementKo')) : priced;
 }
 
 function mergeInjury(main: Claim, other: Facts): Claim {

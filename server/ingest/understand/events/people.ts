@@ -19,14 +19,18 @@ export function canBe(role: Figure, person: Figure): boolean {
 export function describe(person: Figure, sentences: ParsedSentence[], roles: Figure[]): Figure {
   const named = sentences.flatMap(({ tokens }) => peopleIn(tokens));
   const figures = [person, ...roles, ...named.filter(({ name }) => name === person.name)];
-  const whole: Figure = Object.assign({}, ...figures.toReversed());
+  const whole = Object.fromEntries(
+    figures
+      .toReversed()
+      .flatMap((figure) => Object.entries(figure).filter(([, value]) => value !== undefined)),
+  ) as unknown as Figure;
   const club = figures.some((figure) => differ(figure.club, whole.club)) ? undefined : whole.club;
-  return { ...whole, club, jobKo: whole.positionKo ? undefined : whole.jobKo };
+  return { ...whole, name: person.name, club, jobKo: whole.positionKo ? undefined : whole.jobKo };
 }
 
 /** Whom the clause is about, where it names or describes somebody. */
 export function personOf(facts: Facts, topic: Figure | undefined): Figure | undefined {
   const { person } = facts;
   if (!person || person.name !== null) return person;
-  return topic && canBe(person, topic) ? { ...person, ...topic } : undefined;
+  return topic && canBe(person, topic) ? { ...topic, ...person, name: topic.name } : undefined;
 }

@@ -16,7 +16,6 @@ import { growStory, isAbout, placeClauses } from './story';
 /** News is at the top of a post. Nothing further down is read. */
 const MOST_SENTENCES = 10;
 const LONGEST_TEASER = 12;
-const NO_PLACES = { countries: [], clubs: [] } as unknown as Glossary;
 
 interface Post {
   sentences: ParsedSentence[];
@@ -81,6 +80,7 @@ function mainClaim(post: Post, source: ParsedSentence): Claim | null {
   const person = personOf(facts, topicOf(post, source, facts));
   if (facts.person && !person) return null;
   const announcer = facts.announcer ?? post.postingClub;
+  const employer = !facts.role?.club && !facts.club && onlyClub(post) ? topicClub : undefined;
   const clubLeads = facts.lead !== undefined && facts.lead !== 'person';
   const claim: Claim = {
     ...marks,
@@ -89,9 +89,10 @@ function mainClaim(post: Post, source: ParsedSentence): Claim | null {
     kind: facts.kind,
     person,
     announcer,
-    to:
-      facts.to ??
-      (facts.kind === 'appointment' && !facts.role?.club && onlyClub(post) ? topicClub : undefined),
+    to: facts.to ?? (facts.kind === 'appointment' ? employer : undefined),
+    from:
+      facts.from ??
+      (facts.kind === 'resignation' || facts.kind === 'sacking' ? employer : undefined),
     club: facts.club ?? (clubLeads ? (announcer ?? topicClub) : undefined),
   };
   if (isHearsay(claim, source.label.topic && topic)) return null;
@@ -130,6 +131,7 @@ function headlineAllows(headline: ParsedSentence | undefined, claim: Claim): boo
   if (tokens.some(({ key }) => FEATURE_WORDS.has(key))) return false;
   if (isRecalled(claim)) return false;
   const people = peopleIn(tokens);
+  const subject = people.find(({ jobKo }) => !jobKo === !claim.person?.jobKo) ?? people[0];
   const namesClub = tokens.some(
     (token) =>
       token.type === 'CLUB' &&
@@ -138,9 +140,7 @@ function headlineAllows(headline: ParsedSentence | undefined, claim: Claim): boo
       ),
   );
   if (!claim.person) return namesClub && !tokens.some(({ key }) => SPEECH_WORDS.has(key));
-  return (
-    people.some(({ name }) => name === claim.person?.name) || (people.length === 0 && namesClub)
-  );
+  return subject?.name === claim.person.name || (people.length === 0 && namesClub);
 }
 const isPaperTalk = ({ key }: { key: string }): boolean => key === 'talk' || key === 'papers';
 
@@ -168,7 +168,7 @@ function eventAfterTeaser(post: Post): NewsEvent | null {
 }
 
 /** The post's main point, or null where that is not an event or is not certain. */
-export function readEvent(reading: Reading, glossary: Glossary = NO_PLACES): NewsEvent | null {
+export function readEvent(reading: Reading, glossary: Glossary): NewsEvent | null {
   const post = parsePost(reading, glossary);
   return eventFrom(post, post.headline) ?? eventFrom(post, post.lead) ?? eventAfterTeaser(post);
 }

@@ -11,6 +11,8 @@ const anyOf = (list: string): ((token: Token) => boolean) => {
   return ({ key }) => words.has(key);
 };
 const isLoanWord = anyOf('loan|loaned|borrow');
+const isAddOnWord = anyOf('ons|bonuses|variables');
+const isInclusion = anyOf('including|included|includes|inclusive');
 const isPastWord = anyOf('spent|spell|spells|last|previously|had|was|loans');
 const isInjuryWord = anyOf('injury|injured|injuries|surgery|operation');
 const isBanWord = anyOf('ban|banned|suspension|suspended');
@@ -31,6 +33,19 @@ function withBound(sum: Sum | undefined, tokens: Token[]): Sum | undefined {
       token.value.amount.currency === sum.amount.currency,
   );
   return (bounded?.value as Sum | undefined) ?? sum;
+}
+
+/** Whether a sentence that no rule read splits the fee into a fixed sum and add-ons. */
+function includesAddOns(fee: Sum, main: Claim, sentences: ParsedSentence[]): boolean {
+  if (fee.bound !== 'exact' || main.hasAddOns) return false;
+  return sentences.some(({ tokens }) => {
+    const values = tokens.flatMap((token) =>
+      token.type === 'MONEY' ? token.value.amount.value : [],
+    );
+    const parts = values.some((value, at) => value + (values[at + 1] ?? NaN) === fee.amount.value);
+    const included = values.includes(fee.amount.value) && tokens.some(isInclusion);
+    return tokens.some(isAddOnWord) && (parts || included);
+  });
 }
 
 /** Whether the post speaks of a loan that may be this move. */
@@ -77,8 +92,17 @@ function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
     case 'exit': {
       const basis = main.basis ?? ((main.buyClause ?? main.loanFee) && 'loan');
       if (!basis && !isEarly(main) && mentionsLoan(main, sentences)) return null;
-      return { ...main, basis, fee: withBound(main.fee, tokens) };
+      // Beside a buy clause with no price of its own, a sum may be that price.
+      const fee = main.buyClause && !main.buyFee ? undefined : withBound(main.fee, tokens);
+      return {
+        ...main,
+        basis,
+        fee: fee && includesAddOns(fee, main, sentences) ? { ...fee, bound: 'upTo' } : fee,
+      };
     }
+    case 'stay':
+    case 'contract':
+      return mentionsLoan(main, sentences) ? null : main;
     case 'appointment':
       return tokens.some(isStandIn) && main.jobKo !== '임시 감독' ? null : main;
     case 'injury': {

@@ -1,5 +1,7 @@
 import type { Claim, Facts, Figure, Kind, Side } from './event';
 
+import { MANAGER } from './phrases/vocabulary';
+
 export const sameSide = (a?: Side, b?: Side): boolean => a !== undefined && a.name === b?.name;
 export const differ = (a?: Side, b?: Side): boolean => !!a && !!b && a.name !== b.name;
 
@@ -21,7 +23,14 @@ function settleParty(claim: Claim, person: Figure): Claim | null {
   const others = clubs.filter((club) => !sameSide(club, owner));
   if (!owner) {
     const [club, partner] = clubs;
-    if (clubs.length > 2) return null;
+    // A lone club's "deal for X" is a purchase, unless he may be its own player.
+    const maybeOwn = person.listedClubId
+      ? person.listedClubId === club?.entry?.id
+      : claim.step === 'agreed';
+    if (claim.kind === 'move' && clubs.length === 1 && !maybeOwn)
+      return { ...claim, lead: 'buyer', to: club };
+    if (clubs.length > 2)
+      return claim.partner ? { ...claim, lead: 'buyer', to: club, from: claim.partner } : null;
     return { ...claim, kind: partner ? 'move' : claim.kind, club, partner, otherClubs: undefined };
   }
   if (others.length === 0) return claim.kind === 'move' ? { ...claim, from: owner } : claim;
@@ -51,6 +60,9 @@ function settleMove(claim: Claim, person: Figure): Claim | null {
     const to = claim.club ?? claim.role?.club;
     const from = claim.from ?? partner ?? person.club;
     if (!to || differ(to, claim.to) || differ(from, partner)) return null;
+    // A club that "monitors" its own player is watching an injury.
+    const own = sameSide(from, to) || (!from && person.listedClubId === to.entry?.id);
+    if (own && claim.step === 'monitoring') return null;
     if (claim.otherClubs?.some((club) => sameSide(club, from))) {
       return settleParty({ ...claim, from }, person);
     }
@@ -80,9 +92,14 @@ export function settle(unsettled: Claim): Claim | null {
   if (kind === 'result') return settleResult(claim);
   if (!person) return claim;
 
-  const jobKo = role?.jobKo;
+  const jobKo = person.positionKo && kind === 'move' ? undefined : role?.jobKo;
   if (DEPARTURES.has(kind)) {
+    // A club recalls its player from another club, which is not the one that he belongs to.
+    if (kind === 'recall' && claim.lead === 'seller') {
+      return { ...claim, from: claim.club, partner: claim.partner ?? claim.from };
+    }
     const from = claim.from ?? claim.club ?? role?.club ?? person.club;
+    if (claim.lead === 'seller' && differ(from, claim.club)) return null;
     const clubActs = kind === 'sacking' || kind === 'release' || kind === 'recall';
     const lead = clubActs && from ? 'seller' : claim.lead;
     return { ...claim, from, lead, jobKo: jobKo ?? person.jobKo };
@@ -93,7 +110,10 @@ export function settle(unsettled: Claim): Claim | null {
     if (!hired && person.neverPlays) return null;
     const settled = settleMove(claim, person);
     if (!settled || !hired) return settled;
-    return settled.to ? { ...settled, kind: 'appointment', jobKo } : null;
+    const post = jobKo ?? (person.jobKo === MANAGER ? MANAGER : undefined);
+    return settled.to && (post ?? claim.predecessor)
+      ? { ...settled, kind: 'appointment', jobKo: post }
+      : null;
   }
   if (kind === 'unclearDeal') {
     if (claim.lead === 'party') return settleParty(claim, person);

@@ -48,10 +48,21 @@ export function isAbout({ clause: { facts }, before }: Placed, main: Claim): boo
 
 /** A clause with no parties of its own belongs to the deal while no other club has been named. */
 function continues({ clause: { facts }, before }: Placed, main: Claim): boolean {
-  const lastClub = before.findLast((token) => token.type === 'CLUB');
-  const named = [lastClub?.value, facts.club, facts.partner, facts.to];
-  const known = (side: Facts['club']): boolean => partiesOf(main).some((p) => sameSide(p, side));
-  return named.every((side) => !side || known(side)) && !differ(facts.from, main.from);
+  const known = (side: Facts['club']): boolean =>
+    !side || partiesOf(main).some((party) => sameSide(party, side));
+  const clubs = before.flatMap((token) => (token.type === 'CLUB' ? token.value : []));
+  const strangers = new Set(
+    [...clubs, facts.partner].flatMap((side) => (known(side) ? [] : side?.name)),
+  );
+  // An agreed move has a selling club, so one more club is no change of subject.
+  const sellerAtMost =
+    (main.step === 'agreed' || main.step === 'done') &&
+    !main.mood &&
+    !main.from &&
+    strangers.size === 1;
+  const onTopic =
+    (known(clubs.at(-1)) && known(facts.partner)) || (sellerAtMost && !isNegative(facts));
+  return onTopic && known(facts.club) && known(facts.to) && !differ(facts.from, main.from);
 }
 
 /** What a vaguer kind may turn out to be, later in the post. */
@@ -102,7 +113,9 @@ function addClause(event: NewsEvent, placed: Placed): NewsEvent | null {
   if (!facts.kind) {
     if (!continues(placed, main)) return event;
     const { kind, person, to, from } = main;
-    const merged = { ...event, main: merge({ ...main, from: from ?? facts.from }, facts) };
+    const seller =
+      facts.step === 'agreed' && differ(facts.partner, to) ? facts.partner : facts.from;
+    const merged = { ...event, main: merge({ ...main, from: from ?? seller }, facts) };
     return addStep(merged, { ...facts, kind, person, to, from, lead: undefined });
   }
 
@@ -115,6 +128,14 @@ function addClause(event: NewsEvent, placed: Placed): NewsEvent | null {
   const sameEvent = clear.kind === claim.kind || claim.kind === 'unclearDeal';
   if (!sameEvent) return addStep(event, claim);
 
+  // Winning the race says less than the signing or the agreement that follows it.
+  if (
+    main.step === 'wonRace' &&
+    !claim.mood &&
+    (claim.step === 'done' || claim.step === 'agreed')
+  ) {
+    return addClause({ ...event, main: { ...main, step: claim.step, mood: undefined } }, placed);
+  }
   const sameStep = claim.step === main.step;
   if (sameStep && isNegative(claim) !== isNegative(main)) return null;
   const agreed = sameStep && {

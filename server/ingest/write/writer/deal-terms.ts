@@ -65,6 +65,7 @@ function termSlots(claim: Claim): Slots {
     wage: sumInKorean(claim.weeklyWage),
     condition: claim.conditionKo,
     predecessor: personName(claim.predecessor, 'sentence'),
+    succession: settled ? '후임이다' : '후임 자리다',
     window: claim.kind === 'move' && !settled ? claim.windowKo : undefined,
   };
 }
@@ -90,7 +91,7 @@ const OTHER_TERMS = [
   '바이아웃 금액은 {releaseClause}다',
   '[{percent}% ]{sellOn}이 붙었다',
   '주급은 {wage}다',
-  '{predecessor}의 후임이다',
+  '{predecessor}의 {succession}',
   '{condition} 절차가 남아 있다',
   '거론되는 시기는 {window} 이적시장이다',
 ];

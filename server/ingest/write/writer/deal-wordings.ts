@@ -12,7 +12,10 @@ export const AIMS: Record<DealKind, Partial<Record<NonNullable<Facts['lead']>, A
       '{person:을} [{to}에 ]{loan} | {person:을} [{to}에 ]매각',
     ],
     party: ['{person} [{basis} ]이적', '{person} [{basis} ]이적을 마무리'],
-    person: ['[{to} ][{basis} ]이적', '{free:으로} {to}에 합류 | [{to:으로} ][{basis} ]이적'],
+    person: [
+      '[{to} ][{basis} ]이적',
+      '[{left:을} 떠나 ]{free:으로} {to}에 합류 | [{left}에서 ][{to:으로} ][{basis} ]이적',
+    ],
   },
   unclearDeal: {
     party: ['{person} 계약', '{person} 계약을 마무리'],
@@ -31,18 +34,30 @@ export const AIMS: Record<DealKind, Partial<Record<NonNullable<Facts['lead']>, A
   },
   sacking: { seller: ['{person} 경질', '{person:을} 경질'] },
   resignation: {
-    person: ['[{from} ]{job}직 사임 | 사임', '[{from} ]{job}직에서 사임 | [{from}에서 ]사임'],
+    person: ['{from} {job}직 사임 | {from}에서 사임', '{from} {job}직에서 사임 | {from}에서 사임'],
   },
   retirement: { person: ['현역 은퇴', '현역에서 은퇴'] },
 };
 
 const state = (...fact: Pair): Wording => ({ noun: fact[0], as: { fact } });
 
-const NO_TALKS: Pair = ['{deal} 협상 없어', '[{across:와} ]{deal} 협상을 하고 있지 않다'];
+const NO_TALKS: Pair = [
+  '{deal} [{bid} ]협상 없어',
+  '[{across:와} ]{deal} [{bid} ]협상을 하고 있지 않다',
+];
 const NO_BID: Pair = [
   '{name} 영입 [{bid} ]제안 안 했다',
   '{deal:을} 위한 [{bid} ]제안을 하지 않았다',
 ];
+
+const AGREED: Wording = {
+  noun: '{deal} [{agreement} ]합의',
+  stem: '[{across:와} ]{deal}에 [{agreed} ]합의',
+  as: {
+    not: ['{noun} 없어', '{stem}하지 않았다'],
+    notYet: ['{noun}는 아직', '아직 {stem}하지 않았다'],
+  },
+};
 
 /** `{deal}` is the aim's noun and `{act}` its stem. */
 export const STEPS: Record<DealStep, Wording> = {
@@ -75,11 +90,20 @@ export const STEPS: Record<DealStep, Wording> = {
     as: { fact: ['{deal} 경쟁', '{deal} 경쟁을 벌이고 있다'] },
   },
   leadingRace: state('{deal} 경쟁 선두', '{deal} 경쟁에서 앞서 있다'),
+  wonRace: {
+    noun: '{deal} 경쟁 승리',
+    stem: '{deal} 경쟁에서 승리',
+    as: { set: ['{noun} 눈앞', '{noun}를 눈앞에 뒀다'] },
+  },
   valued: state('{name} 몸값 {fee} 책정', '{person}의 몸값을 {fee:으로} 책정했다'),
   notForSale: state('{name} 판매 불가', '{person:을} 팔지 않겠다는 입장이다'),
   requested: { noun: '{deal} 요청', stem: '{deal:을} 요청' },
   enquiry: { noun: '{deal} 문의', stem: '[{across}에 ]{deal:을} 문의' },
-  contact: { noun: '{deal} 위해 접촉', stem: '{deal:을} 위해 [{across:와} ]접촉' },
+  contact: {
+    noun: '{deal} 위해 접촉',
+    stem: '{deal:을} 위해 [{across:와} ]접촉',
+    as: { not: ['{deal} 접촉 없어', '{stem}하지 않았다'] },
+  },
   talks: {
     noun: '{deal} 협상',
     stem: '[{across:와} ]{deal:을} 두고 협상',
@@ -113,7 +137,7 @@ export const STEPS: Record<DealStep, Wording> = {
   hasClause: state('{clause} 바이아웃 보유', '{clause}의 바이아웃 조항을 갖고 있다'),
   papersSigned: state('{deal} 서류 작업 완료', '[{across:와} ]{deal} 서류 작업을 마쳤다'),
   clauseTriggered: { noun: '{name} 바이아웃 발동', stem: '{person}의 바이아웃 조항을 발동' },
-  agreed: { noun: '{deal} [{agreement} ]합의', stem: '[{across:와} ]{deal}에 [{agreed} ]합의' },
+  agreed: AGREED,
   personalTerms: { noun: '{other:와} 개인 합의', stem: '{other:와} 개인 조건에 합의' },
   medical: {
     noun: '[{to} ]메디컬',
@@ -132,13 +156,13 @@ export const STEPS: Record<DealStep, Wording> = {
   cooled: state('{deal} 관심 식어', '{deal}에 대한 관심을 줄였다'),
   withdrew: { noun: '{deal} 포기', stem: '{deal:을} 포기' },
   stalled: state('{deal} 답보', '{deal}에 진전을 보지 못하고 있다'),
-  inDoubt: state('{deal} 불투명', '추진하던 {deal:이} 불투명해졌다'),
+  inDoubt: state('{deal} 불투명', '의 {deal:이} 불투명해졌다'),
   collapsed: {
     noun: '{deal} 무산',
     as: {
-      fact: ['{deal} 무산', '추진하던 {deal:이} 무산됐다'],
-      could: ['{deal} 무산 가능성', '추진하던 {deal:이} 무산될 가능성이 있다'],
-      close: ['{deal} 무산 위기', '추진하던 {deal:이} 무산될 위기에 놓였다'],
+      fact: ['{deal} 무산', '의 {deal:이} 무산됐다'],
+      could: ['{deal} 무산 가능성', '의 {deal:이} 무산될 가능성이 있다'],
+      close: ['{deal} 무산 위기', '의 {deal:이} 무산될 위기에 놓였다'],
     },
   },
 };
@@ -152,6 +176,17 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
   'move person done': {
     ...STEPS.done,
     as: { set: ['{deal} 임박', '{deal:을} 앞두고 있다'] },
+  },
+  'move person agreed': {
+    ...AGREED,
+    as: { ...AGREED.as, fact: ['{noun}', '의 {deal:이} [{agreement} ]합의에 이르렀다'] },
+  },
+  'move party done': {
+    ...STEPS.done,
+    as: {
+      close: ['{deal} 성사 근접', '{deal} 성사에 근접했다'],
+      fact: ['{deal} 완료', '{stem}했다'],
+    },
   },
   'move buyer shortlisted': state('{person} 영입 후보로 검토', '{person:을} 영입 후보에 올렸다'),
   'move buyer bidRejected': state(
@@ -173,6 +208,11 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
     stem: '{person:와} 협상',
     as: { fact: ['{person:와} 협상', '{person:와} 협상을 진행하고 있다'] },
   },
+  'unclearDeal party talksHeld': { noun: '{person:와} 논의', stem: '{person:와} 논의를 진행' },
+  'unclearDeal party advancedTalks': state(
+    '{person:와} 협상 진전',
+    '{person:와}의 협상에서 상당한 진전을 이뤘다',
+  ),
   'contract party bid': { noun: '{name}에게 재계약 제안', stem: '{person}에게 재계약을 제안' },
   'contract person refused': {
     noun: '[{club} ]재계약 거절',

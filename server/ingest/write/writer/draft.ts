@@ -8,5 +8,7 @@ export interface Draft {
   /** Sentences have no full stop yet. */
   lead: string;
   more: string[];
+  /** Sentences with a subject of their own, which are never joined to another. */
+  asides?: string[];
   highlight: Highlight | null;
 }

@@ -1,6 +1,7 @@
 import type { Claim } from '@/server/ingest/understand/events/event';
 import { feeInKorean } from './deal-terms';
 import type { Pair } from './moods';
+import { clubName } from './names';
 import { fill } from './template';
 
 /** Other steps of the main deal, told with no subject, by `step mood`. */
@@ -16,14 +17,14 @@ const FURTHER_STEPS: Record<string, Pair> = {
   'personalTerms fact': ['개인 합의 완료', '개인 합의를 마쳤다'],
   'personalTerms notYet': ['개인 합의는 아직', '개인 합의는 아직 이뤄지지 않았다'],
   'personalTerms not': ['개인 합의는 아직', '개인 합의는 이뤄지지 않았다'],
-  'agreed fact': ['[{agreement} ]합의 완료', '[{agreement} ]합의가 이뤄졌다'],
+  'agreed fact': ['{agreement} 합의 | 합의 완료', '[{agreement} ]합의가 이뤄졌다'],
   'agreed close': ['합의 근접', '합의에 근접했다'],
   'agreed not': ['합의는 아직', '합의는 아직 이뤄지지 않았다'],
   'agreed notYet': ['합의는 아직', '합의는 아직 이뤄지지 않았다'],
   'talks fact': ['협상 중', '협상이 진행 중이다'],
   'talksHeld fact': ['논의 진행', '관련 논의가 있었다'],
   'advancedTalks fact': ['협상 진전', '협상은 상당히 진전됐다'],
-  'talks not': ['협상은 없어', '진행 중인 협상은 없다'],
+  'talks not': ['[{bid} ]협상은 없어', '진행 중인 [{bid} ]협상은 없다'],
   'contact not': ['접촉은 없어', '접촉은 없었다'],
   'bid fact': ['제안 전달', '[{fee} 규모의 ][{bid} ]제안이 전달됐다'],
   'bid not': ['제안은 없어', '[{bid} ]제안은 아직 없다'],
@@ -34,8 +35,11 @@ const FURTHER_STEPS: Record<string, Pair> = {
   'clauseTriggered fact': ['바이아웃 발동', '바이아웃 조항이 발동됐다'],
   'papersSigned fact': ['서류 작업 완료', '서류 작업을 마쳤다'],
   'collapsed fact': ['무산', '이적은 무산됐다'],
-  'notForSale fact': ['판매 불가', '소속 구단은 판매 불가 입장이다'],
-  'valued fact': ['몸값 {fee}', '몸값은 {fee:으로} 평가된다'],
+  'notForSale fact': ['판매 불가', '{from:은} 판매 불가 입장이다 | 소속 구단은 판매 불가 입장이다'],
+  'valued fact': [
+    '몸값 {fee}',
+    '{from:은} 몸값을 {fee:으로} 책정했다 | 몸값은 {fee:으로} 평가된다',
+  ],
   'surgery fact': ['수술', '수술을 받았다'],
   'surgery set': ['수술 예정', '수술을 받을 예정이다'],
   'surgery expected': ['수술 전망', '수술을 받을 것으로 보인다'],
@@ -46,7 +50,8 @@ const FURTHER_STEPS: Record<string, Pair> = {
 export function furtherStep(claim: Claim): Pair | undefined {
   const slots = {
     day: claim.dayKo,
-    bid: claim.bidKo,
+    from: clubName(claim.from, 'sentence'),
+    bid: claim.qualifierKo,
     agreement: claim.agreementKo,
     fee: feeInKorean(claim, 'sentence'),
   };

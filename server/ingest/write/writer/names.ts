@@ -1,12 +1,19 @@
 import type { Figure, Side, Sum } from '@/server/ingest/understand/events/event';
 import { amountInKorean, withParticle } from '../korean';
+import type { Pair } from './moods';
 import { fill } from './template';
 
 /** A title uses short names. A sentence uses whole ones, and says who a person is. */
 export type Register = 'title' | 'sentence';
 
-/** Fans call a club by its short name, in sentences too. */
-export const clubName = (side?: Side): string | undefined => side?.entry?.shortKo ?? side?.name;
+/** Past this length a club's whole name is a mouthful, and sentences too use the short one. */
+const LONGEST_CLUB_NAME = 8;
+
+export function clubName(side: Side | undefined, register: Register): string | undefined {
+  if (!side?.entry) return side?.name;
+  const { nameKo, shortKo } = side.entry;
+  return register === 'sentence' && nameKo.length <= LONGEST_CLUB_NAME ? nameKo : shortKo;
+}
 
 export function personName(person: Figure | undefined, register: Register): string | undefined {
   return (register === 'title' ? person?.shortKo : person?.nameKo) ?? person?.name ?? undefined;
@@ -25,17 +32,17 @@ export function listOf(names: (string | undefined)[], register: Register): strin
 export function introduce(person: Figure | undefined, club: Side | undefined): string | undefined {
   const slots = {
     name: personName(person, 'sentence'),
-    club: clubName(club),
-    former: person?.club ? undefined : clubName(person?.formerClub),
+    club: clubName(club, 'sentence'),
+    former: person?.club ? undefined : clubName(person?.formerClub, 'sentence'),
     position: person?.positionKo,
     job: person?.jobKo,
-    country: person?.positionKo === '주장' ? undefined : person?.countryKo,
+    country: person?.countryKo,
     age: person?.age?.toString(),
   };
   return fill(
     person?.jobKo
       ? '{name} {club} {job} | {name} 전 {former} {job} | {name} {job}'
-      : '{club}의 {age}세 {position} {name} | {club} {position} {name} | {club}의 {name} | ' +
+      : '{club}의 {age}세 {position} {name} | {club} {position} {name} | {club} 소속 {name} | ' +
           '{former} 출신 [{position} ]{name} | [{country} ][{age}세 ]{position} {name} | {name}',
     slots,
   );
@@ -47,4 +54,13 @@ export function sumInKorean(sum: Sum | undefined): string | undefined {
   if (!sum) return undefined;
   const amount = amountInKorean(sum.amount);
   return sum.bound === 'over' ? `${amount} 이상` : `${BOUND_WORDS[sum.bound]} ${amount}`.trim();
+}
+
+/** Puts the subject before a step's wordings. A sentence that opens with 의 is about the subject's deal. */
+export function withSubject([title, sentence]: Pair, short: string, long: string): Pair {
+  const owned = sentence.startsWith('의 ');
+  return [
+    `${short}, ${title}`,
+    owned ? long + sentence : `${withParticle(long, '이/가')} ${sentence}`,
+  ];
 }

@@ -5,12 +5,19 @@ import {
   type InjuryStep,
   type NewsEvent,
 } from '@/server/ingest/understand/events/event';
-import { withParticle } from '../korean';
 import { untilInKorean } from './deal-terms';
 import type { Draft } from './draft';
 import { furtherStep } from './further-steps';
 import { tell, type Wording } from './moods';
-import { clubName, introduce, listOf, personName, sumInKorean, type Register } from './names';
+import {
+  clubName,
+  introduce,
+  listOf,
+  personName,
+  sumInKorean,
+  withSubject,
+  type Register,
+} from './names';
 import { fill, fillEach, type Slots } from './template';
 
 const COUNT_BOUNDS = { upTo: '최대 ', about: '약 ', atLeast: '최소 ', further: '추가로 ' };
@@ -37,7 +44,10 @@ const INJURY_STEPS: Record<InjuryStep, Wording> = {
   doubtful: {
     noun: '출전 불투명',
     as: {
-      fact: ['[{occasion} ]출전 불투명', '[{harm:으로} ][{occasion} ]출전 여부가 불투명한 상태다'],
+      fact: [
+        '[{occasion} ]출전 불투명',
+        '{harm:으로} [{occasion} ]출전이 불투명한 상태다 | 의 [{occasion} ]출전 여부가 불투명한 상태다',
+      ],
     },
   },
   surgery: {
@@ -97,8 +107,8 @@ const OTHER_KINDS: Partial<Record<Claim['kind'], Wording>> = {
   ),
   leftOut: passive(
     '[{occasion} ]명단 제외',
-    '[{day} ][{occasion} ]경기 명단에서 빠졌다',
-    '[{day} ][{occasion} ]경기 명단에서 빠질',
+    '[{day} ][{occasion} ]출전 명단에서 빠졌다',
+    '[{day} ][{occasion} ]출전 명단에서 빠질',
   ),
   redCard: { noun: '퇴장', as: { fact: ['[{occasion} ]퇴장', '[{occasion}에서 ]퇴장당했다'] } },
   death: { noun: '별세', as: { fact: ['[{age}세로 ]별세', '[{age}세를 일기로 ]세상을 떠났다'] } },
@@ -112,7 +122,7 @@ function slotsOf(claim: Claim): Slots {
     suspected: claim.suspected && named,
     time: spanOf(claim) ?? untilInKorean(claim),
     occasion: fill('{opponent}전 | {competition}[ {round}] | {round}', {
-      opponent: clubName(claim.opponent) ?? claim.abroadKo,
+      opponent: clubName(claim.opponent, 'title') ?? claim.abroadKo,
       competition: claim.competition?.shortKo,
       round: claim.roundKo,
     }),
@@ -127,13 +137,17 @@ function slotsOf(claim: Claim): Slots {
 }
 
 function subjectOf({ person, otherPeople, club }: Claim, register: Register): string | undefined {
-  if (!person) return clubName(club);
+  if (!person) return clubName(club, register);
   if (register === 'sentence' && !otherPeople) return introduce(person, club);
   const names = listOf(
     [person, ...(otherPeople ?? [])].map((one) => personName(one, register)),
     register,
   );
-  const slots = { names, club: otherPeople ? undefined : clubName(club), job: person.jobKo };
+  const slots = {
+    names,
+    club: otherPeople ? undefined : clubName(club, register),
+    job: person.jobKo,
+  };
   return fill(otherPeople ? '{names}' : '[{club} ]{names}[ {job}]', slots);
 }
 
@@ -150,15 +164,16 @@ export function writeAbsence({ main, further }: NewsEvent): Draft | null {
   const [short, long] = [subjectOf(main, 'title'), subjectOf(main, 'sentence')];
   if (!told || !short || !long) return null;
 
+  const [title, lead] = withSubject(told, short, long);
   const steps = further.flatMap((claim) => (claim.kind === main.kind ? [furtherStep(claim)] : []));
   const person = personName(main.person, 'sentence');
   const timeOut = main.seasonOver ? '시즌 아웃' : slots.time;
   const certain = !main.mood || main.mood === 'set' || main.mood === 'expected';
   const drawn = main.step === 'out' && certain && !main.otherPeople;
   return {
-    title: `${short}, ${told[0]}`,
+    title,
     titleTails: steps.flatMap((pair) => pair?.[0] ?? []),
-    lead: `${withParticle(long, '이/가')} ${told[1]}`,
+    lead,
     more: [
       ...steps.flatMap((pair) => pair?.[1] ?? []),
       ...fillEach(main.kind === 'ban' ? ['벌금 {fine}도 부과됐다'] : [], slots),

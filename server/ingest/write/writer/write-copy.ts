@@ -31,7 +31,7 @@ function draftOf(event: NewsEvent): Draft | null {
   }
 }
 
-/** Credits whoever the post credits. "~다는 소식이다" fits after any plain ending. */
+/** Credits whoever the post credits, and keeps its hedge. */
 function credited(sentence: string, { speaker, person, hedged, gossip }: Claim): string {
   const quoted = sentence
     .replace(/(예정|계획|전망|입장)이다$/, '$1이라')
@@ -40,7 +40,12 @@ function credited(sentence: string, { speaker, person, hedged, gossip }: Claim):
   if (speaker)
     return `${withParticle(introduce(speaker, speaker.club) ?? '', '은/는')} ${quoted}고 밝혔다`;
   if (gossip) return `${quoted}는 보도가 나왔다`;
-  return hedged ? `${quoted}고 전해졌다` : sentence;
+  if (!hedged) return sentence;
+  const described = sentence
+    .replace(/했다$/, '한')
+    .replace(/(있|없)다$/, '$1는')
+    .replace(/이다$/, '인');
+  return described === sentence ? `${quoted}는 소식이다` : `${described} 것으로 알려졌다`;
 }
 
 /** Two short sentences as one, where the first ends in a form that takes ~고. */
@@ -64,7 +69,8 @@ export function writeCopy({ event }: Pick<Understanding, 'event'>): KoreanCopy |
   const draft = event && draftOf(event);
   if (!draft) return null;
   const lead = credited(draft.lead, event.main);
-  const stopped = (more: string[]): string[] => [lead, ...more].map((sentence) => `${sentence}.`);
+  const stopped = (more: string[]): string[] =>
+    [lead, ...more, ...(draft.asides ?? [])].map((sentence) => `${sentence}.`);
   const [fuller, plainer] = [joined(draft.more), draft.more].map((more) =>
     trimToSummary(stopped(more)),
   );

@@ -7,7 +7,8 @@ import {
   type DealStep,
   type NewsEvent,
 } from '@/server/ingest/understand/events/event';
-import { amountParts, withParticle } from '../korean';
+import { differ } from '@/server/ingest/understand/events/settle';
+import { amountParts } from '../korean';
 import {
   feeInKorean,
   lengthInKorean,
@@ -26,6 +27,7 @@ import {
   listOf,
   personName,
   sumInKorean,
+  withSubject,
   type Register,
 } from './names';
 import { fill, type Slots } from './template';
@@ -63,33 +65,51 @@ function personWords(claim: Claim, register: Register, club: Claim['club']): str
 
 function slotsOf(claim: Claim, register: Register): Slots {
   const { kind, lead, to, from, club, partner } = claim;
-  const across =
-    NEGOTIATING.has(claim.step) && lead !== 'person' && !sameAsSubject(claim) ? partner : undefined;
-  const comesFrom = (kind === 'move' || kind === 'appointment') && lead !== 'seller' && !across;
+  // Where nobody is known to be buying, both clubs are the subject.
+  const bothSides = kind === 'move' && lead === 'party';
+  const negotiates = NEGOTIATING.has(claim.step) && lead !== 'person' && !bothSides;
+  const across = negotiates && differ(partner, club) ? partner : undefined;
+  const arrived = kind === 'move' && lead === 'person' && claim.step === 'done' && !claim.mood;
+  const comesFrom =
+    (kind === 'move' || kind === 'appointment') && lead !== 'seller' && !across && !arrived;
   const owner = kind === 'appointment' ? claim.person?.club : from;
   const person = personWords(claim, register, comesFrom && lead !== 'party' ? owner : undefined);
   const name = personWords(claim, 'title', undefined);
-  const clubs = [lead === 'seller' ? from : club, ...(claim.otherClubs ?? [])];
+  const clubs = [
+    lead === 'seller' ? from : club,
+    ...(bothSides ? [partner] : (claim.otherClubs ?? [])),
+  ];
+  const isIntroduced = person !== personName(claim.person, register);
   const given: Slots = {
     person,
     name,
-    candidate: register === 'title' ? fill('{name}[ {job}]', { name, job: claim.jobKo }) : person,
-    subject: lead === 'person' ? person : listOf(clubs.map(clubName), register),
-    other: lead === 'person' ? clubName(to) : person,
+    candidate: fill(register === 'title' || !isIntroduced ? '{person}[ {job}]' : '{person}', {
+      person,
+      job: claim.jobKo,
+    }),
+    subject:
+      lead === 'person'
+        ? person
+        : listOf(
+            clubs.map((side) => clubName(side, register)),
+            register,
+          ),
+    other: lead === 'person' ? clubName(to, register) : person,
     to:
-      clubName(to) ??
+      clubName(to, register) ??
       (kind === 'move' ? (claim.abroadKo ?? claim.competition?.shortKo) : undefined),
-    from: clubName(from),
-    club: clubName(club),
-    partner: clubName(partner),
-    across: clubName(across),
+    from: clubName(from, register),
+    club: clubName(club, register),
+    left: arrived ? clubName(from, register) : undefined,
+    partner: clubName(partner, register),
+    across: clubName(across, register),
     job: claim.jobKo,
     basis: claim.basis && BASES[claim.basis],
     loan: claim.basis === 'loan' ? BASES.loan : undefined,
     free: claim.price === 'free' && !claim.mood ? '자유계약' : undefined,
     fee: feeInKorean(claim, register),
     clause: sumInKorean(claim.releaseClause),
-    bid: claim.bidKo,
+    bid: claim.qualifierKo,
     agreement: claim.agreementKo,
     agreed: claim.agreementKo === '원칙적' ? '원칙적으로' : claim.agreementKo,
     day: claim.dayKo,
@@ -97,8 +117,6 @@ function slotsOf(claim: Claim, register: Register): Slots {
   const [noun, stem = noun] = (lead && AIMS[kind as DealKind][lead]) ?? [];
   return { ...given, deal: fill(noun, given), act: fill(stem, given) };
 }
-
-const sameAsSubject = ({ partner, club }: Claim): boolean => partner?.name === club?.name;
 
 /** The claim as a title and a sentence, each with its subject. */
 function tellDeal(claim: Claim): Pair | undefined {
@@ -108,7 +126,7 @@ function tellDeal(claim: Claim): Pair | undefined {
   const told = wording && slots.title.deal && tell(wording, claim.mood, slots);
   const [short, long] = [slots.title.subject, slots.sentence.subject];
   if (!told || !short || !long) return undefined;
-  return [`${short}, ${told[0]}`, `${withParticle(long, '이/가')} ${told[1]}`];
+  return withSubject(told, short, long);
 }
 
 const HALTED = new Set<Claim['step']>([
@@ -180,8 +198,18 @@ function stepsWorthTelling({ main, further }: NewsEvent): Claim[] {
   const done = main.step === 'done' && !main.mood;
   const talking = (claim: Claim): boolean => !!claim.step?.toLowerCase().includes('talks');
   return further.filter(
-    (claim) => !(done && !claim.lead) && !(talking(claim) && talking(main) && !claim.lead),
+    (claim) =>
+      !(claim.kind === 'exit' && (done || main.from)) &&
+      !(done && !claim.lead) &&
+      !(talking(claim) && talking(main) && !claim.lead),
   );
+}
+
+/** The first sentence has introduced the person, so a later one only names them. */
+function plainly(claim: Claim): Claim {
+  const { person, lead, kind, from } = claim;
+  const named = person && { name: person.name, nameKo: person.shortKo, jobKo: person.jobKo };
+  return { ...claim, person: named, from: kind === 'move' && lead !== 'seller' ? undefined : from };
 }
 
 export function writeDeal(event: NewsEvent): Draft | null {
@@ -195,7 +223,7 @@ export function writeDeal(event: NewsEvent): Draft | null {
   });
   const sentencesOf = (against: boolean): string[] =>
     steps.filter((step) => step.against === against).map(({ pair }) => pair[1]);
-  const asides = further.flatMap((claim) => (claim.lead && tellDeal(claim)?.[1]) || []);
+  const asides = further.flatMap((claim) => (claim.lead && tellDeal(plainly(claim))?.[1]) || []);
   const { price, others } = isNegative(main) ? { price: [], others: [] } : termSentences(main);
 
   const showsFee = main.kind === 'move' && main.basis !== 'loan' && !isNegative(main);
@@ -217,7 +245,8 @@ export function writeDeal(event: NewsEvent): Draft | null {
       !STEPS_WITH_SUM.has(main.step) && !isNegative(main) && length,
     ].flatMap((tail) => tail || []),
     lead: told[1],
-    more: [...sentencesOf(true), ...price, ...sentencesOf(false), ...others, ...asides],
+    more: [...sentencesOf(true), ...price, ...sentencesOf(false), ...others],
+    asides,
     highlight: highlightOf(main),
   };
 }

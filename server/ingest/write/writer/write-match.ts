@@ -21,7 +21,7 @@ const OUTCOMES = {
 } as const;
 const CUP_DRAW = [
   '{club}, {stage}에서 {opponent:와} 격돌',
-  '{club:이} 대진 추첨 결과 {where}에서 {opponent:와} 맞붙는다',
+  '대진 추첨 결과 {club:이} {where}에서 {opponent:와} 맞붙는다',
 ] as const;
 
 const GOAL_TAILS = [
@@ -44,8 +44,8 @@ function slotsOf(claim: Claim, register: Register): Slots {
   const stage = [claim.competition?.shortKo, claim.roundKo].filter(Boolean).join(' ');
   const venue = claim.venue && VENUES[claim.venue];
   return {
-    club: clubName(claim.club),
-    opponent: clubName(claim.opponent),
+    club: clubName(claim.club, register),
+    opponent: clubName(claim.opponent, register),
     score: claim.score?.join('-'),
     win: claim.comeback ? '역전승' : '승리',
     stage,
@@ -99,7 +99,15 @@ export function writeMatch({ main }: NewsEvent): Draft | null {
   const wording = claim.outcome ? OUTCOMES[claim.outcome] : CUP_DRAW;
   const [title, lead] = [fill(wording[0], short), fill(wording[1], long)];
   if (!title || !lead) return null;
-  const titleTails = fillEach(GOAL_TAILS, short);
-  const highlight = highlightOf(claim, titleTails[0] ?? short.stage);
-  return { title, titleTails, lead, more: fillEach(GOAL_SENTENCES, long), highlight };
+  const goals = fillEach(GOAL_TAILS, short);
+  const [first, ...others] = fillEach(GOAL_SENTENCES, long);
+  // A post seldom says whose the scorers are, so they are not tied to a side that did not win.
+  const won = claim.outcome === 'won';
+  return {
+    title,
+    titleTails: won ? goals : [],
+    lead,
+    more: first ? [won ? first : `이 경기에서는 ${first}`, ...others] : [],
+    highlight: highlightOf(claim, goals[0] ?? short.stage),
+  };
 }

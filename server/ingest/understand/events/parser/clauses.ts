@@ -31,14 +31,20 @@ const factCount = ({ facts }: Parse): number => Object.keys(facts).length;
 
 /** The longest reading that ends where a clause may end; of equals, the one that says most. */
 function statementAt(parser: Parser, start: number): Clause | undefined {
-  const mayEnd = ({ end }: Parse): boolean =>
+  if (parser.phrase('trap', start).length > 0) return undefined;
+  const mayEnd = ({ end, facts }: Parse): boolean =>
     parser.tokens[end]?.key === END ||
-    parser.phrase('background', end).length > 0 ||
+    parser
+      .phrase('background', end)
+      .some((cut) => !cut.facts.kind || cut.facts.kind === facts.kind) ||
     parser.phrase('joint', end).some((joint) => parser.phrase('statement', joint.end).length > 0);
+  // "Appoint X as academy chief": a job that no rule knows is not background.
+  const losesJob = ({ end, facts }: Parse): boolean =>
+    facts.kind === 'appointment' && !facts.role && parser.tokens[end]?.key === 'as';
   const best = parser
     .phrase('statement', start)
     .toSorted((a, b) => b.end - a.end || factCount(b) - factCount(a))
-    .find(mayEnd);
+    .find((parse) => mayEnd(parse) && !losesJob(parse));
   return best && { ...best, start };
 }
 

@@ -1,6 +1,6 @@
 import type { Glossary } from '@/server/ingest/glossary/entries';
 import type { Figure, Side, Sum } from '../event';
-import { BOUNDS, CLUB_WORDS, DESCRIPTIONS, ROLES } from '../phrases/vocabulary';
+import { BOUNDS, CAPTAIN, CLUB_WORDS, DESCRIPTIONS, ROLES } from '../phrases/vocabulary';
 import { foldPlace, foldUnlistedClub } from './places';
 import { phraseAt, typed, type Folder, type Token } from './tokens';
 
@@ -71,6 +71,19 @@ function asideLength(tokens: readonly Token[], at: number): number {
   return close > 0 && resumes ? close + 2 : 0;
 }
 
+function withClub(figure: Figure, clubs: Side[]): Figure {
+  if (clubs.length === 1) return { ...figure, club: clubs[0] };
+  // The Scotland captain is not his club's captain.
+  return figure.positionKo === CAPTAIN ? { ...figure, positionKo: undefined } : { ...figure };
+}
+
+function namePerson(named: Figure, figure: Figure, former: boolean): Figure {
+  // "Former Leeds midfielder X" tells nothing new of a manager.
+  if (named.jobKo && former && !figure.jobKo) return named;
+  const jobKo = figure.jobKo ?? (figure.positionKo ? undefined : named.jobKo);
+  return { ...named, ...figure, name: named.name, jobKo };
+}
+
 const JOINED_BY_AND = new Set(['CLUB', 'COUNTRY', 'former', 'ex']);
 
 /** "Former Leeds and Wales goalkeeper X" is one person, and "the Wales goalkeeper" one role. */
@@ -81,7 +94,6 @@ const foldPerson: Folder = (tokens, at) => {
   /** A club or country describes a person only through a possessive or a role after it. */
   let dangling = false;
   let best: ReturnType<Folder> = null;
-  const described = (): Figure => ({ ...figure, ...(clubs.length === 1 && { club: clubs[0] }) });
 
   for (let end = at; end < at + LONGEST_DESCRIPTION;) {
     const token = tokens[end];
@@ -89,8 +101,7 @@ const foldPerson: Folder = (tokens, at) => {
     const before = end > at ? tokens[end - 1]?.key : undefined;
     if (token.type === 'PERSON') {
       if (dangling) break;
-      const person = { ...token.value, ...described(), name: token.value.name };
-      if (figure.positionKo) delete person.jobKo;
+      const person = namePerson(token.value, withClub(figure, clubs), former);
       return {
         token: typed('PERSON', person),
         length: end - at + 1 + asideLength(tokens, end + 1),
@@ -104,7 +115,7 @@ const foldPerson: Folder = (tokens, at) => {
       Object.assign(figure, role?.entry ?? { age: age?.age });
       length = role?.length ?? age?.length ?? 1;
       dangling = false;
-      best = { token: typed('ROLE', described()), length: end + length - at };
+      best = { token: typed('ROLE', withClub(figure, clubs)), length: end + length - at };
     } else if (token.type === 'CLUB') {
       if (before === 'CLUB' || (best && before !== 'and' && !former && !figure.age)) break;
       if (former) figure.formerClub ??= token.value;

@@ -1,7 +1,7 @@
 import type { Competition } from '@/server/ingest/glossary/entries';
 import type { Mention, Sentence } from '@/server/ingest/understand/reading';
 import type { Figure, Side, Sum } from '../event';
-import { NUMBER_WORDS, SILENT_WORDS, TIME_UNITS } from '../phrases/vocabulary';
+import { MANAGER, NUMBER_WORDS, SILENT_WORDS, TIME_UNITS } from '../phrases/vocabulary';
 
 interface TokenValues {
   CLUB: Side;
@@ -94,7 +94,7 @@ function mentionTokens(mention: Mention, text: string): Token[] {
         nameKo: entry.nameKo,
         shortKo: entry.shortKo,
         listedClubId: entry.clubId ?? undefined,
-        ...(entry.role === 'manager' && { jobKo: '감독' }),
+        ...(entry.role === 'manager' && { jobKo: MANAGER }),
         ...(entry.role === 'other' && { neverPlays: true as const }),
       };
       return [typed('PERSON', { name, ...known }), ...possessive];

@@ -18,7 +18,7 @@ export const common: Phrases = {
     'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|plus',
     'transfer|transfers|football|injury|contract|ROLE|report|reports|sources|YEAR|SEASON|deadline day|future|playoffs|roundup|round up',
     ['official', { official: true }],
-    ['here we go', { hereWeGo: true }],
+    ['here we go confirmed?', { hereWeGo: true }],
     ['gossip|(paper|papers) talk|papers|rumours', { gossip: true, hedged: true }],
   ],
   subjectLabel: [
@@ -47,6 +47,7 @@ export const common: Phrases = {
   pleased: ['(delighted|pleased|thrilled|excited|proud|happy) to'],
   source: [
     ['(,|-|!)? here we go', { hereWeGo: true }],
+    '(,|-|!)? here we go ,? (soon|expected|coming|to follow)',
     '(,|-)? (done deal|all done|(exclusive? story|plan) confirmed|as (expected|planned))',
     '(,|-)? as exclusively? (revealed|reported) (earlier? today|earlier|yesterday|last week)?',
     ',? as OUTLET (and? OUTLET)* (reports|report|reported|called|revealed)',

@@ -19,12 +19,12 @@ export const contracts: Phrases = {
     ['(sign|tie) <who> (down)? (to|on) <newContract>', CLUB_RENEWS],
     ['<who> <newContract>', CLUB_RENEWS],
     [
-      "(extend|extending|renew|renewing) (<who> 's? (contract|deal|stay)|contract of <who>)",
+      "(extend|extending|renew|renewing) (<who> 's? (contract|deal)|contract of <who>)",
       CLUB_RENEWS,
     ],
   ],
   act: [
-    ["(extend~|renew~) (<who> 's? (contract|deal|stay)|contract of <who>)", CLUB_RENEWS],
+    ["(extend~|renew~) (<who> 's? (contract|deal)|contract of <who>)", CLUB_RENEWS],
     ['(hand~|give~|reward~|tie~ down?|sign~) <who> down? (with|to)? <newContract>', CLUB_RENEWS],
   ],
   wish: [
@@ -39,7 +39,7 @@ export const contracts: Phrases = {
       '(sign~|pen~|handed|given|commit~ to|put pen to paper on) <newContract> <atClub>?',
       PERSON_RENEWS,
     ],
-    ['(extend~|renew~) CLUB:club? (contract|deal|stay) <atClub>?', PERSON_RENEWS],
+    ['(extend~|renew~) CLUB:club? (contract|deal) <atClub>?', PERSON_RENEWS],
   ],
   clause: [
     [

@@ -34,8 +34,10 @@ export const deals: Phrases = {
   ],
   across: ['(<when>|<lately>)? with (CLUB:partner|ROLE side?) (<when>|<lately>)?'],
 
-  talksNoun: [
-    '(initial|formal|direct|concrete|positive|fresh|further|new|active|early|preliminary|ongoing|transfer|official|club to club)* (talks|talk|negotiations|discussions)',
+  talksNoun: ['<talksWord>* (talks|talk|negotiations|discussions)'],
+  talksWord: [
+    ...koreanRules('qualifierKo', { 'formal|official': '공식', 'fresh|further|new': '추가' }),
+    'initial|direct|concrete|positive|active|early|preliminary|exploratory|ongoing|transfer|club to club',
   ],
   agreementWord: [
     'full|total|complete|club to club',
@@ -49,7 +51,7 @@ export const deals: Phrases = {
       '(in|open~|begin~|start~|enter~|resume~|continue~|holding|hold|holds|locked in|have) <talksNoun> <across>? (to (discuss|explore))?',
       { step: 'talks' },
     ],
-    ['(negotiating|discussing|negotiate|discuss|discusses) <across>?', { step: 'talks' }],
+    ['(negotiating|negotiate) <across>?', { step: 'talks' }],
     [
       '(held|had) (<talksNoun>|direct? (meeting|meetings)) <across>? (to (discuss|negotiate))?',
       { step: 'talksHeld' },
@@ -70,6 +72,10 @@ export const deals: Phrases = {
     ],
     ['no interest', { step: 'interest', mood: 'not' }],
     ['linked (with|to)', { step: 'linked' }],
+    [
+      '(in|have|had) (initial|direct|fresh|new|club to club)* (contact|contacts) <when>? <across>?',
+      { step: 'contact' },
+    ],
   ],
   interestNoun: ['(strong|genuine|concrete|serious|firm|initial|long standing)? interest'],
 
@@ -88,10 +94,11 @@ export const deals: Phrases = {
     ],
     ['want|wants', { step: 'done', mood: 'wanting' }],
     '<raceStep>',
+    ['(discuss|discussing) <across>?', { step: 'talks' }],
   ],
   raceStep: [
     [
-      '(make~|in|renew~|reopen~|establish~|initiate~|have|had) (initial|direct|fresh|formal|new|shock|club to club)* (contact|contacts|approach) (<when>|<lately>)? ((with|to) CLUB:partner <when>?)?',
+      '(make~|renew~|reopen~|establish~|initiate~) (initial|direct|fresh|formal|new|shock|club to club)* (contact|contacts|approach) (<when>|<lately>)? ((with|to) CLUB:partner <when>?)?',
       { step: 'contact' },
     ],
     [
@@ -134,6 +141,7 @@ export const deals: Phrases = {
     '<state> <stateDetail>*',
     '<who> <mood> <medicalAct> <stateDetail>*',
     ['<who> <mood> agree~ personal terms <stateDetail>*', { step: 'personalTerms' }],
+    ['CLUB:to <aux> (NUMBER %)? agreed personal terms with <who>', { step: 'personalTerms' }],
   ],
   stateDetail: [
     '<term>',
@@ -168,7 +176,7 @@ export const deals: Phrases = {
       { step: 'personalTerms', mood: 'notYet' },
     ],
     [
-      '<agreementWord>* (agreement|deal) <aux> (reached|in place|agreed)|all agreed',
+      '<agreementWord>* (agreement|deal) <aux> (reached|in place|agreed|sealed) right?|all agreed',
       { step: 'agreed' },
     ],
     ['<agreementWord> agreement|agreement with CLUB:partner|agreement done', { step: 'agreed' }],

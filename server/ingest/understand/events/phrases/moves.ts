@@ -30,10 +30,7 @@ export const moves: Phrases = {
     ['<deal> for <who> to join CLUB:to', SELLS],
   ],
   act: [
-    [
-      '(re? sign~|land~|buy~|bring~ in|snap~ up|recruit~|beat~ CLUB (and CLUB)? to (sign|signing of)?|win~ race (for|to sign)|(break~|smash~) (club|transfer)* record to sign) <wanted>',
-      BUYS,
-    ],
+    ['(re? sign~|land~|buy~|bring~ in|snap~ up|recruit~) MONEY:fee? <people>', BUYS],
     ['(sell~|offload~) <people> (to CLUB:to)?', SELLS],
     ['(loan~ out?|send~) <who> (out on loan|on loan)? to CLUB:to', { ...SELLS, basis: 'loan' }],
     ['(let <who>|allow <who> to) (leave|go) club?', { kind: 'exit', lead: 'seller' }],
@@ -111,11 +108,11 @@ export const moves: Phrases = {
   bidWord: [
     '<dealWord>',
     'written|concrete|fresh|another|any|latest|multiple|several|lowball',
-    ...koreanRules('bidKo', {
+    ...koreanRules('qualifierKo', {
       'official|formal': '공식',
       '(opening|first|initial) (official|formal)?': '첫',
       '(improved|increased) (official|formal)?': '상향',
-      'new (official|formal)?': '새',
+      'new (official|formal)?': '추가',
       second: '두 번째',
       third: '세 번째',
       verbal: '구두',
@@ -151,7 +148,7 @@ export const moves: Phrases = {
       { step: 'target' },
     ],
     [
-      'monitor~|track~|scout~|watching|assess|assessing|look at|looking at|keep~ (tabs|close? eye) on|send~ scouts to watch',
+      'monitor~|track~|scout~|watching|look at|looking at|keep~ (tabs|close? eye) on|send~ scouts to watch',
       { step: 'monitoring' },
     ],
     ['shortlist~', { step: 'shortlisted' }],
@@ -161,6 +158,11 @@ export const moves: Phrases = {
     ['like|likes|appreciate', { step: 'interest' }],
     ['(approach~ CLUB:partner to ask for)', { step: 'enquiry' }],
     ["hijack~ (CLUB 's? (move|deal|pursuit) (for|of))", { step: 'hijacking' }],
+    [
+      'beat~ CLUB (and CLUB)? to (sign|signing of|signature of)?|win~ (race|battle) (for|to sign)',
+      { step: 'wonRace' },
+    ],
+    ['(break~|smash~) (club|transfer)* record to sign', { step: 'agreed' }],
   ],
   rank: [
     [

@@ -8,9 +8,17 @@ export const surroundings: Phrases = {
   /** Begins background, which is never read: it may tell of another year or another person. */
   background: [
     '(,|-)? (after|following|amid|despite|as|ahead of|before|having|who|where|when|in (bid|attempt) to)',
-    'to (boost|bolster|strengthen|continue|solve|end|add|fill|replace|go|move|leave|keep|extend|maintain|pile|reach|claim|stay|become|lift|make|cover|bring|top|set up|book|advance|climb|put|pave way)',
+    'to (boost|bolster|strengthen|solve|add|fill|replace|cover|take (break|time)|reunite|underline|succeed|pave way|continue (midfield|summer|squad))',
+    [
+      'to (end|go|move|leave|keep|extend|maintain|pile|reach|claim|stay|lift|make|top|set up|book|advance|climb|put|continue|ease|seal|secure|earn)',
+      { kind: 'result' },
+    ],
     ',? (and|but|while|with|\\+)|,|-|:|;|!|\\(',
     'in (boost|blow|search|first signing)|on back of|for (first|second|third) time',
+  ],
+  /** Openings that look like an event and are not one. */
+  trap: [
+    '<clubs> <mood> (consider|considers|see|view|want|wants) <who> as (key|important|crucial|vital|part|untouchable|future)',
   ],
 };
 
@@ -23,7 +31,9 @@ export const UNSETTLING_WORDS = new Set(
 
 /** After a clause that reports progress, these may take it back. */
 export const REVERSING_WORDS = new Set(
-  wordsOf('but|although|though|however|before|until|collapse|collapses|collapsed|hijack|hijacked'),
+  wordsOf(
+    'but|although|though|however|before|until|collapse|collapses|collapsed|hijack|hijacked|subject|pending',
+  ),
 );
 
 /** A headline with one of these is a feature or an opinion, whatever its first sentence recalls. */

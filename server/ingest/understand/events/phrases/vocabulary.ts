@@ -47,6 +47,8 @@ export const CLUB_WORDS = tableOf<'inner' | 'last'>([
   ],
 ]);
 
+export const MANAGER = '감독';
+export const CAPTAIN = '주장';
 const position = (positionKo: string): Partial<Figure> => ({ positionKo });
 const job = (jobKo: string): Partial<Figure> => ({ jobKo });
 
@@ -61,14 +63,14 @@ export const ROLES = tableOf<Partial<Figure>>([
   ['midfielder|playmaker|midfield player', position('미드필더')],
   ['winger|wideman|left winger|right winger', position('윙어')],
   ['striker|forward|attacker|centre forward|frontman', position('공격수')],
-  ['captain|skipper', position('주장')],
+  ['captain|skipper', position(CAPTAIN)],
   ['talent|prospect|wonderkid|starlet|youngster|prodigy', position('유망주')],
   [
     `player|star|international|teenager|ace|veteran|graduate|legend|great|icon|duo|pair|
-    free agent|footballer|trio|sensation|superstar|gem`,
+    man|hero|footballer|trio|sensation|superstar|gem`,
     {},
   ],
-  ['manager|head coach|boss', job('감독')],
+  ['manager|head coach|boss', job(MANAGER)],
   [
     'interim manager|interim head coach|interim boss|caretaker manager|caretaker boss',
     job('임시 감독'),
@@ -99,7 +101,7 @@ export const DESCRIPTIONS = tableOf([
     `new|next|young|teenage|teen|talented|highly rated|experienced|versatile|attacking|defensive|
      central|holding|left sided|right sided|left footed|top|academy|youth|u NUMBER|under NUMBER|
      YEAR born|in form|in demand|promising|unsettled|wantaway|suspended|permanent|first choice|
-     long serving|COMPETITION winning|COMPETITION winner|exciting|injured|legendary|b|veteran|out of favour|fit again|club 's|first team`,
+     long serving|COMPETITION winning|COMPETITION winner|exciting|free agent|injured|legendary|b|veteran|out of favour|fit again|club 's|first team`,
     true,
   ],
 ]);
