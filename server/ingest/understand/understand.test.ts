@@ -96,6 +96,9 @@ each('category', [
   ['Leeds 0-4 Arsenal: Saka scores twice', 'team'],
   ['Fulham set-piece coach Ivo Brandtner joins Chelsea', 'team'],
   ['Premier League changes VAR rules', 'league'],
+  ['Saka injury may change Arsenal transfer plans', 'player'],
+  ['Leeds handed transfer ban', 'team'],
+  ['Arsenal climb the table as Saka shines', 'team'],
 ]);
 
 each('transferStage', [

@@ -10,9 +10,10 @@ import {
   PLAYER_AFTER,
   PLAYER_BEFORE,
 } from '../lexicon/subjects';
+import { MATCH } from '../lexicon/topics';
 import type { PersonEntity } from '../reading';
 import type { Outline, Slot } from '../text/outline';
-import type { Gist } from './gist';
+import { says, type Gist } from './gist';
 
 type PersonSlot = Slot & { mention: PersonEntity };
 
@@ -34,6 +35,9 @@ const isAside = ({ before, after }: Slot): boolean =>
 
 const isSpeaker = ({ before, after }: Slot): boolean =>
   SPEAKER_AFTER.test(after) || SPEAKER_BEFORE.test(before);
+
+const isPundit = (slot: PersonSlot): boolean =>
+  slot.mention.entry?.role === 'other' && isSpeaker(slot);
 
 function rolesIn(gist: Gist): (slot: PersonSlot) => Subject['role'] {
   const isStaff = ({ mention: { entry }, before, after }: PersonSlot): boolean =>
@@ -69,8 +73,11 @@ export function subjectsOf(gist: Gist, category?: Category): Subject[] {
     category === 'transfer' || category === 'player'
       ? [gist.top, gist.lead, gist.all]
       : [gist.top, gist.lead];
+  // Reports of one match agree on its scorer more often than on which manager they name.
+  const wantsScorer = category === 'team' && says(gist.top, MATCH);
   for (const scope of scopes) {
-    let slots = personSlots(scope).filter((slot) => !isAside(slot));
+    let slots = personSlots(scope).filter((slot) => !isAside(slot) && !isPundit(slot));
+    if (wantsScorer) slots = preferring(slots, (slot) => roleOf(slot) === 'player');
     if (scope === gist.all) slots = slots.filter((slot) => roleOf(slot) === 'player');
     if (category === 'transfer') slots = slots.filter((slot) => roleOf(slot) !== 'staff');
     slots = preferring(slots, (slot) => !isSpeaker(slot));

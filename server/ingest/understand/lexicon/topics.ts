@@ -4,7 +4,7 @@ export const ROUND_UP = phrases(`
   gossip; papers? talk; papers :; transfer rumou?rs; PERSON , PERSON , PERSON (,|and) PERSON; club by club
   CLUB .. PERSON , .. CLUB .. PERSON (,|and|, and) .. CLUB .. PERSON; rumour mill; round up; roundup; dealsheet
   latest updates on; (\\d+|three|four|five|six|seven|ten) (transfers|deals|signings|things)
-  talking points; hits and misses; predicted lineups; team of the week; debrief; done deals; ins and outs
+  talking points; hits and misses; league review; predicted lineups; team of the week; debrief; done deals; ins and outs
 `);
 export const MORE_STORIES = following(`
   plus :; also :; .. top stories; latest from .. (newspapers|papers); latest transfer news and headlines
@@ -29,13 +29,13 @@ export const TRANSFER = phrases(`
   PERSON ('s )?(deal|move(?! on)|sale|switch|talks|interest|race|pursuit|to CLUB); CLUB (move(?! on| up| top| to)|switch|target(?! (win|top|title)))
   (deal|fee|agreement) (is |was |now )?(agreed|done|off|close|in place|sealed|reached|collapse*); done deal
   (agree*|reach*|seal*|complet*) .. (deal|fee|agreement); (CLUB|his|for|a|undergo*|pass*) medical(?! (staff|team)); medical (tests?|booked)
-  interest(ed)? (in|from) .. (PERSON|CLUB|ROLE|mov*); (CLUB|an|their|concrete|strong|genuine) interest; keen on; linked (with|to)
+  interest(ed)? (in|from) .. (PERSON|CLUB|ROLE|mov*); (CLUB|an|their|concrete|strong|genuine) interest; attract* .. interest; keen on; linked (with|to)
   (sign|announce) PERSON; (january|summer|CLUB) raid; (make|made) contact; (for|over|on) AMOUNT (rated )?ROLE; PERSON departure
   shortlist*; swoop; hijack*; suitors; enquir*; asked (about|for) .. (PERSON|ROLE|info*)
   CLUB .. (eyes?|eyeing|target|targeting|want|chase|chasing|monitor|monitoring|tracking|pursue|pursuing|consider|considering|close in on|closing in on) .. (PERSON|ROLE)
   (release|buy|exit) clause; (option|obligation) to buy; asking price; price tag; free agent; (not|up) for sale
   (wants?|asks?|asked|set|expected|free|allowed|likely|ready|open|going|decided|decision) to leave; (will|could|can|may|won't|not) leave
-  PERSON (leaves CLUB|has left|is leaving); (sell|selling|sold|buy) .. (PERSON|ROLE); new CLUB player
+  PERSON (leaves CLUB(?! ('s )?(training|camp|tour|squad))|has left|is leaving); (sell|selling|sold|buy) .. (PERSON|ROLE); new CLUB player
   (?<!(ROLE|PERSON) )(talks|negotiations|in contact|contacts) .. (for|over|about|with) .. (PERSON|ROLE); (bid|offer) from CLUB; as (a )?(top|main|priority) target; sell on; PERSON .. on CLUB ('s )?(list|radar); CLUB (are )?in talks
 `);
 /** Words that suggest a move when the subject is a player and nothing else explains them. */
@@ -85,6 +85,17 @@ export const MATCH = phrases(`
   CLUB ('s )?(win|victory|defeat|draw|loss); (see|sees|saw) off; sinks?; stuns?; edges? (past|out)?; held (by|to); equaliser; comeback; player ratings
   CLUB vs? CLUB; hat trick; (earn|rescue|salvage|secure|snatch)* .. (point|win|draw|victory)
 `);
+
+/** "Leeds climb the table as X shines" is about Leeds. */
+export const CLUB_THEN_PERSON = following(
+  "CLUB (?!'s |: |ROLE)([^ :]+ ){1,10}(as|after|with|thanks to) PERSON",
+);
+
+export const TWO_CLUBS = phrases('CLUB ([^ ]+ ){1,12}CLUB');
+
+export const SANCTION = phrases(
+  'CLUB .. (fine|fined|deducted|charged); transfer (ban|embargo); points? deduction',
+);
 
 export const LEAGUE_AFFAIRS = phrases(`
   referees?; refereeing; ref; var; pgmol; ifab; officials; rules?; laws?; psr; salary cap; spending cap

@@ -2,19 +2,23 @@ import { wordSet } from './word-set';
 
 /** A report on a club's women's team often never says so. These given names show it. */
 export const WOMENS_GIVEN_NAMES = wordSet(`
-  abbie abby aggie aitana alessia alexandra alexia alice alisha alyssa alanna amalie amanda amber amy ana anna
-  anneke annie aoba aoife ashleigh becky beth bethany bella brooke caitlin carrie carla caroline catarina catherine
-  cathinka celin charlotte chiamaka chloe christine clara claudia courtney damaris danielle deanne denise daphne ebony
-  eleanor elaurina leila lena lexi elisabeth elizabeth ella ellen ellie emily emma erin esme eva eveliina ewa fiona fran francesca freya
-  frida fridolina gabby gemma geyse georgia grace guro hanna hannah harriet hayley heather helen hinata holly
-  ingrid isabel isobel issy izzy jade janina jen jenna jennifer jess jessica jill jodie johanna julia julie karen
-  katja kate katie kenza kiko kathrine keira kelly kerolin kerstin khadija khiara kirsty kyra laia laura lauren leah
-  lena lia lily lina linda lindsey lisa lotte lucia lucy lydia maika manuela mapi maria marie mariona marta
-  martha maisie manaka mary maya mayra megan melanie melissa melvine mia michelle millie missy molly naomi natalia
-  natasha niamh nadia natalie nicole noelle nikita nina oriane olga olivia ona patri pernille phallon poppy rachel rebecca
-  rehanne renee rosa rosie ruesha ruby safia saki sakina sally salma samantha sandy shannon sara sarah sarina selina selma shekiera
-  signe sjoeke smilla sofia sofie sonia sophia sophie steph stephanie stina tara toko trinity vanessa
-  veerle victoria vivianne wieke yui zara zoe
+  abbie abby aggie agnes aimee aitana alanna alessia alexandra alexia alice alisha alyssa amalie
+  amanda amber amy ana anna anneke annie aoba aoife ashleigh becky bella beth bethany brooke caitlin
+  camille carla caroline carrie catarina catherine cathinka celin charlotte chiamaka chiara chloe
+  christine clara claudia courtney damaris danielle daphne deanne denise ebony elaurina eleanor
+  elisabeth elizabeth ella ellen ellie emily emma erin esme eva eveliina ewa fiona fran francesca
+  freya frida fridolina gabby gabriela gemma georgia geyse giulia grace guro hanna hannah harriet
+  hayley heather helen hinata holly ines ingrid irene isabel isabella isabelle isobel issy izzy jade
+  janina jen jenna jennifer jess jessica jill jodie johanna julia julie karen kate kathrine katie
+  katja keira kelly kenza kerolin kerstin khadija khiara kiko kirsty klara kyra laia laura lauren
+  leah leila lena lexi lia lily lina linda lindsey lisa lois lotte louise lucia lucy lydia maika
+  maisie manaka manuela mapi maria marie mariona marta martha martina mary matilde maxine maya mayra
+  megan melanie melissa melvine mia michelle millie missy molly nadia naomi natalia natalie natasha
+  nathalie niamh nicole nikita nina noelle olga olivia ona oriane patri pernille phallon poppy
+  rachel rebecca rehanne renee riko risa rosa rosie ruby ruesha safia saki sakina sally salma
+  samantha sandy sara sarah sarina selina selma shannon shekiera signe silvia sjoeke smilla sofia
+  sofie sonia sophia sophie steph stephanie stina tara toko trinity valentina vanessa veerle
+  victoria vivianne wieke yui zara zoe
 `);
 
 /** Players and managers whose given names men have too. */
