@@ -1,6 +1,28 @@
+import { removeOldChat } from '../chat/history';
 import type { Context } from '../context';
-import { type Stop, stopAll } from '../jobs';
+import { repeat, type Stop, stopAll } from '../jobs';
+import { sampleFixtures } from '../sample/matches';
+import { refreshFixtures } from './refresh';
+import { configuredSources } from './sources/configured';
 
-export async function startMatches(_context: Context): Promise<Stop> {
-  return stopAll();
+/** How often a worker looks whether a call is due. The database decides when one is. */
+const LOOK_EVERY_MS = 5000;
+const CHAT_SWEEP_MS = 10 * 60_000;
+
+export async function startMatches(context: Context): Promise<Stop> {
+  const { config, log } = context;
+  const sample = config.mode === 'sample' ? await sampleFixtures(context) : null;
+  // So that the first visit finds a match in play.
+  if (sample) await refreshFixtures(context, sample, new AbortController().signal);
+
+  const sources = sample ? [sample] : configuredSources(config.settings);
+  if (sources.length === 0) log.info('LIVE is empty: set FIXTURES_URL or API_FOOTBALL_URL');
+  return stopAll(
+    repeat(log, 'Removing old chat', CHAT_SWEEP_MS, () => removeOldChat(context)),
+    ...sources.map((source) =>
+      repeat(log, `Reading ${source.name}`, LOOK_EVERY_MS, (stopping) =>
+        refreshFixtures(context, source, stopping),
+      ),
+    ),
+  );
 }

@@ -1,19 +1,22 @@
 import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { TEAM_IDS } from '@/contract/teams';
 import { instant } from '../columns';
-import { memberId } from './accounts';
+import { memberId, sessions } from './accounts';
 
 export const deviceTokens = pgTable(
   'device_tokens',
   {
     token: text().primaryKey(),
     userId: memberId(),
+    /** A device that signs out is told nothing more. */
+    sessionHash: text()
+      .notNull()
+      .references(() => sessions.tokenHash, { onDelete: 'cascade' }),
     platform: text().notNull(),
     myTeamNews: boolean().notNull(),
     matchStart: boolean().notNull(),
-    registeredAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.sessionHash)],
 );
 
 /** The news items and kick-offs that a team's fans have been told of. */
