@@ -9,6 +9,7 @@ import { useRestored } from '@/hooks/stores/savedStore';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { usePalette } from '@/hooks/usePalette';
 import { keepConnected } from '@/lib/connection';
+import { paintBackdrop } from '@/lib/device/backdrop';
 
 /** A page opened from a link still has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -27,6 +28,9 @@ export default function RootLayout(): ReactElement | null {
   }, [night, ground]);
 
   useEffect(() => keepConnected(), []);
+  useEffect(() => {
+    if (ready) paintBackdrop(ground, night ? 'dark' : 'light');
+  }, [ready, ground, night]);
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);

@@ -12,16 +12,25 @@
       #root {
         height: 100%;
       }
+      html {
+        background: #f5f6f2;
+      }
       body {
         margin: 0;
         overflow: hidden;
-        background: #f5f6f2;
         -webkit-font-smoothing: antialiased;
       }
       #root {
         display: flex;
       }
     </style>
+    <script>
+      try {
+        Object.assign(document.documentElement.style, JSON.parse(localStorage.backdrop));
+      } catch {
+        // A first visit, or storage is off.
+      }
+    </script>
   </head>
   <body>
     <noscript>이 앱을 쓰려면 자바스크립트를 켜 주세요.</noscript>

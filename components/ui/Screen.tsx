@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE } from '@/constants/metrics';
+import { useKeyboardReveal } from '@/hooks/useKeyboardReveal';
 import { themedStyles } from '@/hooks/usePalette';
 
 /** Fills a phone's width, and is 600 pt and centred on anything wider. */
@@ -45,11 +46,17 @@ export function Screen({ children, inTabs }: ScreenProps): ReactElement {
 /** The scrolling part of a `Screen`, with the standard margins and gaps. */
 export function ScreenBody({
   contentContainerStyle,
+  ref,
   ...scroll
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const reveal = useKeyboardReveal(scroller);
+  useImperativeHandle(ref, () => scroller.current!, []);
   return (
     <ScrollView
+      ref={scroller}
+      {...reveal}
       keyboardShouldPersistTaps="handled"
       {...scroll}
       contentContainerStyle={[styles.body, contentContainerStyle]}

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type TextInput, type TextInputProps } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
+import { PALETTES } from '@/constants/palettes';
 import { TYPE_SCALE } from '@/constants/typeScale';
 import { themedStyles, usePalette } from '@/hooks/usePalette';
 import { AppText } from './AppText';
@@ -45,6 +46,7 @@ export function TextField(props: Props): ReactElement {
           ref={field}
           aria-label={label}
           aria-invalid={Boolean(error)}
+          keyboardAppearance={palette === PALETTES.night ? 'dark' : 'light'}
           placeholderTextColor={palette.secondary}
           {...input}
           style={[
