@@ -2,7 +2,7 @@
 export const REFUSALS = {
   bad_request: { status: 400, message: 'The request is not valid' },
   bad_cursor: { status: 400, message: 'The cursor is malformed: pass a nextCursor unchanged' },
-  nickname_invalid: { status: 400, message: 'A nickname has 2 to 12 letters or digits' },
+  nickname_invalid: { status: 400, message: 'A nickname has 2 to 12 visible characters' },
   body_empty: { status: 400, message: 'The text is empty' },
   body_too_long: { status: 400, message: 'The text is too long' },
   personal_data: {
@@ -10,6 +10,7 @@ export const REFUSALS = {
     message: 'The text holds what looks like a phone number. Personal data cannot be posted',
   },
   cannot_block_self: { status: 400, message: 'You cannot block yourself' },
+  too_many_blocks: { status: 400, message: 'The block list is full' },
   cannot_report_self: { status: 400, message: 'You cannot report your own comment' },
   sign_in_required: { status: 401, message: 'Sign in to do this' },
   sign_in_failed: { status: 401, message: 'The sign-in could not be verified' },

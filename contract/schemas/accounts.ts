@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PROVIDERS } from '../kinds';
 import { id, instant, teamId } from './common';
 
-const provider = z.enum(PROVIDERS);
+export const provider = z.enum(PROVIDERS);
 
 export const profile = z
   .object({
@@ -25,21 +25,22 @@ export type ProfileChange = z.infer<typeof profileChange>;
 
 export const nicknameVerdict = z.object({
   available: z.boolean(),
-  code: z.enum(['nickname_invalid', 'nickname_taken']).nullable(),
+  code: z.enum(['nickname_invalid', 'nickname_taken', 'personal_data']).nullable(),
 });
 export type NicknameVerdict = z.infer<typeof nicknameVerdict>;
 
 export const offeredProvider = z.object({
   provider,
-  sample: z.boolean().describe('Only `sample:<any name>` tokens work: the provider is not set up'),
-  webClientId: z.string().nullable().describe('Null when a browser cannot use this provider'),
+  onPhones: z.boolean().describe("ID tokens from the provider's phone library are accepted"),
+  inBrowsers: z.boolean().describe('GET /auth/{provider}/start works'),
+  sample: z.boolean().describe('The token `sample:<any name>` is accepted'),
 });
 export type OfferedProvider = z.infer<typeof offeredProvider>;
 
 export const socialProof = z.object({
   provider,
   token: z.string().describe("The provider's ID token, or Kakao's code when `redirectUri` is set"),
-  redirectUri: z.string().max(2000).optional(),
+  redirectUri: z.string().max(2000).optional().describe("Where a browser's sign-in came back to"),
   authorizationCode: z
     .string()
     .max(2000)

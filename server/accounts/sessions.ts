@@ -4,6 +4,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { TeamId } from '@/contract/teams';
 import type { Context } from '../context';
 import { sessions, users } from '../db/schema/accounts';
+import { isSuspended } from './sanctions';
 
 const SESSION_DAYS = 180;
 
@@ -26,6 +27,10 @@ export async function openSession({ db, clock }: Context, userId: string): Promi
   return token;
 }
 
+export async function closeSession({ db }: Context, token: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+}
+
 export async function viewerForToken(
   { db, clock }: Context,
   token: string,
@@ -37,11 +42,6 @@ export async function viewerForToken(
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.expiresAt, now)));
   if (!row) return null;
-  const { id, nickname, teamId, suspendedUntil } = row.user;
-  return {
-    userId: id,
-    nickname,
-    teamId,
-    suspended: suspendedUntil !== null && suspendedUntil > now,
-  };
+  const { id, nickname, teamId } = row.user;
+  return { userId: id, nickname, teamId, suspended: isSuspended(row.user, now) };
 }
