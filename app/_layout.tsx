@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
+import { AccountSheets } from '@/components/account/AccountSheets';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { OfflineUpkeep } from '@/components/shell/OfflineUpkeep';
 import { usePaletteChoice } from '@/hooks/stores/palette';
@@ -8,6 +9,7 @@ import { useSavedContent } from '@/hooks/stores/savedContent';
 import { useRestored } from '@/hooks/stores/savedStore';
 import { useAppFonts } from '@/hooks/useAppFonts';
 import { usePalette } from '@/hooks/usePalette';
+import { useSessionRestored } from '@/hooks/useSessionUpkeep';
 import { keepConnected } from '@/lib/connection';
 import { paintBackdrop } from '@/lib/device/backdrop';
 
@@ -19,9 +21,12 @@ void SplashScreen.preventAutoHideAsync();
 export default function RootLayout(): ReactElement | null {
   const { ground } = usePalette();
   const night = usePaletteChoice((choice) => choice.name === 'night');
-  const ready = [useAppFonts(), useRestored(usePaletteChoice), useRestored(useSavedContent)].every(
-    Boolean,
-  );
+  const ready = [
+    useAppFonts(),
+    useRestored(usePaletteChoice),
+    useRestored(useSavedContent),
+    useSessionRestored(),
+  ].every(Boolean);
   const theme = useMemo(() => {
     const base = night ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: ground } };
@@ -42,6 +47,7 @@ export default function RootLayout(): ReactElement | null {
         <StatusBar style={night ? 'light' : 'dark'} />
         <OfflineUpkeep />
         <Stack screenOptions={{ headerShown: false }} />
+        <AccountSheets />
       </AppProviders>
     </ThemeProvider>
   );

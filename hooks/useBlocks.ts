@@ -1,13 +1,37 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { BLOCKS } from '@/constants/strings/comments';
+import type { Block } from '@/contract/schemas/comments';
 import { failureText } from '@/lib/api/client';
-import { sendBlock, sendUnblock } from '@/lib/api/comments';
+import { fetchBlocks, sendBlock, sendUnblock } from '@/lib/api/comments';
 import { queryClient } from '@/lib/api/queryClient';
 import { setBlocked, useBlockList, type BlockedUser } from './stores/blockList';
+import { useMember } from './stores/session';
 import { showToast } from './stores/toast';
 
 /** A query that the server filters by the reader's blocks starts its key with this. */
 export const BLOCK_FILTERED = 'blockFiltered';
+
+const BLOCKS_KEY = 'blocks';
+
+export function refetchPosts(): void {
+  void queryClient.invalidateQueries({ queryKey: [BLOCK_FILTERED] });
+}
+
+/** The server's list, which may have been changed on another device. */
+export function useBlockSync(): UseQueryResult<Block[]> {
+  const userId = useMember()?.userId;
+  return useQuery({
+    queryKey: [BLOCKS_KEY, userId],
+    enabled: userId !== undefined,
+    async queryFn({ signal }) {
+      const blocked = await fetchBlocks();
+      if (!signal.aborted) useBlockList.setState({ blocked });
+      return blocked;
+    },
+    staleTime: 0,
+  });
+}
 
 /** Comments or chat messages, without those of the people that the reader has blocked. */
 export function useUnblocked<Post extends { authorId: string | null }>(posts: Post[]): Post[] {
@@ -23,10 +47,11 @@ export async function changeBlock(user: BlockedUser, isBlocked: boolean): Promis
   setBlocked(user, isBlocked);
   try {
     await (isBlocked ? sendBlock : sendUnblock)(user.blockedId);
-    // A list fetched meanwhile may predate the change.
+    // A list asked for meanwhile may predate the change.
+    await queryClient.cancelQueries({ queryKey: [BLOCKS_KEY] });
     setBlocked(user, isBlocked);
     showToast(isBlocked ? BLOCKS.blocked(user.nickname) : BLOCKS.unblocked(user.nickname));
-    void queryClient.invalidateQueries({ queryKey: [BLOCK_FILTERED] });
+    refetchPosts();
   } catch (error) {
     setBlocked(user, !isBlocked);
     showToast(failureText(error));

@@ -5,9 +5,10 @@ import { TextField, type TextFieldHandle } from '@/components/ui/TextField';
 import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
 import { COMPOSER } from '@/constants/strings/comments';
 import { visibleLength } from '@/contract/text';
+import { refetchProfile } from '@/hooks/accountActions';
 import { draftAt, keepDraft, useDrafts } from '@/hooks/stores/drafts';
 import { themedStyles } from '@/hooks/usePalette';
-import { failureText } from '@/lib/api/client';
+import { failureCode, failureText } from '@/lib/api/client';
 
 /** The share of the limit from which the length is shown. */
 const NEARLY_FULL = 0.8;
@@ -60,6 +61,7 @@ export function ComposerField(props: ComposerFieldProps): ReactElement {
       removeSent(typed);
     } catch (error) {
       setRefusal(failureText(error));
+      if (failureCode(error) === 'suspended') refetchProfile();
     }
     sending.current = false;
     setBusy(false);

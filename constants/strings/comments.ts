@@ -20,6 +20,8 @@ export const COMMENTS = {
   empty: '아직 댓글이 없어요. 첫 댓글을 남겨 보세요.',
   more: '이전 댓글 더 보기',
   mine: '내 댓글',
+  retry: '댓글 불러오기 다시 시도',
+  by: (nickname: string): string => `${nickname}님의 댓글`,
   menuFor: (nickname: string): string => `${nickname}님의 댓글 메뉴`,
   delete: '삭제',
   deleteQuestion: '댓글을 삭제할까요?',

@@ -7,6 +7,7 @@ import { inTransaction } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { rateLimits } from '../db/schema/system';
 import { announceTally, removeVotes } from '../polls/votes';
+import { removeMemberReactions } from '../reactions/reactions';
 import { hasIdentity, type Identity } from './identity';
 import { holdSanction } from './sanctions';
 import { queueUnlink } from './unlinks';
@@ -22,15 +23,19 @@ async function erase(
     const [user] = await tx.select().from(users).where(which).for('update');
     if (!user) return null;
     await removeComments(tx, user.id);
+    const reactionCounts = await removeMemberReactions(tx, user.id);
     const pollIds = await removeVotes(tx, user.id);
     await anonymiseChat(tx, user.id);
     await tx.delete(rateLimits).where(eq(rateLimits.subject, user.id));
     await tx.delete(users).where(eq(users.id, user.id));
     await holdSanction(tx, user, context.clock());
-    return { pollIds, unlinkByHand: stillLinked && !(await queueUnlink(tx, context, user)) };
+    const unlinkByHand = stillLinked && !(await queueUnlink(tx, context, user));
+    return { reactionCounts, pollIds, unlinkByHand };
   });
-  for (const pollId of erased?.pollIds ?? []) await announceTally(context, pollId);
-  return { unlinkByHand: erased?.unlinkByHand ?? false };
+  if (!erased) return { unlinkByHand: false };
+  for (const counts of erased.reactionCounts) context.events.emit('reaction.counts', counts);
+  for (const pollId of erased.pollIds) await announceTally(context, pollId);
+  return { unlinkByHand: erased.unlinkByHand };
 }
 
 export function deleteAccount(context: Context, userId: string): Promise<AccountDeletion> {

@@ -1,0 +1,68 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { LoadingState } from '@/components/ui/States';
+import { SPACE } from '@/constants/metrics';
+import { COMMENTS } from '@/constants/strings/comments';
+import { COMMON } from '@/constants/strings/common';
+import type { Comment, Thread } from '@/contract/schemas/comments';
+import { useMember } from '@/hooks/stores/session';
+import { useComments } from '@/hooks/useComments';
+import { failureText } from '@/lib/api/client';
+import { CommentActions } from './CommentActions';
+import { CommentRow } from './CommentRow';
+
+export function CommentList({ thread }: { thread: Thread }): ReactElement {
+  const { comments, error, retry, loadMore, loadingMore } = useComments(thread);
+  const userId = useMember()?.userId;
+  /** `opening` rises each time, so that each opening of the menu starts afresh. */
+  const [menu, setMenu] = useState<{ comment: Comment; opening: number }>();
+  const openMenu = useCallback(
+    (comment: Comment) => setMenu((last) => ({ comment, opening: (last?.opening ?? 0) + 1 })),
+    [],
+  );
+
+  return (
+    <View>
+      {!comments && !error && <LoadingState />}
+      {comments?.length === 0 && !loadMore && (
+        <AppText tone="secondary" centered style={styles.note}>
+          {COMMENTS.empty}
+        </AppText>
+      )}
+      {comments && comments.length > 0 && (
+        <View role="list" aria-label={COMMENTS.title}>
+          {comments.map((comment) => (
+            <CommentRow
+              key={comment.id}
+              comment={comment}
+              mine={comment.authorId === userId}
+              onMenu={openMenu}
+            />
+          ))}
+        </View>
+      )}
+      {error && (
+        <View style={styles.note}>
+          <AppText variant="caption" tone="secondary" centered>
+            {failureText(error)}
+          </AppText>
+          <Button
+            label={COMMON.retry}
+            aria-label={COMMENTS.retry}
+            kind="quiet"
+            compact
+            onPress={retry}
+          />
+        </View>
+      )}
+      {loadMore && !error && (
+        <Button label={COMMENTS.more} kind="quiet" compact busy={loadingMore} onPress={loadMore} />
+      )}
+      {menu && <CommentActions key={menu.opening} comment={menu.comment} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ note: { paddingVertical: SPACE.xl } });
