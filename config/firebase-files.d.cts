@@ -1,0 +1,1 @@
+export function firebaseFiles(): Record<'android' | 'ios', string> | null;
