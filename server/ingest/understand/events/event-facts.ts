@@ -16,7 +16,7 @@ export interface EventFacts {
 function categoryOf({ kind, person, jobKo }: Claim): Category {
   if (!person || (jobKo ?? person.jobKo) || kind === 'appointment' || kind === 'sacking')
     return 'team';
-  const transfers = ['move', 'unclearDeal', 'exit', 'stay', 'release', 'recall'];
+  const transfers = ['move', 'unclearDeal', 'exit', 'stay', 'release', 'termination', 'recall'];
   return transfers.includes(kind) ? 'transfer' : 'player';
 }
 

@@ -41,6 +41,7 @@ export type DealKind =
   | 'exit'
   | 'stay'
   | 'release'
+  | 'termination'
   | 'recall'
   | 'sacking'
   | 'resignation'
@@ -71,6 +72,9 @@ export type DealStep =
   | 'leadingRace'
   | 'wonRace'
   | 'valued'
+  | 'courted'
+  | 'offered'
+  | 'missedOut'
   | 'notForSale'
   | 'requested'
   | 'enquiry'
@@ -101,7 +105,17 @@ export type DealStep =
   | 'inDoubt'
   | 'collapsed';
 
-export type InjuryStep = 'injured' | 'out' | 'doubtful' | 'surgery' | 'training' | 'back';
+export type InjuryStep =
+  | 'injured'
+  | 'out'
+  | 'doubtful'
+  | 'forcedOff'
+  | 'scan'
+  | 'setback'
+  | 'missedTraining'
+  | 'surgery'
+  | 'training'
+  | 'back';
 
 /** How a step is held. A claim with no mood states it as fact. */
 export type Mood =
@@ -193,6 +207,8 @@ export interface Match {
   ground?: Side;
   roundKo?: string;
   comeback?: true;
+  /** `club` won a shoot-out by this score. */
+  shootOut?: [number, number];
   scorers?: Figure[];
   twoGoals?: Figure;
   hatTrick?: Figure;

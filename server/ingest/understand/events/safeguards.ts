@@ -3,6 +3,7 @@ import type { ParsedSentence } from './parser/clauses';
 import type { Token } from './parser/tokens';
 import { peopleIn } from './people';
 import { wordsOf } from './phrases/vocabulary';
+import { sameSide } from './settle';
 
 /** Checks of the finished record against the words of the post that no rule read. */
 
@@ -11,6 +12,10 @@ const anyOf = (list: string): ((token: Token) => boolean) => {
   return ({ key }) => words.has(key);
 };
 const isLoanWord = anyOf('loan|loaned|borrow');
+const LOAN_NOUN_BEFORE = new Set(wordsOf('move|deal|with|until|confirmed'));
+const castsDoubt =
+  anyOf(`no|not|never|could|may|might|would|if|or|possible|potential|plan|stay|remain|
+  back|instead|than|want|wants|prefer|prefers|rejected|then|initially|following|who`);
 const isAddOnWord = anyOf('ons|bonuses|variables');
 const isInclusion = anyOf('including|included|includes|inclusive');
 const isPastWord = anyOf('spent|spell|spells|last|previously|had|was|loans');
@@ -48,14 +53,34 @@ function includesAddOns(fee: Sum, main: Claim, sentences: ParsedSentence[]): boo
   });
 }
 
-/** Whether the post speaks of a loan that may be this move. */
-function mentionsLoan(main: Claim, sentences: ParsedSentence[]): boolean {
-  return sentences.some(({ tokens }) => {
-    const players = peopleIn(tokens).filter(({ jobKo }) => !jobKo);
-    const aboutOthers =
-      players.length > 0 && players.every(({ name }) => name !== main.person?.name);
-    return tokens.some(isLoanWord) && !tokens.some(isPastWord) && !aboutOthers;
-  });
+/** The sentences that speak of a loan that may be this move. */
+function loanSentences(main: Claim, sentences: ParsedSentence[]): Token[][] {
+  return sentences
+    .map(({ tokens }) => tokens)
+    .filter((tokens) => {
+      const players = peopleIn(tokens).filter(({ jobKo }) => !jobKo);
+      const aboutOthers =
+        players.length > 0 && players.every(({ name }) => name !== main.person?.name);
+      return tokens.some(isLoanWord) && !tokens.some(isPastWord) && !aboutOthers;
+    });
+}
+
+/** Whether the sentence calls this very move a loan, with nothing around that casts doubt on it. */
+function statesLoan(tokens: Token[], main: Claim): boolean {
+  const at = tokens.findIndex(isLoanWord);
+  const [before, after] = [tokens[at - 1]?.key ?? '', tokens[at + 1]?.key ?? ''];
+  const named =
+    (before === 'on' && after !== 'at') || LOAN_NOUN_BEFORE.has(after) || before === 'straight';
+  const strangers = tokens.filter(
+    (token) =>
+      token.type === 'CLUB' &&
+      ![main.to, main.from, main.club, main.partner].some((side) => sameSide(side, token.value)),
+  );
+  const onlySeller =
+    strangers.length <= ((main.from ?? main.partner) ? 0 : 1) &&
+    after !== 'to' &&
+    tokens[at + 2]?.key !== 'to';
+  return named && onlySeller && !tokens.slice(0, at).some(castsDoubt);
 }
 
 /** Steps that promise nothing about the kind of deal. */
@@ -72,6 +97,8 @@ const EARLY_STEPS = new Set<Claim['step']>([
   'enquiry',
   'contact',
   'valued',
+  'courted',
+  'offered',
   'notForSale',
 ]);
 
@@ -84,14 +111,27 @@ export const isReversible = (claim: Claim): boolean =>
 const wentToPenalties = (tokens: Token[]): boolean =>
   tokens.some(({ key }, at) => key === 'penalties' && tokens[at - 1]?.type !== 'NUMBER');
 
+/** Steps that are about fitness whether or not the post names an injury. */
+const SPEAKS_FOR_ITSELF = new Set<Claim['step']>([
+  'training',
+  'missedTraining',
+  'forcedOff',
+  'surgery',
+]);
+
 function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
   const tokens = sentences.flatMap((sentence) => sentence.tokens);
   switch (main.kind) {
     case 'move':
     case 'unclearDeal':
     case 'exit': {
-      const basis = main.basis ?? ((main.buyClause ?? main.loanFee) && 'loan');
-      if (!basis && !isEarly(main) && mentionsLoan(main, sentences)) return null;
+      const loans = isEarly(main) ? [] : loanSentences(main, sentences);
+      const lent =
+        main.buyClause ??
+        main.loanFee ??
+        (main.kind === 'move' && loans.some((words) => statesLoan(words, main)));
+      const basis = main.basis ?? (lent ? 'loan' : undefined);
+      if (!basis && loans.length > 0) return null;
       // Beside a buy clause with no price of its own, a sum may be that price.
       const fee = main.buyClause && !main.buyFee ? undefined : withBound(main.fee, tokens);
       return {
@@ -102,16 +142,20 @@ function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
     }
     case 'stay':
     case 'contract':
-      return mentionsLoan(main, sentences) ? null : main;
+      return loanSentences(main, sentences).length > 0 ? null : main;
     case 'appointment':
       return tokens.some(isStandIn) && main.jobKo !== '임시 감독' ? null : main;
     case 'injury': {
       const hurt =
         main.harmKo !== undefined || (tokens.some(isInjuryWord) && !tokens.some(isBanWord));
-      return hurt || main.step === 'training' ? main : null;
+      return hurt || SPEAKS_FOR_ITSELF.has(main.step) ? main : null;
     }
     case 'result':
-      if (!main.score || !main.opponent || tokens.some(isTieBreak) || wentToPenalties(tokens))
+      if (
+        !main.score ||
+        !main.opponent ||
+        (!main.shootOut && (tokens.some(isTieBreak) || wentToPenalties(tokens)))
+      )
         return null;
       if (sentences[0]?.tokens.some(({ type }) => type === 'YEAR')) return null;
       return tokens.some(isNeutralGround) || tokens.some(isOneOffMatch)

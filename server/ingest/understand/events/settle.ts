@@ -7,7 +7,14 @@ export const differ = (a?: Side, b?: Side): boolean => !!a && !!b && a.name !== 
 
 /** Acts that happen once. With -ing, they are still to come. */
 const ONE_OFF_STEPS = new Set<Facts['step']>(['done', 'agreed', 'bid', 'clauseTriggered', 'out']);
-export const DEPARTURES = new Set<Kind>(['exit', 'release', 'recall', 'sacking', 'resignation']);
+export const DEPARTURES = new Set<Kind>([
+  'exit',
+  'release',
+  'termination',
+  'recall',
+  'sacking',
+  'resignation',
+]);
 
 function settleTime(claim: Claim): Claim {
   if (claim.mood || !ONE_OFF_STEPS.has(claim.step)) return claim;
@@ -60,9 +67,12 @@ function settleMove(claim: Claim, person: Figure): Claim | null {
     const to = claim.club ?? claim.role?.club;
     const from = claim.from ?? partner ?? person.club;
     if (!to || differ(to, claim.to) || differ(from, partner)) return null;
-    // A club that "monitors" its own player is watching an injury.
+    // A club monitors its own player's injury, and considers an offer that it has had for him.
     const own = sameSide(from, to) || (!from && person.listedClubId === to.entry?.id);
-    if (own && claim.step === 'monitoring') return null;
+    const weighsBid =
+      claim.step === 'bid' && (claim.mood === 'considering' || claim.mood === 'willing');
+    if (own && (claim.step === 'monitoring' || weighsBid)) return null;
+    if (sameSide(from, to) && claim.step !== 'done') return null;
     if (claim.otherClubs?.some((club) => sameSide(club, from))) {
       return settleParty({ ...claim, from }, person);
     }
@@ -110,10 +120,9 @@ export function settle(unsettled: Claim): Claim | null {
     if (!hired && person.neverPlays) return null;
     const settled = settleMove(claim, person);
     if (!settled || !hired) return settled;
-    const post = jobKo ?? (person.jobKo === MANAGER ? MANAGER : undefined);
-    return settled.to && (post ?? claim.predecessor)
-      ? { ...settled, kind: 'appointment', jobKo: post }
-      : null;
+    const managerial = [person, claim.predecessor].some((one) => one?.jobKo === MANAGER);
+    const post = jobKo ?? (managerial && !person.positionKo ? MANAGER : undefined);
+    return settled.to && post ? { ...settled, kind: 'appointment', jobKo: post } : null;
   }
   if (kind === 'unclearDeal') {
     if (claim.lead === 'party') return settleParty(claim, person);

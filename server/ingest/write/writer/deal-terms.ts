@@ -64,7 +64,8 @@ function termSlots(claim: Claim): Slots {
     percent: claim.sellOnPercent?.toString(),
     wage: sumInKorean(claim.weeklyWage),
     condition: claim.conditionKo,
-    predecessor: personName(claim.predecessor, 'sentence'),
+    predecessor:
+      claim.kind === 'appointment' ? personName(claim.predecessor, 'sentence') : undefined,
     succession: settled ? '후임이다' : '후임 자리다',
     window: claim.kind === 'move' && !settled ? claim.windowKo : undefined,
   };

@@ -27,7 +27,11 @@ export const AIMS: Record<DealKind, Partial<Record<NonNullable<Facts['lead']>, A
     person: ['{to} [{job} ]부임', '{to} {job:으로} 부임 | {to}에 부임'],
   },
   exit: { seller: ['{person:와} 결별'], person: ['{from:와} 결별'] },
-  stay: { person: ['[{club} ]잔류', '[{club}에 ]잔류'] },
+  stay: {
+    person: ['[{club} ]잔류', '[{club}에 ]잔류'],
+    party: ['{person} 잔류', '{person}의 잔류를 확정'],
+  },
+  termination: { seller: ['{person:와} 계약 해지', '{person:와}의 계약을 해지'] },
   release: { seller: ['{person} 방출', '{person:을} 방출'] },
   recall: {
     seller: ['{person} 임대 조기 복귀', '[{partner}에 ]임대 보낸 {person}의 조기 복귀를 결정'],
@@ -95,7 +99,10 @@ export const STEPS: Record<DealStep, Wording> = {
     stem: '{deal} 경쟁에서 승리',
     as: { set: ['{noun} 눈앞', '{noun}를 눈앞에 뒀다'] },
   },
-  valued: state('{name} 몸값 {fee} 책정', '{person}의 몸값을 {fee:으로} 책정했다'),
+  valued: { noun: '{name} 몸값 {fee} 책정', stem: '{person}의 몸값을 {fee:으로} 책정' },
+  courted: state('{suitors} 관심', '{suitors}의 관심을 받고 있다'),
+  missedOut: { noun: '{deal} 실패', stem: '{deal}에 실패' },
+  offered: state('{name} 영입 제의받아', '{person} 영입을 제의받았다'),
   notForSale: state('{name} 판매 불가', '{person:을} 팔지 않겠다는 입장이다'),
   requested: { noun: '{deal} 요청', stem: '{deal:을} 요청' },
   enquiry: { noun: '{deal} 문의', stem: '[{across}에 ]{deal:을} 문의' },
@@ -116,7 +123,13 @@ export const STEPS: Record<DealStep, Wording> = {
     stem: '{deal:을} 위해 {fee} 규모의 {bid} 제안을 전달 | {deal:을} 위해 {fee:을} 제안 | {deal:을} 위한 {bid} 제안을 전달 | {deal:을} 제안',
     as: { not: NO_BID },
   },
-  bidReceived: state('{name} 영입 제안 받아', '[{to}의 ]{person} 영입 제안을 받았다'),
+  bidReceived: {
+    noun: '{name} 영입 제안',
+    as: {
+      fact: ['{noun} 받아', '[{to}의 ]{person} 영입 제안을 받았다'],
+      expected: ['{noun} 예상', '[{to}의 ]{person} 영입 제안이 올 것으로 보고 있다'],
+    },
+  },
   bidRejected: {
     noun: '[{to}의 ]{name} 영입 제안 거절',
     stem: '{person}에 대한 [{to}의 ][{fee} 규모 ][{bid} ]영입 제안을 거절',
@@ -217,6 +230,10 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
   'contract person refused': {
     noun: '[{club} ]재계약 거절',
     stem: '[{club}의 ]재계약 제안을 거절',
+  },
+  'exit seller done': {
+    ...STEPS.done,
+    as: { willNot: ['{name} 안 보낸다', '{person:을} 보내지 않을 방침이다'] },
   },
   'exit person requested': state('{from}에 이적 요청', '{from}에 팀을 떠나겠다고 요청했다'),
   'exit person done': {

@@ -60,6 +60,18 @@ const INJURY_STEPS: Record<InjuryStep, Wording> = {
       needed: ['{noun} 필요', '{noun}을 받아야 한다'],
     },
   },
+  forcedOff: {
+    noun: '교체',
+    as: {
+      fact: [
+        '[{harm:으로} ]경기 도중 교체',
+        '{harm:으로} 경기 도중 교체됐다 | 몸에 이상을 느껴 경기 도중 교체됐다',
+      ],
+    },
+  },
+  scan: { noun: '정밀 검사', as: { set: ['{noun} 예정', '[{harm:으로} ]{noun}를 받을 예정이다'] } },
+  setback: { noun: '회복 차질', as: { fact: ['부상 {noun}', '부상 회복에 차질을 빚었다'] } },
+  missedTraining: { noun: '훈련 불참', stem: '[{harm:으로} ]훈련에 불참' },
   training: { noun: '훈련 복귀', stem: '[{harm}을 털고 ]훈련에 복귀' },
   back: {
     noun: '{occasion} 출전 | 부상 복귀',

@@ -34,7 +34,7 @@ function draftOf(event: NewsEvent): Draft | null {
 /** Credits whoever the post credits, and keeps its hedge. */
 function credited(sentence: string, { speaker, person, hedged, gossip }: Claim): string {
   const quoted = sentence
-    .replace(/(예정|계획|전망|입장)이다$/, '$1이라')
+    .replace(/(예정|계획|전망|입장|방침)이다$/, '$1이라')
     .replace(/상태다$/, '상태라');
   if (speaker?.name === person?.name && speaker) return `${quoted}고 밝혔다`;
   if (speaker)

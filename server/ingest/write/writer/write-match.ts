@@ -19,6 +19,10 @@ const OUTCOMES = {
     '{club:이} [{where}에서 ]{opponent:와} {score:으로} 비겼다',
   ],
 } as const;
+const SHOOT_OUT = [
+  '{club}, 승부차기 끝에 {opponent}에 승리',
+  '{club:이} [{where}에서 ]{opponent:와} {score:으로} 비긴 뒤 승부차기에서 {shootOut:으로} 이겼다',
+] as const;
 const CUP_DRAW = [
   '{club}, {stage}에서 {opponent:와} 격돌',
   '대진 추첨 결과 {club:이} {where}에서 {opponent:와} 맞붙는다',
@@ -47,6 +51,7 @@ function slotsOf(claim: Claim, register: Register): Slots {
     club: clubName(claim.club, register),
     opponent: clubName(claim.opponent, register),
     score: claim.score?.join('-'),
+    shootOut: claim.shootOut?.toSorted((a, b) => b - a).join('-'),
     win: claim.comeback ? '역전승' : '승리',
     stage,
     where: fill('[{stage} ]{venue} 경기 | {stage}', { stage, venue }),
@@ -94,9 +99,10 @@ function highlightOf(told: Claim, note: string | undefined): Highlight | null {
 }
 
 export function writeMatch({ main }: NewsEvent): Draft | null {
-  const claim = fromLeagueSide(main);
+  const claim = main.shootOut ? main : fromLeagueSide(main);
   const [short, long] = [slotsOf(claim, 'title'), slotsOf(claim, 'sentence')];
-  const wording = claim.outcome ? OUTCOMES[claim.outcome] : CUP_DRAW;
+  const played = claim.outcome && (claim.shootOut ? SHOOT_OUT : OUTCOMES[claim.outcome]);
+  const wording = played ?? CUP_DRAW;
   const [title, lead] = [fill(wording[0], short), fill(wording[1], long)];
   if (!title || !lead) return null;
   const goals = fillEach(GOAL_TAILS, short);
@@ -108,6 +114,9 @@ export function writeMatch({ main }: NewsEvent): Draft | null {
     titleTails: won ? goals : [],
     lead,
     more: first ? [won ? first : `이 경기에서는 ${first}`, ...others] : [],
-    highlight: highlightOf(claim, goals[0] ?? short.stage),
+    highlight: highlightOf(
+      claim,
+      fill('승부차기 {club} {shootOut} 승', short) ?? goals[0] ?? short.stage,
+    ),
   };
 }

@@ -106,15 +106,17 @@ export function parseSentence(sentence: Sentence, glossary: Glossary): ParsedSen
   const labelled = { ...unread, label: longest.facts };
   if (tokens.some(({ key }) => key === '?')) return labelled;
 
-  for (const opening of openings) {
+  const readings = openings.flatMap((opening) => {
     const first = statementAt(parser, opening.end);
-    if (!first) continue;
-    const clauses = clausesFrom(parser, first);
-    const rest = tokens.slice(clauses.at(-1)?.end);
-    if (rest.some(({ key }) => UNSETTLING_WORDS.has(key))) return labelled;
-    const label = { ...opening.facts, ...hedgesAfter(parser, first.end) };
-    const contested = rest.some(({ key }) => REVERSING_WORDS.has(key));
-    return { ...unread, label, clauses, contested };
-  }
-  return labelled;
+    return first ? [{ opening, first }] : [];
+  });
+  const reading = readings.find(({ first }) => first.facts.kind) ?? readings[0];
+  if (!reading) return labelled;
+  const { opening, first } = reading;
+  const clauses = clausesFrom(parser, first);
+  const rest = tokens.slice(clauses.at(-1)?.end);
+  if (rest.some(({ key }) => UNSETTLING_WORDS.has(key))) return labelled;
+  const label = { ...opening.facts, ...hedgesAfter(parser, first.end) };
+  const contested = rest.some(({ key }) => REVERSING_WORDS.has(key));
+  return { ...unread, label, clauses, contested };
 }

@@ -123,6 +123,7 @@ const foldPerson: Folder = (tokens, at) => {
       dangling = true;
     } else if (token.type === 'MONEY' && tokens[end + 1]?.key === 'rated') length = 2;
     else if (token.type === 'COUNTRY') figure.countryKo ??= token.value;
+    else if (token.type === 'COMPETITION' && before === 'COUNTRY') length = 1;
     else if (token.key === 'former' || token.key === 'ex') former = true;
     else if (token.key === "'s" && (before === 'CLUB' || before === 'COUNTRY')) dangling = false;
     else if (token.key === 'and') {

@@ -69,9 +69,11 @@ export const common: Phrases = {
     'they|we|((north|west|south|east)? london|COMPETITION|COUNTRY)? club',
   ],
   who: ['PERSON:person', 'ROLE:person'],
-  people: ['<who> ((, PERSON:otherPeople)* and PERSON:otherPeople)?'],
   /** "Leeds target X" and "Leeds-bound X" are just X. */
-  subject: ['(CLUB (and CLUB)? (target|linked|bound))? <people> ,?'],
+  people: [
+    '(CLUB (and CLUB)? (target|linked|bound))? <who> ((, PERSON:otherPeople)* and PERSON:otherPeople)?',
+  ],
+  subject: ['<people> ,?'],
 
   aux: ['(is|are|remain|remains|continue~ to)?', ['(has|have) been?', { perfect: true }]],
   mood: ['<aux> <hedge>? (<wrapper> (be|have)?)?', "'s <wrapper> be?"],

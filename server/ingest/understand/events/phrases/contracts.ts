@@ -26,6 +26,7 @@ export const contracts: Phrases = {
   act: [
     ["(extend~|renew~) (<who> 's? (contract|deal)|contract of <who>)", CLUB_RENEWS],
     ['(hand~|give~|reward~|tie~ down?|sign~) <who> down? (with|to)? <newContract>', CLUB_RENEWS],
+    ["(trigger~|activate~) <length> extension (in|to|on) <who> 's? (contract|deal)", CLUB_RENEWS],
   ],
   wish: [
     [
@@ -40,6 +41,7 @@ export const contracts: Phrases = {
       PERSON_RENEWS,
     ],
     ['(extend~|renew~) CLUB:club? (contract|deal) <atClub>?', PERSON_RENEWS],
+    ['commit~ future to (CLUB:club|club) (with|by (signing|penning)) <newContract>', PERSON_RENEWS],
   ],
   clause: [
     [
@@ -77,6 +79,14 @@ export const contracts: Phrases = {
     [
       '<clubs> <aux> (halt~|pause~) contract <talksNoun> with <who>',
       { ...CLUB_RENEWS, step: 'stalled' },
+    ],
+    [
+      '<clubs> <mood> (open~|begin~|start~|hold|in)? <who> contract <talksNoun>',
+      { ...CLUB_RENEWS, step: 'talks' },
+    ],
+    [
+      '<subject> <mood> (sign~|pen~) <length>? (CLUB:club (contract|deal)|(contract|deal) (at|with) CLUB:club) <term>*',
+      { kind: 'unclearDeal', lead: 'person', step: 'done' },
     ],
   ],
 };

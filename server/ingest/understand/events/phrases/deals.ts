@@ -57,7 +57,7 @@ export const deals: Phrases = {
       { step: 'talksHeld' },
     ],
     [
-      '(in|at) (advanced|final) (stages of)? <talksNoun> <across>?|advancing in <talksNoun> <across>?|make~ progress (in|with) <talksNoun> <across>?',
+      '(in|at) (advanced|final) (stages of)? <talksNoun> <across>?|advancing to final stages|advancing in <talksNoun> <across>?|make~ progress (in|with) <talksNoun> <across>?',
       { step: 'advancedTalks' },
     ],
     ['<agreementWord>? agree~ (terms|every detail)? <inPrinciple>? <across>?', { step: 'agreed' }],
@@ -110,7 +110,7 @@ export const deals: Phrases = {
       { step: 'enquiry' },
     ],
     [
-      '(join~|enter~) (race|battle|chase|hunt)|(rival|rivals|join|joins) CLUB (and CLUB)? in (race|battle|chase|hunt)|enter~ race with CLUB',
+      '(join~|enter~) (race|battle|chase|hunt)|(rival|rivals|join~) CLUB (and CLUB)? in (race|battle|chase|hunt)|enter~ race with CLUB',
       { step: 'joinedRace' },
     ],
     [

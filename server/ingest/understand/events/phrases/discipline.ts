@@ -59,12 +59,24 @@ export const discipline: Phrases = {
       { kind: 'deduction' },
     ],
     [
-      '<subject> <aux> (not (on bench|in matchday? squad|(be)? part of CLUB:club? squad)|(left|dropped) (out of|from) CLUB:club? matchday? squad) once? (for CLUB:club)? (against CLUB:opponent)? <when>?',
+      '<subject> <aux> (not (on bench|in matchday? squad|(be)? part of CLUB:club? squad)|(left|dropped) (out of|from) CLUB:club? matchday? squad) (for CLUB:club)? (against CLUB:opponent)? <when>?',
       { kind: 'leftOut', lead: 'person' },
     ],
     [
       '<subject> will not be (part of|in) CLUB:club? squad (against CLUB:opponent)? <when>?',
       { kind: 'leftOut', lead: 'person', mood: 'set' },
+    ],
+    [
+      '(fa|football association|uefa|COMPETITION) <aux> charge~ <accused> ((with|over) <offence>)?',
+      { kind: 'charge' },
+    ],
+    [
+      '(fa|football association|uefa|COMPETITION) <aux> (fines|fined|fine) <accused> MONEY:fine <sanctionDetail>*',
+      { kind: 'fine' },
+    ],
+    [
+      '<subject> <mood> miss~ next? NUMBER:count <unit> (after (straight)? red card|through suspension)',
+      { kind: 'ban', lead: 'person' },
     ],
   ],
 };

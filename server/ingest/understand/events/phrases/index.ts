@@ -1,4 +1,5 @@
 import { compileGrammar } from '../parser/grammar';
+import { bids } from './bids';
 import { common } from './common';
 import { contracts } from './contracts';
 import { deals } from './deals';
@@ -7,6 +8,8 @@ import { injuries } from './injuries';
 import { managers } from './managers';
 import { moves } from './moves';
 import { results } from './results';
+import { rumours } from './rumours';
+import { shorthand } from './shorthand';
 import { surroundings } from './surroundings';
 import { terms } from './terms';
 
@@ -16,6 +19,9 @@ export const GRAMMAR = compileGrammar([
   terms,
   deals,
   moves,
+  bids,
+  rumours,
+  shorthand,
   contracts,
   managers,
   injuries,

@@ -73,7 +73,7 @@ export const injuries: Phrases = {
     '<countBound>? next? NUMBER:count <unit>',
     '(between|about|around)? (NUMBER:count (to|and|or) NUMBER:countTo|PAIR:range) <unit>',
     ...koreanRules('spellKo', {
-      '(several|few|number of)? weeks': '수주간',
+      '(several|few|many|number of)? weeks': '수주간',
       '(several|few|number of)? months': '수개월간',
       '(extended|lengthy|long) (period|spell|time)': '장기간',
       'spell|period': '당분간',
@@ -136,6 +136,17 @@ export const injuries: Phrases = {
       '(fit|available) to (face|play) CLUB:opponent|return~ against CLUB:opponent',
       { step: 'back' },
     ],
+    ['limp~ off|(forced|stretchered|carried) off', { step: 'forcedOff' }],
+    [
+      '(have|undergo) further? (scan|scans|assessment|tests) (on <harm>)?|further (scan|scans)',
+      { step: 'scan' },
+    ],
+    ['suffer~ injury? setback', { step: 'setback' }],
+    ['miss~ training', { step: 'missedTraining' }],
+    [
+      '(fit|available) for (CLUB:opponent <game>|<game> (against|with|at) CLUB:opponent)',
+      { step: 'back' },
+    ],
   ],
   clause: [
     ['<subject> <mood> <injuryStep> <injuryDetail>*', INJURY],
@@ -153,6 +164,7 @@ export const injuries: Phrases = {
       { ...INJURY, mood: 'could' },
     ],
     ['CLUB will be without <who> <injuryDetail>*', { ...INJURY, step: 'out', mood: 'set' }],
+    ['CLUB lose <who> (for <span>) <injuryDetail>*', { ...INJURY, step: 'out' }],
   ],
   fragment: [
     ['season over (for <who>)?', { ...INJURY, step: 'out', seasonOver: true }],

@@ -16,7 +16,7 @@ export const managers: Phrases = {
   aim: [
     ['(<deal> <across>? to)? (appoint|appointing|hire|hiring|name) <who> <asJob>?', HIRES],
     ['(appointment of <who>|<who> appointment) <asJob>?', HIRES],
-    ['<who> <asJob>', HIRES],
+    ['<who> (as|to become) ROLE:role', HIRES],
     ['<deal> <inPrinciple>? for <who> to (take over|become) <asJob>', HIRES],
   ],
   act: [
@@ -24,6 +24,7 @@ export const managers: Phrases = {
     ['(name~|unveil~) <who> <asJob>', HIRES],
     ['(sack~|dismiss~|fire~) <who> (as ROLE:role)?', { kind: 'sacking', lead: 'seller' }],
     ['part~ (ways|company) with <who>', { kind: 'exit', lead: 'seller' }],
+    ['replace~ PERSON:predecessor with <who> (as ROLE:role)?', HIRES],
   ],
   wish: [
     ['(become|becoming|be named|be appointed as?|take over as) ROLE:role', TAKES_JOB],

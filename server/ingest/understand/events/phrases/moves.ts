@@ -1,18 +1,11 @@
 import type { Phrases } from '../parser/pattern';
-import { koreanRules } from './vocabulary';
+import { BUYS, DEALS, MOVES, SELLS } from './sides';
 
-const BUYS = { kind: 'move', lead: 'buyer' } as const;
-const SELLS = { kind: 'move', lead: 'seller' } as const;
-/** The words do not say which way the player goes. The rest of the post may. */
-const DEALS = { kind: 'move', lead: 'party' } as const;
-const MOVES = { kind: 'move', lead: 'person' } as const;
-
-/** Transfers and loans. */
+/** Transfers and loans: what is aimed at, and what is done. */
 export const moves: Phrases = {
   /** A price before a name, as in "£15m Jo Bloggs", is a valuation and not a fee. */
-  wanted: ['MONEY? <people>'],
+  wanted: ["MONEY? <people> ('s? signature)?"],
   signing: ['(sign|signing|re sign|re signing|land|landing|buy|buying|bring in|recruit) <wanted>'],
-
   aim: [
     ['(<deal> <inPrinciple>? <across>? to)? <signing>', BUYS],
     ['<deal> for <who> to join', BUYS],
@@ -47,8 +40,13 @@ export const moves: Phrases = {
       '(confirm~|announce~) (departure|exit) of <who>',
       { kind: 'exit', lead: 'seller', official: true },
     ],
+    [
+      "make~ <who> 's? (signing|move|deal|loan (move|deal)?)? permanent",
+      { ...BUYS, basis: 'permanent' },
+    ],
+    ['(trigger~|activate~|exercise~) (option|clause) to (sign|buy) <who>', BUYS],
+    ["terminate~ (<who> 's? contract|contract of <who>)", { kind: 'termination', lead: 'seller' }],
   ],
-
   wish: [
     [
       '(<deal> to)? (join|joining|rejoin|sign for|signing for|(move|moving|heading) to) CLUB:to',
@@ -67,7 +65,7 @@ export const moves: Phrases = {
     ['<dealWord>* CLUB:to loan', { ...MOVES, basis: 'loan' }],
     ['<dealWord>* (move|transfer|switch) from CLUB:from', MOVES],
     [
-      '(leave|leaving) (CLUB:from|GROUND:from|COMPETITION? club)?|(CLUB:from|GROUND:from)? (exit|departure)',
+      '(allowed to)? (leave|leaving|on way out of) (CLUB:from|GROUND:from|COMPETITION? club)?|(CLUB:from|GROUND:from)? (exit|departure)',
       { kind: 'exit' },
     ],
     ['(stay|staying|remain|remaining) ((at|with) (CLUB:club|GROUND:club|club))?', { kind: 'stay' }],
@@ -103,82 +101,11 @@ export const moves: Phrases = {
       '(announce~|confirm~) retirement (from (professional)? football)? (aged NUMBER|at age of NUMBER)?',
       { kind: 'retirement' },
     ],
-  ],
-
-  bidWord: [
-    '<dealWord>',
-    'written|concrete|fresh|another|any|latest|multiple|several|lowball',
-    ...koreanRules('qualifierKo', {
-      'official|formal': '공식',
-      '(opening|first|initial) (official|formal)?': '첫',
-      '(improved|increased) (official|formal)?': '상향',
-      'new (official|formal)?': '추가',
-      second: '두 번째',
-      third: '세 번째',
-      verbal: '구두',
-    }),
-  ],
-  bidNoun: ['<bidWord>* (bid|bids|offer|offers|proposal) <worth>?'],
-  makeBid: [
-    'make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|improve|increase',
-  ],
-  forPlayer: ['(for|to sign) <wanted>'],
-  turnDown: ['reject~|turn~ down|rebuff~|knock~ back|refuse~'],
-  theirBid: [
-    "(CLUB:to 's?)? <bidNoun> (from CLUB:to)? <forPlayer> (from CLUB:to|of MONEY:fee)?",
-    "(CLUB:to 's?)? <bidWord>* <who> (bid|offer) (from CLUB:to)?",
-  ],
-
-  /** Steps whose object is the player, and which only a suitor takes. */
-  pursuit: [
-    [
-      '(interested in|keen on|(show~|express~|register~|retain~|maintain~|hold~|have|has|renew~|rekindle~|revive~|step~ up)? <interestNoun> in)',
-      { step: 'interest' },
-    ],
-    [
-      '((among|join~ (list of)?) (NUMBER|several|number of)? COMPETITION? (clubs|sides|teams)|latest club) (who are)? (interested in|keen on) signing?',
-      { step: 'interest' },
-    ],
-    ['no interest in', { step: 'interest', mood: 'not' }],
-    ['want|wants', { step: 'done', mood: 'wanting' }],
-    ['consider|considers|considering', { step: 'done', mood: 'considering' }],
-    ['close~ in on|closing on', { step: 'done', mood: 'close' }],
-    [
-      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on signing?|(move|moves|make~ move|made move) for|switch~ focus to|step~ up pursuit of|turn~ attention to',
-      { step: 'target' },
-    ],
-    [
-      'monitor~|track~|scout~|watching|look at|looking at|keep~ (tabs|close? eye) on|send~ scouts to watch',
-      { step: 'monitoring' },
-    ],
-    ['shortlist~', { step: 'shortlisted' }],
-    ['linked (with|to)', { step: 'linked' }],
-    ['<raceStep> (for|over|about|in|of|on)', {}],
-    ['not (pursuing|targeting)', { step: 'target', mood: 'not' }],
-    ['like|likes|appreciate', { step: 'interest' }],
-    ['(approach~ CLUB:partner to ask for)', { step: 'enquiry' }],
-    ["hijack~ (CLUB 's? (move|deal|pursuit) (for|of))", { step: 'hijacking' }],
-    [
-      'beat~ CLUB (and CLUB)? to (sign|signing of|signature of)?|win~ (race|battle) (for|to sign)',
-      { step: 'wonRace' },
-    ],
-    ['(break~|smash~) (club|transfer)* record to sign', { step: 'agreed' }],
-  ],
-  rank: [
-    [
-      '(main|top|priority|primary|leading|(number|no) NUMBER|first choice) <window>? transfer? target|priority',
-      { step: 'topTarget' },
-    ],
-    ['(key|potential|possible)? <window>? transfer? target', { step: 'target' }],
-  ],
-  list: [
-    'transfer? (shortlist|list|wishlist|wish list|radar) (of wide? (options|targets))? (for <window> (/ <window>)?)?',
+    ['make~ loan move (from CLUB:from)? to CLUB:to permanent', { ...MOVES, basis: 'permanent' }],
+    ['return~ to CLUB:club from CLUB:partner with recall clause activated', { kind: 'recall' }],
   ],
 
   clause: [
-    ["<clubs> <mood> <pursuit> <wanted> ('s? situation)? <term>*", BUYS],
-    ['<clubs> <mood> (make~|identify~|see|view|consider) <who> as? <rank> <term>*', BUYS],
-    ['<clubs> <mood> add~ <who> <term>* to <list> <term>*', { ...BUYS, step: 'shortlisted' }],
     ['<clubs> <mood> <sharedProgress> (for|over) <wanted> <term>*', DEALS],
     ['<clubs> <mood> <sharedProgress> with <who> <term>*', { kind: 'unclearDeal', lead: 'party' }],
     [
@@ -186,88 +113,13 @@ export const moves: Phrases = {
       BUYS,
     ],
     ['<clubs> <mood> agree~ personal terms with <who> <term>*', { ...BUYS, step: 'personalTerms' }],
-    ['<clubs> <mood> make~ <who> (contact|approach)', { ...BUYS, step: 'contact' }],
-    ['<clubs> <mood> make~ <who> enquiry', { ...BUYS, step: 'enquiry' }],
-
-    [
-      "<clubs> <mood> (<makeBid>|test CLUB:from 's? resolve with)? <bidNoun> (to CLUB:from <worth>?)? <forPlayer> (to CLUB:from)? <term>*",
-      { ...BUYS, step: 'bid' },
-    ],
-    ['<clubs> <mood> <makeBid>? <bidWord>* <who> (bid|offer) <term>*', { ...BUYS, step: 'bid' }],
-    [
-      '<clubs> <mood> (bid~|offer|offers|offering) CLUB:from? MONEY:fee <addOns>? <forPlayer> <term>*',
-      { ...BUYS, step: 'bid' },
-    ],
-    [
-      '<clubs> have offered CLUB:from? MONEY:fee <addOns>? <forPlayer> <term>*',
-      { ...BUYS, step: 'bid' },
-    ],
-    [
-      '<clubs> <aux> (made|sent|submitted) no <bidNoun> <forPlayer> <term>*',
-      { ...BUYS, step: 'bid', mood: 'not' },
-    ],
-    [
-      '<clubs> <aux> (have|has|had|see~) <bidNoun> (<forPlayer> (rejected|turned down) (by CLUB:from)?|(rejected|turned down) (by CLUB:from)? <forPlayer>) <term>*',
-      { ...BUYS, step: 'bidRejected' },
-    ],
-    [
-      "CLUB:club 's? <bidNoun> <forPlayer> (<aux>|was) (rejected|turned down) (by CLUB:from)?",
-      { ...BUYS, step: 'bidRejected' },
-    ],
-    [
-      '<clubs> <aux> (have|has|had|see~) <bidNoun> (<forPlayer> accepted (by CLUB:from)?|accepted (by CLUB:from)? <forPlayer>) <term>*',
-      { ...BUYS, step: 'bidAccepted' },
-    ],
-    [
-      '<clubs> <mood> <turnDown> <theirBid> (this <window>|in <window>)?',
-      { ...SELLS, step: 'bidRejected' },
-    ],
-    ['<clubs> <mood> accept~ <theirBid>', { ...SELLS, step: 'bidAccepted' }],
-    ['<clubs> <mood> receive~ <theirBid>', { ...SELLS, step: 'bidReceived' }],
-    [
-      '<clubs> <aux> approached by CLUB:to (for|over|about) <who> <term>*',
-      { ...SELLS, step: 'contact' },
-    ],
-    [
-      "<clubs> <mood> (trigger~|activate~|pay~|meet~) (<who> 's? MONEY:releaseClause? release clause|MONEY:releaseClause? release clause (for|of|to sign) <who>) <term>*",
-      { ...BUYS, step: 'clauseTriggered' },
-    ],
-    ['<clubs> <mood> (value|values|valued) <who> at MONEY:fee', { ...SELLS, step: 'valued' }],
-    [
-      '<clubs> <mood> (want|wants|demand~|ask~ for?) MONEY:fee (for|to sell) <who>',
-      { ...SELLS, step: 'valued' },
-    ],
     [
       '<clubs> <aux> (insist~|say~|tell~ CLUB) that? <who> is not for sale <term>*',
       { ...SELLS, step: 'notForSale' },
     ],
     ['<clubs> <mood> listen to offers for <who> <term>*', { ...SELLS, step: 'done' }],
-
-    ['<subject> <aux> (emerge~ as)? <rank> (for|of) <clubs> <term>*', BUYS],
-    [
-      '<subject> <aux> (wanted|targeted|pursued|eyed|chased|lined up) by <clubs> <term>*',
-      { ...BUYS, step: 'target' },
-    ],
-    [
-      '<subject> <aux> (attract~|draw~) <interestNoun> from <clubs> <term>*',
-      { ...BUYS, step: 'interest' },
-    ],
-    [
-      '<subject> <aux> being? (monitored|tracked|watched|scouted) by <clubs> <term>*',
-      { ...BUYS, step: 'monitoring' },
-    ],
-    [
-      "<subject> <aux> (among names|high)? on (CLUB:club 's? <list>|<list> (of|at) <clubs>) <term>*",
-      { ...BUYS, step: 'shortlisted' },
-    ],
-    ['<subject> <aux> linked (with|to) CLUB:to <term>*', { ...MOVES, step: 'linked' }],
     ['<subject> <aux> not for sale <term>*', { ...MOVES, step: 'notForSale' }],
-    ['<subject> <aux> valued at MONEY:fee (this <window>)?', { ...MOVES, step: 'valued' }],
     ['<subject> <mood> (hand~ in|submit~) transfer request', { ...MOVES, step: 'requested' }],
-    [
-      '<subject> <mood> (<turnDown>|snub~) (CLUB:to (bid|offer|proposal|approach)?|<bidNoun> from CLUB:to)',
-      { ...MOVES, step: 'refused' },
-    ],
     [
       '<subject> <mood> agree~ personal terms with CLUB:to <term>*',
       { ...MOVES, step: 'personalTerms' },
@@ -282,119 +134,46 @@ export const moves: Phrases = {
       { ...MOVES, step: 'medical' },
     ],
     [
-      '<medicalNoun> <aux> (booked|scheduled|set)? <when>? for <who> ((at|with) CLUB:to)? <term>*',
-      { ...MOVES, step: 'medical', mood: 'set' },
-    ],
-
-    [
-      '<who> <term>* to CLUB:to <term>* (,|-|:)? here we go',
-      { ...MOVES, step: 'agreed', hereWeGo: true },
-    ],
-    [
-      '<who> <term>* to CLUB:to <term>* (,|-|:) (done deal|deal (done|agreed|signed|sealed))',
-      { ...MOVES, step: 'agreed' },
-    ],
-    [
-      '<agreementWord>* agreement <inPrinciple>? (reached|in place)? for <who> to join CLUB:to <term>*',
-      { ...MOVES, step: 'agreed' },
-    ],
-    '<namedMove> <mood> <fate>',
-    [
-      '<who> and CLUB:to , deal (close|closer|almost done)',
-      { ...MOVES, step: 'done', mood: 'close' },
-    ],
-    ['<who> and CLUB:to , deal off', { ...MOVES, step: 'collapsed' }],
-    [
-      "<clubs> <mood> <turnDown> (<bidWord>* (approach|approaches|enquiry|enquiries) (from CLUB:to)? for|CLUB:to 's? (interest in|(approach|enquiry) for)) <who>",
-      { ...SELLS, step: 'rebuffed' },
-    ],
-    ['<clubs> <aux> fail~ (with|in) <bidNoun> <forPlayer>', { ...BUYS, step: 'bidRejected' }],
-    [
-      "CLUB:club 's? <bidNoun> (to CLUB:from)? <forPlayer> (was|is)? worth MONEY:fee <addOns>? package? <term>*",
-      { ...BUYS, step: 'bid' },
-    ],
-    ["CLUB:club 's? <bidNoun> <forPlayer> is? imminent", { ...BUYS, step: 'bid', mood: 'set' }],
-    [
       '<clubs> <aux> consider <who> (not (available)? for sale|untouchable) <term>*',
       { ...SELLS, step: 'notForSale' },
-    ],
-    [
-      '<clubs> <mood> set MONEY:fee (asking price|price tag|price) (for|on) <who>',
-      { ...SELLS, step: 'valued' },
-    ],
-    [
-      '<clubs> <aux> approached by CLUB:to <lately> (for|over|about) <who>',
-      { ...SELLS, step: 'contact' },
     ],
     [
       '<clubs> <mood> agree~ <dealWord>* contract with <who> to join <term>*',
       { ...BUYS, step: 'personalTerms' },
     ],
-    [
-      '<subject> (interests|is of interest to|is interesting) <clubs>',
-      { ...BUYS, step: 'interest' },
-    ],
-    ['<subject> <aux> considered by <clubs>', { ...BUYS, step: 'done', mood: 'considering' }],
     ['<subject> <mood> sold to CLUB:to <term>*', { ...MOVES, step: 'done' }],
     [
-      '<subject> <aux> can leave (CLUB:from|club) <term>*',
+      '<subject> <aux> (told ROLE)? can leave (CLUB:from|club) <term>*',
       { kind: 'exit', lead: 'person', step: 'done', mood: 'could' },
-    ],
-    [
-      '<subject> has secret? MONEY:releaseClause <window>? release clause (in contract)?',
-      { ...MOVES, step: 'hasClause' },
     ],
     [
       '<subject> <mood> <sharedProgress> with CLUB:to (about|over) (joining (COMPETITION? club)?|<deal>) <term>*',
       MOVES,
     ],
     [
-      '<subject> <aux> (picks|chooses|picked|chosen) CLUB:to over CLUB',
-      { ...MOVES, step: 'done', mood: 'wanting' },
+      '<clubs> <mood> (in|open~|begin~|start~|hold|enter~) <who> talks',
+      { kind: 'unclearDeal', lead: 'party', step: 'talks' },
     ],
     [
-      'all set for <who> to (be (announced|unveiled) as ROLE:role|join CLUB:to)',
-      { ...MOVES, step: 'done', mood: 'set' },
+      "<clubs> <mood> <sharedProgress> with <who> 's? (agent|agents|representatives|camp) <term>*",
+      { kind: 'unclearDeal', lead: 'party' },
     ],
     [
-      'all set for CLUB:club to (confirm|announce|sign) <who> <term>*',
-      { ...BUYS, step: 'done', mood: 'set' },
+      '<clubs> <aux> <wrapper> (keep hold of|keep|hold on to|retain) <who> <term>*',
+      { kind: 'stay', lead: 'party', step: 'done' },
     ],
     [
-      'no (active|direct)? (contact|contacts) (taking place)? between CLUB:club and CLUB:partner (for|over|about) <who>',
-      { ...DEALS, step: 'contact', mood: 'not' },
+      "<clubs> <aux> (to|will)? block <who> 's? (exit|move|sale) <term>*",
+      { ...SELLS, step: 'notForSale' },
     ],
     [
-      'no <talksNoun> (taking place)? between CLUB:club and CLUB:partner (for|over|about) <who>',
-      { ...DEALS, step: 'talks', mood: 'not' },
+      '<subject> <aux> wants out (of CLUB:from)?',
+      { kind: 'exit', lead: 'person', step: 'done', mood: 'wanting' },
     ],
+    ['<subject> <aux> say~ yes to CLUB:to <term>*', { ...MOVES, step: 'personalTerms' }],
     [
-      'no agreement yet? between CLUB:club and CLUB:partner (for|over) <who>',
-      { ...DEALS, step: 'agreed', mood: 'not' },
+      '<subject> <aux> (given|granted) permission to (undergo|have) (CLUB:to <medicalNoun>|<medicalNoun> (at|with) CLUB:to)',
+      { ...MOVES, step: 'medical', mood: 'set' },
     ],
-    ['no <bidNoun> yet? from CLUB:club for <who> yet?', { ...BUYS, step: 'bid', mood: 'not' }],
-    ['<who> and CLUB:to , (deal on|<talksNoun> (ongoing|underway))', { ...MOVES, step: 'talks' }],
-    ['<who> and CLUB:to , almost there', { ...MOVES, step: 'done', mood: 'close' }],
-    ['<namedMove> (<aux>|was) (confirmed|announced|completed)', { step: 'done' }],
-    [
-      '(congratulations|good luck) to <who> ,? who <aux> <ownAct> <term>*',
-      { step: 'done', lead: 'person' },
-    ],
-  ],
-  namedMove: [
-    [
-      "<who> 's? <dealWord>* (move|transfer|switch)? (from CLUB:from)? to CLUB:to (from CLUB:from)?",
-      MOVES,
-    ],
-    ["<who> 's? CLUB:to <dealWord>* (move|transfer|switch)", MOVES],
-    [
-      "CLUB:club 's? (<dealWord>* <who> (move|transfer|signing)|<dealWord>* (move|deal) (for|to sign) <who>)",
-      BUYS,
-    ],
-  ],
-  fate: [
-    ['off|collapse~|fall~ through|break~ down|called off|cancelled', { step: 'collapsed' }],
-    ['in (doubt|jeopardy)|at risk', { step: 'inDoubt' }],
-    ['stall~|on hold', { step: 'stalled' }],
   ],
 };

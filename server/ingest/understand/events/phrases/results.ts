@@ -87,6 +87,7 @@ export const results: Phrases = {
     ['<us> <rally>? draw~ <matchDetail>*', DREW],
     '<us> <rally>? (<earn>|suffer~|(fall~|slump~|ease~|cruise~) to) <outcome> <matchDetail>*',
     '<us> (are|were)? (held to|forced to settle for) <outcome> <matchDetail>*',
+    ['<us> <beat> <them> PAIR:shootOut on penalties after PAIR:score draw', DREW],
   ],
   /** What a result did for a side. It is not written. */
   advance: [
@@ -94,6 +95,7 @@ export const results: Phrases = {
     '(move~|climb~|went|go) up? (to|into)? (top|second|third|fourth|fifth) ((in|of) (COMPETITION:competition|table))?',
     'return~ to winning ways|bounce~ back',
     'start~ life under PERSON',
+    '(reach~|(move~|ease~|cruise~) into) (COMPETITION (quarter|semi)? (final|finals)|last NUMBER)',
   ],
   gift: [
     '<earn> <us> <outcome> <matchDetail>*',
@@ -136,6 +138,11 @@ export const results: Phrases = {
       '<tie> draw (:|-) CLUB:club (will|to)? (visit|travel to) CLUB:opponent',
       { kind: 'cupDraw', venue: 'away' },
     ],
+    [
+      '<us> knock~ <them> out of COMPETITION:competition with <outcome> <matchDetail>*',
+      { kind: 'result' },
+    ],
+    ['<scoring> in <outcome> <matchDetail>* for <us>', { kind: 'result' }],
   ],
   tie: ['COMPETITION:competition <round>?', '<round> of COMPETITION:competition'],
   fragment: [

@@ -24,7 +24,7 @@ export const surroundings: Phrases = {
 
 /** After a clause, these make it a condition, an opinion or history. */
 export const UNSETTLING_WORDS = new Set(
-  wordsOf(`if|unless|should|provided|providing|depending|whether|says|said|say|claims|claim|believes|
+  wordsOf(`if|unless|should|provided|providing|depending|whether|case|says|said|say|claims|claim|believes|
     believe|thinks|insists|urges|demand|demands|predicts|suggests|demanded|joked|jokes|reckons|tips|warns|ago|otd|anniversary|
     untrue|false|fake|denied|denies|deny|quiz|archive`),
 );
@@ -32,7 +32,7 @@ export const UNSETTLING_WORDS = new Set(
 /** After a clause that reports progress, these may take it back. */
 export const REVERSING_WORDS = new Set(
   wordsOf(
-    'but|although|though|however|before|until|collapse|collapses|collapsed|hijack|hijacked|subject|pending',
+    'but|although|though|however|collapse|collapses|collapsed|hijack|hijacked|subject|pending',
   ),
 );
 

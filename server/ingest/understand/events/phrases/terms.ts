@@ -105,6 +105,9 @@ export const terms: Phrases = {
     'after (leaving|being released by) CLUB',
     'as ROLE:role',
     ['as new signing', {}],
+    'by mutual (consent|agreement)',
+    '(for|on) undisclosed terms',
+    'at end of (contract|deal)',
   ],
   condition: koreanRules('conditionKo', {
     'international clearance': '국제 이적 승인',

@@ -22,7 +22,7 @@ export const TIME_UNITS = new Set(wordsOf('week|month|year'));
 export const SILENT_WORDS = new Set(
   wordsOf(`a|an|the|his|their|its|our|now|also|already|just|still|currently|actively|finally|both|
     again|very|really|formally|officially|successfully|seriously|strongly|closely|firmly|directly|
-    immediately|comfortably|fully|totally|completely|definitely|increasingly|sir|absolutely|slightly|even|always|hard|genuinely|effectively`),
+    immediately|comfortably|fully|totally|completely|definitely|increasingly|sir|absolutely|slightly|even|always|hard|genuinely|effectively|once|ever|significantly|heavily|subsequently|eventually`),
 );
 
 export const BOUNDS = tableOf<Sum['bound'] | 'ceiling'>([
@@ -42,7 +42,7 @@ export const CLUB_WORDS = tableOf<'inner' | 'last'>([
   ['COUNTRY|COMPETITION|league|pro|top|flight|second|tier|division|fellow|newly|london', 'inner'],
   [
     `side|club|giants|outfit|rivals|champions|newcomers|neighbours|leaders|holders|relegated|
-     promoted|struggling|strugglers|hosts|winless|understrength|rival|team|lowly|resurgent|dominant`,
+     promoted|struggling|strugglers|hosts|winless|understrength|team|lowly|resurgent|dominant`,
     'last',
   ],
 ]);
@@ -54,20 +54,20 @@ const job = (jobKo: string): Partial<Figure> => ({ jobKo });
 
 export const ROLES = tableOf<Partial<Figure>>([
   ['goalkeeper|keeper|gk|shot stopper', position('골키퍼')],
-  ['defender', position('수비수')],
+  ['defender|defenders', position('수비수')],
   ['centre back|center back|cb|central defender|centre half', position('센터백')],
   ['full back|fullback', position('풀백')],
   ['left back|lb', position('왼쪽 풀백')],
   ['right back|rb', position('오른쪽 풀백')],
   ['wing back|wingback|left wing back|right wing back|lwb|rwb', position('윙백')],
-  ['midfielder|playmaker|midfield player', position('미드필더')],
-  ['winger|wideman|left winger|right winger', position('윙어')],
-  ['striker|forward|attacker|centre forward|frontman', position('공격수')],
+  ['midfielder|midfielders|playmaker|midfield player', position('미드필더')],
+  ['winger|wingers|wideman|left winger|right winger', position('윙어')],
+  ['striker|strikers|forwards|forward|attacker|centre forward|frontman', position('공격수')],
   ['captain|skipper', position(CAPTAIN)],
   ['talent|prospect|wonderkid|starlet|youngster|prodigy', position('유망주')],
   [
     `player|star|international|teenager|ace|veteran|graduate|legend|great|icon|duo|pair|
-    man|hero|footballer|trio|sensation|superstar|gem`,
+    man|hero|int ' l|footballer|trio|sensation|superstar|gem`,
     {},
   ],
   ['manager|head coach|boss', job(MANAGER)],

@@ -1,0 +1,143 @@
+import type { Phrases } from '../parser/pattern';
+import { BUYS, DEALS, MOVES, SELLS } from './sides';
+
+/** Interest in a player, short of talks or a bid. */
+export const rumours: Phrases = {
+  /** Steps whose object is the player, and which only a suitor takes. */
+  pursuit: [
+    [
+      '(interested in|keen on|(show~|express~|register~|retain~|maintain~|hold~|have|has|renew~|rekindle~|revive~|step~ up)? <interestNoun> in)',
+      { step: 'interest' },
+    ],
+    [
+      '((among|join~ (list of)?) (NUMBER|several|number of)? COMPETITION? (clubs|sides|teams)|latest club) (who are)? (interested in|keen on) signing?',
+      { step: 'interest' },
+    ],
+    ['no interest in', { step: 'interest', mood: 'not' }],
+    ['want|wants', { step: 'done', mood: 'wanting' }],
+    ['consider|considers|considering', { step: 'done', mood: 'considering' }],
+    ['close~ in on|closing on', { step: 'done', mood: 'close' }],
+    [
+      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on signing?|(move|moves|make~ move|made move) for|switch~ focus to|step~ up pursuit of|turn~ attention? to|earmark~|push~ for|(make~ another|renew~) attempt to sign|in pursuit of',
+      { step: 'target' },
+    ],
+    [
+      'monitor~|track~|scout~|watching|look at|looking at|keep~ (tabs|close? eye) on|send~ scouts to watch',
+      { step: 'monitoring' },
+    ],
+    ['shortlist~', { step: 'shortlisted' }],
+    ['linked (with|to)', { step: 'linked' }],
+    ['<raceStep> (for|over|about|in|of|on)', {}],
+    ['not (pursuing|targeting)', { step: 'target', mood: 'not' }],
+    ['like|likes|appreciate|(long term|big)? admirers of', { step: 'interest' }],
+    ['(approach~ CLUB:partner to ask for)', { step: 'enquiry' }],
+    ["hijack~ (CLUB 's? (move|deal|pursuit) (for|of))", { step: 'hijacking' }],
+    [
+      'beat~ CLUB (and CLUB)? to (sign|signing of|signature of)?|win~ (race|battle) (for|to sign)',
+      { step: 'wonRace' },
+    ],
+    ['(break~|smash~) (club|transfer)* record to sign', { step: 'agreed' }],
+    ['line~ up', { step: 'done', mood: 'trying' }],
+    ['miss~ out on', { step: 'missedOut' }],
+    [
+      '(battle it out|go head to head) (with CLUB (and CLUB)?)? (for|over|to sign)',
+      { step: 'inRace' },
+    ],
+    ['offered chance to sign', { step: 'offered' }],
+  ],
+  rank: [
+    [
+      '(main|top|priority|primary|leading|(number|no) NUMBER|first choice) <window>? transfer? target|priority',
+      { step: 'topTarget' },
+    ],
+    [
+      '(key|potential|possible|realistic|major)? <window>? transfer? (target|signing|option)',
+      { step: 'target' },
+    ],
+  ],
+  list: [
+    'transfer? (shortlist|list|wishlist|wish list|radar|sights) (of wide? (options|targets))? (for <window> (/ <window>)?)?',
+  ],
+
+  clause: [
+    ["<clubs> <mood> <pursuit> <wanted> ('s? situation)? <term>*", BUYS],
+    ['<clubs> <mood> (make~|identify~|see|view|consider) <who> as? <rank> <term>*', BUYS],
+    ['<clubs> <mood> add~ <who> <term>* to <list> <term>*', { ...BUYS, step: 'shortlisted' }],
+    ['<clubs> <mood> make~ <who> (contact|approach)', { ...BUYS, step: 'contact' }],
+    ['<clubs> <mood> make~ <who> enquiry', { ...BUYS, step: 'enquiry' }],
+    [
+      '<clubs> <aux> approached by CLUB:to (for|over|about) <who> <term>*',
+      { ...SELLS, step: 'contact' },
+    ],
+    [
+      "<subject> <mood> (emerge~ as|become~)? (<rank> (for|of) <clubs>|CLUB:club 's? <rank>) <term>*",
+      BUYS,
+    ],
+    [
+      '<subject> <aux> (wanted|targeted|pursued|eyed|chased|lined up) by <clubs> <term>*',
+      { ...BUYS, step: 'target' },
+    ],
+    [
+      '<subject> <aux> (attract~|draw~) <interestNoun> from <clubs> <term>*',
+      { ...BUYS, step: 'interest' },
+    ],
+    [
+      '<subject> <aux> being? (monitored|tracked|watched|scouted) by <clubs> <term>*',
+      { ...BUYS, step: 'monitoring' },
+    ],
+    [
+      "<subject> <aux> (among names|high|emerge~|top)? (on|in|of) (CLUB:club 's? <list>|<list> (of|at) <clubs>) <term>*",
+      { ...BUYS, step: 'shortlisted' },
+    ],
+    ['<subject> <aux> linked (with|to) CLUB:to <term>*', { ...MOVES, step: 'linked' }],
+    [
+      '<clubs> <aux> approached by CLUB:to <lately> (for|over|about) <who>',
+      { ...SELLS, step: 'contact' },
+    ],
+    [
+      '<subject> (interests|is of interest to|is interesting) <clubs>',
+      { ...BUYS, step: 'interest' },
+    ],
+    ['<subject> <aux> considered by <clubs>', { ...BUYS, step: 'done', mood: 'considering' }],
+    [
+      '<subject> <aux> (picks|chooses|picked|chosen) CLUB:to over CLUB',
+      { ...MOVES, step: 'done', mood: 'wanting' },
+    ],
+    [
+      'no (active|direct)? (contact|contacts) (taking place)? between CLUB:club and CLUB:partner (for|over|about) <who>',
+      { ...DEALS, step: 'contact', mood: 'not' },
+    ],
+    [
+      '<someClubs> <aux> (interested in|keen on|want|chasing|monitoring|tracking|eye|eyeing) <who>',
+      { ...MOVES, step: 'courted' },
+    ],
+    [
+      '<subject> <aux> ((attract~|draw~) <interestNoun> from|wanted by) <someClubs>',
+      { ...MOVES, step: 'courted' },
+    ],
+    ['<subject> <aux> in demand', { ...MOVES, step: 'courted' }],
+    ['<clubs> <mood> (join~|enter~) <who> (race|chase)', { ...BUYS, step: 'joinedRace' }],
+    ['<clubs> <mood> (lead|leads|leading) <who> (race|chase)', { ...BUYS, step: 'leadingRace' }],
+    [
+      '<clubs> <mood> (step~ up|accelerate~) <who> (pursuit|interest|chase)',
+      { ...BUYS, step: 'target' },
+    ],
+    [
+      '<clubs> <mood> (end~|drop~|abandon~) <who> (pursuit|interest|chase)',
+      { ...BUYS, step: 'withdrew' },
+    ],
+    ['<clubs> <mood> cool~ <who> interest', { ...BUYS, step: 'cooled' }],
+    ["<clubs> <aux> among <who> 's? (suitors|admirers)", { ...BUYS, step: 'interest' }],
+    [
+      "<clubs> <mood> (contact|contacts|contacted|approach|approached|meet~ with?) <who> 's? (agent|agents|representatives|camp)",
+      { ...BUYS, step: 'contact' },
+    ],
+    ["<clubs> <mood> ask~ (for|about) <who> 's? <deal> conditions", { ...BUYS, step: 'enquiry' }],
+    ["<subject> (tops|heads) CLUB:club 's? <list>", { ...BUYS, step: 'topTarget' }],
+    ['<subject> <aux> offered to <clubs> <term>*', { ...BUYS, step: 'offered' }],
+    ['<subject> <mood> (interested in|keen on) CLUB:to', { ...MOVES, step: 'interest' }],
+  ],
+  someClubs: [
+    '(NUMBER|several|multiple|many|host of|number of|trio of|more)? top? (COMPETITION:competition|COUNTRY:abroadKo|european)? (clubs|sides|teams|heavyweights|quartet) all?',
+  ],
+};

@@ -1,0 +1,6 @@
+/** Who leads a clause about a move. */
+export const BUYS = { kind: 'move', lead: 'buyer' } as const;
+export const SELLS = { kind: 'move', lead: 'seller' } as const;
+/** The words do not say which way the player goes. The rest of the post may. */
+export const DEALS = { kind: 'move', lead: 'party' } as const;
+export const MOVES = { kind: 'move', lead: 'person' } as const;
