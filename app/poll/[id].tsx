@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { CommentThread } from '@/components/comments/CommentThread';
 import { PollCard } from '@/components/polls/PollCard';
 import { DetailPage } from '@/components/shell/DetailPage';
 import { POLLS } from '@/constants/strings/polls';
@@ -12,6 +13,7 @@ export default function PollPage(): ReactElement {
       {(poll) => (
         <>
           <PollCard poll={poll} />
+          <CommentThread targetType="poll" targetId={poll.id} />
         </>
       )}
     </DetailPage>

@@ -1,6 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { BackHeader } from '@/components/ui/Header';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
@@ -14,13 +13,11 @@ interface Props<Value> {
   /** Its value is null when the server no longer has it. */
   subject: Loaded<Value | null>;
   gone: { title: string; hint: string };
-  title?: string;
   trailing?: ReactNode;
-  scroller?: Ref<ScrollView>;
   children: (value: Value) => ReactNode;
 }
 
-function Content<Value>({ subject, gone, scroller, children }: Props<Value>): ReactElement {
+function Content<Value>({ subject, gone, children }: Props<Value>): ReactElement {
   const router = useRouter();
   const { value, error, refreshing, refresh } = subject;
   if (value === null) {
@@ -33,9 +30,7 @@ function Content<Value>({ subject, gone, scroller, children }: Props<Value>): Re
   return (
     <>
       <SavedBanner failed={error !== null} />
-      <ScreenBody
-        ref={scroller}
-        refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}>
+      <ScreenBody refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}>
         {children(value)}
       </ScreenBody>
     </>
@@ -46,7 +41,7 @@ function Content<Value>({ subject, gone, scroller, children }: Props<Value>): Re
 export function DetailPage<Value>(props: Props<Value>): ReactElement {
   return (
     <Screen>
-      <BackHeader title={props.title} trailing={props.trailing}>
+      <BackHeader trailing={props.trailing}>
         <SampleNote />
       </BackHeader>
       <Content {...props} />

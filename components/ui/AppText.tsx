@@ -10,7 +10,7 @@ export interface AppTextProps extends TextProps {
   centered?: boolean;
 }
 
-const LARGEST_TEXT_SCALE = 1.8;
+export const LARGEST_TEXT_SCALE = 1.8;
 
 /** All text in the app. Korean breaks between words, never inside one. */
 export function AppText({

@@ -52,7 +52,7 @@ export const FEED = {
 } as const;
 
 export const DETAIL = {
-  share: '공유',
+  share: '이 소식 보내기',
   showSentences: '원문 문장 보기',
   hideSentences: '원문 문장 접기',
   moreMachineTranslated: '둘째 문단에는 기계 번역이 들어 있어요.',

@@ -1,4 +1,5 @@
 import { expect, expectAccessible, openTab, test } from './support';
+import { signInAs } from './support/members';
 import {
   cards,
   chip,
@@ -85,6 +86,24 @@ test('a card leads with poster, time and link, and marks what a reader should kn
   ]);
   await expect(cards(page).first().getByRole('link')).toHaveAttribute('href', item.originalUrl);
   await expect(page.getByRole('main').getByText(/샘플 데이터예요/)).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('my team comes first among the chips', async ({ page, server }) => {
+  await signInAs(page, await server.member('블루스', 'chelsea'));
+  await page.goto('feed');
+  const teams = page.getByRole('radiogroup', { name: '팀 선택' }).getByRole('radio');
+  await expect(teams).toHaveText(['전체', /첼시/, '리버풀', '토트넘', '아스날', '맨유', '맨시티']);
+  await expect(teams.nth(1)).toHaveAccessibleName('첼시, 내 팀');
+});
+
+test('the night palette is readable too', async ({ page, server }) => {
+  await storeTransfer(server, { hereWeGo: true, paywalled: true });
+  await page.addInitScript(() => {
+    localStorage.palette = '{"version":1,"state":{"name":"night"}}';
+  });
+  await page.goto('feed');
+  await expect(cards(page)).toHaveCSS('background-color', 'rgb(22, 31, 25)');
   await expectAccessible(page);
 });
 

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { newsItems } from '@/server/db/schema/news';
 import { expect, expectAccessible, test } from './support';
+import { signInAs } from './support/members';
 import { cards, MARA, minutesAgo, OWEN, storeTransfer, TOUCHLINE } from './support/news';
 
 test('a link opens the item with everyone behind it and its time in Korea', async ({
@@ -53,6 +54,32 @@ test('the story so far lists each report, marks the first, and opens another', a
   await expect(page.getByRole('heading', { name: first.titleKo })).toBeVisible();
   await page.getByRole('button', { name: '뒤로' }).click();
   await expect(page.getByRole('heading', { name: latest.titleKo })).toBeVisible();
+});
+
+test('a reaction and a comment on the page show on its card in the feed', async ({
+  page,
+  server,
+}) => {
+  const item = await storeTransfer(server);
+  await signInAs(page, await server.member());
+  await page.goto('feed');
+  await page.getByRole('button', { name: item.titleKo }).click();
+  await page.getByRole('button', { name: '대박 0개' }).click();
+  await page.getByRole('button', { name: '댓글 0개' }).click();
+
+  // What is left of a small phone's screen above its keyboard.
+  await page.setViewportSize({ width: 320, height: 300 });
+  const box = page.getByRole('textbox', { name: '댓글 입력' });
+  await expect(box).toBeFocused();
+  await page.keyboard.type('드디어 온다');
+  await expect(box).toBeInViewport();
+  await page.getByRole('button', { name: '댓글 등록' }).click();
+  await expect(page.getByRole('button', { name: '댓글 1개' })).toBeVisible();
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByRole('button', { name: '뒤로' }).click();
+  await expect(cards(page).getByRole('img', { name: '반응 1개' })).toBeVisible();
+  await expect(cards(page).getByRole('img', { name: '댓글 1개' })).toBeVisible();
 });
 
 test('a withdrawn item says so, and leaves the feed', async ({ page, server }) => {

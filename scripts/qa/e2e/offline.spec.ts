@@ -29,9 +29,12 @@ test('acceptance 12: with no network the app reopens on saved items, and cannot 
   await page.getByRole('button', { name: item.titleKo }).click();
   await expect(page.getByRole('article')).toContainText(item.summaryKo);
   await expect(banner(page)).toBeVisible();
+  const comment = page.getByRole('button', { name: '댓글 0개' });
+  await expect(comment).toBeDisabled();
 
   await context.setOffline(false);
   await expect(banner(page)).toBeHidden();
+  await expect(comment).toBeEnabled();
   await expect(page.getByRole('button', { name: '원문 문장 보기' })).toBeVisible();
 });
 
