@@ -29,6 +29,7 @@ import { newsRoutes } from './news/routes';
 import { noticeRoutes } from './notices/routes';
 import { pollRoutes } from './polls/routes';
 import { reactionRoutes } from './reactions/routes';
+import { newsroomRoutes } from './sample/newsroom/routes';
 import { teamRoutes } from './teams/routes';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
@@ -42,6 +43,7 @@ const FEATURES: ((api: Api, context: Context, cache: ReplyCache) => void | Promi
   teamRoutes,
   newsRoutes,
   imageRoutes,
+  newsroomRoutes,
   issueRoutes,
   accountRoutes,
   commentRoutes,

@@ -1,6 +1,36 @@
 import type { Context } from '../context';
 import { type Stop, stopAll } from '../jobs';
+import { packagePath } from '../paths';
+import { openNewsroom } from '../sample/newsroom/open';
+import { startCollector } from './collect/collector';
+import { readSourceList, type Source } from './collect/source-list';
+import { startModelWorker } from './publish/model-worker';
+import { storedMemory } from './publish/sentence-memory';
+import { releaseDeadLeases, startIngestUpkeep } from './upkeep';
+import { createTranslator } from './write/model';
 
-export async function startIngest(_context: Context): Promise<Stop> {
-  return stopAll();
+/** Collects from `sources` and publishes, until it is stopped. */
+export async function startPipeline(context: Context, sources: Source[]): Promise<Stop> {
+  const { config, db, log, clock } = context;
+  await releaseDeadLeases(context);
+  const translator = createTranslator(config.translator, { memory: storedMemory(db), log, clock });
+  return stopAll(
+    await startCollector(context, sources),
+    startModelWorker(context, translator),
+    startIngestUpkeep(context),
+  );
+}
+
+/** `ownUrl` is where this process listens, if it does. */
+export async function startIngest(context: Context, ownUrl: string | null = null): Promise<Stop> {
+  const { mode, settings } = context.config;
+  if (mode === 'live') {
+    return startPipeline(
+      context,
+      readSourceList(settings.SOURCES ?? packagePath('data', 'sources.tsv')),
+    );
+  }
+  const listed = settings.SOURCES ? readSourceList(settings.SOURCES) : [];
+  const newsroom = await openNewsroom(context, ownUrl);
+  return startPipeline(newsroom.context, [...newsroom.sources, ...listed]);
 }

@@ -95,15 +95,74 @@ CREATE TABLE "added_names" (
 	"short_ko" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "model_jobs" (
+	"item_id" text PRIMARY KEY NOT NULL,
+	"lengthen" boolean NOT NULL,
+	"sort_at" timestamp (3) with time zone NOT NULL,
+	"shown" jsonb NOT NULL,
+	"parked" boolean DEFAULT false NOT NULL,
+	"lease" text,
+	"lease_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sentences" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"korean" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sightings" (
+	"link" text NOT NULL,
+	"source_id" text NOT NULL,
+	"guid" text,
+	"words" text NOT NULL,
+	"details" text NOT NULL,
+	"post_id" text,
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sightings_link_source_id_pk" PRIMARY KEY("link","source_id")
+);
+--> statement-breakpoint
 CREATE TABLE "source_posts" (
 	"id" text PRIMARY KEY NOT NULL,
+	"source_id" text,
 	"source_name" text NOT NULL,
+	"source_kind" text DEFAULT 'outlet' NOT NULL,
+	"authors" text[] DEFAULT '{}' NOT NULL,
+	"guid" text,
 	"original_url" text NOT NULL,
+	"title" text,
 	"original_text" text NOT NULL,
 	"language" text NOT NULL,
+	"image_url" text,
 	"posted_at" timestamp (3) with time zone,
 	"posted_date_only" boolean DEFAULT false NOT NULL,
-	"fetched_at" timestamp (3) with time zone NOT NULL
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	"backlog" boolean DEFAULT false NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sources" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"images_allowed" boolean NOT NULL,
+	"private_allowed" boolean NOT NULL,
+	"moved_to" text,
+	"etag" text,
+	"last_modified" text,
+	"next_poll_at" timestamp (3) with time zone,
+	"lease_until" timestamp (3) with time zone,
+	"polled_at" timestamp (3) with time zone,
+	"succeeded_at" timestamp (3) with time zone,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"error" text,
+	"post_count" integer
+);
+--> statement-breakpoint
+CREATE TABLE "unknown_names" (
+	"name" text PRIMARY KEY NOT NULL,
+	"post_count" integer DEFAULT 0 NOT NULL,
+	"latest_item_id" text NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "fixture_calls" (
@@ -250,6 +309,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_comment_id_comments_id_fk" FOREIGN
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "model_jobs" ADD CONSTRAINT "model_jobs_item_id_source_posts_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."source_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news_items" ADD CONSTRAINT "news_items_source_post_id_source_posts_id_fk" FOREIGN KEY ("source_post_id") REFERENCES "public"."source_posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news_items" ADD CONSTRAINT "news_items_cluster_id_clusters_id_fk" FOREIGN KEY ("cluster_id") REFERENCES "public"."clusters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "poll_options" ADD CONSTRAINT "poll_options_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -269,6 +329,10 @@ CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id");--> 
 CREATE INDEX "reports_by_state" ON "reports" USING btree ("state","created_at","id");--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_hash_index" ON "device_tokens" USING btree ("session_hash");--> statement-breakpoint
+CREATE INDEX "jobs_in_order" ON "model_jobs" USING btree ("lengthen","sort_at" DESC NULLS FIRST);--> statement-breakpoint
+CREATE INDEX "sightings_by_guid" ON "sightings" USING btree ("guid");--> statement-breakpoint
+CREATE INDEX "sightings_by_post" ON "sightings" USING btree ("post_id","seen_at");--> statement-breakpoint
+CREATE INDEX "posts_by_source" ON "source_posts" USING btree ("source_id","posted_at");--> statement-breakpoint
 CREATE INDEX "matches_kickoff_at_index" ON "matches" USING btree ("kickoff_at");--> statement-breakpoint
 CREATE INDEX "clusters_by_heat" ON "clusters" USING btree ("heat");--> statement-breakpoint
 CREATE INDEX "news_feed" ON "news_items" USING btree ("status","sort_at","id");--> statement-breakpoint

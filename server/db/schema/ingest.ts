@@ -1,15 +1,118 @@
-import { boolean, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant, primaryId } from '../columns';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import type { KoreanCopy } from '@/server/ingest/write/copy';
+import { counter, instant, primaryId } from '../columns';
 
-export const sourcePosts = pgTable('source_posts', {
-  id: primaryId(),
-  sourceName: text().notNull(),
-  originalUrl: text().notNull(),
-  originalText: text().notNull(),
-  language: text().notNull(),
-  postedAt: instant(),
-  postedDateOnly: boolean().notNull().default(false),
-  fetchedAt: instant().notNull(),
+/** The listed sources, with the state of their polling. */
+export const sources = pgTable('sources', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  address: text().notNull(),
+  imagesAllowed: boolean().notNull(),
+  privateAllowed: boolean().notNull(),
+  /** Where a permanent redirect led. */
+  movedTo: text(),
+  etag: text(),
+  lastModified: text(),
+  /** Null once the source has answered 410 Gone. */
+  nextPollAt: instant(),
+  leaseUntil: instant(),
+  polledAt: instant(),
+  succeededAt: instant(),
+  /** In a row. */
+  failures: counter(),
+  error: text(),
+  /** In the last document that was read. */
+  postCount: integer(),
+});
+
+export type SourceRow = typeof sources.$inferSelect;
+
+/** The opening of each post that became an item. The two share their id. */
+export const sourcePosts = pgTable(
+  'source_posts',
+  {
+    id: primaryId(),
+    sourceId: text(),
+    sourceName: text().notNull(),
+    sourceKind: text({ enum: ['outlet', 'account'] })
+      .notNull()
+      .default('outlet'),
+    authors: text().array().notNull().default([]),
+    guid: text(),
+    originalUrl: text().notNull(),
+    title: text(),
+    originalText: text().notNull(),
+    language: text().notNull(),
+    imageUrl: text(),
+    postedAt: instant(),
+    postedDateOnly: boolean().notNull().default(false),
+    fetchedAt: instant().notNull(),
+    /** It came with its source's first fetch, so without a date it may be of any age. */
+    backlog: boolean().notNull().default(false),
+    /** The pipeline hid its item, and may show it again. What a moderator hid stays hidden. */
+    withdrawn: boolean().notNull().default(false),
+  },
+  (table) => [index('posts_by_source').on(table.sourceId, table.postedAt)],
+);
+
+export type SourcePostRow = typeof sourcePosts.$inferSelect;
+
+/** The version of a post that a feed last showed. It tells new, edited and unchanged apart. */
+export const sightings = pgTable(
+  'sightings',
+  {
+    /** A digest of the link's key, since an index cannot hold the longest links. */
+    link: text().notNull(),
+    sourceId: text().notNull(),
+    guid: text(),
+    /** Digests of the words, and of all else. */
+    words: text().notNull(),
+    details: text().notNull(),
+    /** Null for a post that is not league news. */
+    postId: text(),
+    seenAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.link, table.sourceId] }),
+    index('sightings_by_guid').on(table.guid),
+    index('sightings_by_post').on(table.postId, table.seenAt),
+  ],
+);
+
+/** Work for the model, at most one piece for an item. */
+export const modelJobs = pgTable(
+  'model_jobs',
+  {
+    itemId: text()
+      .primaryKey()
+      .references(() => sourcePosts.id, { onDelete: 'cascade' }),
+    /** True where the writer's item is published, and only its detail is to grow. */
+    lengthen: boolean().notNull(),
+    sortAt: instant().notNull(),
+    /** The item's Korean when this was queued. If it differs later, a moderator corrected it. */
+    shown: jsonb().$type<KoreanCopy>().notNull(),
+    /** It found the model unavailable. */
+    parked: boolean().notNull().default(false),
+    lease: text(),
+    leaseUntil: instant(),
+  },
+  (table) => [index('jobs_in_order').on(table.lengthen, table.sortAt.desc().nullsFirst())],
+);
+
+export type ModelJob = typeof modelJobs.$inferSelect;
+
+/** Checked translations, by a digest of the original sentence. */
+export const sentences = pgTable('sentences', {
+  digest: text().primaryKey(),
+  korean: text().notNull(),
+});
+
+/** Subjects of the news that the glossary lacked. */
+export const unknownNames = pgTable('unknown_names', {
+  name: text().primaryKey(),
+  postCount: counter(),
+  latestItemId: text().notNull(),
+  seenAt: instant().notNull(),
 });
 
 /** Names that moderators added to the glossary. */

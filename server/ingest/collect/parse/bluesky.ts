@@ -47,16 +47,17 @@ function withoutLinks({ text, facets }: Post['record']): string {
   return bytes.toString();
 }
 
-function entryOf({ uri, author, record, embed, indexedAt }: Post): Entry {
+function entryOf({ uri, author, record, embed, indexedAt }: Post, site: string): Entry {
   const [, did, key] = POST_URI.exec(uri)!;
   const profile = author.handle === 'handle.invalid' ? did : author.handle;
   // createdAt is whatever the poster's app said, so it cannot be later than Bluesky's own stamp.
   const isPostdated = Date.parse(record.createdAt ?? '') > Date.parse(indexedAt ?? '');
   return {
-    link: `https://bsky.app/profile/${profile}/post/${key}`,
+    link: `${site}/profile/${profile}/post/${key}`,
     guid: uri,
     bodies: [plain(withoutLinks(record))],
-    authors: [],
+    authors: [author.handle],
+    isAccount: true,
     dates: isPostdated ? [indexedAt] : [record.createdAt, indexedAt],
     imageUrl: (embed.images ?? embed.media?.images)?.[0]?.fullsize,
     language: record.langs?.[0],
@@ -65,12 +66,12 @@ function entryOf({ uri, author, record, embed, indexedAt }: Post): Entry {
 }
 
 /** An account's own posts in a reply of getAuthorFeed. Reposts and replies are left out. */
-export function blueskyEntries(feed: unknown[]): Entry[] {
+export function blueskyEntries(feed: unknown[], site: string = 'https://bsky.app'): Entry[] {
   const items = feed.flatMap((item) => feedItem.safeParse(item).data ?? []);
   if (feed.length > 0 && items.length === 0) throw new Error('its "feed" holds no Bluesky posts');
   const own = items.filter(({ reason, post }) => reason?.$type !== REPOST && !post.record.reply);
   if (own.some(({ post }) => post.author.labels.some(({ val }) => val === MEMBERS_ONLY))) {
     throw new Error('the account shows its posts only to people who are signed in to Bluesky');
   }
-  return own.map(({ post }) => entryOf(post));
+  return own.map(({ post }) => entryOf(post, site));
 }

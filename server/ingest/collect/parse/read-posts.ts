@@ -31,6 +31,8 @@ export interface Listing {
   name?: string;
   kind?: CollectedPost['sourceKind'];
   timeZone?: string;
+  /** The site that shows a Bluesky feed's posts, where that is not bsky.app. */
+  postSite?: string;
 }
 
 export interface ReadPosts {
@@ -48,7 +50,7 @@ function wholeJson(text: string): unknown {
   }
 }
 
-function entriesOf({ body, charset, url }: FeedDocument): Entry[] {
+function entriesOf({ body, charset, url }: FeedDocument, { postSite }: Listing): Entry[] {
   const encodings = { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8' };
   const text = decodeBuffer(body, encodings);
   const start = text.trimStart();
@@ -57,7 +59,7 @@ function entriesOf({ body, charset, url }: FeedDocument): Entry[] {
   try {
     if (!start.startsWith('{')) return syndicationEntries(start, url);
     const json = wholeJson(text) as Record<string, unknown> | null;
-    if (Array.isArray(json?.feed)) return blueskyEntries(json.feed);
+    if (Array.isArray(json?.feed)) return blueskyEntries(json.feed, postSite);
     return json?.items || json?.version ? syndicationEntries(json, url) : jsonLinesEntries(text);
   } catch (error) {
     if (!(error instanceof DetectError)) throw error;
@@ -119,7 +121,7 @@ function creditEachAccount(posts: CollectedPost[]): CollectedPost[] {
 
 /** Reads a feed in any of the formats. A document that is none throws, naming the cause. */
 export function readPosts(document: FeedDocument, listing: Listing, now: Date): ReadPosts {
-  const entries = entriesOf(document);
+  const entries = entriesOf(document, listing);
   const linked = entries.flatMap((entry) => {
     const link = canonicalLink(entry.link);
     return link ? { entry, link } : [];

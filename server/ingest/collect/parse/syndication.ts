@@ -50,8 +50,9 @@ function rssEntries(feed: RssFeed.Feed<string>, address: string | undefined): En
 }
 
 function atomEntries(feed: FeedOf<'atom'>, address: string | undefined): Entry[] {
+  const self = feed.links?.find(({ rel }) => rel === 'self')?.href;
   return (feed.entries ?? []).map((entry) => {
-    const bases = [address, feed.xml?.base ?? pageLink(feed.links), entry.xml?.base];
+    const bases = [address, self, feed.xml?.base ?? pageLink(feed.links), entry.xml?.base];
     const people = entry.authors ?? entry.source?.authors ?? feed.authors ?? [];
     const enclosures = (entry.links ?? []).flatMap(({ rel, href, type }) =>
       rel === 'enclosure' ? { url: href, type } : [],

@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm';
+import type { Context } from '@/server/context';
+import { type Database, inTransaction } from '@/server/db/database';
+import type { NewsRow } from '@/server/db/schema/news';
+import { cursorAt } from '@/server/http/paging';
+import { regroupAround } from '@/server/issues/regroup';
+
+/** An older post still publishes, in its place, but readers are not told of it. */
+const ANNOUNCE_WITHIN_MS = 6 * 60 * 60 * 1000;
+
+type Published = Pick<NewsRow, 'id' | 'sortAt' | 'postedAt' | 'category' | 'teamIds'>;
+
+/** One transaction of the pipeline, and what must follow from it. */
+export class Change {
+  readonly regrouped = new Set<string>();
+  readonly arrivals: Published[] = [];
+  isVisible = false;
+  hasQueued = false;
+
+  constructor(
+    readonly tx: Database,
+    readonly now: Date,
+  ) {}
+
+  /** The item was published, rewritten or taken down. */
+  touch(itemId: string): void {
+    this.regrouped.add(itemId);
+    this.isVisible = true;
+  }
+
+  /** The item is published for the first time. */
+  debut(item: Published, backlog: boolean): void {
+    const isRecent = this.now.getTime() - item.sortAt.getTime() <= ANNOUNCE_WITHIN_MS;
+    if (isRecent && (item.postedAt || !backlog)) this.arrivals.push(item);
+  }
+}
+
+/** Runs `work` and the regrouping that it calls for in one transaction, then tells the readers. */
+export async function changeNews(
+  { db, events, clock }: Context,
+  work: (change: Change) => Promise<unknown>,
+): Promise<void> {
+  const { isVisible, arrivals, hasQueued } = await inTransaction(db, async (tx) => {
+    // Two workers that meet one post in two feeds must not each make an item of it.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('posts'))`);
+    const change = new Change(tx, clock());
+    await work(change);
+    for (const itemId of change.regrouped) await regroupAround(tx, itemId);
+    return change;
+  });
+  if (isVisible) events.emit('news.changed', null);
+  for (const { id, sortAt, category, teamIds } of arrivals) {
+    events.emit('news.arrived', { id, position: cursorAt(sortAt, id), category, teamIds });
+  }
+  if (hasQueued) events.emit('news.queued', null);
+}

@@ -1,0 +1,62 @@
+import { once } from 'node:events';
+import { createServer, type IncomingHttpHeaders, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { escapeUTF8 } from 'entities';
+import type { Source } from '../collect/source-list';
+
+/** Each field becomes an element of that name, and each of a list's values one of its own. */
+export type FeedItem = Record<string, string | string[] | undefined>;
+
+export function rss(items: (FeedItem | string)[], channel = '<title>Touchline Post</title>') {
+  const elements = (item) =>
+    Object.entries(item).flatMap(([name, values]) =>
+      [values ?? []].flat().map((value) => `<${name}>${escapeUTF8(String(value))}</${name}>`),
+    );
+  const body = items.map(
+    (item) => `<item>${typeof item === 'string' ? item : elements(item).join('')}</item>`,
+  );
+  return `<?xml version="1.0"?><rss version="2.0" xmlns:dc="http://purl.org/dc/elements/1.1/"><channel>${channel}${body.join('')}</channel></rss>`;
+}
+
+/** An item of a Bluesky author feed. */
+export function blueskyItem(key: string, text: string, at: Date, handle = 'ana.example') {
+  return {
+    post: {
+      uri: `at://did:web:${handle}/app.bsky.feed.post/${key}`,
+      author: { did: `did:web:${handle}`, handle, displayName: 'Ana Reyes' },
+      record: { text, createdAt: at.toISOString() },
+      indexedAt: at.toISOString(),
+    },
+  };
+}
+
+/** A publisher on loopback. `serve` sets what a path answers: a body, or a handler. */
+export async function startPublisher() {
+  const answers = new Map<string, string | Buffer | RequestListener>();
+  const requests: { url: string; headers: IncomingHttpHeaders }[] = [];
+  const server = createServer((request, response) => {
+    requests.push({ url: request.url, headers: request.headers });
+    const answer = answers.get(request.url.split('?')[0]);
+    if (typeof answer === 'function') answer(request, response);
+    else response.writeHead(answer === undefined ? 404 : 200).end(answer);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  return {
+    url,
+    requests,
+    serve(path: string, answer: string | Buffer | RequestListener) {
+      answers.set(path, answer);
+      return url + path;
+    },
+    /** The row of a source list for one of its paths. */
+    source: (path: string, fields: Partial<Source> = {}): Source => ({
+      ...{ id: url + path, address: url + path, name: 'Touchline Post', intervalMs: 120_000 },
+      ...{ imagesAllowed: false, privateAllowed: true, ...fields },
+    }),
+    async close() {
+      server.closeAllConnections();
+      await new Promise((resolve) => server.close(resolve));
+    },
+  };
+}
