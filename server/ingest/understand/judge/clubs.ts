@@ -32,7 +32,7 @@ const clubIn = ({ mention }: ClubSlot): Club => mention.club;
 const isRival = ({ before, after }: Slot): boolean =>
   RIVAL_BEFORE.test(before) || RIVAL_AFTER.test(after);
 
-export interface Angle {
+interface Angle {
   category: Category;
   people: string[];
   roundUp: boolean;
