@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 
-type Page = '/news/[id]' | '/clusters/[id]' | '/poster/[id]' | '/poll/[id]';
+type Page = '/news/[id]' | '/clusters/[id]' | '/poster/[id]' | '/poll/[id]' | '/match/[id]';
 
 /** Opens a page of the root stack. `navigate` rather than `push`: a double tap opens one page. */
 export function useOpen(pathname: Page): (id: string) => void {

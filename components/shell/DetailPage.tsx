@@ -13,6 +13,7 @@ interface Props<Value> {
   /** Its value is null when the server no longer has it. */
   subject: Loaded<Value | null>;
   gone: { title: string; hint: string };
+  title?: string;
   trailing?: ReactNode;
   children: (value: Value) => ReactNode;
 }
@@ -41,7 +42,7 @@ function Content<Value>({ subject, gone, children }: Props<Value>): ReactElement
 export function DetailPage<Value>(props: Props<Value>): ReactElement {
   return (
     <Screen>
-      <BackHeader trailing={props.trailing}>
+      <BackHeader title={props.title} trailing={props.trailing}>
         <SampleNote />
       </BackHeader>
       <Content {...props} />
