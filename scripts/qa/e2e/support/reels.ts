@@ -1,0 +1,164 @@
+import { expect, type Page } from '@playwright/test';
+import { clubRef } from '@/server/ingest/glossary';
+import type { TestServer } from '@/server/testing/server';
+import { MARA, minutesAgo, TOUCHLINE } from './news';
+
+/** The card on the screen. Its neighbours are hidden from roles. */
+export const reel = (page: Page) => page.getByTestId('reels').getByRole('article');
+
+const offsetOfPage = (page: Page) =>
+  page.getByTestId('reels').evaluate((pager) => {
+    const current = pager.querySelector(':scope > :not([inert])');
+    return Math.abs(current.getBoundingClientRect().top - pager.getBoundingClientRect().top);
+  });
+
+/** The card with this title is the current one, and has come to rest on the screen. */
+export async function expectReel(page: Page, title: string) {
+  await expect(reel(page).getByRole('heading')).toHaveText(title);
+  await expect.poll(() => offsetOfPage(page)).toBeLessThan(1);
+}
+
+/** Makes a function that flicks with a real touch: up for the next card (1), or down (-1). */
+export async function flicker(page: Page) {
+  const devtools = await page.context().newCDPSession(page);
+  const { width, height } = page.viewportSize();
+  return (direction = 1) =>
+    devtools.send('Input.synthesizeScrollGesture', {
+      x: width / 2,
+      y: height * (direction > 0 ? 0.62 : 0.2),
+      yDistance: -direction * height * 0.4,
+      speed: 4000,
+      preventFling: false,
+      gestureSourceType: 'touch',
+    });
+}
+
+/** The fields of one item for each layout, by the name of its picture. */
+export function layouts(server: TestServer) {
+  const club = (id: string) => clubRef(server.context.glossary().clubsById.get(id));
+  const move = {
+    ...{ kind: 'move', person: '홍길동', from: club('newcastle'), to: club('chelsea') },
+    ...{ fee: { qualifier: null, figure: '6,000', unit: '만 파운드' } },
+    ...{ loan: false, state: '합의', halted: false },
+  };
+  const transfer = { category: 'transfer', clubIds: ['chelsea', 'newcastle'] };
+  return {
+    move: {
+      ...transfer,
+      titleKo: '첼시, 홍길동 영입 합의… 메디컬 예정',
+      summaryKo: '첼시가 뉴캐슬과 이적료 6,000만 파운드에 합의했다. 메디컬은 목요일로 잡혔다.',
+      transferStage: 'medical',
+      highlight: move,
+    },
+    halted: {
+      ...transfer,
+      titleKo: '뉴캐슬, 첼시의 홍길동 영입 제안 거절',
+      summaryKo: '뉴캐슬이 첼시의 6,000만 파운드 제안을 거절했다.',
+      transferStage: 'offer',
+      highlight: { ...move, state: '제안 거절', halted: true },
+    },
+    rumour: {
+      category: 'transfer',
+      clubIds: ['man-city'],
+      titleKo: '맨시티, 성춘향 영입에 관심',
+      summaryKo: '맨체스터 시티가 성춘향 영입에 관심을 보이고 있다.',
+      highlight: {
+        ...move,
+        person: '성춘향',
+        from: null,
+        to: club('man-city'),
+        fee: null,
+        state: '관심',
+      },
+    },
+    official: {
+      category: 'transfer',
+      clubIds: ['tottenham'],
+      titleKo: '[오피셜] 토트넘, 이몽룡 영입',
+      summaryKo: '토트넘이 이몽룡 영입을 발표했다. 계약 기간은 2031년까지다.',
+      transferStage: 'official',
+      highlight: {
+        kind: 'official',
+        person: '이몽룡',
+        club: club('tottenham'),
+        action: '영입',
+        terms: '2031년까지',
+      },
+    },
+    quote: {
+      clubIds: ['liverpool'],
+      engine: 'model',
+      titleKo: '리버풀, 겨울 이적시장 영입 없이 보낸다',
+      summaryKo: '리버풀 감독이 기자회견에서 이번 이적시장에는 선수를 영입하지 않겠다고 밝혔다.',
+      highlight: {
+        kind: 'quote',
+        text: '1월에는 누구도 영입하지 않는다',
+        speaker: '임꺽정',
+        club: club('liverpool'),
+      },
+    },
+    injury: {
+      category: 'player',
+      titleKo: '아스날 홍길순, 햄스트링 부상으로 3주 결장',
+      summaryKo: '아스날의 홍길순이 햄스트링 부상으로 3주 동안 결장한다.',
+      highlight: {
+        kind: 'injury',
+        person: '홍길순',
+        club: club('arsenal'),
+        injury: '햄스트링 부상',
+        timeOut: '3주',
+      },
+    },
+    result: {
+      clubIds: ['man-utd', 'everton'],
+      titleKo: '맨유, 에버튼에 3-1 승리',
+      summaryKo: '맨체스터 유나이티드가 에버튼을 3-1로 꺾었다.',
+      highlight: {
+        kind: 'result',
+        first: club('man-utd'),
+        second: club('everton'),
+        firstScore: 3,
+        secondScore: 1,
+        note: null,
+      },
+    },
+    plain: {},
+    clubless: {
+      category: 'league',
+      clubIds: [],
+      titleKo: '프리미어리그, 다음 시즌 개막일 발표',
+      summaryKo: '프리미어리그가 다음 시즌을 8월 셋째 주에 시작한다고 발표했다.',
+    },
+  };
+}
+
+/** As much as an item can hold: a long title, 120 characters of summary and long Latin names. */
+export function longestItem(server: TestServer) {
+  const { move } = layouts(server);
+  const person = 'Maximilian Wolfeschlegel-Bergdorff';
+  const author = { id: 'long', name: 'Alexandrina Featherstonehaugh-Cholmondeley', nameKo: null };
+  return {
+    ...move,
+    titleKo: `첼시, ${person} 영입 원칙적 합의… 메디컬 예정`,
+    summaryKo: `첼시가 뉴캐슬 유나이티드와 ${person} 영입에 옵션을 포함해 최대 1억 500만 파운드로 합의했다. 메디컬은 현지 시간으로 목요일 오전에 런던에서 받는다.`,
+    highlight: {
+      ...move.highlight,
+      person,
+      fee: { qualifier: '최대', figure: '1억 500', unit: '만 파운드' },
+    },
+    byline: { authors: [author, MARA], outlet: TOUCHLINE, cited: MARA },
+    engine: 'model',
+    hereWeGo: true,
+    paywalled: true,
+  };
+}
+
+/** Stores the items as stories of their own, the first as the newest. */
+export async function storeStories(server: TestServer, stories: object[]) {
+  const stored = [];
+  for (const [at, fields] of stories.entries()) {
+    const byline = { authors: [MARA], outlet: TOUCHLINE, cited: null };
+    stored.push(await server.storeItem({ byline, postedAt: minutesAgo(12.2 + at), ...fields }));
+  }
+  return stored;
+}
