@@ -14,13 +14,13 @@ function displayFont(): opentype.Font {
   return (font ??= opentype.parse(new Uint8Array(readFileSync(file)).buffer));
 }
 
-/** White letters, unless the shield is too light for them to reach a contrast of 4.5. */
+/** White letters, unless the shield is too light for such large ones to reach a contrast of 3. */
 function inkOn(color: string): string {
   const [red, green, blue] = [1, 3, 5].map(
     (at) => (parseInt(color.slice(at, at + 2), 16) / 255) ** 2.2,
   );
   const luminance = 0.2126 * red! + 0.7152 * green! + 0.0722 * blue!;
-  return 1.05 / (luminance + 0.05) >= 4.5 ? '#FFFFFF' : '#0B120E';
+  return 1.05 / (luminance + 0.05) >= 3 ? '#FFFFFF' : '#0B120E';
 }
 
 /** Our own shield for a club. The letters are outlines, since an SVG image can load no font. */
@@ -37,6 +37,8 @@ export function drawBadge({ code, color }: Pick<Club, 'code' | 'color'>): string
   );
   return [
     '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 116" width="100" height="116">',
+    // The keyline keeps a dark shield visible on the night ground.
+    `<path d="${SHIELD}" fill="none" stroke="#FFF" stroke-opacity=".55" stroke-width="8"/>`,
     `<path d="${SHIELD}" fill="${color}" stroke="${color}" stroke-width="5"/>`,
     `<path d="${SHIELD}" fill="none" stroke="#000" stroke-opacity=".28" stroke-width="5"/>`,
     `<path d="${letters.toPathData(1)}" fill="${inkOn(color)}"/>`,

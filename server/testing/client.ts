@@ -20,14 +20,13 @@ export function httpClient(url: string, headers: Record<string, string> = {}) {
   return { get: call('GET'), post: call('POST'), put: call('PUT'), delete: call('DELETE') };
 }
 
-const PATIENCE_MS = 30_000;
-
 /** Asks until `check` gives something truthy, and returns that. */
 export async function eventually<Result>(
   check: () => Result | Promise<Result>,
   what = String(check),
+  patienceMs = 30_000,
 ) {
-  const deadline = Date.now() + PATIENCE_MS;
+  const deadline = Date.now() + patienceMs;
   for (;;) {
     const result = await check();
     if (result) return result;
