@@ -29,7 +29,7 @@ export interface Club extends Named {
 }
 
 /** A manager's time at a club. Months are YYYY-MM and inclusive; `to` is null while it lasts. */
-export interface Spell {
+interface Spell {
   clubId: string;
   from: string;
   to: string | null;

@@ -20,7 +20,9 @@ function numberInKorean(value: number): string {
 /** £105m is 1억 500만 파운드, and £50-60m is 5,000만~6,000만 파운드. */
 export function amountInKorean({ value, upTo, currency }: Amount): string {
   const ends = upTo === null ? [value] : [value, upTo];
-  return `${ends.map(numberInKorean).join('~')} ${CURRENCIES_KO[currency]}`;
+  const number = ends.map(numberInKorean).join('~');
+  // A unit touches a digit, as in 10파운드.
+  return number + (/\d$/.test(number) ? '' : ' ') + CURRENCIES_KO[currency];
 }
 
 /** The amount split after its last digit, for a reel that draws the figure large. */

@@ -52,8 +52,8 @@ test('amounts are written in myriads', () => {
       '850만 파운드',
       '12억 파운드',
       '30만 파운드',
-      '1만 2,500 파운드',
-      '40 파운드',
+      '1만 2,500파운드',
+      '40파운드',
     ],
   );
   assert.equal(amountInKorean(pounds(50e6, 60e6)), '5,000만~6,000만 파운드');

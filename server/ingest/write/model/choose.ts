@@ -3,7 +3,7 @@ import type { Reading, Sentence } from '@/server/ingest/understand/reading';
 import type { Understanding } from '@/server/ingest/understand/understanding';
 import { leadClause } from './clauses';
 
-export interface Choice {
+interface Choice {
   title: Sentence;
   lead: Sentence;
   /** The sentences after the lead. */

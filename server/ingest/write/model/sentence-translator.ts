@@ -12,7 +12,7 @@ import type { Source } from './source';
 
 export type Failure = Exclude<Translation, { outcome: 'written' }>;
 
-export interface SentenceTranslator {
+interface SentenceTranslator {
   /** The sentence's checked Korean, from memory or else from the model. */
   translate(
     source: Source,

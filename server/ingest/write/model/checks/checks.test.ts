@@ -107,7 +107,7 @@ for (const [english, korean, flipped] of PAIRS) {
       const written = korean.slice(sum.start, sum.end);
       for (const unit of ['파운드', '유로', '달러', '원', '엔', '']) {
         if (unit && written.endsWith(unit)) continue;
-        assertRefused(english, splice(korean, sum, written.replace(/\S+$/, unit)));
+        assertRefused(english, splice(korean, sum, written.replace(/(?:파운드|유로|달러)$/, unit)));
       }
       assertRefused(english, splice(korean, sum, '거액'));
       const factor = fc.oneof(

@@ -10,7 +10,7 @@ const ALIKE_SHARE = 0.4;
  * No rule tells gibberish with the right names from Korean. But a model that writes it also writes
  * many malformed replies, and does not write the same gibberish twice.
  */
-export interface TrackRecord {
+interface TrackRecord {
   add(reply: { wellFormed: boolean }): void;
   isErratic(): boolean;
 }

@@ -3,7 +3,7 @@ import type { Clock } from '@/server/clock';
 const FIRST_WAIT_MS = 60_000;
 const LONGEST_WAIT_MS = 60 * 60_000;
 
-export interface BackOff {
+interface BackOff {
   /** Starts a wait twice as long as the last, and returns the cause with the next try's time. */
   fail(cause: string): string;
   /** The last failure while its wait lasts, and null once it is time to try again. */

@@ -7,7 +7,7 @@ import { Agent, fetch } from 'undici';
 
 const SILENCE_LIMIT_MS = 60_000;
 
-export interface Download {
+interface Download {
   url: string;
   sha256: string | null;
   file: string;
