@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   facts: { flexDirection: 'row' },
   outlet: { flexShrink: 1 },
-  time: { maxWidth: '100%' },
+  time: { flexShrink: 0, maxWidth: '100%' },
   cited: { marginLeft: AVATAR + SPACE.sm, marginBottom: SPACE.xs },
 });
