@@ -1,4 +1,6 @@
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { withDeviceServices } from './config/device-services';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.footballnews';
 
@@ -34,4 +36,4 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, baseUrl: '/app' },
 };
 
-export default config;
+export default withDeviceServices(config);

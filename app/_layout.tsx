@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'exp
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { AccountSheets } from '@/components/account/AccountSheets';
+import { DeviceServices } from '@/components/device/DeviceServices';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { OfflineUpkeep } from '@/components/shell/OfflineUpkeep';
 import { usePaletteChoice } from '@/hooks/stores/palette';
@@ -12,6 +13,8 @@ import { usePalette } from '@/hooks/usePalette';
 import { useSessionRestored } from '@/hooks/useSessionUpkeep';
 import { keepConnected } from '@/lib/connection';
 import { paintBackdrop } from '@/lib/device/backdrop';
+
+export { CrashScreen as ErrorBoundary } from '@/components/device/CrashScreen';
 
 /** A page opened from a link still has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -48,6 +51,7 @@ export default function RootLayout(): ReactElement | null {
         <OfflineUpkeep />
         <Stack screenOptions={{ headerShown: false }} />
         <AccountSheets />
+        <DeviceServices />
       </AppProviders>
     </ThemeProvider>
   );
