@@ -1,5 +1,39 @@
+import { startPipeline } from '@/server/ingest/start';
+import { rss, startPublisher } from '@/server/ingest/testing/publisher';
+import { eventually } from '@/server/testing/client';
 import { expect, expectAccessible, test } from './support';
 import { cards, chip, minutesAgo, OWEN, storeNumbered, storeTransfer } from './support/news';
+
+const REPORTS = [
+  ['Touchline Post', 60, 'Arsenal make £30m bid for Brentford midfielder Oscar Brimwell'],
+  ['Harbour Sport', 30, 'Brentford reject £30m bid from Arsenal for Oscar Brimwell'],
+  ['Northern Whistle', 1, 'Arsenal agree £40m deal to sign Brentford midfielder Oscar Brimwell'],
+] as const;
+
+test('acceptance 5: three sources on one story make one card with a count of 3', async ({
+  page,
+  server,
+}) => {
+  const publisher = await startPublisher();
+  const sources = REPORTS.map(([name, hours, title], index) => {
+    const link = `https://outlet-${index}.example/story`;
+    const pubDate = minutesAgo(hours * 60).toUTCString();
+    publisher.serve(`/${index}`, rss([{ title, link, pubDate }]));
+    return publisher.source(`/${index}`, { name });
+  });
+  const stopPipeline = await startPipeline(server.context, sources);
+  try {
+    await eventually(async () => (await server.guest.get('/news')).body.items.length === 3);
+  } finally {
+    await stopPipeline();
+    await publisher.close();
+  }
+
+  await page.goto('');
+  await expect(cards(page)).toHaveText([/출처 3곳.*아스날.*4,000만 파운드/]);
+  await page.getByRole('button', { name: '출처 3곳' }).click();
+  await expect(cards(page)).toHaveText([/Northern Whistle/, /Harbour Sport/, /Touchline Post/]);
+});
 
 test('Home ranks five issues, and "All issues" thirty', async ({ page, server }) => {
   await storeNumbered(server, 32);

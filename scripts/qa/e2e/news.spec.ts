@@ -97,6 +97,22 @@ test('a withdrawn item says so, and leaves the feed', async ({ page, server }) =
   await expect(cards(page)).toHaveText([/남아 있는 소식/]);
 });
 
+test('a picture comes from our own server, and one that fails leaves no gap', async ({
+  page,
+  server,
+}) => {
+  const item = await storeTransfer(server, { hasImage: true });
+  const address = `${server.url}/images/*`;
+  const picture = page.getByRole('img', { name: /의 사진/ });
+  await page.route(address, (route) => route.fulfill({ path: 'assets/splash.png' }));
+  await page.goto(`news/${item.id}`);
+  await expect(picture).toHaveJSProperty('naturalWidth', 512);
+
+  await page.unroute(address);
+  await Promise.all([page.waitForResponse(address), page.reload()]);
+  await expect(picture).toHaveCount(0);
+});
+
 test('markup in an item stays text', async ({ page, server }) => {
   const item = await storeTransfer(server, { titleKo: '<b>첼시</b> & "홍길동"' });
   await page.goto(`news/${item.id}`);
