@@ -25,6 +25,7 @@ each('skipReason', [
   [{ text: 'Arteta: “We have to defend much better than that”.' }, null],
   ['Real Madrid want Bukayo Saka', null],
   [{ title: 'Leeds name new shirt sponsor', text: "It covers the men's and women's teams." }, null],
+  [{ text: 'Chelsea defender Ivo Brandtner returns to training.' }, null],
   ['Saka given betting ban as Arsenal appeal', null],
   [at('/videos/1', 'Arteta says Arsenal deserved more'), null],
   [at('/videos/1', 'The best of Arsenal against Leeds'), SKIP.clip],

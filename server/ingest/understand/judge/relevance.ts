@@ -66,10 +66,11 @@ function isWomens(gist: Gist, { category, subjects }: Topic, path: string): bool
 }
 
 /** A club's account is mostly promotion, so its posts of any length must state some news. */
-function isChatter(gist: Gist, { category }: Topic): boolean {
+function isChatter(gist: Gist, { category, hasEvent }: Topic): boolean {
   const { cleanedText, postingClub, sentences } = gist.reading;
   const statesNews = [STAFF, RENEWAL, PLAYER_NEWS, RESULT].some((news) => says(gist.lead, news));
-  if (category === 'transfer' || statesNews || quoteOf(sentences.slice(0, 1))) return false;
+  if (hasEvent || category === 'transfer' || statesNews || quoteOf(sentences.slice(0, 1)))
+    return false;
   return postingClub !== null || cleanedText.split(/\s+/, FEWEST_WORDS).length < FEWEST_WORDS;
 }
 

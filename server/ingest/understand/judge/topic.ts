@@ -10,6 +10,7 @@ import { isHearsay, stageOf } from './stage';
 
 /** What a post is about. */
 export interface Topic {
+  hasEvent: boolean;
   roundUp: boolean;
   category: Category;
   subjects: Subject[];
@@ -52,5 +53,5 @@ export function topicOf(gist: Gist, event: NewsEvent | null): Topic {
   const spotted = category === 'transfer' && !roundUp ? stageOf(gist, people) : 'none';
   const furthest = event && facts ? furtherStage(event, facts.transferStage, spotted) : spotted;
   const stage = furthest === 'official' && isHearsay(gist) ? 'offer' : furthest;
-  return { roundUp, category, subjects, clubs, stage };
+  return { hasEvent: event !== null, roundUp, category, subjects, clubs, stage };
 }
