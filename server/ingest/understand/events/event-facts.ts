@@ -47,7 +47,8 @@ export function eventFacts({ main, further }: NewsEvent): EventFacts {
   const category = categoryOf(main);
   const steps = [main, ...further.filter(({ to }) => !differ(to, main.to))];
   const furthest = Math.max(...steps.map((claim) => TRANSFER_STAGES.indexOf(stageOf(claim))));
-  const halted = main.step === 'collapsed' || main.step === 'withdrew';
+  // A gossip column's lead item is one rumour among several, and no step of a story.
+  const halted = main.gossip ?? (main.step === 'collapsed' || main.step === 'withdrew');
   const opponent = main.person ? undefined : main.opponent;
   const sides = [main.club, main.to, main.from, main.partner, opponent, ...(main.otherClubs ?? [])];
   return {

@@ -1,5 +1,6 @@
 import type { Club, Competition } from '../../glossary/entries';
 import type { Amount, Sentence } from '../reading';
+import type { DealStep, InjuryStep, Kind, Mood } from './kinds';
 
 /** A club as a post names it. `entry` is null for one that the glossary lacks. */
 export interface Side {
@@ -30,121 +31,6 @@ export interface Sum {
   amount: Amount;
   bound: 'exact' | 'upTo' | 'about' | 'over' | 'initial';
 }
-
-/** Things that are negotiated, and so pass through steps. */
-export type DealKind =
-  | 'move'
-  /** A deal with a player that may be a signing or a renewal. */
-  | 'unclearDeal'
-  | 'contract'
-  | 'appointment'
-  | 'exit'
-  | 'stay'
-  | 'release'
-  | 'termination'
-  | 'recall'
-  | 'sacking'
-  | 'resignation'
-  | 'retirement';
-
-export type Kind =
-  | DealKind
-  | 'injury'
-  | 'ban'
-  | 'charge'
-  | 'fine'
-  | 'deduction'
-  | 'leftOut'
-  | 'redCard'
-  | 'death'
-  | 'result'
-  | 'cupDraw';
-
-export type DealStep =
-  | 'linked'
-  | 'monitoring'
-  | 'interest'
-  | 'shortlisted'
-  | 'target'
-  | 'topTarget'
-  | 'joinedRace'
-  | 'inRace'
-  | 'leadingRace'
-  | 'wonRace'
-  | 'valued'
-  | 'courted'
-  | 'offered'
-  | 'missedOut'
-  | 'notForSale'
-  | 'requested'
-  | 'enquiry'
-  | 'contact'
-  | 'talks'
-  | 'talksHeld'
-  | 'advancedTalks'
-  | 'bid'
-  | 'bidReceived'
-  | 'bidRejected'
-  | 'bidAccepted'
-  | 'rebuffed'
-  | 'hijacking'
-  | 'hasClause'
-  | 'clauseTriggered'
-  | 'agreed'
-  | 'papersSigned'
-  | 'personalTerms'
-  | 'medical'
-  | 'medicalUnderWay'
-  | 'medicalPassed'
-  | 'medicalFailed'
-  | 'done'
-  | 'refused'
-  | 'cooled'
-  | 'withdrew'
-  | 'stalled'
-  | 'inDoubt'
-  | 'collapsed';
-
-export type InjuryStep =
-  | 'injured'
-  | 'out'
-  | 'doubtful'
-  | 'forcedOff'
-  | 'scan'
-  | 'setback'
-  | 'missedTraining'
-  | 'surgery'
-  | 'training'
-  | 'back';
-
-/** How a step is held. A claim with no mood states it as fact. */
-export type Mood =
-  | 'set'
-  | 'expected'
-  | 'close'
-  | 'could'
-  | 'preparing'
-  | 'planning'
-  | 'trying'
-  | 'considering'
-  | 'wanting'
-  | 'willing'
-  | 'confident'
-  | 'decided'
-  | 'needed'
-  | NegativeMood;
-
-export const NEGATIVE_MOODS = [
-  'not',
-  'notYet',
-  'willNot',
-  'unlikely',
-  'noPlan',
-  'notTrying',
-  'unwilling',
-  'denied',
-] as const;
-type NegativeMood = (typeof NEGATIVE_MOODS)[number];
 
 export interface DealTerms {
   fee?: Sum;
@@ -228,6 +114,8 @@ export interface Facts extends DealTerms, Absence, Match {
   otherClubs?: Side[];
   /** The club across the table. */
   partner?: Side;
+  /** The club is talking to the person, and not about them. */
+  direct?: true;
   from?: Side;
   to?: Side;
   /** A country given in place of a club. */
@@ -245,6 +133,8 @@ export interface Facts extends DealTerms, Absence, Match {
   past?: true;
   perfect?: true;
   hedged?: true;
+  /** The post passes on what others report. */
+  relayed?: true;
   speaker?: Figure;
   /** The speaker "says" it, which may be an opinion, and does not "confirm" it. */
   asserted?: true;
@@ -269,8 +159,4 @@ export interface NewsEvent {
   /** Other steps of the same story, such as a medical that is booked. */
   further: Claim[];
   sentences: Sentence[];
-}
-
-export function isNegative({ mood }: Facts): boolean {
-  return NEGATIVE_MOODS.some((negative) => negative === mood);
 }

@@ -1,4 +1,5 @@
-import { isNegative, type Claim, type Facts } from './event';
+import type { Claim, Facts } from './event';
+import { isNegative } from './kinds';
 import { differ, sameSide } from './settle';
 
 type Field = keyof Facts;
@@ -128,6 +129,7 @@ export function merge(main: Claim, other: Facts): Claim {
     case 'death':
       return fill(main, other, singly('offenceKo', 'fine', 'ageAtDeath'));
     case 'redCard':
+    case 'award':
     case 'leftOut':
     case 'cupDraw':
       return main;

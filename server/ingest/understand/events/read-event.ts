@@ -81,6 +81,10 @@ function mainClaim(post: Post, source: ParsedSentence): Claim | null {
   if (facts.person && !person) return null;
   const announcer = facts.announcer ?? post.postingClub;
   const employer = !facts.role?.club && !facts.club && onlyClub(post) ? topicClub : undefined;
+  const leavesJob =
+    facts.kind === 'resignation' ||
+    facts.kind === 'sacking' ||
+    (facts.kind === 'exit' && facts.role);
   const clubLeads = facts.lead !== undefined && facts.lead !== 'person';
   const claim: Claim = {
     ...marks,
@@ -90,11 +94,10 @@ function mainClaim(post: Post, source: ParsedSentence): Claim | null {
     person,
     announcer,
     to: facts.to ?? (facts.kind === 'appointment' ? employer : undefined),
-    from:
-      facts.from ??
-      (facts.kind === 'resignation' || facts.kind === 'sacking' ? employer : undefined),
+    from: facts.from ?? (leavesJob ? employer : undefined),
     club: facts.club ?? (clubLeads ? (announcer ?? topicClub) : undefined),
   };
+  if (isRecalled(claim)) return null;
   if (isHearsay(claim, source.label.topic && topic)) return null;
   if (source.contested && isReversible(claim)) return null;
   if (!person) return settle(claim);
@@ -120,16 +123,15 @@ function withAnnouncer(claim: Claim, { postingClub }: Post): Claim {
   return { ...claim, official, club: claim.club ?? announcer };
 }
 
-/** Under a headline, "X left Leeds" may be months old, where "X has left Leeds" is news. */
-const isRecalled = ({ past, perfect, kind, lead }: Claim): boolean =>
-  !!past && !perfect && kind !== 'result' && lead === 'person';
+/** "X left Leeds" may be months old, where "X has left Leeds" is news. */
+const isRecalled = ({ past, perfect, kind, lead, dayKo }: Claim): boolean =>
+  !!past && !perfect && !dayKo && kind !== 'injury' && lead === 'person';
 
 /** A first sentence stands for the post only when the headline is plain news of the same thing. */
 function headlineAllows(headline: ParsedSentence | undefined, claim: Claim): boolean {
   if (!headline || (headline.label.gossip && !headline.tokens.some(isPaperTalk))) return true;
   const { tokens } = headline;
   if (tokens.some(({ key }) => FEATURE_WORDS.has(key))) return false;
-  if (isRecalled(claim)) return false;
   const people = peopleIn(tokens);
   const subject = people.find(({ jobKo }) => !jobKo === !claim.person?.jobKo) ?? people[0];
   const namesClub = tokens.some(

@@ -1,4 +1,5 @@
-import { isNegative, type Claim, type NewsEvent, type Sum } from './event';
+import type { Claim, NewsEvent, Sum } from './event';
+import { isNegative } from './kinds';
 import type { ParsedSentence } from './parser/clauses';
 import type { Token } from './parser/tokens';
 import { peopleIn } from './people';
@@ -12,14 +13,14 @@ const anyOf = (list: string): ((token: Token) => boolean) => {
   return ({ key }) => words.has(key);
 };
 const isLoanWord = anyOf('loan|loaned|borrow');
-const LOAN_NOUN_BEFORE = new Set(wordsOf('move|deal|with|until|confirmed'));
+const AFTER_LOAN = new Set(wordsOf('move|deal|with|until|confirmed'));
 const castsDoubt =
   anyOf(`no|not|never|could|may|might|would|if|or|possible|potential|plan|stay|remain|
   back|instead|than|want|wants|prefer|prefers|rejected|then|initially|following|who`);
 const isAddOnWord = anyOf('ons|bonuses|variables');
 const isInclusion = anyOf('including|included|includes|inclusive');
 const isPastWord = anyOf('spent|spell|spells|last|previously|had|was|loans');
-const isInjuryWord = anyOf('injury|injured|injuries|surgery|operation');
+const isInjuryWord = anyOf('injury|injured|injuries|surgery|operation|strain|knock');
 const isBanWord = anyOf('ban|banned|suspension|suspended');
 const isTieBreak = anyOf('shootout|shoot|aggregate|abandoned');
 const isNeutralGround = anyOf('final|wembley|shield|friendly|pre|tour');
@@ -53,35 +54,48 @@ function includesAddOns(fee: Sum, main: Claim, sentences: ParsedSentence[]): boo
   });
 }
 
+function isAboutOthers(tokens: Token[], main: Claim): boolean {
+  const players = peopleIn(tokens).filter(({ jobKo }) => !jobKo);
+  return players.length > 0 && players.every(({ name }) => name !== main.person?.name);
+}
+
+const isStranger = (token: Token, { to, from, club, partner }: Claim): boolean =>
+  token.type === 'CLUB' && ![to, from, club, partner].some((side) => sameSide(side, token.value));
+
+function untilBackground(tokens: Token[]): Token[] {
+  const at = tokens.findIndex(({ key }) => key === 'after' || key === 'following');
+  return at < 0 ? tokens : tokens.slice(0, at);
+}
+
 /** The sentences that speak of a loan that may be this move. */
 function loanSentences(main: Claim, sentences: ParsedSentence[]): Token[][] {
   return sentences
     .map(({ tokens }) => tokens)
-    .filter((tokens) => {
-      const players = peopleIn(tokens).filter(({ jobKo }) => !jobKo);
-      const aboutOthers =
-        players.length > 0 && players.every(({ name }) => name !== main.person?.name);
-      return tokens.some(isLoanWord) && !tokens.some(isPastWord) && !aboutOthers;
-    });
+    .filter(
+      (words) => words.some(isLoanWord) && !words.some(isPastWord) && !isAboutOthers(words, main),
+    );
 }
 
 /** Whether the sentence calls this very move a loan, with nothing around that casts doubt on it. */
 function statesLoan(tokens: Token[], main: Claim): boolean {
   const at = tokens.findIndex(isLoanWord);
-  const [before, after] = [tokens[at - 1]?.key ?? '', tokens[at + 1]?.key ?? ''];
+  const [before, , after = '', next] = [-1, 0, 1, 2].map((step) => tokens[at + step]?.key);
   const named =
-    (before === 'on' && after !== 'at') || LOAN_NOUN_BEFORE.has(after) || before === 'straight';
-  const strangers = tokens.filter(
-    (token) =>
-      token.type === 'CLUB' &&
-      ![main.to, main.from, main.club, main.partner].some((side) => sameSide(side, token.value)),
-  );
-  const onlySeller =
-    strangers.length <= ((main.from ?? main.partner) ? 0 : 1) &&
-    after !== 'to' &&
-    tokens[at + 2]?.key !== 'to';
-  return named && onlySeller && !tokens.slice(0, at).some(castsDoubt);
+    (before === 'on' && after !== 'at') || before === 'straight' || AFTER_LOAN.has(after);
+  const strangers = tokens.filter((token) => isStranger(token, main)).length;
+  const mayBeSeller = !main.from && !main.partner && after !== 'to' && next !== 'to';
+  return named && strangers <= (mayBeSeller ? 1 : 0) && !tokens.slice(0, at).some(castsDoubt);
 }
+
+const ADVANCING_STEPS = new Set<Claim['step']>([
+  'advancedTalks',
+  'bid',
+  'bidAccepted',
+  'agreed',
+  'personalTerms',
+  'medical',
+  'done',
+]);
 
 /** Steps that promise nothing about the kind of deal. */
 const EARLY_STEPS = new Set<Claim['step']>([
@@ -166,7 +180,22 @@ function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
   }
 }
 
+const isUndoing = anyOf('collapsed|collapses|untrue|false|cancelled|scrapped|denied|hijacked');
+const isRefusal = anyOf('rejected|rebuffed|refused|turned');
+
+/** Whether a sentence about the same deal undoes it in words that no rule read. */
+function isUndone({ main, further }: NewsEvent, sentences: ParsedSentence[]): boolean {
+  const steps = [main, ...further].map(({ step }) => step);
+  if (!ADVANCING_STEPS.has(main.step) || isNegative(main)) return false;
+  const unanswered = main.step === 'bid' && !main.mood && !steps.includes('bidRejected');
+  return sentences.some(({ tokens }) => {
+    const told = untilBackground(tokens);
+    if (isAboutOthers(told, main) || told.some((token) => isStranger(token, main))) return false;
+    return told.some(isUndoing) || (unanswered && told.some(isRefusal));
+  });
+}
+
 export function safeguard(event: NewsEvent, sentences: ParsedSentence[]): NewsEvent | null {
-  const main = checkMain(event.main, sentences);
+  const main = isUndone(event, sentences) ? null : checkMain(event.main, sentences);
   return main && { ...event, main };
 }

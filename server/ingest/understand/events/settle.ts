@@ -1,4 +1,5 @@
-import type { Claim, Facts, Figure, Kind, Side } from './event';
+import type { Claim, Facts, Figure, Side } from './event';
+import type { Kind } from './kinds';
 
 import { MANAGER } from './phrases/vocabulary';
 

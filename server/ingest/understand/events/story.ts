@@ -1,4 +1,5 @@
-import { isNegative, type Claim, type Facts, type Kind, type NewsEvent } from './event';
+import type { Claim, Facts, NewsEvent } from './event';
+import { isNegative, type Kind } from './kinds';
 import { merge } from './merge';
 import type { Clause, ParsedSentence } from './parser/clauses';
 import type { Token } from './parser/tokens';
@@ -112,6 +113,7 @@ function addClause(event: NewsEvent, placed: Placed): NewsEvent | null {
   if (facts.speaker && facts.asserted && main.kind !== 'injury') return event;
   if (!facts.kind) {
     if (!continues(placed, main)) return event;
+    if (facts.step === 'collapsed' && !facts.partner && main.step !== 'collapsed') return null;
     const { kind, person, to, from } = main;
     const seller =
       facts.step === 'agreed' && differ(facts.partner, to) ? facts.partner : facts.from;
@@ -155,7 +157,8 @@ export function growStory(main: Claim, source: ParsedSentence, rest: Placed[]): 
     const { facts } = placed.clause;
     const marked = facts.hereWeGo && !facts.kind && continues(placed, event.main);
     if (!isAbout(placed, event.main)) continue;
-    if (placed.parsed.contested && placed.parsed !== source) continue;
+    const takenBack = placed.parsed.contested && placed.clause === placed.parsed.clauses.at(-1);
+    if (takenBack && placed.parsed !== source && !isNegative(facts)) continue;
     const grown = addClause(event, placed);
     if (!grown) return null;
     if (marked) grown.main = { ...grown.main, hereWeGo: true };

@@ -1,6 +1,7 @@
 import { TRANSFER_STAGES, type Category, type TransferStage } from '@/contract/kinds';
 import type { Club } from '@/server/ingest/glossary/entries';
-import { isNegative, type NewsEvent } from '../events/event';
+import type { NewsEvent } from '../events/event';
+import { isNegative } from '../events/kinds';
 import { eventFacts } from '../events/event-facts';
 import { categoryOf, isRoundUp } from './category';
 import { clubsOf } from './clubs';

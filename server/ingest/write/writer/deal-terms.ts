@@ -30,7 +30,7 @@ export function feeInKorean(claim: Facts, register: 'title' | 'sentence'): strin
   return fill('{fee}+옵션 {addOns} | {fee}+옵션', { fee, addOns: sumInKorean(claim.addOns) });
 }
 
-const BUY_CLAUSES = {
+export const BUY_CLAUSES = {
   option: '완전 영입 옵션',
   obligation: '의무 영입 조항',
   conditional: '조건부 의무 영입 조항',

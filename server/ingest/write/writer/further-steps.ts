@@ -9,6 +9,7 @@ const FURTHER_STEPS: Record<string, Pair> = {
   'medical set': ['메디컬 예정', '메디컬은 {day} 진행될 예정이다 | 메디컬이 예정돼 있다'],
   'medical fact': ['메디컬 예정', '메디컬은 {day} 진행될 예정이다 | 메디컬이 예정돼 있다'],
   'medical preparing': ['메디컬 준비', '메디컬을 준비하고 있다'],
+  'medical planning': ['메디컬 조율', '메디컬 일정을 조율하고 있다'],
   'medical expected': ['메디컬 전망', '메디컬은 {day} 진행될 전망이다 | 메디컬이 진행될 전망이다'],
   'medical not': ['메디컬 미정', '메디컬 일정은 잡히지 않았다'],
   'medicalUnderWay fact': ['메디컬 진행 중', '메디컬이 진행 중이다'],

@@ -1,4 +1,4 @@
-import type { Mood } from '@/server/ingest/understand/events/event';
+import type { Mood } from '@/server/ingest/understand/events/kinds';
 import { fill, type Slots } from './template';
 
 /** A title's wording and a sentence's. */
@@ -16,7 +16,7 @@ export interface Wording {
 
 const MOODS: Record<Mood | 'fact', Pair> = {
   fact: ['{noun}', '{stem}했다'],
-  set: ['{noun} 예정', '{stem}할 예정이다'],
+  set: ['{noun} 예정', '[{day} ]{stem}할 예정이다'],
   expected: ['{noun} 전망', '{stem}할 것으로 보인다'],
   close: ['{noun} 근접', '{noun}에 근접했다'],
   could: ['{noun} 가능성', '{stem}할 가능성이 있다'],
@@ -31,7 +31,7 @@ const MOODS: Record<Mood | 'fact', Pair> = {
   needed: ['{noun} 필요', '{noun:이} 필요하다'],
   not: ['{noun} 안 했다', '{stem}하지 않았다'],
   notYet: ['{noun} 아직 안 했다', '아직 {stem}하지 않았다'],
-  willNot: ['{noun} 안 한다', '{stem}하지 않는다'],
+  willNot: ['{noun} 안 한다', '{stem}하지 않을 예정이다'],
   unlikely: ['{noun} 가능성 낮아', '{stem}할 가능성은 낮다'],
   noPlan: ['{noun} 계획 없어', '{stem}할 계획이 없다'],
   notTrying: ['{noun} 추진 안 해', '{noun:을} 추진하고 있지 않다'],

@@ -1,10 +1,6 @@
 import { clubRef } from '@/server/ingest/glossary';
-import {
-  isNegative,
-  type Claim,
-  type InjuryStep,
-  type NewsEvent,
-} from '@/server/ingest/understand/events/event';
+import type { Claim, NewsEvent } from '@/server/ingest/understand/events/event';
+import { isNegative, type InjuryStep } from '@/server/ingest/understand/events/kinds';
 import { untilInKorean } from './deal-terms';
 import type { Draft } from './draft';
 import { furtherStep } from './further-steps';
@@ -122,6 +118,7 @@ const OTHER_KINDS: Partial<Record<Claim['kind'], Wording>> = {
     '[{day} ][{occasion} ]출전 명단에서 빠졌다',
     '[{day} ][{occasion} ]출전 명단에서 빠질',
   ),
+  award: { noun: '수상', as: { fact: ['{award} 수상', '{award:을} 받았다'] } },
   redCard: { noun: '퇴장', as: { fact: ['[{occasion} ]퇴장', '[{occasion}에서 ]퇴장당했다'] } },
   death: { noun: '별세', as: { fact: ['[{age}세로 ]별세', '[{age}세를 일기로 ]세상을 떠났다'] } },
 };
@@ -142,6 +139,12 @@ function slotsOf(claim: Claim): Slots {
     offence: claim.offenceKo,
     count: claim.count?.toString(),
     day: claim.dayKo,
+    award: fill('[{month} ][{competition} ]{period} {role}상', {
+      month: claim.untilKo,
+      competition: claim.competition?.shortKo,
+      period: claim.spellKo,
+      role: claim.role?.jobKo ?? claim.role?.positionKo ?? '선수',
+    }),
     fine: sumInKorean(claim.fine),
     age: claim.ageAtDeath?.toString(),
   };

@@ -12,6 +12,8 @@ import { writeMatch } from './write-match';
 /** A title takes a tail only while it stays this short. */
 const TITLE_LENGTH = 38;
 
+const STATED_AS_FACT = /(합의|영입|이적|제안|재계약|선임|부임|경질|매각|협상)$/;
+
 function draftOf(event: NewsEvent): Draft | null {
   switch (event.main.kind) {
     case 'result':
@@ -21,6 +23,7 @@ function draftOf(event: NewsEvent): Draft | null {
     case 'ban':
     case 'charge':
     case 'fine':
+    case 'award':
     case 'deduction':
     case 'leftOut':
     case 'redCard':
@@ -32,13 +35,14 @@ function draftOf(event: NewsEvent): Draft | null {
 }
 
 /** Credits whoever the post credits, and keeps its hedge. */
-function credited(sentence: string, { speaker, person, hedged, gossip }: Claim): string {
+function credited(sentence: string, { speaker, person, hedged, gossip, step }: Claim): string {
   const quoted = sentence
     .replace(/(예정|계획|전망|입장|방침)이다$/, '$1이라')
     .replace(/상태다$/, '상태라');
   if (speaker?.name === person?.name && speaker) return `${quoted}고 밝혔다`;
   if (speaker)
     return `${withParticle(introduce(speaker, speaker.club) ?? '', '은/는')} ${quoted}고 밝혔다`;
+  if (step === 'linked') return sentence;
   if (gossip) return `${quoted}는 보도가 나왔다`;
   if (!hedged) return sentence;
   const described = sentence
@@ -57,9 +61,14 @@ function joined([first, second, ...rest]: string[]): string[] {
   return link ? [`${link}고, ${second}`, ...rest] : [first, second, ...rest];
 }
 
-function titleOf({ title, titleTails }: Draft, { official, step, mood, kind }: Claim): string {
+function titleOf(
+  { title, titleTails }: Draft,
+  { official, step, mood, kind, relayed, gossip }: Claim,
+): string {
   const announced = official && step === 'done' && !mood && kind !== 'unclearDeal';
-  const whole = announced ? `[오피셜] ${title}` : title;
+  // A report of a report is 설, so that a title never says more than its summary.
+  const rumoured = (relayed ?? gossip) && STATED_AS_FACT.test(title);
+  const whole = announced ? `[오피셜] ${title}` : title + (rumoured ? '설' : '');
   const fitting = titleTails.map((tail) => `${whole}… ${tail}`);
   return fitting.find((text) => visibleLength(text) <= TITLE_LENGTH) ?? whole;
 }

@@ -1,27 +1,22 @@
-import type { Highlight } from '@/contract/schemas/highlight';
-import { clubRef } from '@/server/ingest/glossary';
-import {
-  isNegative,
-  type Claim,
-  type DealKind,
-  type DealStep,
-  type NewsEvent,
-} from '@/server/ingest/understand/events/event';
+import type { Claim, NewsEvent } from '@/server/ingest/understand/events/event';
+import { isNegative, type DealKind, type DealStep } from '@/server/ingest/understand/events/kinds';
 import { differ } from '@/server/ingest/understand/events/settle';
-import { amountParts } from '../korean';
+import { dealHighlight, isHalted } from './deal-highlight';
 import {
+  BUY_CLAUSES,
   feeInKorean,
   lengthInKorean,
   STEPS_WITH_SUM,
   termSentences,
   untilInKorean,
 } from './deal-terms';
-import { AIMS, SPECIAL_STEPS, STEPS } from './deal-wordings';
+import { AIMS } from './deal-aims';
+import { STEPS } from './deal-steps';
+import { SPECIAL_STEPS } from './special-steps';
 import type { Draft } from './draft';
 import { furtherStep } from './further-steps';
 import { tell, type Pair } from './moods';
 import {
-  BOUND_WORDS,
   clubName,
   introduce,
   listOf,
@@ -123,76 +118,13 @@ function slotsOf(claim: Claim, register: Register): Slots {
 function tellDeal(claim: Claim): Pair | undefined {
   const slots = { title: slotsOf(claim, 'title'), sentence: slotsOf(claim, 'sentence') };
   const wording =
-    SPECIAL_STEPS[`${claim.kind} ${claim.lead} ${claim.step}`] ?? STEPS[claim.step as DealStep];
+    SPECIAL_STEPS[
+      `${claim.kind} ${claim.direct && claim.kind === 'unclearDeal' ? 'direct' : claim.lead} ${claim.step}`
+    ] ?? STEPS[claim.step as DealStep];
   const told = wording && slots.title.deal && tell(wording, claim.mood, slots);
   const [short, long] = [slots.title.subject, slots.sentence.subject];
   if (!told || !short || !long) return undefined;
   return withSubject(told, short, long);
-}
-
-const HALTED = new Set<Claim['step']>([
-  'bidRejected',
-  'rebuffed',
-  'medicalFailed',
-  'refused',
-  'cooled',
-  'withdrew',
-  'missedOut',
-  'stalled',
-  'collapsed',
-  'notForSale',
-]);
-
-/** The step alone, as a reel shows it: the title's wording with every name taken out. */
-function stateOf(claim: Claim): string | undefined {
-  const blank = '\u0000';
-  const slots = {
-    deal: claim.step === 'done' ? '이적' : blank,
-    name: blank,
-    person: blank,
-    other: blank,
-    act: blank,
-    agreement: claim.agreementKo,
-  };
-  const wording = SPECIAL_STEPS[`move person ${claim.step}`] ?? STEPS[claim.step as DealStep];
-  const title = tell(wording, claim.mood, { title: slots, sentence: slots })?.[0];
-  return title
-    ?.split(' ')
-    .filter((word) => !word.includes(blank))
-    .join(' ')
-    .replace(/^위해 /, '');
-}
-
-const STATES: Partial<Record<DealStep, string>> = { linked: '이적설', target: '관심' };
-
-function highlightOf(claim: Claim): Highlight | null {
-  const person = personName(claim.person, 'sentence');
-  const { kind, to, from, step, mood } = claim;
-  if (!person || claim.otherPeople || claim.otherClubs?.length) return null;
-  const loan = claim.basis === 'loan';
-  const club = (kind === 'contract' ? claim.club : to)?.entry;
-  const action = { move: loan ? '임대 영입' : '영입', contract: '재계약', appointment: '선임' }[
-    kind as string
-  ];
-  if (claim.official && step === 'done' && !mood && club && action) {
-    const terms = untilInKorean(claim) ?? lengthInKorean(claim) ?? null;
-    return { kind: 'official', person, club: clubRef(club), action, terms };
-  }
-  const state = (!mood && STATES[step as DealStep]) || stateOf(claim);
-  if (kind !== 'move' || !to?.entry || !state) return null;
-  const sum = loan ? undefined : (claim.fee ?? claim.ceiling);
-  const bound = sum && (claim.hasAddOns && sum.bound === 'exact' ? 'initial' : sum.bound);
-  return {
-    kind: 'move',
-    person,
-    from: from?.entry ? clubRef(from.entry) : null,
-    to: clubRef(to.entry),
-    fee:
-      sum && bound ? { qualifier: BOUND_WORDS[bound] || null, ...amountParts(sum.amount) } : null,
-    loan,
-    state,
-    halted: HALTED.has(step) || isNegative(claim),
-  };
 }
 
 /** Once a deal is done, the steps that led to it are not news. */
@@ -221,7 +153,7 @@ export function writeDeal(event: NewsEvent): Draft | null {
   const further = stepsWorthTelling(event);
   const steps = further.flatMap((claim) => {
     const pair = claim.lead ? undefined : furtherStep(claim);
-    return pair ? [{ pair, against: isNegative(claim) || HALTED.has(claim.step) }] : [];
+    return pair ? [{ pair, against: isHalted(claim) }] : [];
   });
   const sentencesOf = (against: boolean): string[] =>
     steps.filter((step) => step.against === against).map(({ pair }) => pair[1]);
@@ -244,11 +176,12 @@ export function writeDeal(event: NewsEvent): Draft | null {
       fee,
       ...steps.map(({ pair }) => pair[0]),
       main.price === 'free' && '자유계약',
+      main.buyClause && BUY_CLAUSES[main.buyClause],
       !STEPS_WITH_SUM.has(main.step) && !isNegative(main) && length,
     ].flatMap((tail) => tail || []),
     lead: told[1],
     more: [...sentencesOf(true), ...price, ...sentencesOf(false), ...others],
     asides,
-    highlight: highlightOf(main),
+    highlight: dealHighlight(main),
   };
 }

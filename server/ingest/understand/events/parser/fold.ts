@@ -1,6 +1,6 @@
 import type { Glossary } from '@/server/ingest/glossary/entries';
 import type { Figure, Side, Sum } from '../event';
-import { BOUNDS, CAPTAIN, CLUB_WORDS, DESCRIPTIONS, ROLES } from '../phrases/vocabulary';
+import { BOUNDS, CAPTAIN, CLUB_WORDS, DESCRIPTIONS, ROLES, wordsOf } from '../phrases/vocabulary';
 import { foldPlace, foldUnlistedClub } from './places';
 import { phraseAt, typed, type Folder, type Token } from './tokens';
 
@@ -62,13 +62,18 @@ function ageAt(tokens: readonly Token[], at: number): { age: number; length: num
   return spelled ? { age: token.value, length: 3 } : null;
 }
 
+const RESUMING_VERBS = new Set(wordsOf('is|has|will|dies|joins|signs|leaves|retires'));
+
 /** The length of ", 23," or ", who left in May," after a name. */
 function asideLength(tokens: readonly Token[], at: number): number {
+  const mark = tokens[at]?.key;
   if (keysAt(tokens, at, 3) === ', NUMBER ,' || keysAt(tokens, at, 3) === '( NUMBER )') return 3;
-  const mark = keysAt(tokens, at, 2) === ', who' ? ',' : tokens[at]?.key === '-' ? '-' : null;
-  const close = tokens.slice(at + 1, at + LONGEST_ASIDE).findIndex(({ key }) => key === mark);
-  const resumes = ['is', 'has', 'will'].includes(keysAt(tokens, at + close + 2, 1));
-  return close > 0 && resumes ? close + 2 : 0;
+  if (mark !== ',' && mark !== '-') return 0;
+  const aside = tokens.slice(at + 1, at + LONGEST_ASIDE);
+  const close = aside.findIndex(({ key }) => key === mark);
+  // In a list of stories, what stands between two commas is another story.
+  const isStory = aside[0]?.type === 'PERSON' || aside[0]?.type === 'CLUB';
+  return close > 0 && !isStory && RESUMING_VERBS.has(aside[close + 1]?.key ?? '') ? close + 2 : 0;
 }
 
 function withClub(figure: Figure, clubs: Side[]): Figure {
@@ -84,6 +89,11 @@ function namePerson(named: Figure, figure: Figure, former: boolean): Figure {
   return { ...named, ...figure, name: named.name, jobKo };
 }
 
+const DEAL_NOUNS = new Set(
+  wordsOf(
+    'move|deal|transfer|signing|pursuit|interest|bid|offer|talks|chase|hunt|swoop|approach|hopes|plan',
+  ),
+);
 const JOINED_BY_AND = new Set(['CLUB', 'COUNTRY', 'former', 'ex']);
 
 /** "Former Leeds and Wales goalkeeper X" is one person, and "the Wales goalkeeper" one role. */
@@ -100,7 +110,8 @@ const foldPerson: Folder = (tokens, at) => {
     if (!token) break;
     const before = end > at ? tokens[end - 1]?.key : undefined;
     if (token.type === 'PERSON') {
-      if (dangling) break;
+      // In "Leeds' Bloggs move" it is the move that is Leeds'.
+      if (dangling || (before === "'s" && DEAL_NOUNS.has(keysAt(tokens, end + 1, 1)))) break;
       const person = namePerson(token.value, withClub(figure, clubs), former);
       return {
         token: typed('PERSON', person),

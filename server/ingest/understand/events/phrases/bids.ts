@@ -19,7 +19,7 @@ export const bids: Phrases = {
   ],
   bidNoun: ['<bidWord>* (bid|bids|offer|offers|proposal) <worth>?'],
   makeBid: [
-    'make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|improve|increase',
+    'make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|improve|increase|proceed with',
   ],
   forPlayer: ['(for|to sign) <wanted>'],
   turnDown: ['reject~|turn~ down|rebuff~|knock~ back|refuse~'],
@@ -117,6 +117,15 @@ export const bids: Phrases = {
     [
       '<clubs> <aux> (braced for|expect|expecting) <bidNoun> (from CLUB:to)? for <who>',
       { ...SELLS, step: 'bidReceived', mood: 'expected' },
+    ],
+    [
+      '<subject> <aux> valued at (british record)? MONEY:fee by CLUB:club',
+      { ...SELLS, step: 'valued' },
+    ],
+    ['<clubs> <mood> insist on MONEY:fee (package|fee)? for <who>', { ...SELLS, step: 'valued' }],
+    [
+      "CLUB:club 's? <bidNoun> <forPlayer> <source>? : MONEY:fee <addOns>? <term>*",
+      { ...BUYS, step: 'bid' },
     ],
   ],
 };

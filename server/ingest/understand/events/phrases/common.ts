@@ -15,7 +15,7 @@ export const common: Phrases = {
     ['official (and|,)? confirmed', { official: true }],
   ],
   label: [
-    'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|plus',
+    'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|plus|talk',
     'transfer|transfers|football|injury|contract|ROLE|report|reports|sources|YEAR|SEASON|deadline day|future|playoffs|roundup|round up',
     ['official', { official: true }],
     ['here we go confirmed?', { hereWeGo: true }],
@@ -42,7 +42,7 @@ export const common: Phrases = {
       { hedged: true },
     ],
     ['according to (OUTLET|reports) ,?', { hedged: true }],
-    'meanwhile ,?|as it stands|told',
+    'meanwhile ,?|as it stands|told|after (PERSON|CLUB) ,',
   ],
   pleased: ['(delighted|pleased|thrilled|excited|proud|happy) to'],
   source: [
@@ -57,7 +57,7 @@ export const common: Phrases = {
       { hedged: true },
     ],
     [', it has been confirmed to OUTLET news?', { hedged: true }],
-    ['- (report|reports|sources)', { hedged: true }],
+    ['- (report|reports)|, according to reports', { hedged: true, relayed: true }],
     ['-? (paper|papers) talk (and football transfer? gossip)?', { gossip: true, hedged: true }],
     [', CLUB:announcer (have|has)? (confirm~|announce~)', { official: true }],
     ', (PERSON:speaker has? (confirm~|reveal~)|(confirms|reveals) PERSON:speaker)',
@@ -73,12 +73,12 @@ export const common: Phrases = {
   people: [
     '(CLUB (and CLUB)? (target|linked|bound))? <who> ((, PERSON:otherPeople)* and PERSON:otherPeople)?',
   ],
-  subject: ['<people> ,?'],
+  subject: ["((CLUB 's?)? (new|next) signing)? <people> ,?"],
 
   aux: ['(is|are|remain|remains|continue~ to)?', ['(has|have) been?', { perfect: true }]],
   mood: ['<aux> <hedge>? (<wrapper> (be|have)?)?', "'s <wrapper> be?"],
   hedge: [
-    ['(reportedly|apparently) <aux>', { hedged: true }],
+    ['(reportedly|apparently) <aux>', { hedged: true, relayed: true }],
     [
       '(understood|believed|said|thought|reported|appear|appears) to (be|have been?)?',
       { hedged: true },
@@ -118,12 +118,15 @@ export const common: Phrases = {
       { mood: 'considering' },
     ],
     [
-      '(want|wants|hope|hopes|hoping|keen|eager|determined|desperate|would like) to|hopeful of',
+      '(want|wants|hope|hopes|hoping|keen|eager|determined|desperate|would like) to|hopeful of|(indicate~|express~) desire to',
       { mood: 'wanting' },
     ],
     ['(willing|prepared|open|happy) to|open~ (door|doors) to', { mood: 'willing' }],
-    ['(confident|optimistic) (of|to|about|that? they (will|can))', { mood: 'confident' }],
-    ['(decide~|choose~|opt~) to', { mood: 'decided' }],
+    [
+      '(confident|optimistic) (of|to|about|that? they (will|can))|(feel|believe) they can',
+      { mood: 'confident' },
+    ],
+    ["(decide~|choose~|opt~) to|'s current? decision is to", { mood: 'decided' }],
     ['((do|does|did)? not|never) been?', { mood: 'not' }],
     ['not yet been?|yet to', { mood: 'notYet' }],
     ['will not|not going to|(decide~|opt~) (not to|against)', { mood: 'willNot' }],
@@ -132,11 +135,15 @@ export const common: Phrases = {
       '(do|does)? not (plan|planning|intend|looking) to|no current? (plan|plans|intention) (to|of)|rule~ out',
       { mood: 'noPlan' },
     ],
-    ['((do|does) not want|reluctant|unwilling|not (willing|prepared)) to', { mood: 'unwilling' }],
+    [
+      '((do|does) not want|reluctant|unwilling|not (willing|prepared|keen)) to',
+      { mood: 'unwilling' },
+    ],
     [
       'not (working|advancing|pushing) (on|to|for)|not (considering|exploring|pursuing)',
       { mood: 'notTrying' },
     ],
+    ['refuse~ to', { mood: 'unwilling' }],
   ],
 
   day: koreanRules('dayKo', {
@@ -144,7 +151,7 @@ export const common: Phrases = {
     'this week': '이번 주',
     'next week': '다음 주',
     '(this|at|over) weekend': '이번 주말',
-    '(in|within) (next|coming|upcoming) (NUMBER (/ NUMBER)?)? (hours|hrs|h|days)|soon|shortly|imminently':
+    '(in|within) ((next|coming|upcoming) (NUMBER (/ NUMBER)?)?|NUMBER (/ NUMBER)?) (hours|hrs|h|days)|soon|shortly|imminently':
       '곧',
     'this (evening|morning|afternoon)': '오늘(현지 시간)',
   }),

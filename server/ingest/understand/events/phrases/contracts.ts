@@ -9,7 +9,7 @@ export const contracts: Phrases = {
     '<length>|long term|improved|bumper|lucrative|CLUB:club|MONEY:weeklyWage (per|NUMBER) week',
   ],
   newContract: [
-    '(new|improved|fresh) <contractWord>* (contract|deal|terms) (offer|proposal)?',
+    '<contractWord>? (new|improved|fresh) <contractWord>* (contract|deal|terms) (offer|proposal)?',
     '<contractWord>* (contract|deal)? (extension|renewal)',
   ],
   atClub: ['(at|with|from|to (stay|remain) (at|with)) (CLUB:club|GROUND:club|club)'],

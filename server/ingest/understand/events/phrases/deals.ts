@@ -17,7 +17,10 @@ export const deals: Phrases = {
       '<subject> <aux> (tell~|inform~) (club|CLUB:from) that? ROLE <mood> <ownAct> <term>*',
       { step: 'done', lead: 'person' },
     ],
-    ['<clubs> <aux> <denial> <progress>? <link>? <aim> <term>*', { mood: 'denied' }],
+    ['<clubs> <aux> <denial> <progress> <link>? <aim> <term>*', { mood: 'denied' }],
+    ['<clubs> <aux> <denial> <aim> <term>*', { step: 'done', mood: 'denied' }],
+    ['<subject> <aux> <denial> <wish> <term>*', { step: 'done', mood: 'denied', lead: 'person' }],
+    ['<clubs> <aux> fail~ to <aim>', { step: 'missedOut' }],
     [
       '<subject> <aux> (tell~|inform~) (club|CLUB:from) that? ROLE <aux> <wrapper> <wish> <term>*',
       { step: 'done', lead: 'person' },
@@ -95,6 +98,8 @@ export const deals: Phrases = {
     ['want|wants', { step: 'done', mood: 'wanting' }],
     '<raceStep>',
     ['(discuss|discussing) <across>?', { step: 'talks' }],
+    ['start~ (direct|initial)? (contact|contacts) <across>?', { step: 'contact' }],
+    ['(exchange~|check~) all? (documents|paperwork)', { step: 'advancedTalks' }],
   ],
   raceStep: [
     [
@@ -114,7 +119,7 @@ export const deals: Phrases = {
       { step: 'joinedRace' },
     ],
     [
-      'in (race|running|hunt)|(rival|battle|battling|compete with|competing with) (CLUB (and CLUB)?|(city|COMPETITION) (rivals|sides|clubs))|battle|battling|competing|fight|(face|faces|facing) (stiff|major|strong)? competition (from CLUB (and CLUB)?)?',
+      'in (race|running|hunt)|(rival|battle|battling|compete with|competing with) (CLUB (and CLUB)?|(city|COMPETITION) (rivals|sides|clubs))|battle|battling|competing|fight|tussle|vie|vying|(face|faces|facing) (stiff|major|strong)? competition (from CLUB (and CLUB)?)?',
       { step: 'inRace' },
     ],
     [
@@ -134,6 +139,7 @@ export const deals: Phrases = {
     ['want|wants|favour|favours|prefer|prefers|would prefer', { step: 'done', mood: 'wanting' }],
     ['agree~ personal terms <across>? (ahead of)?', { step: 'personalTerms' }],
     ['accept~|say~ yes', { step: 'agreed' }],
+    ['eye|eyes|eyeing|target|targets|dream~ of', { step: 'done', mood: 'wanting' }],
   ],
 
   /** A step with its parties left unsaid: "Medical booked on Monday", "No bid yet". */
@@ -145,7 +151,7 @@ export const deals: Phrases = {
   ],
   stateDetail: [
     '<term>',
-    'between (clubs|parties|NUMBER clubs|all parties)|for ROLE:person|on ROLE side',
+    'between (clubs|parties|NUMBER clubs|all parties)|in (morning|afternoon|COUNTRY|manchester|london)|for ROLE:person|on ROLE side',
   ],
   medicalNoun: ['medical (test|tests|checks)?'],
   medicalAct: [
@@ -162,7 +168,7 @@ export const deals: Phrases = {
       '<medicalNoun> (and (contract? signing|formal steps))? <aux> (booked|scheduled|planned|set|to follow|next|<when>|(will|to) take place)',
       { step: 'medical', mood: 'set' },
     ],
-    ['(travel and)? <medicalNoun> <aux> being planned', { step: 'medical', mood: 'preparing' }],
+    ['(travel and)? <medicalNoun> <aux> being planned', { step: 'medical', mood: 'planning' }],
     ['<medicalNoun> <aux> (expected|likely)', { step: 'medical', mood: 'expected' }],
     ['<medicalNoun> <aux> (underway|under way|ongoing|taking place)', { step: 'medicalUnderWay' }],
     ['<medicalNoun> <aux> (completed|passed|done)', { step: 'medicalPassed' }],
@@ -202,5 +208,7 @@ export const deals: Phrases = {
     ['<bidNoun> <aux> (made|sent|submitted)', { step: 'bid' }],
     ['<bidNoun> (<aux>|was) (rejected|turned down) (by CLUB:from)?', { step: 'bidRejected' }],
     ['<bidNoun> (<aux>|was) accepted (by CLUB:from)?', { step: 'bidAccepted' }],
+    ['(which|it) (<aux>|was) (rejected|turned down) (by CLUB:from)?', { step: 'bidRejected' }],
+    ['(deal|move|transfer) <aux> (off|collapsed|fallen through)', { step: 'collapsed' }],
   ],
 };

@@ -1,7 +1,7 @@
 import type { Phrases } from '../parser/pattern';
 import { koreanRules } from './vocabulary';
 
-/** Bans, charges, fines, red cards and being left out. A charge is never written as a verdict. */
+/** Bans, charges, fines, red cards, being left out, and awards. A charge is never written as a verdict. */
 export const discipline: Phrases = {
   accused: [
     ['<subject>', { lead: 'person' }],
@@ -63,7 +63,7 @@ export const discipline: Phrases = {
       { kind: 'leftOut', lead: 'person' },
     ],
     [
-      '<subject> will not be (part of|in) CLUB:club? squad (against CLUB:opponent)? <when>?',
+      '<subject> (will not be (part of|in)|will be out of) CLUB:club? squad (against CLUB:opponent)? <when>?',
       { kind: 'leftOut', lead: 'person', mood: 'set' },
     ],
     [
@@ -78,5 +78,9 @@ export const discipline: Phrases = {
       '<subject> <mood> miss~ next? NUMBER:count <unit> (after (straight)? red card|through suspension)',
       { kind: 'ban', lead: 'person' },
     ],
+    ['<subject> <aux> (named|voted|win~) <award>', { kind: 'award', lead: 'person' }],
+    ['<award> : <who>', { kind: 'award', lead: 'person' }],
   ],
+  award: ['COMPETITION:competition? ROLE:role of <awardPeriod> award? (for <untilMonth>)?'],
+  awardPeriod: koreanRules('spellKo', { month: '이달의', 'season|year': '올해의' }),
 };

@@ -142,7 +142,7 @@ export const injuries: Phrases = {
       { step: 'scan' },
     ],
     ['suffer~ injury? setback', { step: 'setback' }],
-    ['miss~ training', { step: 'missedTraining' }],
+    ['miss~ training|absent from (CLUB:club)? (pre season)? training', { step: 'missedTraining' }],
     [
       '(fit|available) for (CLUB:opponent <game>|<game> (against|with|at) CLUB:opponent)',
       { step: 'back' },

@@ -50,7 +50,10 @@ export const managers: Phrases = {
       { kind: 'resignation' },
     ],
     ['(leave~|depart~) (CLUB:from? <post>)? as ROLE:role', { kind: 'exit' }],
-    ['(leave~|depart~) (CLUB:from <post>|<post> (at|with) CLUB:from)', { kind: 'exit' }],
+    [
+      '(leave~|depart~) (ROLE:role <post> (at CLUB:from)?|CLUB:from <post>|<post> (at|with) CLUB:from)',
+      { kind: 'exit' },
+    ],
     ['is no longer ROLE:role', { kind: 'exit' }],
   ],
   clause: [

@@ -13,7 +13,7 @@ export const moves: Phrases = {
     ['<dealWord>* (signing|capture|arrival|addition) of <people>', BUYS],
     ['<dealWord>* (move|moving|swoop|raid) for <wanted>', BUYS],
     ['<dealWord>* <who> (signing|swoop)', BUYS],
-    ['(<deal>|deals|<dealWord>* return) <inPrinciple>? <across>? (for|of|over) <wanted>', DEALS],
+    ['(<deal>|<dealWord>* (deals|return)) <inPrinciple>? <across>? (for|of|over) <wanted>', DEALS],
     ['<dealWord>* <who> <dealWord>* (move|transfer)', DEALS],
     ["<dealWord>* <who> 's? loan (deal|move)?", { ...DEALS, basis: 'loan' }],
     ['<dealWord>* <who> deal', { kind: 'unclearDeal', lead: 'party' }],
@@ -48,6 +48,7 @@ export const moves: Phrases = {
     ["terminate~ (<who> 's? contract|contract of <who>)", { kind: 'termination', lead: 'seller' }],
   ],
   wish: [
+    ['<dealWord>* CLUB:to <dealWord>* return|return to CLUB:to', MOVES],
     [
       '(<deal> to)? (join|joining|rejoin|sign for|signing for|(move|moving|heading) to) CLUB:to',
       MOVES,
@@ -65,7 +66,7 @@ export const moves: Phrases = {
     ['<dealWord>* CLUB:to loan', { ...MOVES, basis: 'loan' }],
     ['<dealWord>* (move|transfer|switch) from CLUB:from', MOVES],
     [
-      '(allowed to)? (leave|leaving|on way out of) (CLUB:from|GROUND:from|COMPETITION? club)?|(CLUB:from|GROUND:from)? (exit|departure)',
+      '(leave|leaving|on way out of) (CLUB:from|GROUND:from|COMPETITION? club)?|(CLUB:from|GROUND:from)? (exit|departure)',
       { kind: 'exit' },
     ],
     ['(stay|staying|remain|remaining) ((at|with) (CLUB:club|GROUND:club|club))?', { kind: 'stay' }],
@@ -76,11 +77,11 @@ export const moves: Phrases = {
     ['sign~ contract as ROLE:role', MOVES],
     ['(join|joins|joined) <term> <term>*', MOVES],
     [
-      '(travel~|fly~|flies|arrive~|on way) ((to|in) (CLUB|COUNTRY|manchester|london)|from COUNTRY|<when>)* (in order)? to (join CLUB:to|sign in at CLUB:to|become ROLE:role|complete move to CLUB:to)',
+      '(travel~|fly~|flies|arrive~|on way) ((to|in) (CLUB|COUNTRY|manchester|london)|from COUNTRY|<when>)* (in order)? to (join CLUB:to|sign in at CLUB:to|become ROLE:role|complete move (to CLUB:to)?|undergo medical at CLUB:to)',
       { ...MOVES, mood: 'set' },
     ],
     [
-      '(arrive~|travel~|on way) ((to|in) (COUNTRY|manchester|london)|<when>)* ahead of <wish>',
+      '(arrive~|travel~|fly~|on way) ((to|in) (COUNTRY|CLUB|manchester|london)|<when>)* (ahead of|for) <wish>',
       { mood: 'set' },
     ],
     ['leave~ (CLUB:from|club) (for|to join|and join~) CLUB:to', MOVES],
@@ -103,11 +104,15 @@ export const moves: Phrases = {
     ],
     ['make~ loan move (from CLUB:from)? to CLUB:to permanent', { ...MOVES, basis: 'permanent' }],
     ['return~ to CLUB:club from CLUB:partner with recall clause activated', { kind: 'recall' }],
+    ['(on way out of|allowed to leave) (CLUB:from|club)', { kind: 'exit', ongoing: true }],
   ],
 
   clause: [
-    ['<clubs> <mood> <sharedProgress> (for|over) <wanted> <term>*', DEALS],
-    ['<clubs> <mood> <sharedProgress> with <who> <term>*', { kind: 'unclearDeal', lead: 'party' }],
+    ['<clubs> <mood> <sharedProgress> (for|over|about) <wanted> <term>*', DEALS],
+    [
+      '<clubs> <mood> <sharedProgress> with <who> <term>*',
+      { kind: 'unclearDeal', lead: 'party', direct: true },
+    ],
     [
       '<clubs> <mood> <sharedProgress> with <who> (over|about|on) <dealWord>* (move|transfer) <term>*',
       BUYS,
@@ -156,7 +161,7 @@ export const moves: Phrases = {
     ],
     [
       "<clubs> <mood> <sharedProgress> with <who> 's? (agent|agents|representatives|camp) <term>*",
-      { kind: 'unclearDeal', lead: 'party' },
+      { kind: 'unclearDeal', lead: 'party', direct: true },
     ],
     [
       '<clubs> <aux> <wrapper> (keep hold of|keep|hold on to|retain) <who> <term>*',

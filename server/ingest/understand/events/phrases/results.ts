@@ -33,6 +33,8 @@ export const results: Phrases = {
     'semi (final|finals)': '4강',
     final: '결승',
     'play off round?|playoff': '플레이오프',
+    '(play off|playoff) first leg': '플레이오프 1차전',
+    '(play off|playoff) second leg': '플레이오프 2차전',
     'pre season friendly?|friendly': '친선 경기',
   }),
   us: ['<colour>* CLUB:club'],
@@ -65,6 +67,7 @@ export const results: Phrases = {
   scorerList: ['PERSON:scorers ((, PERSON:scorers)* ,? and PERSON:scorers)?'],
   goals: [
     '<colour>* (goal|goals|strike|strikes|headers) (from|by) <scorerList>',
+    'NUMBER PERSON:scorers goals',
     "PERSON:scorers 's ORDINAL minute (goal|strike|header|penalty)",
     "PERSON:winningGoal 's ORDINAL minute winner",
     "<scorerList> 's? <colour>* (goal|goals|strike|strikes|header|penalty|stunner|free kick|equaliser|volley)",
@@ -143,6 +146,7 @@ export const results: Phrases = {
       { kind: 'result' },
     ],
     ['<scoring> in <outcome> <matchDetail>* for <us>', { kind: 'result' }],
+    'PERSON gave <us> <outcome> <matchDetail>*',
   ],
   tie: ['COMPETITION:competition <round>?', '<round> of COMPETITION:competition'],
   fragment: [

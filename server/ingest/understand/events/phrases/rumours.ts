@@ -31,7 +31,7 @@ export const rumours: Phrases = {
     ['not (pursuing|targeting)', { step: 'target', mood: 'not' }],
     ['like|likes|appreciate|(long term|big)? admirers of', { step: 'interest' }],
     ['(approach~ CLUB:partner to ask for)', { step: 'enquiry' }],
-    ["hijack~ (CLUB 's? (move|deal|pursuit) (for|of))", { step: 'hijacking' }],
+    ["hijack~ (CLUB 's?)? <dealWord>* (move|deal|pursuit) (for|of)", { step: 'hijacking' }],
     [
       'beat~ CLUB (and CLUB)? to (sign|signing of|signature of)?|win~ (race|battle) (for|to sign)',
       { step: 'wonRace' },
@@ -44,6 +44,9 @@ export const rumours: Phrases = {
       { step: 'inRace' },
     ],
     ['offered chance to sign', { step: 'offered' }],
+    ['(make~|identify~) (priority|target) of|prioritise|prioritises', { step: 'topTarget' }],
+    ['(keep~|have) eye on|(run~|running) rule over', { step: 'monitoring' }],
+    ['swoop for', { step: 'target' }],
   ],
   rank: [
     [
@@ -136,6 +139,38 @@ export const rumours: Phrases = {
     ["<subject> (tops|heads) CLUB:club 's? <list>", { ...BUYS, step: 'topTarget' }],
     ['<subject> <aux> offered to <clubs> <term>*', { ...BUYS, step: 'offered' }],
     ['<subject> <mood> (interested in|keen on) CLUB:to', { ...MOVES, step: 'interest' }],
+    [
+      '<clubs> <aux> (prepare|prepares|preparing|ready) <bidWord>* approach for <wanted> <term>*',
+      { ...BUYS, step: 'contact', mood: 'preparing' },
+    ],
+    [
+      '<clubs> <mood> hijack~ <dealWord>* <who> (move|deal|transfer)',
+      { ...BUYS, step: 'hijacking' },
+    ],
+    ['<subject> <aux> linked (with|to) <clubs> and CLUB:otherClubs', { ...BUYS, step: 'linked' }],
+    [
+      '<subject> <aux> (among|NUMBER of) (main|top|leading)? (targets|options|candidates|names) (for|considered by) <clubs>',
+      { ...BUYS, step: 'shortlisted' },
+    ],
+    ['<clubs> <mood> include~ <who> (in|on) <list>', { ...BUYS, step: 'shortlisted' }],
+    [
+      "<subject> <aux> (catch~|caught) (eye of <clubs>|CLUB:club 's eye)",
+      { ...BUYS, step: 'interest' },
+    ],
+    [
+      '<subject> <aux> (attract~|interesting|interests) (<someClubs>)',
+      { ...MOVES, step: 'courted' },
+    ],
+    ['<subject> <aux> (target|top target) for <someClubs>', { ...MOVES, step: 'courted' }],
+    [
+      '<someClubs> <aux> (battle|battling|compete|competing|in race|vying) (for|to sign) <who>',
+      { ...MOVES, step: 'courted' },
+    ],
+    ['<subject> <aux> lined up for <wish>', { ...MOVES, step: 'linked' }],
+    [
+      '<clubs> <mood> (eye|eyes|eyeing|target|targets|plot|plotting) <dealWord>* <who> deal',
+      { ...BUYS, step: 'target' },
+    ],
   ],
   someClubs: [
     '(NUMBER|several|multiple|many|host of|number of|trio of|more)? top? (COMPETITION:competition|COUNTRY:abroadKo|european)? (clubs|sides|teams|heavyweights|quartet) all?',

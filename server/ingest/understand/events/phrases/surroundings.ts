@@ -7,14 +7,18 @@ export const surroundings: Phrases = {
   joint: ['(,|-)? (and|but|while|with|\\+|plus)', ',|-|;|:|!'],
   /** Begins background, which is never read: it may tell of another year or another person. */
   background: [
-    '(,|-)? (after|following|amid|despite|as|ahead of|before|having|who|where|when|in (bid|attempt) to)',
-    'to (boost|bolster|strengthen|solve|add|fill|replace|cover|take (break|time)|reunite|underline|succeed|pave way|continue (midfield|summer|squad))',
+    '(,|-)? (after|following|amid|despite|as|ahead of|before|having|who|which|where|when|in (bid|attempt) to)',
+    'to (boost|bolster|strengthen|solve|add|fill|replace|be informed|get deal done|seal deal|cover|take (break|time)|reunite|underline|succeed|pave way|continue (midfield|summer|squad))',
     [
       'to (end|go|move|leave|keep|extend|maintain|pile|reach|claim|stay|lift|make|top|set up|book|advance|climb|put|continue|ease|seal|secure|earn)',
       { kind: 'result' },
     ],
     ',? (and|but|while|with|\\+)|,|-|:|;|!|\\(',
     'in (boost|blow|search|first signing)|on back of|for (first|second|third) time',
+    [
+      'during|playing|sustained|suffered|picked up|in (CLUB|COUNTRY|COMPETITION)',
+      { kind: 'injury' },
+    ],
   ],
   /** Openings that look like an event and are not one. */
   trap: [
@@ -26,7 +30,7 @@ export const surroundings: Phrases = {
 export const UNSETTLING_WORDS = new Set(
   wordsOf(`if|unless|should|provided|providing|depending|whether|case|says|said|say|claims|claim|believes|
     believe|thinks|insists|urges|demand|demands|predicts|suggests|demanded|joked|jokes|reckons|tips|warns|ago|otd|anniversary|
-    untrue|false|fake|denied|denies|deny|quiz|archive`),
+    true|untrue|wrongly|nonsense|false|fake|denied|denies|deny|quiz|archive`),
 );
 
 /** After a clause that reports progress, these may take it back. */

@@ -1,60 +1,20 @@
-import type { DealKind, DealStep, Facts } from '@/server/ingest/understand/events/event';
+import type { DealStep } from '@/server/ingest/understand/events/kinds';
 import type { Pair, Wording } from './moods';
 
-/** What a deal is for, seen from whoever leads the sentence: as a noun, and as a stem for 하다. */
-type Aim = [noun: string, stem?: string];
-
-export const AIMS: Record<DealKind, Partial<Record<NonNullable<Facts['lead']>, Aim>>> = {
-  move: {
-    buyer: ['{person} [{basis} ]영입', '{person:을} [{free:으로} ][{basis} ]영입'],
-    seller: [
-      '{person}의 {to} [{basis} ]이적 | {person} {loan} | {person} 매각',
-      '{person:을} [{to}에 ]{loan} | {person:을} [{to}에 ]매각',
-    ],
-    party: ['{person} [{basis} ]이적', '{person} [{basis} ]이적을 마무리'],
-    person: [
-      '[{to} ][{basis} ]이적',
-      '[{left:을} 떠나 ]{free:으로} {to}에 합류 | [{left}에서 ][{to:으로} ][{basis} ]이적',
-    ],
-  },
-  unclearDeal: {
-    party: ['{person} 계약', '{person} 계약을 마무리'],
-    person: ['{club:와} 계약'],
-  },
-  contract: { party: ['{person:와} 재계약'], person: ['[{club:와} ]재계약'] },
-  appointment: {
-    buyer: ['{candidate} 선임', '{person:을} [새 {job:으로} ]선임'],
-    person: ['{to} [{job} ]부임', '{to} {job:으로} 부임 | {to}에 부임'],
-  },
-  exit: { seller: ['{person:와} 결별'], person: ['{from:와} 결별'] },
-  stay: {
-    person: ['[{club} ]잔류', '[{club}에 ]잔류'],
-    party: ['{person} 잔류', '{person}의 잔류를 확정'],
-  },
-  termination: { seller: ['{person:와} 계약 해지', '{person:와}의 계약을 해지'] },
-  release: { seller: ['{person} 방출', '{person:을} 방출'] },
-  recall: {
-    seller: ['{person} 임대 조기 복귀', '[{partner}에 ]임대 보낸 {person}의 조기 복귀를 결정'],
-  },
-  sacking: { seller: ['{person} 경질', '{person:을} 경질'] },
-  resignation: {
-    person: ['{from} {job}직 사임 | {from}에서 사임', '{from} {job}직에서 사임 | {from}에서 사임'],
-  },
-  retirement: { person: ['현역 은퇴', '현역에서 은퇴'] },
-};
-
-const state = (...fact: Pair): Wording => ({ noun: fact[0], as: { fact } });
+/** A step that is told only as a fact. */
+export const state = (...fact: Pair): Wording => ({ noun: fact[0], as: { fact } });
 
 const NO_TALKS: Pair = [
   '{deal} [{bid} ]협상 없어',
   '[{across:와} ]{deal} [{bid} ]협상을 하고 있지 않다',
 ];
+const A_BID = '{deal:을} 위해 [{fee} 규모의 ][{bid} ]제안을';
 const NO_BID: Pair = [
   '{name} 영입 [{bid} ]제안 안 했다',
   '{deal:을} 위한 [{bid} ]제안을 하지 않았다',
 ];
 
-const AGREED: Wording = {
+export const AGREED: Wording = {
   noun: '{deal} [{agreement} ]합의',
   stem: '[{across:와} ]{deal}에 [{agreed} ]합의',
   as: {
@@ -65,7 +25,7 @@ const AGREED: Wording = {
 
 /** `{deal}` is the aim's noun and `{act}` its stem. */
 export const STEPS: Record<DealStep, Wording> = {
-  linked: state('{deal}설', '{deal}설에 휩싸였다'),
+  linked: state('{deal}설', '의 {deal}설이 제기됐다'),
   monitoring: state('{person} 주시', '{person:을} 주시하고 있다'),
   interest: {
     noun: '{deal} 관심',
@@ -109,7 +69,10 @@ export const STEPS: Record<DealStep, Wording> = {
   contact: {
     noun: '{deal} 위해 접촉',
     stem: '{deal:을} 위해 [{across:와} ]접촉',
-    as: { not: ['{deal} 접촉 없어', '{stem}하지 않았다'] },
+    as: {
+      preparing: ['{deal} 타진 준비', '{deal} 타진을 준비하고 있다'],
+      not: ['{deal} 접촉 없어', '{stem}하지 않았다'],
+    },
   },
   talks: {
     noun: '{deal} 협상',
@@ -121,7 +84,12 @@ export const STEPS: Record<DealStep, Wording> = {
   bid: {
     noun: '{deal}에 {fee} 제안 | {deal} [{bid} ]제안',
     stem: '{deal:을} 위해 {fee} 규모의 {bid} 제안을 전달 | {deal:을} 위해 {fee:을} 제안 | {deal:을} 위한 {bid} 제안을 전달 | {deal:을} 제안',
-    as: { not: NO_BID },
+    as: {
+      not: NO_BID,
+      preparing: ['{noun} 준비', `${A_BID} 준비하고 있다`],
+      considering: ['{noun} 검토', `${A_BID} 검토하고 있다`],
+      trying: ['{noun} 추진', `${A_BID} 추진하고 있다`],
+    },
   },
   bidReceived: {
     noun: '{name} 영입 제안',
@@ -178,86 +146,4 @@ export const STEPS: Record<DealStep, Wording> = {
       close: ['{deal} 무산 위기', '의 {deal:이} 무산될 위기에 놓였다'],
     },
   },
-};
-
-/** Where the general wording of a step would be wrong or stiff, by `kind lead step`. */
-export const SPECIAL_STEPS: Record<string, Wording> = {
-  'move buyer done': {
-    ...STEPS.done,
-    as: { set: ['{deal} 임박', '{deal:을} 앞두고 있다'] },
-  },
-  'move person done': {
-    ...STEPS.done,
-    as: { set: ['{deal} 임박', '{deal:을} 앞두고 있다'] },
-  },
-  'move person agreed': {
-    ...AGREED,
-    as: { ...AGREED.as, fact: ['{noun}', '의 {deal:이} [{agreement} ]합의에 이르렀다'] },
-  },
-  'move party done': {
-    ...STEPS.done,
-    as: {
-      close: ['{deal} 성사 근접', '{deal} 성사에 근접했다'],
-      fact: ['{deal} 완료', '{stem}했다'],
-    },
-  },
-  'move buyer shortlisted': state('{person} 영입 후보로 검토', '{person:을} 영입 후보에 올렸다'),
-  'move buyer bidRejected': state(
-    '{name} 영입 제안 거절당해',
-    '{deal:을} 위해 [{fee} 규모의 ][{bid} ]제안을 했지만 거절당했다',
-  ),
-  'move buyer bidAccepted': state(
-    '{name} 영입 제안 수락받아',
-    '{deal:을} 위해 낸 [{fee} 규모의 ]제안이 받아들여졌다',
-  ),
-  'move seller contact': state(
-    '{to:으로}부터 {name} 영입 타진 받아',
-    '{to:으로}부터 {person} 영입 의사를 전달받았다',
-  ),
-  'move person valued': state('몸값 {fee} 평가', '{fee}의 몸값으로 평가받고 있다'),
-  'move person notForSale': state('판매 불가', '판매 불가 선수로 분류됐다'),
-  'unclearDeal party talks': {
-    noun: '{person:와} 협상',
-    stem: '{person:와} 협상',
-    as: { fact: ['{person:와} 협상', '{person:와} 협상을 진행하고 있다'] },
-  },
-  'unclearDeal party talksHeld': { noun: '{person:와} 논의', stem: '{person:와} 논의를 진행' },
-  'unclearDeal party advancedTalks': state(
-    '{person:와} 협상 진전',
-    '{person:와}의 협상에서 상당한 진전을 이뤘다',
-  ),
-  'contract party bid': { noun: '{name}에게 재계약 제안', stem: '{person}에게 재계약을 제안' },
-  'contract person refused': {
-    noun: '[{club} ]재계약 거절',
-    stem: '[{club}의 ]재계약 제안을 거절',
-  },
-  'exit seller done': {
-    ...STEPS.done,
-    as: { willNot: ['{name} 안 보낸다', '{person:을} 보내지 않을 방침이다'] },
-  },
-  'exit person requested': state('{from}에 이적 요청', '{from}에 팀을 떠나겠다고 요청했다'),
-  'exit person done': {
-    ...STEPS.done,
-    as: {
-      fact: ['{from} 떠난다', '{from:을} 떠났다'],
-      set: ['{from} 떠난다', '{from:을} 떠날 예정이다'],
-      expected: ['{from} 떠날 전망', '{from:을} 떠날 것으로 보인다'],
-      could: ['{from} 떠날 가능성', '{from:을} 떠날 가능성이 있다'],
-      wanting: ['{from} 떠나길 원해', '{from:을} 떠나기를 원하고 있다'],
-      willNot: ['{from} 안 떠난다', '{from:을} 떠나지 않는다'],
-      noPlan: ['{from} 떠날 계획 없어', '{from:을} 떠날 계획이 없다'],
-    },
-  },
-  'appointment buyer shortlisted': state(
-    '{candidate} 후보로 검토',
-    '{person:을} [새 {job} ]후보에 올렸다',
-  ),
-  'appointment person shortlisted': state(
-    '{to} [{job} ]후보 거론',
-    '{to} [{job} ]후보로 거론되고 있다',
-  ),
-  'appointment person leadingRace': state(
-    '{to} [{job} ]유력 후보',
-    '{to}의 유력한 [{job} ]후보로 꼽히고 있다',
-  ),
 };

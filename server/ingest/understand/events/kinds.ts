@@ -1,0 +1,119 @@
+/** Things that are negotiated, and so pass through steps. */
+export type DealKind =
+  | 'move'
+  /** A deal with a player that may be a signing or a renewal. */
+  | 'unclearDeal'
+  | 'contract'
+  | 'appointment'
+  | 'exit'
+  | 'stay'
+  | 'release'
+  | 'termination'
+  | 'recall'
+  | 'sacking'
+  | 'resignation'
+  | 'retirement';
+
+export type Kind =
+  | DealKind
+  | 'injury'
+  | 'ban'
+  | 'charge'
+  | 'fine'
+  | 'deduction'
+  | 'leftOut'
+  | 'award'
+  | 'redCard'
+  | 'death'
+  | 'result'
+  | 'cupDraw';
+
+export type DealStep =
+  | 'linked'
+  | 'monitoring'
+  | 'interest'
+  | 'shortlisted'
+  | 'target'
+  | 'topTarget'
+  | 'joinedRace'
+  | 'inRace'
+  | 'leadingRace'
+  | 'wonRace'
+  | 'valued'
+  | 'courted'
+  | 'offered'
+  | 'missedOut'
+  | 'notForSale'
+  | 'requested'
+  | 'enquiry'
+  | 'contact'
+  | 'talks'
+  | 'talksHeld'
+  | 'advancedTalks'
+  | 'bid'
+  | 'bidReceived'
+  | 'bidRejected'
+  | 'bidAccepted'
+  | 'rebuffed'
+  | 'hijacking'
+  | 'hasClause'
+  | 'clauseTriggered'
+  | 'agreed'
+  | 'papersSigned'
+  | 'personalTerms'
+  | 'medical'
+  | 'medicalUnderWay'
+  | 'medicalPassed'
+  | 'medicalFailed'
+  | 'done'
+  | 'refused'
+  | 'cooled'
+  | 'withdrew'
+  | 'stalled'
+  | 'inDoubt'
+  | 'collapsed';
+
+export type InjuryStep =
+  | 'injured'
+  | 'out'
+  | 'doubtful'
+  | 'forcedOff'
+  | 'scan'
+  | 'setback'
+  | 'missedTraining'
+  | 'surgery'
+  | 'training'
+  | 'back';
+
+/** How a step is held. A claim with no mood states it as fact. */
+export type Mood =
+  | 'set'
+  | 'expected'
+  | 'close'
+  | 'could'
+  | 'preparing'
+  | 'planning'
+  | 'trying'
+  | 'considering'
+  | 'wanting'
+  | 'willing'
+  | 'confident'
+  | 'decided'
+  | 'needed'
+  | NegativeMood;
+
+const NEGATIVE_MOODS = [
+  'not',
+  'notYet',
+  'willNot',
+  'unlikely',
+  'noPlan',
+  'notTrying',
+  'unwilling',
+  'denied',
+] as const;
+type NegativeMood = (typeof NEGATIVE_MOODS)[number];
+
+export function isNegative({ mood }: { mood?: Mood }): boolean {
+  return NEGATIVE_MOODS.some((negative) => negative === mood);
+}

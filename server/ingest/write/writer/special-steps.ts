@@ -1,0 +1,84 @@
+import { AGREED, state, STEPS } from './deal-steps';
+import type { Wording } from './moods';
+
+/** Where the general wording of a step would be wrong or stiff, by `kind lead step`. */
+export const SPECIAL_STEPS: Record<string, Wording> = {
+  'move buyer done': {
+    ...STEPS.done,
+    as: { set: ['{deal} 임박', '{deal:을} 앞두고 있다'] },
+  },
+  'move person done': {
+    ...STEPS.done,
+    as: { set: ['{deal} 임박', '{deal:을} 앞두고 있다'] },
+  },
+  'move person agreed': {
+    ...AGREED,
+    as: { ...AGREED.as, fact: ['{noun}', '의 {deal:이} [{agreement} ]합의에 이르렀다'] },
+  },
+  'move party done': {
+    ...STEPS.done,
+    as: {
+      close: ['{deal} 성사 근접', '{deal} 성사에 근접했다'],
+      fact: ['{deal} 완료', '{stem}했다'],
+    },
+  },
+  'move buyer shortlisted': state('{person} 영입 후보로 검토', '{person:을} 영입 후보에 올렸다'),
+  'move buyer bidRejected': state(
+    '{name} 영입 제안 거절당해',
+    '{deal:을} 위해 [{fee} 규모의 ][{bid} ]제안을 했지만 거절당했다',
+  ),
+  'move buyer bidAccepted': state(
+    '{name} 영입 제안 수락받아',
+    '{deal:을} 위해 낸 [{fee} 규모의 ]제안이 받아들여졌다',
+  ),
+  'move seller contact': state(
+    '{to:으로}부터 {name} 영입 타진 받아',
+    '{to:으로}부터 {person} 영입 의사를 전달받았다',
+  ),
+  'move person valued': state('몸값 {fee} 평가', '{fee}의 몸값으로 평가받고 있다'),
+  'move person notForSale': state('판매 불가', '판매 불가 선수로 분류됐다'),
+  'unclearDeal direct talks': {
+    noun: '{person:와} 협상',
+    stem: '{person:와} 협상',
+    as: { fact: ['{person:와} 협상', '{person:와} 협상을 진행하고 있다'] },
+  },
+  'unclearDeal direct talksHeld': { noun: '{person:와} 논의', stem: '{person:와} 논의를 진행' },
+  'unclearDeal direct advancedTalks': state(
+    '{person:와} 협상 진전',
+    '{person:와}의 협상에서 상당한 진전을 이뤘다',
+  ),
+  'contract party bid': { noun: '{name}에게 재계약 제안', stem: '{person}에게 재계약을 제안' },
+  'contract person refused': {
+    noun: '[{club} ]재계약 거절',
+    stem: '[{club}의 ]재계약 제안을 거절',
+  },
+  'exit seller done': {
+    ...STEPS.done,
+    as: { willNot: ['{name} 안 보낸다', '{person:을} 보내지 않을 방침이다'] },
+  },
+  'exit person requested': state('{from}에 이적 요청', '{from}에 팀을 떠나겠다고 요청했다'),
+  'exit person done': {
+    ...STEPS.done,
+    as: {
+      fact: ['{from} 떠난다', '{from:을} 떠났다'],
+      set: ['{from} 떠난다', '{from:을} 떠날 예정이다'],
+      expected: ['{from} 떠날 전망', '{from:을} 떠날 것으로 보인다'],
+      could: ['{from} 떠날 가능성', '{from:을} 떠날 가능성이 있다'],
+      wanting: ['{from} 떠나길 원해', '{from:을} 떠나기를 원하고 있다'],
+      willNot: ['{from} 안 떠난다', '{from:을} 떠나지 않는다'],
+      noPlan: ['{from} 떠날 계획 없어', '{from:을} 떠날 계획이 없다'],
+    },
+  },
+  'appointment buyer shortlisted': state(
+    '{candidate} 후보로 검토',
+    '{person:을} [새 {job} ]후보에 올렸다',
+  ),
+  'appointment person shortlisted': state(
+    '{to} [{job} ]후보 거론',
+    '{to} [{job} ]후보로 거론되고 있다',
+  ),
+  'appointment person leadingRace': state(
+    '{to} [{job} ]유력 후보',
+    '{to}의 유력한 [{job} ]후보로 꼽히고 있다',
+  ),
+};
