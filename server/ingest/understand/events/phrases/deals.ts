@@ -51,7 +51,7 @@ export const deals: Phrases = {
   /** Steps that a club or a person can take. */
   sharedProgress: [
     [
-      '(in|open~|begin~|start~|enter~|resume~|continue~|holding|hold|holds|locked in|have) <talksNoun> <across>? (to (discuss|explore))?',
+      '(in|confirm~|open~|begin~|start~|enter~|resume~|continue~|holding|hold|holds|locked in|have) <talksNoun> <across>? (to (discuss|explore))?',
       { step: 'talks' },
     ],
     ['(negotiating|negotiate) <across>?', { step: 'talks' }],

@@ -37,7 +37,7 @@ export const results: Phrases = {
     '(play off|playoff) second leg': '플레이오프 2차전',
     'pre season friendly?|friendly': '친선 경기',
   }),
-  us: ['<colour>* CLUB:club'],
+  us: ['<colour>* CLUB:club have?'],
   them: ['<colour>* CLUB:opponent side?'],
   against: ['(over|against|with|to|by) <them>', ['(away? at|away to) <them>', { venue: 'away' }]],
   matchDetail: [
