@@ -14,7 +14,8 @@ import { startMatches } from './matches/start';
 import { messageOf, OperatorError } from './operator-error';
 import { startSamplePolls } from './sample/polls';
 
-export type Worker = (context: Context) => Promise<Stop>;
+/** `url` is where its process listens, if it does. */
+export type Worker = (context: Context, url: string | null) => Promise<Stop>;
 
 /** Any number of processes may run each of these against one database. */
 const WORKERS: Worker[] = [
@@ -65,7 +66,7 @@ export async function startServer(
       stops.push(() => api.close());
       url = await listen(api, config.settings);
     }
-    if (config.role !== 'api') for (const start of workers) stops.push(await start(context));
+    if (config.role !== 'api') for (const start of workers) stops.push(await start(context, url));
     return { context, url, stop };
   } catch (error) {
     await stop();
