@@ -1,4 +1,4 @@
-import type { Club, Competition } from '../../glossary/entries';
+import type { Club, Competition } from '@/server/ingest/glossary/entries';
 import type { Amount, Sentence } from '../reading';
 import type { DealStep, InjuryStep, Kind, Mood } from './kinds';
 
@@ -21,6 +21,8 @@ export interface Figure {
   positionKo?: string;
   /** Set for a manager or an official, and never for a player. */
   jobKo?: string;
+  /** "The Leeds pair" is no one person. */
+  several?: true;
   /** The glossary has them as an owner, director, referee or pundit. */
   neverPlays?: true;
   /** The glossary's club for them. It may withhold a guess, and is never written. */
@@ -116,6 +118,8 @@ export interface Facts extends DealTerms, Absence, Match {
   partner?: Side;
   /** The club is talking to the person, and not about them. */
   direct?: true;
+  /** The verb is also used of a club's own players. */
+  vague?: true;
   from?: Side;
   to?: Side;
   /** A country given in place of a club. */

@@ -9,7 +9,7 @@ export const peopleIn = (tokens: readonly Token[]): Figure[] =>
 /** Whether "the Brazil winger" or "he" can be this person. */
 export function canBe(role: Figure, person: Figure): boolean {
   if (role.name !== null) return role.name === person.name;
-  if (differ(role.club, person.club)) return false;
+  if (role.several ?? differ(role.club, person.club)) return false;
   if (role.positionKo && person.jobKo) return false;
   if (role.jobKo && person.positionKo) return false;
   return !role.countryKo || !person.countryKo || role.countryKo === person.countryKo;

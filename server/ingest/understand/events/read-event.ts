@@ -2,6 +2,7 @@ import type { Glossary } from '@/server/ingest/glossary/entries';
 import type { Reading } from '../reading';
 import type { Claim, Facts, Figure, NewsEvent, Side } from './event';
 import { parseSentence, type ParsedSentence } from './parser/clauses';
+import { anyOf } from './parser/tokens';
 import { canBe, describe, peopleIn, personOf } from './people';
 import {
   FEATURE_WORDS,
@@ -16,6 +17,9 @@ import { growStory, isAbout, placeClauses } from './story';
 /** News is at the top of a post. Nothing further down is read. */
 const MOST_SENTENCES = 10;
 const LONGEST_TEASER = 12;
+/** A paper review leads with its headline's story, and its body holds the others. */
+const isPaperTalk = anyOf('talk|papers');
+const isReplacement = anyOf('replacement|successor|cover');
 
 interface Post {
   sentences: ParsedSentence[];
@@ -56,7 +60,14 @@ function topicOf(
     if (!agrees) return undefined;
   }
   if (facts.speaker && !facts.person?.positionKo && facts.kind !== 'injury') return facts.speaker;
-  return label.topic;
+  // "X injury: Leeds want striker" wants any striker but X.
+  const { club, formerClub, countryKo, age } = facts.person ?? {};
+  const identified = [club, formerClub, countryKo, age, facts.from, facts.partner].some(Boolean);
+  const replaces = source.tokens.some(isReplacement) && peopleIn(source.tokens).length === 1;
+  const isDone = facts.step === 'done' && !facts.mood;
+  return replaces || (facts.kind === 'move' && facts.lead !== 'person' && !identified && !isDone)
+    ? undefined
+    : label.topic;
 }
 
 /** An opinion is not an event. People speak for themselves, and managers for their injured. */
@@ -144,7 +155,6 @@ function headlineAllows(headline: ParsedSentence | undefined, claim: Claim): boo
   if (!claim.person) return namesClub && !tokens.some(({ key }) => SPEECH_WORDS.has(key));
   return subject?.name === claim.person.name || (people.length === 0 && namesClub);
 }
-const isPaperTalk = ({ key }: { key: string }): boolean => key === 'talk' || key === 'papers';
 
 function eventFrom(post: Post, source: ParsedSentence | undefined): NewsEvent | null {
   const main = source && mainClaim(post, source);

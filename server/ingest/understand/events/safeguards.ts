@@ -1,31 +1,25 @@
 import type { Claim, NewsEvent, Sum } from './event';
 import { isNegative } from './kinds';
+import { checkResult } from './check-result';
 import type { ParsedSentence } from './parser/clauses';
-import type { Token } from './parser/tokens';
+import { anyOf, type Token } from './parser/tokens';
 import { peopleIn } from './people';
 import { wordsOf } from './phrases/vocabulary';
 import { sameSide } from './settle';
 
 /** Checks of the finished record against the words of the post that no rule read. */
 
-const anyOf = (list: string): ((token: Token) => boolean) => {
-  const words = new Set(wordsOf(list));
-  return ({ key }) => words.has(key);
-};
 const isLoanWord = anyOf('loan|loaned|borrow');
 const AFTER_LOAN = new Set(wordsOf('move|deal|with|until|confirmed'));
 const castsDoubt =
   anyOf(`no|not|never|could|may|might|would|if|or|possible|potential|plan|stay|remain|
   back|instead|than|want|wants|prefer|prefers|rejected|then|initially|following|who`);
 const isAddOnWord = anyOf('ons|bonuses|variables');
-const isInclusion = anyOf('including|included|includes|inclusive');
+const ADD_ONS_WITHIN = 9;
+const isInclusion = anyOf('with|including|included|includes|inclusive');
 const isPastWord = anyOf('spent|spell|spells|last|previously|had|was|loans');
 const isInjuryWord = anyOf('injury|injured|injuries|surgery|operation|strain|knock');
 const isBanWord = anyOf('ban|banned|suspension|suspended');
-const isTieBreak = anyOf('shootout|shoot|aggregate|abandoned');
-const isNeutralGround = anyOf('final|wembley|shield|friendly|pre|tour');
-const isOneOffMatch = (token: Token): boolean =>
-  token.type === 'COMPETITION' && /Shield|Super Cup|World Cup/.test(token.value.name);
 const isStandIn = anyOf('interim|caretaker');
 
 /** A headline's flat "£100m" is "up to £100m" if the post says so anywhere. */
@@ -39,6 +33,14 @@ function withBound(sum: Sum | undefined, tokens: Token[]): Sum | undefined {
       token.value.amount.currency === sum.amount.currency,
   );
   return (bounded?.value as Sum | undefined) ?? sum;
+}
+
+function isFollowedByAddOns(fee: Sum | undefined, tokens: Token[]): boolean {
+  return tokens.some((token, at) => {
+    if (token.type !== 'MONEY' || token.value.amount.value !== fee?.amount.value) return false;
+    const next = tokens.slice(at + 1, at + ADD_ONS_WITHIN);
+    return next.some(({ key }) => key === 'plus' || key === '+') && next.some(isAddOnWord);
+  });
 }
 
 /** Whether a sentence that no rule read splits the fee into a fixed sum and add-ons. */
@@ -122,9 +124,6 @@ const isEarly = (claim: Claim): boolean => EARLY_STEPS.has(claim.step) || isNega
 export const isReversible = (claim: Claim): boolean =>
   !isEarly(claim) && claim.step !== 'talks' && claim.kind !== 'result';
 
-const wentToPenalties = (tokens: Token[]): boolean =>
-  tokens.some(({ key }, at) => key === 'penalties' && tokens[at - 1]?.type !== 'NUMBER');
-
 /** Steps that are about fitness whether or not the post names an injury. */
 const SPEAKS_FOR_ITSELF = new Set<Claim['step']>([
   'training',
@@ -146,11 +145,13 @@ function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
         (main.kind === 'move' && loans.some((words) => statesLoan(words, main)));
       const basis = main.basis ?? (lent ? 'loan' : undefined);
       if (!basis && loans.length > 0) return null;
+      const hasAddOns = main.hasAddOns ?? (isFollowedByAddOns(main.fee, tokens) || undefined);
       // Beside a buy clause with no price of its own, a sum may be that price.
       const fee = main.buyClause && !main.buyFee ? undefined : withBound(main.fee, tokens);
       return {
         ...main,
         basis,
+        hasAddOns,
         fee: fee && includesAddOns(fee, main, sentences) ? { ...fee, bound: 'upTo' } : fee,
       };
     }
@@ -165,16 +166,13 @@ function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
       return hurt || SPEAKS_FOR_ITSELF.has(main.step) ? main : null;
     }
     case 'result':
-      if (
-        !main.score ||
-        !main.opponent ||
-        (!main.shootOut && (tokens.some(isTieBreak) || wentToPenalties(tokens)))
-      )
-        return null;
-      if (sentences[0]?.tokens.some(({ type }) => type === 'YEAR')) return null;
-      return tokens.some(isNeutralGround) || tokens.some(isOneOffMatch)
-        ? { ...main, venue: undefined }
-        : main;
+      return checkResult(main, sentences);
+    case 'recall':
+      return (main.partner ?? tokens.some(isLoanWord)) ? main : null;
+    case 'sacking':
+      return main.jobKo ? main : null;
+    case 'retirement':
+      return tokens.some(({ key }) => key === 'international') ? null : main;
     default:
       return main;
   }
@@ -190,7 +188,8 @@ function isUndone({ main, further }: NewsEvent, sentences: ParsedSentence[]): bo
   const unanswered = main.step === 'bid' && !main.mood && !steps.includes('bidRejected');
   return sentences.some(({ tokens }) => {
     const told = untilBackground(tokens);
-    if (isAboutOthers(told, main) || told.some((token) => isStranger(token, main))) return false;
+    if (isAboutOthers(told, main) || (main.from && told.some((token) => isStranger(token, main))))
+      return false;
     return told.some(isUndoing) || (unanswered && told.some(isRefusal));
   });
 }

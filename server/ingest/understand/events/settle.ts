@@ -72,7 +72,7 @@ function settleMove(claim: Claim, person: Figure): Claim | null {
     const own = sameSide(from, to) || (!from && person.listedClubId === to.entry?.id);
     const weighsBid =
       claim.step === 'bid' && (claim.mood === 'considering' || claim.mood === 'willing');
-    if (own && (claim.step === 'monitoring' || weighsBid)) return null;
+    if (own && (claim.step === 'monitoring' || weighsBid || claim.vague)) return null;
     if (sameSide(from, to) && claim.step !== 'done') return null;
     if (claim.otherClubs?.some((club) => sameSide(club, from))) {
       return settleParty({ ...claim, from }, person);
@@ -110,7 +110,7 @@ export function settle(unsettled: Claim): Claim | null {
       return { ...claim, from: claim.club, partner: claim.partner ?? claim.from };
     }
     const from = claim.from ?? claim.club ?? role?.club ?? person.club;
-    if (claim.lead === 'seller' && differ(from, claim.club)) return null;
+    if (differ(from, claim.lead === 'seller' ? claim.club : person.club)) return null;
     const clubActs = kind === 'sacking' || kind === 'release' || kind === 'recall';
     const lead = clubActs && from ? 'seller' : claim.lead;
     return { ...claim, from, lead, jobKo: jobKo ?? person.jobKo };

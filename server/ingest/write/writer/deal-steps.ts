@@ -8,6 +8,7 @@ const NO_TALKS: Pair = [
   '{deal} [{bid} ]협상 없어',
   '[{across:와} ]{deal} [{bid} ]협상을 하고 있지 않다',
 ];
+const RESOLVED: Pair = ['{noun} 방침', '{stem}할 방침이다'];
 const A_BID = '{deal:을} 위해 [{fee} 규모의 ][{bid} ]제안을';
 const NO_BID: Pair = [
   '{name} 영입 [{bid} ]제안 안 했다',
@@ -101,6 +102,7 @@ export const STEPS: Record<DealStep, Wording> = {
   bidRejected: {
     noun: '[{to}의 ]{name} 영입 제안 거절',
     stem: '{person}에 대한 [{to}의 ][{fee} 규모 ][{bid} ]영입 제안을 거절',
+    as: { wanting: RESOLVED, set: RESOLVED },
   },
   bidAccepted: {
     noun: '[{to}의 ]{name} 영입 제안 수락',
@@ -109,6 +111,7 @@ export const STEPS: Record<DealStep, Wording> = {
   rebuffed: {
     noun: '[{to}의 ]{name} 영입 타진 거절',
     stem: '{person}에 대한 [{to}의 ]영입 타진을 거절',
+    as: { wanting: RESOLVED },
   },
   hijacking: {
     noun: '{name} 하이재킹 시도',

@@ -47,6 +47,18 @@ test('a fee that could be reached is never a flat fee', () => {
   }
 });
 
+test('add-ons and a loan fee are never read as the whole fee', () => {
+  const deal = 'Chelsea agree deal to sign Adam Wharton.';
+  const { detailKo } = written(`${deal} Fee will be €30m plus €5m in add-ons not guaranteed.`);
+  assert.match(detailKo, /3,000만 유로에 옵션/);
+  assert.match(written(`${deal} €5m loan fee.`).detailKo, /임대 영입.* 임대료는 500만 유로다\.$/);
+});
+
+test('a rejected bid is told as rejected', () => {
+  const { titleKo } = written('Chelsea bid £50m for Adam Wharton. Palace have rejected the offer.');
+  assert.match(titleKo, /제안 거절$/);
+});
+
 test('talks or a deal with a player are not a signing', () => {
   assert.equal(written('Liverpool open talks with Mohamed Salah.').titleKo, '리버풀, 살라와 협상');
   assert.equal(written('Liverpool close to Mohamed Salah deal.').titleKo, '리버풀, 살라 계약 근접');
@@ -137,6 +149,13 @@ const NOT_EVENTS = [
   'Fans still sing of the night as Arsenal beat Everton 2-1.',
   'Chelsea agree deal to sign Adam Wharton but he has other ideas.',
   'Chelsea agree deal to sign Adam Wharton. The deal has now collapsed.',
+  'Cole Palmer set for Chelsea return.',
+  'Harvey Barnes is considering a Scotland switch.',
+  'Arsenal recall Bukayo Saka as Everton visit.',
+  'Everton midfielder Idrissa Gueye dismissed as Fulham fight back.',
+  'Erling Haaland leaves Arsenal with a mountain to climb.',
+  'Jordan Henderson retires. He ends his international career at 36.',
+  { title: 'Gabriel Jesus injury: Arsenal want new striker' },
   'Arsenal monitor their midfielder Declan Rice.',
   'Bukayo Saka not ruled out of Chelsea game despite knee injury.',
   'Fulham appoint Thomas Frank as academy ambassador.',

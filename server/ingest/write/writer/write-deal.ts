@@ -38,6 +38,17 @@ const NEGOTIATING = new Set<Claim['step']>([
   'enquiry',
 ]);
 
+/** Moods that are one club's own, and not the state of a deal between two. */
+const OWN_MOODS = new Set<Claim['mood']>([
+  'trying',
+  'wanting',
+  'willing',
+  'confident',
+  'considering',
+  'preparing',
+  'notTrying',
+]);
+
 function personWords(claim: Claim, register: Register, club: Claim['club']): string | undefined {
   const { person, otherPeople = [] } = claim;
   if (register === 'sentence' && otherPeople.length === 0) {
@@ -61,7 +72,7 @@ function personWords(claim: Claim, register: Register, club: Claim['club']): str
 function slotsOf(claim: Claim, register: Register): Slots {
   const { kind, lead, to, from, club, partner } = claim;
   // Where nobody is known to be buying, both clubs are the subject.
-  const bothSides = kind === 'move' && lead === 'party';
+  const bothSides = kind === 'move' && lead === 'party' && !OWN_MOODS.has(claim.mood);
   const negotiates = NEGOTIATING.has(claim.step) && lead !== 'person' && !bothSides;
   const across = negotiates && differ(partner, club) ? partner : undefined;
   const arrived = kind === 'move' && lead === 'person' && claim.step === 'done' && !claim.mood;
@@ -133,6 +144,7 @@ function stepsWorthTelling({ main, further }: NewsEvent): Claim[] {
   const talking = (claim: Claim): boolean => !!claim.step?.toLowerCase().includes('talks');
   return further.filter(
     (claim) =>
+      !(claim.mood === 'close' && main.mood === 'close') &&
       !(claim.kind === 'exit' && (done || main.from)) &&
       !(done && !claim.lead) &&
       !(talking(claim) && talking(main) && !claim.lead),

@@ -1,6 +1,7 @@
 import type { Highlight } from '@/contract/schemas/highlight';
 import { clubRef } from '@/server/ingest/glossary';
 import type { Claim, NewsEvent } from '@/server/ingest/understand/events/event';
+import { FRIENDLY } from '@/server/ingest/understand/events/phrases/vocabulary';
 import type { Draft } from './draft';
 import { clubName, listOf, personName, type Register } from './names';
 import { fill, fillEach, type Slots } from './template';
@@ -111,7 +112,7 @@ export function writeMatch({ main }: NewsEvent): Draft | null {
   const won = claim.outcome === 'won';
   return {
     title,
-    titleTails: won ? goals : [],
+    titleTails: [...(claim.roundKo === FRIENDLY ? [FRIENDLY] : []), ...(won ? goals : [])],
     lead,
     more: first ? [won ? first : `이 경기에서는 ${first}`, ...others] : [],
     highlight: highlightOf(

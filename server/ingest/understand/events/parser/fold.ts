@@ -94,6 +94,10 @@ const DEAL_NOUNS = new Set(
     'move|deal|transfer|signing|pursuit|interest|bid|offer|talks|chase|hunt|swoop|approach|hopes|plan',
   ),
 );
+/** "International break" and "player ratings" describe nobody. */
+const AFTER_FALSE_ROLES = new Set(
+  wordsOf('break|clearance|duty|ratings|football|retirement|career'),
+);
 const JOINED_BY_AND = new Set(['CLUB', 'COUNTRY', 'former', 'ex']);
 
 /** "Former Leeds and Wales goalkeeper X" is one person, and "the Wales goalkeeper" one role. */
@@ -118,7 +122,7 @@ const foldPerson: Folder = (tokens, at) => {
         length: end - at + 1 + asideLength(tokens, end + 1),
       };
     }
-    const idiom = ['break', 'clearance', 'duty', 'ratings'].includes(keysAt(tokens, end + 1, 1));
+    const idiom = AFTER_FALSE_ROLES.has(keysAt(tokens, end + 1, 1));
     const role = idiom ? null : phraseAt(tokens, end, ROLES);
     const age = ageAt(tokens, end);
     let length = 1;

@@ -1,7 +1,7 @@
 import type { Competition } from '@/server/ingest/glossary/entries';
 import type { Mention, Sentence } from '@/server/ingest/understand/reading';
 import type { Figure, Side, Sum } from '../event';
-import { MANAGER, NUMBER_WORDS, SILENT_WORDS, TIME_UNITS } from '../phrases/vocabulary';
+import { MANAGER, NUMBER_WORDS, SILENT_WORDS, TIME_UNITS, wordsOf } from '../phrases/vocabulary';
 
 interface TokenValues {
   CLUB: Side;
@@ -147,4 +147,10 @@ export function phraseAt<T>(
     if (entry !== undefined) found = { length: index + 1, entry };
   }
   return found;
+}
+
+/** A test for any of the words in a list such as 'ban|banned'. */
+export function anyOf(list: string): (token: Token) => boolean {
+  const words = new Set(wordsOf(list));
+  return ({ key }) => words.has(key);
 }

@@ -53,12 +53,15 @@ export const common: Phrases = {
     ',? as OUTLET (and? OUTLET)* (reports|report|reported|called|revealed)',
     ',? (via|per|with|after|post)? OUTLET (and? OUTLET)*',
     [
-      ',? (OUTLET news? (understands|has been told)|according to (OUTLET|reports)|sources say)',
+      ',? (OUTLET news? (understands|has been told)|sources (tell|have told) OUTLET|according to (OUTLET|reports)|sources say)',
       { hedged: true },
     ],
     [', it has been confirmed to OUTLET news?', { hedged: true }],
     ['- (report|reports)|, according to reports', { hedged: true, relayed: true }],
-    ['-? (paper|papers) talk (and football transfer? gossip)?', { gossip: true, hedged: true }],
+    [
+      "-? (paper|papers) talk (and football transfer? gossip)?|- (monday|tuesday|wednesday|thursday|friday|saturday|sunday) 's? gossip",
+      { gossip: true, hedged: true },
+    ],
     [', CLUB:announcer (have|has)? (confirm~|announce~)', { official: true }],
     ', (PERSON:speaker has? (confirm~|reveal~)|(confirms|reveals) PERSON:speaker)',
     [', (PERSON:speaker says|says PERSON:speaker)', { asserted: true }],
@@ -71,7 +74,8 @@ export const common: Phrases = {
   who: ['PERSON:person', 'ROLE:person'],
   /** "Leeds target X" and "Leeds-bound X" are just X. */
   people: [
-    '(CLUB (and CLUB)? (target|linked|bound))? <who> ((, PERSON:otherPeople)* and PERSON:otherPeople)?',
+    '<who> ((, PERSON:otherPeople)* and PERSON:otherPeople)?',
+    'CLUB (and CLUB)? (target|linked|bound) PERSON:person',
   ],
   subject: ["((CLUB 's?)? (new|next) signing)? <people> ,?"],
 

@@ -148,6 +148,7 @@ export const deals: Phrases = {
     '<who> <mood> <medicalAct> <stateDetail>*',
     ['<who> <mood> agree~ personal terms <stateDetail>*', { step: 'personalTerms' }],
     ['CLUB:to <aux> (NUMBER %)? agreed personal terms with <who>', { step: 'personalTerms' }],
+    ['CLUB:from <aux> <turnDown> (<bidNoun>|it)', { step: 'bidRejected' }],
   ],
   stateDetail: [
     '<term>',

@@ -48,17 +48,14 @@ export const moves: Phrases = {
     ["terminate~ (<who> 's? contract|contract of <who>)", { kind: 'termination', lead: 'seller' }],
   ],
   wish: [
-    ['<dealWord>* CLUB:to <dealWord>* return|return to CLUB:to', MOVES],
+    ['<dealWord>* CLUB:to loan return', { ...MOVES, basis: 'loan' }],
     [
       '(<deal> to)? (join|joining|rejoin|sign for|signing for|(move|moving|heading) to) CLUB:to',
       MOVES,
     ],
     ['<dealWord>* (GROUND:to <dealWord>* (move|switch)|(move|switch) to GROUND:to)', MOVES],
-    [
-      '<dealWord>* (move|moving|transfer|switch|return) to (COUNTRY:abroadKo|COMPETITION:competition)',
-      MOVES,
-    ],
-    ['<dealWord>* COUNTRY:abroadKo (move|switch)', MOVES],
+    ['<dealWord>* (move|moving|transfer) to (COUNTRY:abroadKo|COMPETITION:competition)', MOVES],
+    ['<dealWord>* COUNTRY:abroadKo move', MOVES],
     ['<dealWord> <dealWord>* (move|transfer)|move away', MOVES],
     ['<dealWord>* (move|transfer|switch) (from CLUB:from)? to CLUB:to', MOVES],
     ['<dealWord>* loan (move|switch)? to CLUB:to', { ...MOVES, basis: 'loan' }],
@@ -156,7 +153,7 @@ export const moves: Phrases = {
       MOVES,
     ],
     [
-      '<clubs> <mood> (in|open~|begin~|start~|hold|enter~) <who> talks',
+      '<clubs> <mood> (in|open~|begin~|start~|hold|enter~) <who> talks <across>?',
       { kind: 'unclearDeal', lead: 'party', step: 'talks' },
     ],
     [

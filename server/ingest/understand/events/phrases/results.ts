@@ -1,5 +1,5 @@
 import type { Phrases } from '../parser/pattern';
-import { koreanRules } from './vocabulary';
+import { FRIENDLY, koreanRules } from './vocabulary';
 
 const WON = { kind: 'result', outcome: 'won' } as const;
 const LOST = { kind: 'result', outcome: 'lost' } as const;
@@ -35,7 +35,7 @@ export const results: Phrases = {
     'play off round?|playoff': '플레이오프',
     '(play off|playoff) first leg': '플레이오프 1차전',
     '(play off|playoff) second leg': '플레이오프 2차전',
-    'pre season friendly?|friendly': '친선 경기',
+    'pre season friendly?|friendly': FRIENDLY,
   }),
   us: ['<colour>* CLUB:club have?'],
   them: ['<colour>* CLUB:opponent side?'],

@@ -18,7 +18,7 @@ export const rumours: Phrases = {
     ['consider|considers|considering', { step: 'done', mood: 'considering' }],
     ['close~ in on|closing on', { step: 'done', mood: 'close' }],
     [
-      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on signing?|(move|moves|make~ move|made move) for|switch~ focus to|step~ up pursuit of|turn~ attention? to|earmark~|push~ for|(make~ another|renew~) attempt to sign|in pursuit of',
+      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on signing?|(move|moves|make~ move|made move) for|switch~ focus to|step~ up pursuit of|turn~ attention to|earmark~|push~ for|(make~ another|renew~) attempt to sign|in pursuit of',
       { step: 'target' },
     ],
     [
@@ -29,7 +29,9 @@ export const rumours: Phrases = {
     ['linked (with|to)', { step: 'linked' }],
     ['<raceStep> (for|over|about|in|of|on)', {}],
     ['not (pursuing|targeting)', { step: 'target', mood: 'not' }],
-    ['like|likes|appreciate|(long term|big)? admirers of', { step: 'interest' }],
+    ['(long term|big)? admirers of', { step: 'interest' }],
+    ['like|likes|appreciate', { step: 'interest', vague: true }],
+    ['turn~ to', { step: 'target', vague: true }],
     ['(approach~ CLUB:partner to ask for)', { step: 'enquiry' }],
     ["hijack~ (CLUB 's?)? <dealWord>* (move|deal|pursuit) (for|of)", { step: 'hijacking' }],
     [
@@ -37,7 +39,7 @@ export const rumours: Phrases = {
       { step: 'wonRace' },
     ],
     ['(break~|smash~) (club|transfer)* record to sign', { step: 'agreed' }],
-    ['line~ up', { step: 'done', mood: 'trying' }],
+    ['line~ up', { step: 'done', mood: 'trying', vague: true }],
     ['miss~ out on', { step: 'missedOut' }],
     [
       '(battle it out|go head to head) (with CLUB (and CLUB)?)? (for|over|to sign)',
@@ -170,6 +172,10 @@ export const rumours: Phrases = {
     [
       '<clubs> <mood> (eye|eyes|eyeing|target|targets|plot|plotting) <dealWord>* <who> deal',
       { ...BUYS, step: 'target' },
+    ],
+    [
+      '<subject> <aux> linked with (return to (CLUB:to|COUNTRY:abroadKo|COMPETITION:competition)|CLUB:to return)',
+      { ...MOVES, step: 'linked' },
     ],
   ],
   someClubs: [

@@ -48,6 +48,7 @@ export const CLUB_WORDS = tableOf<'inner' | 'last'>([
 ]);
 
 export const MANAGER = '감독';
+export const FRIENDLY = '친선 경기';
 export const CAPTAIN = '주장';
 const position = (positionKo: string): Partial<Figure> => ({ positionKo });
 const job = (jobKo: string): Partial<Figure> => ({ jobKo });
@@ -66,10 +67,11 @@ export const ROLES = tableOf<Partial<Figure>>([
   ['captain|skipper', position(CAPTAIN)],
   ['talent|prospect|wonderkid|starlet|youngster|prodigy', position('유망주')],
   [
-    `player|star|international|teenager|ace|veteran|graduate|legend|great|icon|duo|pair|
-    man|hero|int ' l|footballer|trio|sensation|superstar|gem`,
+    `player|star|international|teenager|ace|veteran|graduate|legend|great|icon|
+    man|hero|int ' l|footballer|sensation|superstar|gem`,
     {},
   ],
+  ['duo|pair|trio', { several: true }],
   ['manager|head coach|boss', job(MANAGER)],
   [
     'interim manager|interim head coach|interim boss|caretaker manager|caretaker boss',

@@ -1,0 +1,47 @@
+import type { Competition } from '@/server/ingest/glossary/entries';
+import type { Claim } from './event';
+import type { ParsedSentence } from './parser/clauses';
+import { anyOf, type Token } from './parser/tokens';
+import { FRIENDLY } from './phrases/vocabulary';
+
+const isTieBreak = anyOf('shootout|shoot|aggregate|abandoned');
+const isFinal = anyOf('final|wembley');
+const isMatchWord = anyOf('win|victory|defeat|loss|draw|clash|tie|match|game');
+
+/** "On penalties", but not "three penalties". */
+const wentToPenalties = (tokens: Token[]): boolean =>
+  tokens.some(({ key }, at) => key === 'penalties' && tokens[at - 1]?.type !== 'NUMBER');
+
+const isFriendly = (tokens: Token[]): boolean =>
+  tokens.some(
+    ({ key }, at) => key === 'friendly' || (key === 'pre' && tokens[at + 1]?.key === 'season'),
+  );
+
+/** "A Europa League win" names the match's competition, where "Europa League hopes" does not. */
+function competitionOf(tokens: Token[]): Competition | undefined {
+  const named = tokens.flatMap((token, at) => {
+    const next = tokens[at + 1];
+    return token.type === 'COMPETITION' && next && isMatchWord(next) ? token.value : [];
+  });
+  return new Set(named).size === 1 ? named[0] : undefined;
+}
+
+/** A result needs both sides and a score that settled it, and is at home or away only if it can be. */
+export function checkResult(main: Claim, sentences: ParsedSentence[]): Claim | null {
+  const tokens = sentences.flatMap((sentence) => sentence.tokens);
+  const top = sentences.slice(0, 2).flatMap((sentence) => sentence.tokens);
+  if (!main.score || !main.opponent) return null;
+  if (!main.shootOut && (tokens.some(isTieBreak) || wentToPenalties(tokens))) return null;
+  if (sentences[0]?.tokens.some(({ type }) => type === 'YEAR')) return null;
+  if (isFriendly(top))
+    return { ...main, venue: undefined, competition: undefined, roundKo: FRIENDLY };
+  const oneOff = tokens.some(
+    (token) => token.type === 'COMPETITION' && /Shield|Super Cup|World Cup/.test(token.value.name),
+  );
+  const neutral = oneOff || tokens.some(isFinal) || isFriendly(tokens);
+  return {
+    ...main,
+    venue: neutral ? undefined : main.venue,
+    competition: main.competition ?? competitionOf(top),
+  };
+}
