@@ -22,7 +22,9 @@ export function withDeviceServices(config: ExpoConfig, mavenRepos: string[] = []
   const firebase = firebaseFiles();
   const buildProperties = {
     android: { extraMavenRepos: [NOTIFEE_MAVEN, ...mavenRepos] },
-    ios: firebase ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } : {},
+    ios: firebase
+      ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }
+      : {},
   };
   return {
     ...config,

@@ -53,7 +53,12 @@ const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', gap: SPACE.lg, paddingLeft: SPACE.lg, paddingVertical: SPACE.md },
   divided: { borderTopWidth: 1, borderTopColor: palette.border },
   teams: { flex: 1, gap: SPACE.xs },
-  team: { minHeight: SPACE.xl + SPACE.xs, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  team: {
+    minHeight: SPACE.xl + SPACE.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
   fill: { flex: 1 },
   state: {
     minWidth: STATE_WIDTH,

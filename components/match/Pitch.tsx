@@ -24,7 +24,12 @@ function Player({ player, color }: { player: LineupPlayer; color: string }): Rea
           {player.number}
         </AppText>
       </View>
-      <AppText variant="tag" allowFontScaling={false} numberOfLines={2} centered style={styles.name}>
+      <AppText
+        variant="tag"
+        allowFontScaling={false}
+        numberOfLines={2}
+        centered
+        style={styles.name}>
         {player.shortName}
       </AppText>
     </View>

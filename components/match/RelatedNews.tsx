@@ -14,7 +14,9 @@ export function RelatedNews({ matchId }: { matchId: string }): ReactElement {
       <SectionHeading title={MATCHES.relatedNews} />
       {!items && (error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />)}
       {items?.length === 0 && <Note>{MATCHES.noRelatedNews}</Note>}
-      {items?.map((item) => <NewsCard key={item.id} item={item} brief />)}
+      {items?.map((item) => (
+        <NewsCard key={item.id} item={item} brief />
+      ))}
       {loadMore && <Button label={MATCHES.moreNews} kind="secondary" compact onPress={loadMore} />}
     </>
   );

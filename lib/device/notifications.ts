@@ -14,7 +14,10 @@ notifee.onBackgroundEvent(async (event) => handle(event));
 export async function showNotification(message: PushMessage): Promise<void> {
   const { id, kind, title, body, path } = message;
   const channel = { id: kind, name: NOTIFICATIONS[kind], importance: AndroidImportance.HIGH };
-  const android = { channelId: await notifee.createChannel(channel), pressAction: { id: 'default' } };
+  const android = {
+    channelId: await notifee.createChannel(channel),
+    pressAction: { id: 'default' },
+  };
   await notifee.displayNotification({ id, title, body, data: { path }, android });
 }
 

@@ -3,11 +3,9 @@ import { after, test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { users } from '../db/schema/accounts';
 import { chatMessages } from '../db/schema/chat';
-import { blocks } from '../db/schema/comments';
 import { storeMatch } from '../matches/testing/matches';
 import { eventually } from '../testing/client';
 import { startTestServer } from '../testing/server';
-import { anonymiseChat } from './anonymise';
 import { removeOldChat } from './history';
 
 const HOUR = 3_600_000;
@@ -93,12 +91,11 @@ test('a block hides messages from the blocker alone, and a deletion leaves them 
   const match = await storeMatch(context);
   const [author, blocker] = [await server.member(), await server.member()];
   await say(author, match, '심판 뭐해');
-  const block = { blockerId: blocker.userId, blockedId: author.userId };
-  await context.db.insert(blocks).values({ ...block, createdAt: context.clock() });
+  await blocker.put('/blocks', { blockedId: author.userId });
   assert.deepEqual(await history(match, blocker), []);
   assert.equal((await history(match)).length, 1);
 
-  await anonymiseChat(context.db, author.userId);
+  await author.delete('/me');
   const [{ body, authorId, nickname, teamId }] = await history(match, blocker);
   assert.deepEqual([body, authorId, nickname, teamId], ['심판 뭐해', null, 'deleted user', null]);
 });

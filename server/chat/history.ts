@@ -1,12 +1,12 @@
 import { subHours } from 'date-fns/subHours';
-import { and, desc, eq, getTableColumns, inArray, lte, notExists } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lte } from 'drizzle-orm';
 import { CHAT_KEPT_HOURS } from '@/contract/limits';
 import type { ChatMessage } from '@/contract/schemas/chat';
 import type { List } from '@/contract/schemas/common';
+import { notBlockedBy } from '../comments/blocks';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { chatMessages } from '../db/schema/chat';
-import { blocks } from '../db/schema/comments';
 import { matches } from '../db/schema/matches';
 import { beyondCursor, cursorAt, pageOf, wholeList } from '../http/paging';
 import { requireMatch } from '../matches/queries';
@@ -25,11 +25,6 @@ export async function chatHistory(
   if (!liveUntil || liveUntil <= subHours(clock(), CHAT_KEPT_HOURS)) return wholeList([]);
 
   const { id, sentAt, authorId } = chatMessages;
-  const blockBy = (blockerId: string) =>
-    db
-      .select()
-      .from(blocks)
-      .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, authorId)));
   const rows = await db
     .select({ ...getTableColumns(chatMessages), nickname: users.nickname, teamId: users.teamId })
     .from(chatMessages)
@@ -38,7 +33,7 @@ export async function chatHistory(
       and(
         eq(chatMessages.matchId, matchId),
         beyondCursor([sentAt, id], 'older', cursor),
-        readerId === undefined ? undefined : notExists(blockBy(readerId)),
+        notBlockedBy(readerId, authorId),
       ),
     )
     .orderBy(desc(sentAt), desc(id))
