@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScreenBody } from '@/components/ui/Screen';
+import { PALETTES } from '@/constants/palettes';
 import { NOTIFICATIONS } from '@/constants/strings/device';
 import { useMyTeam } from '@/hooks/stores/session';
 import { usePalette } from '@/hooks/usePalette';
@@ -13,6 +14,8 @@ import { openSystemSettings } from '@/lib/device/notificationPermission';
 import { fireTestMessage } from '@/lib/push/localPush';
 
 const KINDS = ['myTeamNews', 'matchStart'] as const;
+/** Android and the web would draw it teal. The web has a name of its own for the switched-on colour. */
+const WHITE_THUMB = { thumbColor: PALETTES.light.card, activeThumbColor: PALETTES.light.card };
 
 export function PushChoices(): ReactElement {
   const palette = usePalette();
@@ -37,6 +40,7 @@ export function PushChoices(): ReactElement {
                 value={switchedOn.includes(kind)}
                 disabled={denied || saving}
                 trackColor={{ true: palette.action, false: palette.track }}
+                {...WHITE_THUMB}
                 onValueChange={(wanted) => void choose(kind, wanted)}
               />
             }

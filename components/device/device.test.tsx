@@ -87,7 +87,8 @@ test('a choice that the server did not get is undone, with the reason', async ()
   await openSettings();
   fireEvent(screen.getByLabelText('마이팀 소식'), 'valueChange', true);
   await screen.findByText(/서버에 연결할 수 없어요/);
-  expect(screen.getByLabelText('마이팀 소식')).not.toBeChecked();
+  expect(usePushSettings.getState().optIn.myTeamNews).toBe(false);
+  expect(screen.queryByRole('button', { name: /테스트/ })).toBeNull();
 });
 
 test('a denied permission points to the system settings, until it is granted there', async () => {

@@ -20,12 +20,12 @@ import { Note } from './Note';
 
 const STREAM_HEIGHT = 380;
 const CLOSED_BY_SOCKET = { open: undefined, connecting: CHAT.connecting, down: COMPOSER.offline };
-/** A reader at the top follows new messages. One who has scrolled down keeps their place. */
-const FOLLOW_NEWEST = { autoscrollToTopThreshold: 24 };
+const NEAR_TOP = 24;
 
 function Stream({ match }: { match: Match }): ReactElement {
   const { messages, loading, error, retry, loadEarlier } = useChat(match.id);
   const [blocking, setBlocking] = useState<BlockedUser>();
+  const [atTop, setAtTop] = useState(true);
 
   if (messages.length === 0) {
     if (loading) return <LoadingState />;
@@ -38,7 +38,9 @@ function Stream({ match }: { match: Match }): ReactElement {
         data={messages}
         keyExtractor={(message) => message.id}
         renderItem={({ item }) => <ChatLine message={item} onBlock={setBlocking} />}
-        maintainVisibleContentPosition={FOLLOW_NEWEST}
+        // A reader at the top follows new messages. One who has scrolled down keeps their place.
+        maintainVisibleContentPosition={{ disabled: atTop }}
+        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < NEAR_TOP)}
         nestedScrollEnabled
         tabIndex={0}
         keyboardShouldPersistTaps="handled"

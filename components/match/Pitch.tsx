@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
-import { RADIUS, SPACE } from '@/constants/metrics';
+import { RADIUS } from '@/constants/metrics';
 import { PITCH } from '@/constants/pitch';
 import type { LineupPlayer } from '@/contract/schemas/matches';
 import { contrastRatio } from '@/lib/contrast';
@@ -13,6 +13,8 @@ const STRIPES = [0, 2, 4, 6].map((band) => (band * LENGTH) / 8);
 const TOUCHLINES = 'M2 2h68v92H2zM2 48h68';
 const GOAL_AREAS = 'M16 2v15h40V2M27 2v5h18V2M16 94V79h40v15M27 94v-5h18v5';
 const SHIRT = 32;
+/** A second line of a name hangs below this, so that a row's shirts stay level. */
+const SHIRT_AND_NAME = 50;
 const WIDEST = 420;
 
 function Player({ player, color }: { player: LineupPlayer; color: string }): ReactElement {
@@ -78,8 +80,8 @@ const styles = StyleSheet.create({
     backgroundColor: PITCH.grass,
   },
   drawing: { position: 'absolute' },
-  row: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly', paddingTop: SPACE.md },
-  player: { flex: 1, maxWidth: '28%', alignItems: 'center' },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+  player: { flex: 1, maxWidth: '28%', height: SHIRT_AND_NAME, alignItems: 'center' },
   shirt: {
     width: SHIRT,
     height: SHIRT,
@@ -89,5 +91,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: PITCH.chalk,
   },
-  name: { maxWidth: '100%', color: PITCH.chalk },
+  name: { flexShrink: 0, maxWidth: '100%', color: PITCH.chalk },
 });

@@ -22,6 +22,7 @@ beforeEach(() => {
     return () => listeners.delete(listener);
   });
   jest.spyOn(live, 'send').mockReturnValue(true);
+  jest.spyOn(live, 'subscribe').mockReturnValue(() => undefined);
   live.status.set('open');
   useSession.setState({
     token: 't',

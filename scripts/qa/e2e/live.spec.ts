@@ -174,11 +174,22 @@ test("a blocked member's messages go at once, and later ones never show", async 
   await expect(stream(page)).not.toContainText('못한다');
 });
 
-test('a busy chat keeps its newest message in view', async ({ page, server }) => {
+test('a busy chat keeps its newest message in view, unless the reader scrolls back', async ({
+  page,
+  server,
+}) => {
   const [match, other] = [await storeMatch(server.context), await server.member()];
   await say(server, other, match, '첫 메시지');
   await openChat(page, match);
   await expect(stream(page).getByText('첫 메시지')).toBeVisible();
   for (let count = 1; count <= 40; count += 1) await say(server, other, match, `응원 ${count}번`);
   await expect(stream(page).getByText('응원 40번')).toBeInViewport();
+
+  await stream(page).hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(stream(page).getByText('응원 21번')).toBeInViewport();
+  for (let count = 41; count <= 50; count += 1) await say(server, other, match, `응원 ${count}번`);
+  await match.playTo(40, { goals: { home: 5, away: 0 } });
+  await expect(page.getByText('5 : 0')).toBeVisible();
+  await expect(stream(page).getByText('응원 21번')).toBeInViewport();
 });

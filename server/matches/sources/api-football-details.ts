@@ -130,14 +130,31 @@ function readEvents({ events }: Details, teamIds: TeamIds, nameOf: NameOf): Stor
   });
 }
 
+/** Some replies name who comes on first and some who goes off, so the bench settles it. */
+function withLeaversFirst(events: StoredEvent[], lineups: StoredLineup[]): StoredEvent[] {
+  const bench = new Set(
+    lineups.flatMap(({ side, substitutes }) => substitutes.map(({ name }) => side + name)),
+  );
+  return events.map((event) => {
+    const { type, side, player, secondPlayer } = event;
+    if (type !== 'substitution') return event;
+    if (bench.delete(side + player)) {
+      return { ...event, player: secondPlayer ?? '', secondPlayer: player };
+    }
+    bench.delete(side + secondPlayer);
+    return event;
+  });
+}
+
 /** Null for an entry of a plain fixture list, which has no line-ups, statistics or events. */
 export function readDetails(entry: unknown, teamIds: TeamIds): MatchDetails | null {
   if (!('events' in (entry as object))) return null;
   const read = details.parse(entry);
   const nameOf = namer(read);
+  const lineups = readLineups(read, teamIds, nameOf);
   return {
-    lineups: readLineups(read, teamIds, nameOf),
+    lineups,
     stats: readStats(read, teamIds),
-    events: readEvents(read, teamIds, nameOf),
+    events: withLeaversFirst(readEvents(read, teamIds, nameOf), lineups),
   };
 }

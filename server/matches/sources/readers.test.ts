@@ -93,6 +93,20 @@ test('a missed penalty is no goal, and a player has one name throughout', () => 
   });
 });
 
+test('who goes off is read from the bench, in whichever order a substitution names the two', () => {
+  const named = (...names) => names.map((name) => ({ player: { name } }));
+  const lineups = [{ team: home, startXI: named('A', 'B'), substitutes: named('X', 'Y', 'Z') }];
+  const changes = ['AX', 'YB', 'XZ'].map(([first, second]) => ({
+    ...{ time: { elapsed: 60 }, team: home, type: 'subst' },
+    ...{ player: { name: first }, assist: { name: second } },
+  }));
+  const { events } = read({ lineups, events: changes }).details;
+  assert.deepEqual(
+    events.map(({ player, secondPlayer }) => player + secondPlayer),
+    ['AX', 'BY', 'XZ'],
+  );
+});
+
 test('statistics are paired by team id, whatever their order and form', () => {
   const values = (team, possession, shots) => ({
     team,
