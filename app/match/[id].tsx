@@ -13,7 +13,7 @@ export default function MatchPage(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const loaded = useMatch(id);
   return (
-    <DetailPage key={id} title={MATCHES.detailTitle} subject={loaded} gone={MATCHES.gone}>
+    <DetailPage key={id} subject={loaded} gone={MATCHES.gone}>
       {(match) => (
         <>
           <LastKnown matches={[match]} fetchFailed={loaded.error !== null} />

@@ -30,7 +30,7 @@ export function Scoreboard({ match }: { match: Match }): ReactElement {
       <AppText variant="caption" tone="secondary" centered>
         {dotted(koreanDay(match.kickoffAt), kickoffClock(match))}
       </AppText>
-      <View style={styles.row}>
+      <View accessible role="heading" aria-level={1} style={styles.row}>
         <Team club={match.home} />
         <View style={styles.middle}>
           <AppText

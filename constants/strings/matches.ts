@@ -11,7 +11,6 @@ export const MATCHES = {
   empty: '표시할 경기가 없어요',
   emptyHint: '일정이 들어오면 여기에 보여요.',
   lastKnown: (time: string): string => `새 정보를 받지 못했어요. ${time} 기준이에요.`,
-  detailTitle: '경기',
   gone: { title: '없는 경기예요', hint: 'LIVE 탭에서 경기를 다시 찾아 주세요.' },
   versus: 'VS',
   timeNotFixed: '시간 미정',
