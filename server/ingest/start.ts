@@ -21,8 +21,7 @@ export async function startPipeline(context: Context, sources: Source[]): Promis
   );
 }
 
-/** `ownUrl` is where this process listens, if it does. */
-export async function startIngest(context: Context, ownUrl: string | null = null): Promise<Stop> {
+export async function startIngest(context: Context, ownUrl: string | null): Promise<Stop> {
   const { mode, settings } = context.config;
   if (mode === 'live') {
     return startPipeline(

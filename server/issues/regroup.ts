@@ -1,4 +1,4 @@
-import { and, arrayOverlaps, between, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, between, inArray, or, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { clusters, newsItems, type NewsRow } from '../db/schema/news';
 import { newId } from '../ids';
@@ -27,11 +27,23 @@ type Member = Candidate &
 const canJoin = (item: Member): boolean =>
   item.status === 'published' && !item.roundUp && item.people.length > 0 && item.clubIds.length > 0;
 
-/** The clusters that the item leaves or could join. */
-async function clustersAround(tx: Database, item: Candidate): Promise<string[]> {
-  const window = [-STORY_WINDOW_MS, STORY_WINDOW_MS].map((ms) => new Date(item.at.getTime() + ms));
+/** The stretches of time within a story's reach of any of the items. */
+function windowsAround(items: Candidate[]): [Date, Date][] {
+  const windows: [Date, Date][] = [];
+  for (const time of items.map(({ at }) => at.getTime()).sort((a, b) => a - b)) {
+    const [from, to] = [new Date(time - STORY_WINDOW_MS), new Date(time + STORY_WINDOW_MS)];
+    const last = windows.at(-1);
+    if (last && last[1] >= from) last[1] = to;
+    else windows.push([from, to]);
+  }
+  return windows;
+}
+
+/** The clusters that the items leave or could join. */
+async function clustersAround(tx: Database, items: Candidate[]): Promise<string[]> {
+  const seeking = items.filter((item) => item.clubIds.length > 0 && item.people.length > 0);
   const near =
-    item.clubIds.length === 0
+    seeking.length === 0
       ? []
       : await tx
           .select(CANDIDATE)
@@ -39,18 +51,20 @@ async function clustersAround(tx: Database, item: Candidate): Promise<string[]> 
           .where(
             and(
               isPublished,
-              between(sortAt, window[0]!, window[1]!),
-              arrayOverlaps(clubIds, item.clubIds),
+              or(...windowsAround(seeking).map(([from, to]) => between(sortAt, from, to))),
+              arrayOverlaps(clubIds, [...new Set(seeking.flatMap((item) => item.clubIds))]),
             ),
           );
-  const linked = new Set(groupStories(near).find((group) => group.includes(item.id)));
-  const touched = [item, ...near.filter((other) => linked.has(other.id))];
+  const itemIds = new Set(items.map((item) => item.id));
+  const groups = groupStories(near).filter((group) => group.some((each) => itemIds.has(each)));
+  const linked = new Set(groups.flat());
+  const touched = [...items, ...near.filter((other) => linked.has(other.id))];
   return [...new Set(touched.flatMap((other) => other.clusterId ?? []))];
 }
 
-async function saveCluster(tx: Database, storyId: string, oldestFirst: Member[]): Promise<void> {
+function totalsOf(oldestFirst: Member[]) {
   const latest = oldestFirst.at(-1)!;
-  const totals = {
+  return {
     latestItemId: latest.id,
     latestAt: latest.at,
     teamIds: [...new Set(oldestFirst.flatMap((item) => item.teamIds))],
@@ -59,32 +73,54 @@ async function saveCluster(tx: Database, storyId: string, oldestFirst: Member[])
     commentCount: oldestFirst.reduce((sum, item) => sum + item.commentCount, 0),
     reactionCount: oldestFirst.reduce((sum, item) => sum + item.reactionCount, 0),
   };
+}
+
+/** Takes each story's members by its id. */
+async function saveClusters(tx: Database, stories: Map<string, Member[]>): Promise<void> {
   await tx
     .insert(clusters)
-    .values({ id: storyId, ...totals })
-    .onConflictDoUpdate({ target: clusters.id, set: totals });
-  const moving = oldestFirst.filter((item) => item.clusterId !== storyId).map((item) => item.id);
-  if (moving.length > 0)
-    await tx.update(newsItems).set({ clusterId: storyId }).where(inArray(id, moving));
+    .values([...stories].map(([storyId, story]) => ({ id: storyId, ...totalsOf(story) })))
+    .onConflictDoUpdate({
+      target: clusters.id,
+      set: {
+        latestItemId: sql`excluded.latest_item_id`,
+        latestAt: sql`excluded.latest_at`,
+        teamIds: sql`excluded.team_ids`,
+        sourceCount: sql`excluded.source_count`,
+        itemCount: sql`excluded.item_count`,
+        commentCount: sql`excluded.comment_count`,
+        reactionCount: sql`excluded.reaction_count`,
+      },
+    });
+  const moves = [...stories].flatMap(([storyId, story]) =>
+    story.flatMap((item) => (item.clusterId === storyId ? [] : [[item.id, storyId] as const])),
+  );
+  if (moves.length === 0) return;
+  const destinations = Object.fromEntries(moves);
+  await tx
+    .update(newsItems)
+    .set({ clusterId: sql`${JSON.stringify(destinations)}::text::jsonb ->> ${id}` })
+    .where(inArray(id, Object.keys(destinations)));
 }
 
 /**
- * Brings the stories around an item up to date, in the transaction that published, rewrote or hid
- * it. The item may join a cluster, merge two, or split one by leaving.
+ * Brings the stories around items up to date, in the transaction that published, rewrote or hid
+ * them. An item may join a cluster, merge two, or split one by leaving.
  */
-export async function regroupAround(tx: Database, itemId: string): Promise<void> {
+export async function regroupAround(tx: Database, ...itemIds: string[]): Promise<void> {
   // Two workers with reports of one story must not each start a cluster.
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext('clusters'))`);
-  const [item] = await tx.select(CANDIDATE).from(newsItems).where(eq(id, itemId));
-  const around = await clustersAround(tx, item!);
+  const items = await tx.select(CANDIDATE).from(newsItems).where(inArray(id, itemIds));
+  const around = await clustersAround(tx, items);
   const members: Member[] = await tx
     .select(MEMBER)
     .from(newsItems)
-    .where(or(eq(id, itemId), inArray(clusterId, around)))
+    .where(or(inArray(id, itemIds), inArray(clusterId, around)))
     .for('no key update');
   const byId = new Map(members.map((member) => [member.id, member]));
 
   const unclaimed = new Set(around);
+  const stories = new Map<string, Member[]>();
   for (const group of groupStories(members.filter(canJoin))) {
     const story = group.map((memberId) => byId.get(memberId)!);
     // A story keeps its oldest id, so that links to it and readers' "seen" marks still hold.
@@ -93,8 +129,9 @@ export async function regroupAround(tx: Database, itemId: string): Promise<void>
       .filter((each) => unclaimed.has(each))
       .sort();
     if (kept) unclaimed.delete(kept);
-    await saveCluster(tx, kept ?? newId(), story);
+    stories.set(kept ?? newId(), story);
   }
+  if (stories.size > 0) await saveClusters(tx, stories);
   const leaving = members
     .filter((each) => each.clusterId !== null && !canJoin(each))
     .map((each) => each.id);

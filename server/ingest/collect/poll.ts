@@ -20,6 +20,7 @@ const JITTER = 0.15;
 const MOST_BACK_OFF_DOUBLINGS = 4;
 const LONGEST_RETRY_AFTER_MS = 24 * 60 * 60 * 1000;
 const MAX_ERROR_LENGTH = 300;
+const MAX_POSTS = 5000;
 const GONE = 410;
 
 export interface Poll {
@@ -51,6 +52,7 @@ function postsOf({ context, source }: Poll, reply: Fetched): CollectedPost[] {
   }
   const { posts, unlinked } = readPosts(reply, source, context.clock());
   if (posts.length === 0 && unlinked > 0) throw new Error('no entry has an http or https link');
+  if (posts.length > MAX_POSTS) throw new Error(`it holds more than ${MAX_POSTS} posts`);
   return source.imagesAllowed ? posts : posts.map((post) => ({ ...post, imageUrl: null }));
 }
 

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { Context } from '@/server/context';
 import { type Database, inTransaction } from '@/server/db/database';
@@ -35,19 +36,32 @@ export class Change {
   }
 }
 
-/** Runs `work` and the regrouping that it calls for in one transaction, then tells the readers. */
-export async function changeNews(
-  { db, events, clock }: Context,
-  work: (change: Change) => Promise<unknown>,
-): Promise<void> {
-  const { isVisible, arrivals, hasQueued } = await inTransaction(db, async (tx) => {
+type Work = (change: Change) => Promise<unknown>;
+
+async function commit({ db, clock }: Context, work: Work): Promise<Change> {
+  return inTransaction(db, async (tx) => {
     // Two workers that meet one post in two feeds must not each make an item of it.
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext('posts'))`);
     const change = new Change(tx, clock());
     await work(change);
-    for (const itemId of change.regrouped) await regroupAround(tx, itemId);
+    if (change.regrouped.size > 0) await regroupAround(tx, ...change.regrouped);
     return change;
   });
+}
+
+/**
+ * A process's changes queue here, with a breath between them. Queued at the database's lock they
+ * would hold every connection, and readers would wait behind them all.
+ */
+const lastChanges = new WeakMap<Database, Promise<unknown>>();
+
+/** Runs `work` and the regrouping that it calls for in one transaction, then tells the readers. */
+export async function changeNews(context: Context, work: Work): Promise<void> {
+  const { db, events } = context;
+  const committing = Promise.resolve(lastChanges.get(db)).then(() => commit(context, work));
+  const breathe = (): Promise<void> => yieldToOthers();
+  lastChanges.set(db, committing.then(breathe, breathe));
+  const { isVisible, arrivals, hasQueued } = await committing;
   if (isVisible) events.emit('news.changed', null);
   for (const { id, sortAt, category, teamIds } of arrivals) {
     events.emit('news.arrived', { id, position: cursorAt(sortAt, id), category, teamIds });

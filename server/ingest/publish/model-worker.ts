@@ -1,4 +1,3 @@
-import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import type { Context } from '@/server/context';
 import { type ModelJob, modelJobs, sourcePosts } from '@/server/db/schema/ingest';
@@ -99,7 +98,6 @@ export function startModelWorker(context: Context, translator: Translator): Stop
       } else if (result && job.parked) {
         [obstacle, pauseMs] = [null, FIRST_PAUSE_MS];
       }
-      await yieldToOthers();
     }
     if (obstacle && !stopping.aborted && clock().getTime() >= reportFrom) await report(obstacle);
   });

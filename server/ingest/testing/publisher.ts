@@ -8,7 +8,7 @@ import type { Source } from '../collect/source-list';
 export type FeedItem = Record<string, string | string[] | undefined>;
 
 export function rss(items: (FeedItem | string)[], channel = '<title>Touchline Post</title>') {
-  const elements = (item) =>
+  const elements = (item: FeedItem) =>
     Object.entries(item).flatMap(([name, values]) =>
       [values ?? []].flat().map((value) => `<${name}>${escapeUTF8(String(value))}</${name}>`),
     );
@@ -35,8 +35,8 @@ export async function startPublisher() {
   const answers = new Map<string, string | Buffer | RequestListener>();
   const requests: { url: string; headers: IncomingHttpHeaders }[] = [];
   const server = createServer((request, response) => {
-    requests.push({ url: request.url, headers: request.headers });
-    const answer = answers.get(request.url.split('?')[0]);
+    requests.push({ url: request.url!, headers: request.headers });
+    const answer = answers.get(request.url!.split('?')[0]);
     if (typeof answer === 'function') answer(request, response);
     else response.writeHead(answer === undefined ? 404 : 200).end(answer);
   });

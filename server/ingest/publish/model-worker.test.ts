@@ -1,0 +1,171 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { eq } from 'drizzle-orm';
+import { modelJobs, sentences } from '@/server/db/schema/ingest';
+import { newsItems } from '@/server/db/schema/news';
+import { eventually } from '@/server/testing/client';
+import { startTestServer } from '@/server/testing/server';
+import { retryItems } from '../oversight';
+import { pushPosts } from '../testing/push-posts';
+import { createTranslator } from '../write/model';
+import { startChatServer } from '../write/model/testing/chat-server';
+import { startModelWorker } from './model-worker';
+import { claimJob, LEASE_MS } from './queue';
+import { storedMemory } from './sentence-memory';
+
+const server = await startTestServer({ frozenAt: '2026-10-01T12:00:00Z' });
+const { context } = server;
+const { db, log, clock } = context;
+after(() => server.stop());
+
+const BID = 'Arsenal make £30m bid for Lille midfielder Ivo Brandt';
+const GROUND = 'Chelsea will spend £20m on their training ground';
+const GROUND_KO = '첼시가 훈련장에 2,000만 파운드를 투자한다.';
+const PRICES = 'Liverpool freeze season ticket prices';
+const PRICES_KO = '리버풀이 시즌권 가격을 동결했다.';
+const SCOUTS = 'Scouts watched him often last season.';
+const SCOUTS_KO = '스카우트들은 지난 시즌 그를 자주 지켜봤다.';
+
+const push = async (post) => (await pushPosts(context, [post]))[0];
+const itemOf = async ({ id }) => (await db.select().from(newsItems).where(eq(newsItems.id, id)))[0];
+const reaches = (item, check) =>
+  eventually(async () => [await itemOf(item)].find(check), String(check));
+const queueEmpties = () => eventually(async () => (await db.$count(modelJobs)) === 0);
+
+/** A worker on a stand-in model that gives `answer`'s replies. The test starts with no memory. */
+async function work(t, answer, timeoutMs?) {
+  const model = await startChatServer(answer);
+  const settings = { kind: 'server', url: model.url, model: null };
+  const memory = storedMemory(db);
+  const stop = startModelWorker(
+    context,
+    createTranslator(settings, { memory, log, clock, timeoutMs }),
+  );
+  t.after(async () => {
+    await stop();
+    await model.close();
+    await db.delete(modelJobs);
+    await db.delete(sentences);
+  });
+  return model;
+}
+
+const korean = (sentence) =>
+  [
+    [/training ground/, GROUND_KO],
+    [/prices/, PRICES_KO],
+    [/Scouts/, SCOUTS_KO],
+  ].find(([english]) => english.test(sentence))?.[1] ?? '안녕';
+
+test('right Korean publishes and is announced, and a sentence is translated once', async (t) => {
+  const socket = await server.socket();
+  t.after(socket.close);
+  const item = await push({ title: GROUND });
+  assert.equal((await server.guest.get(`/news/${item.id}`)).status, 404);
+  const model = await work(t, korean);
+  assert.equal((await socket.next('new.items')).items[0].id, item.id);
+  const { engine, summaryKo } = (await server.guest.get(`/news/${item.id}`)).body;
+  assert.deepEqual([engine, summaryKo], ['model', GROUND_KO]);
+  await reaches(await push({ title: GROUND }), ({ status }) => status === 'published');
+  assert.equal(model.requests.length, 1);
+});
+
+test('a wrong fee fails after three attempts, and a retry gives three more', async (t) => {
+  let reply = GROUND_KO.replace('2,000만', '3,000만');
+  const model = await work(t, () => reply);
+  const failed = await reaches(await push({ title: GROUND }), ({ status }) => status === 'failed');
+  assert.deepEqual([failed.attempts, model.requests.length], [3, 3]);
+  assert.match(failed.statusReason, /Check failed/);
+  assert.equal((await server.guest.get(`/news/${failed.id}`)).status, 404);
+  reply = GROUND_KO;
+  assert.equal(await retryItems(context, failed.id), 1);
+  await reaches(failed, ({ status }) => status === 'published');
+});
+
+test('a model that is down costs no attempt, is reported once, and is waited for', async (t) => {
+  let isDown = true;
+  await work(t, (sentence) => (isDown ? { status: 503 } : korean(sentence)));
+  const items = await pushPosts(context, [{ title: GROUND }, { title: PRICES }]);
+  for (const item of items)
+    await reaches(item, ({ statusReason }) => /not answer/.test(statusReason));
+  const reports = () =>
+    server.logLines.filter((line) => /2 items wait for the model.*503/.test(line));
+  await eventually(() => (server.advance(2000), reports().length > 0));
+  assert.equal((await itemOf(items[0])).attempts, 0);
+  isDown = false;
+  await eventually(async () => (server.advance(2000), (await db.$count(modelJobs)) === 0));
+  for (const item of items) assert.equal((await itemOf(item)).status, 'published');
+  assert.equal(reports().length, 1);
+});
+
+test("a model that hangs holds up none of the writer's items", async (t) => {
+  const model = await work(t, () => ({ hang: true }));
+  const waiting = await push({ title: GROUND });
+  await eventually(() => model.requests.length > 0);
+  assert.equal((await push({ title: BID })).status, 'published');
+  assert.equal((await itemOf(waiting)).status, 'pending');
+});
+
+test('the newest post is translated first, and details are lengthened last', async (t) => {
+  const written = await push({ title: BID, text: SCOUTS });
+  await push({ title: PRICES, postedAt: new Date(clock() - 120_000) });
+  await push({ title: GROUND, postedAt: new Date(clock() - 60_000) });
+  const replies = [];
+  await work(t, (sentence) => replies[replies.push(korean(sentence)) - 1]);
+  await queueEmpties();
+  assert.deepEqual(replies, [GROUND_KO, PRICES_KO, SCOUTS_KO]);
+  const { summaryKo, detailKo, engine, detailEngine } = await itemOf(written);
+  assert.deepEqual(
+    [summaryKo, detailKo, engine, detailEngine],
+    [written.summaryKo, `${written.detailKo} ${SCOUTS_KO}`, 'writer', 'model'],
+  );
+});
+
+test('the model leaves alone what a moderator corrected or hid', async (t) => {
+  const [corrected, hidden] = await pushPosts(context, [
+    { title: BID, text: SCOUTS },
+    { title: GROUND },
+  ]);
+  await db.update(newsItems).set({ detailKo: '고친 내용' }).where(eq(newsItems.id, corrected.id));
+  await db.update(newsItems).set({ status: 'hidden' }).where(eq(newsItems.id, hidden.id));
+  await work(t, korean);
+  await queueEmpties();
+  assert.equal((await itemOf(corrected)).detailKo, '고친 내용');
+  assert.equal((await itemOf(hidden)).status, 'hidden');
+});
+
+test('an edited item stays published while its Korean is still true', async (t) => {
+  const post = { title: GROUND, originalUrl: 'https://touchline.example/grows' };
+  await work(t, (sentence) => (/prices/.test(sentence) ? { hang: true } : korean(sentence)));
+  await reaches(await push(post), ({ status }) => status === 'published');
+  const edited = await push({ ...post, text: 'Chelsea will also review their ticket prices.' });
+  assert.deepEqual([edited.status, edited.summaryKo], ['published', GROUND_KO]);
+});
+
+test('the translation of a post that was edited meanwhile is thrown away', async (t) => {
+  const post = { title: GROUND, originalUrl: 'https://touchline.example/overtaken' };
+  let answer;
+  const slow = {
+    translate: () => new Promise((resolve) => (answer = resolve)),
+    close: async () => {},
+  };
+  const stop = startModelWorker(context, slow);
+  t.after(stop);
+  const item = await push(post);
+  await eventually(() => answer);
+  const rewritten = await push({ ...post, title: BID });
+  const stale = { titleKo: '낡은 제목', summaryKo: GROUND_KO, detailKo: GROUND_KO };
+  answer({ outcome: 'written', copy: { ...stale, highlight: null, originalSentences: [] } });
+  await stop();
+  assert.deepEqual(await itemOf(item), rewritten);
+});
+
+test("a killed worker's item is taken over by one of two others", async (t) => {
+  const item = await push({ title: GROUND });
+  assert.equal((await claimJob(context, true)).itemId, item.id);
+  assert.equal(await claimJob(context, true), null);
+  const models = [await work(t, korean), await work(t, korean)];
+  server.advance(LEASE_MS);
+  await reaches(item, ({ status }) => status === 'published');
+  assert.equal(models.flatMap(({ requests }) => requests).length, 1);
+});

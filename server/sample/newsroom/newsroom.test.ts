@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { CATEGORIES, TRANSFER_STAGES } from '@/contract/kinds';
+import { TEAM_IDS } from '@/contract/teams';
+import { readConfig } from '@/server/config';
+import { modelJobs } from '@/server/db/schema/ingest';
+import { newsItems } from '@/server/db/schema/news';
+import { startIngest } from '@/server/ingest/start';
+import { createLog } from '@/server/log';
+import { findNews, isPublished } from '@/server/news/present';
+import { startServer } from '@/server/server';
+import { eventually, openSocket } from '@/server/testing/client';
+import { createTestDatabase } from '@/server/testing/database';
+import { schedule } from './newsroom';
+
+const database = await createTestDatabase();
+let aheadMs = 0;
+const clock = () => new Date(Date.now() + aheadMs);
+const start = (settings = {}) =>
+  startServer(
+    readConfig('sample', 'all', {
+      PORT: '0',
+      TRANSLATOR_MODEL: 'none',
+      ...database.settings,
+      ...settings,
+    }),
+    clock,
+    createLog('error'),
+    [startIngest],
+  );
+let server = await start();
+after(() => server.stop().then(database.remove));
+
+async function itemsOnceAllAreOut() {
+  const { context } = server;
+  await eventually(async () => {
+    const due = (await schedule(context)).filter(({ at }) => at <= clock()).length;
+    return (await context.db.$count(newsItems, isPublished)) === due;
+  }, 'every sample post that is due to be published');
+  return findNews(context, undefined, 500);
+}
+
+const valuesOf = (items, pick) => [...new Set(items.flatMap(pick))].sort();
+
+test('the first start fills the feed with every club, category and stage', async () => {
+  const items = await itemsOnceAllAreOut();
+  assert.ok(items.length >= 60);
+  assert.ok(valuesOf(items, (item) => item.sourceName).length >= 6);
+  assert.deepEqual(
+    valuesOf(items, (item) => item.teamIds),
+    TEAM_IDS.toSorted(),
+  );
+  assert.deepEqual(
+    valuesOf(items, (item) => item.category),
+    CATEGORIES.toSorted(),
+  );
+  assert.deepEqual(
+    valuesOf(items, (item) => item.transferStage),
+    TRANSFER_STAGES.toSorted(),
+  );
+  assert.ok(valuesOf(items, (item) => (item.sourceCount >= 3 ? item.clusterId : [])).length >= 4);
+  for (const shows of [
+    (item) => item.hereWeGo,
+    (item) => item.postedDateOnly,
+    (item) => item.byline.cited,
+    (item) => item.byline.authors.length > 1,
+    (item) => item.highlight?.kind === 'quote',
+  ]) {
+    assert.ok(items.some(shows), String(shows));
+  }
+});
+
+test('new posts arrive, and all are written in Korean with no model', async (t) => {
+  const socket = await openSocket(server.url);
+  t.after(socket.close);
+  aheadMs += 60_000;
+  await socket.next('new.items');
+  aheadMs += 3_600_000;
+  const items = await itemsOnceAllAreOut();
+  assert.ok(items.filter(({ engine }) => engine === 'writer').length >= (items.length * 2) / 3);
+  for (const { titleKo } of items) assert.doesNotMatch(titleKo, /[a-z]/);
+  await eventually(async () => (await server.context.db.$count(modelJobs)) === 0);
+});
+
+test('a restart on another port keeps the items, and their articles and pictures open', async () => {
+  const before = await itemsOnceAllAreOut();
+  await server.stop();
+  server = await start();
+  const items = await itemsOnceAllAreOut();
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    before.map(({ id }) => id),
+  );
+  for (const { originalUrl } of items) {
+    assert.ok(originalUrl.startsWith(server.url));
+    assert.match(await (await fetch(originalUrl)).text(), /샘플 기사입니다/);
+  }
+  for (const imageUrl of valuesOf(items, (item) => item.imageUrl ?? [])) {
+    await eventually(async () => (await fetch(server.url + imageUrl)).ok);
+  }
+});
+
+test('PUBLIC_URL is where the articles are', async () => {
+  await server.stop();
+  server = await start({ PUBLIC_URL: 'https://fans.example' });
+  const items = await itemsOnceAllAreOut();
+  assert.deepEqual(
+    valuesOf(items, (item) => new URL(item.originalUrl).origin),
+    ['https://fans.example'],
+  );
+});
