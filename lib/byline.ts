@@ -45,10 +45,17 @@ export function dotted(...parts: (string | null | undefined | false)[]): string 
   return parts.filter(Boolean).join(' · ');
 }
 
+type Staged = Pick<NewsItem, 'transferStage' | 'hereWeGo'>;
+
+/** An agreed fee is still the stage `offer`, but 제안 beside HERE WE GO would read as a mistake. */
+export function stageLabel({ transferStage, hereWeGo }: Staged): string | null {
+  const silent = transferStage === 'none' || (hereWeGo && transferStage === 'offer');
+  return silent ? null : STAGE_NAMES[transferStage];
+}
+
 /** `이적 · 메디컬` */
-export function kindLabel(item: Pick<NewsItem, 'category' | 'transferStage'>): string {
-  const stage = item.transferStage !== 'none' && STAGE_NAMES[item.transferStage];
-  return dotted(CATEGORY_NAMES[item.category], stage);
+export function kindLabel(item: Staged & Pick<NewsItem, 'category'>): string {
+  return dotted(CATEGORY_NAMES[item.category], stageLabel(item));
 }
 
 /** `이적 · 첼시` */

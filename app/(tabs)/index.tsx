@@ -17,20 +17,24 @@ export default function HomeTab(): ReactElement {
   const router = useRouter();
   const [team, setTeam] = useState<TeamId>();
   const issues = useIssues(team);
+  const openAll = (): void => router.navigate({ pathname: '/issues', params: team && { team } });
   return (
     <Screen inTabs>
       <TabHeader
         accent={koreanDay(useNow())}
         title={ISSUES.title}
-        trailing={<RefreshButton refreshing={issues.refreshing} onRefresh={issues.refresh} />}
+        trailing={
+          <>
+            <Button label={ISSUES.all} kind="quiet" compact onPress={openAll} />
+            <RefreshButton refreshing={issues.refreshing} onRefresh={issues.refresh} />
+          </>
+        }
       />
       <TeamChips value={team} onChange={setTeam} />
       <IssueRanking key={team} issues={issues} limit={HOME_ISSUES} filtered={Boolean(team)}>
-        <Button
-          label={ISSUES.all}
-          kind="secondary"
-          onPress={() => router.navigate({ pathname: '/issues', params: team && { team } })}
-        />
+        {(issues.value?.length ?? 0) > HOME_ISSUES && (
+          <Button label={ISSUES.more} kind="secondary" compact onPress={openAll} />
+        )}
       </IssueRanking>
     </Screen>
   );

@@ -20,9 +20,11 @@ export default function IssuePage(): ReactElement {
             <IssueFacts issue={issue} />
           </NewsHeading>
           <StageTrack stage={issue.latest.transferStage} />
-          <AppText variant="reading" selectable>
-            {issue.summaryKo}
-          </AppText>
+          {issue.summaryKo.split('\n').map((paragraph, index) => (
+            <AppText key={index} variant={index === 0 ? 'lead' : 'body'} selectable>
+              {paragraph}
+            </AppText>
+          ))}
           <AppText variant="small" tone="secondary">
             {NEWS.disclaimer}
           </AppText>

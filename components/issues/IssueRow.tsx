@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ClubBadge } from '@/components/ui/ClubBadge';
+import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/metrics';
+import { NEWS } from '@/constants/strings/news';
 import type { IssueCluster } from '@/contract/schemas/news';
+import { isTeamId } from '@/contract/teams';
 import { useOpen } from '@/hooks/useOpen';
 import { themedStyles } from '@/hooks/usePalette';
 import { IssueFacts } from './IssueFacts';
@@ -20,7 +23,8 @@ interface Props {
 export function IssueRow({ issue, rank, divided }: Props): ReactElement {
   const styles = useStyles();
   const open = useOpen('/clusters/[id]');
-  const [club] = issue.latest.clubs;
+  const { clubs, engine } = issue.latest;
+  const club = clubs.find(({ id }) => isTeamId(id)) ?? clubs[0];
   return (
     <View role="article" style={divided && styles.divided}>
       <Touchable onPress={() => open(issue.id)} style={styles.row}>
@@ -33,7 +37,9 @@ export function IssueRow({ issue, rank, divided }: Props): ReactElement {
         </AppText>
         <View style={styles.words}>
           <AppText variant="strong">{issue.titleKo}</AppText>
-          <IssueFacts issue={issue} />
+          <IssueFacts issue={issue}>
+            {engine === 'model' && <Tag label={NEWS.machineTranslated} />}
+          </IssueFacts>
         </View>
         {club && <ClubBadge club={club} size={32} />}
       </Touchable>

@@ -41,7 +41,9 @@ export function LeadIssue({ issue }: { issue: IssueCluster }): ReactElement {
           <ClubBadges clubs={latest.clubs} size={40} />
         </View>
         <AppText variant="title">{issue.titleKo}</AppText>
-        <AppText tone="secondary">{latest.summaryKo}</AppText>
+        <AppText tone="secondary" style={styles.summary}>
+          {latest.summaryKo}
+        </AppText>
         <StageTrack stage={latest.transferStage} />
       </Touchable>
       <View style={styles.byline}>
@@ -54,6 +56,7 @@ export function LeadIssue({ issue }: { issue: IssueCluster }): ReactElement {
 const useStyles = themedStyles((palette) => ({
   card: { borderRadius: RADIUS.lead, borderColor: palette.hotBorder },
   story: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  summary: { marginBottom: SPACE.xs },
   top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   byline: {

@@ -6,13 +6,13 @@ import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
-import { DETAIL, NEWS, STAGE_NAMES } from '@/constants/strings/news';
+import { DETAIL, NEWS } from '@/constants/strings/news';
 import type { StoryStep } from '@/contract/schemas/news';
 import type { ReadableItem } from '@/hooks/useNewsDetail';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { themedStyles } from '@/hooks/usePalette';
-import { creditOf, dotted } from '@/lib/byline';
+import { creditOf, dotted, stageLabel } from '@/lib/byline';
 import { postedAgo } from '@/lib/time';
 
 /** A long story shows its newest reports, the one being read, and the one that broke it. */
@@ -39,7 +39,7 @@ function Step({ step, current, last }: StepProps): ReactElement {
       <View style={[styles.words, !last && styles.spaced]}>
         <View style={styles.top}>
           <AppText variant="label" tone={current ? 'action' : 'ink'}>
-            {dotted(step.transferStage !== 'none' && STAGE_NAMES[step.transferStage], name)}
+            {dotted(stageLabel(step), name)}
           </AppText>
           <AppText variant="small" tone="secondary">
             {time}

@@ -90,7 +90,6 @@ const styles = StyleSheet.create({
   tab: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.lg,
     paddingBottom: SPACE.sm,

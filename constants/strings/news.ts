@@ -68,6 +68,7 @@ export const DETAIL = {
 export const ISSUES = {
   title: '핫이슈',
   all: '전체 이슈',
+  more: '다음 순위 보기',
   reports: (count: number): string => `보도 ${count}건`,
   empty: '아직 이슈가 없어요',
   emptyForTeam: '아직 이 팀의 이슈가 없어요',
