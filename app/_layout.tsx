@@ -5,6 +5,7 @@ import { AccountSheets } from '@/components/account/AccountSheets';
 import { DeviceServices } from '@/components/device/DeviceServices';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { OfflineUpkeep } from '@/components/shell/OfflineUpkeep';
+import { prefetchHome } from '@/hooks/prefetchHome';
 import { usePaletteChoice } from '@/hooks/stores/palette';
 import { useSavedContent } from '@/hooks/stores/savedContent';
 import { useRestored } from '@/hooks/stores/savedStore';
@@ -20,6 +21,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/device/CrashScreen';
 export const unstable_settings = { anchor: '(tabs)' };
 
 void SplashScreen.preventAutoHideAsync();
+prefetchHome();
 
 export default function RootLayout(): ReactElement | null {
   const { ground } = usePalette();

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { ALL_ISSUES } from '@/contract/limits';
 import type { ClusterDetail, IssueCluster } from '@/contract/schemas/news';
@@ -13,16 +13,20 @@ export const ISSUE_KEY = 'issue';
 const RANKING_KEY = 'issues';
 const RERANK_MS = 60_000;
 
-/** The hot issues, highest score first. Home shows the head of the same list as "All issues". */
-export function useIssues(team: TeamId | undefined): Loaded<IssueCluster[]> {
-  const query = useQuery({
+export function rankingQuery(team?: TeamId): UseQueryOptions<IssueCluster[]> {
+  return {
     queryKey: [RANKING_KEY, team],
     queryFn: async () => {
       const issues = await fetchIssues(ALL_ISSUES, team);
       return team ? issues : saving('issues')(issues);
     },
     refetchInterval: RERANK_MS,
-  });
+  };
+}
+
+/** The hot issues, highest score first. Home shows the head of the same list as "All issues". */
+export function useIssues(team: TeamId | undefined): Loaded<IssueCluster[]> {
+  const query = useQuery(rankingQuery(team));
   const saved = useSavedContent((content) => content.issues).filter(
     (issue) => !team || issue.teamIds.includes(team),
   );

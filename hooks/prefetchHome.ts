@@ -1,0 +1,11 @@
+import { queryClient } from '@/lib/api/queryClient';
+import { rankingQuery } from './useIssues';
+import { modeQuery } from './useSampleMode';
+import { teamsQuery } from './useTeams';
+
+/** Asks for what the first screen shows, so that the answers travel while the app draws itself. */
+export function prefetchHome(): void {
+  void queryClient.prefetchQuery(rankingQuery());
+  void queryClient.prefetchQuery(teamsQuery);
+  void queryClient.prefetchQuery(modeQuery);
+}
