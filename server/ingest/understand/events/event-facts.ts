@@ -7,6 +7,8 @@ import { differ } from './settle';
 export interface EventFacts {
   category: Category;
   transferStage: TransferStage;
+  /** A club or the league has announced it, which alone makes it 오피셜. */
+  announced: boolean;
   /** English full names. */
   people: string[];
   /** The main one first. */
@@ -43,6 +45,9 @@ function stageOf({ kind, step, mood, hereWeGo, hedged }: Claim): TransferStage {
   return step === 'done' && (hereWeGo ?? hedged) ? 'offer' : (STAGE_OF_STEP[step] ?? 'none');
 }
 
+export const isAnnounced = ({ official, step, mood, kind, hedged }: Claim): boolean =>
+  !!official && step === 'done' && !mood && !hedged && kind !== 'unclearDeal';
+
 export function eventFacts({ main, further }: NewsEvent): EventFacts {
   const category = categoryOf(main);
   const steps = [main, ...further.filter(({ to }) => !differ(to, main.to))];
@@ -53,6 +58,7 @@ export function eventFacts({ main, further }: NewsEvent): EventFacts {
   const sides = [main.club, main.to, main.from, main.partner, opponent, ...(main.otherClubs ?? [])];
   return {
     category,
+    announced: isAnnounced(main),
     transferStage: (category === 'transfer' && !halted && TRANSFER_STAGES[furthest]) || 'none',
     people: [main.person, ...(main.otherPeople ?? [])].flatMap((person) => person?.name ?? []),
     clubs: [...new Set(sides.flatMap((side) => side?.entry ?? []))],

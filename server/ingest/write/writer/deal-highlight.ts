@@ -2,6 +2,7 @@ import type { Fee, Highlight } from '@/contract/schemas/highlight';
 import { clubRef } from '@/server/ingest/glossary';
 import type { Claim } from '@/server/ingest/understand/events/event';
 import { isNegative, type DealStep, type Kind } from '@/server/ingest/understand/events/kinds';
+import { isAnnounced } from '@/server/ingest/understand/events/event-facts';
 import { amountParts } from '../korean';
 import { lengthInKorean, untilInKorean } from './deal-terms';
 import { tell } from './moods';
@@ -91,13 +92,13 @@ const ANNOUNCED: Partial<Record<Kind, string>> = {
 
 /** A layout for one person and one destination, or none. */
 export function dealHighlight(claim: Claim): Highlight | null {
-  const { kind, to, from, step, mood } = claim;
+  const { kind, to, from } = claim;
   const person = personName(claim.person, 'sentence');
   const club = (kind === 'contract' ? claim.club : to)?.entry;
   if (!person || !club || claim.otherPeople || claim.otherClubs?.length) return null;
   const loan = claim.basis === 'loan';
   const action = ANNOUNCED[kind];
-  if (claim.official && step === 'done' && !mood && action) {
+  if (isAnnounced(claim) && action) {
     const terms = untilInKorean(claim) ?? lengthInKorean(claim) ?? null;
     return {
       kind: 'official',

@@ -51,7 +51,7 @@ const FURTHER_STEPS: Record<string, Pair> = {
 export function furtherStep(claim: Claim): Pair | undefined {
   const slots = {
     day: claim.dayKo,
-    from: clubName(claim.from, 'sentence'),
+    from: clubName(claim.from),
     bid: claim.qualifierKo,
     agreement: claim.agreementKo,
     fee: feeInKorean(claim, 'sentence'),

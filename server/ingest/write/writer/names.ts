@@ -6,14 +6,8 @@ import { fill } from './template';
 /** A title uses short names. A sentence uses whole ones, and says who a person is. */
 export type Register = 'title' | 'sentence';
 
-/** Past this length a club's whole name is a mouthful, and sentences too use the short one. */
-const LONGEST_CLUB_NAME = 8;
-
-export function clubName(side: Side | undefined, register: Register): string | undefined {
-  if (!side?.entry) return side?.name;
-  const { nameKo, shortKo } = side.entry;
-  return register === 'sentence' && nameKo.length <= LONGEST_CLUB_NAME ? nameKo : shortKo;
-}
+/** Fans call a club by its short name, in sentences too. */
+export const clubName = (side?: Side): string | undefined => side?.entry?.shortKo ?? side?.name;
 
 export function personName(person: Figure | undefined, register: Register): string | undefined {
   return (register === 'title' ? person?.shortKo : person?.nameKo) ?? person?.name ?? undefined;
@@ -32,8 +26,8 @@ export function listOf(names: (string | undefined)[], register: Register): strin
 export function introduce(person: Figure | undefined, club: Side | undefined): string | undefined {
   const slots = {
     name: personName(person, 'sentence'),
-    club: clubName(club, 'sentence'),
-    former: person?.club ? undefined : clubName(person?.formerClub, 'sentence'),
+    club: clubName(club),
+    former: person?.club ? undefined : clubName(person?.formerClub),
     position: person?.positionKo,
     job: person?.jobKo,
     country: person?.countryKo,

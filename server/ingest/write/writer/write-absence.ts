@@ -131,7 +131,7 @@ function slotsOf(claim: Claim): Slots {
     suspected: claim.suspected && named,
     time: spanOf(claim) ?? untilInKorean(claim),
     occasion: fill('{opponent}전 | {competition}[ {round}] | {round}', {
-      opponent: clubName(claim.opponent, 'title') ?? claim.abroadKo,
+      opponent: clubName(claim.opponent) ?? claim.abroadKo,
       competition: claim.competition?.shortKo,
       round: claim.roundKo,
     }),
@@ -152,7 +152,7 @@ function slotsOf(claim: Claim): Slots {
 }
 
 function subjectOf({ person, otherPeople, club }: Claim, register: Register): string | undefined {
-  if (!person) return clubName(club, register);
+  if (!person) return clubName(club);
   if (register === 'sentence' && !otherPeople) return introduce(person, club);
   const names = listOf(
     [person, ...(otherPeople ?? [])].map((one) => personName(one, register)),
@@ -160,7 +160,7 @@ function subjectOf({ person, otherPeople, club }: Claim, register: Register): st
   );
   const slots = {
     names,
-    club: otherPeople ? undefined : clubName(club, register),
+    club: otherPeople ? undefined : clubName(club),
     job: person.jobKo,
   };
   return fill(otherPeople ? '{names}' : '[{club} ]{names}[ {job}]', slots);

@@ -17,7 +17,7 @@ test('a headline and its body make one item, which names the sentences that it u
   assert.equal(copy.titleKo, '첼시, 워튼 영입 합의… 5,500만 파운드+옵션');
   assert.equal(
     copy.summaryKo,
-    '첼시가 크리스탈 팰리스의 22세 미드필더 아담 워튼 영입에 합의했다. 이적료는 5,500만 파운드에 옵션 500만 파운드가 붙는 조건이고, 메디컬은 목요일(현지 시간) 진행될 예정이다.',
+    '첼시가 팰리스의 22세 미드필더 아담 워튼 영입에 합의했다. 이적료는 5,500만 파운드에 옵션 500만 파운드가 붙는 조건이고, 메디컬은 목요일(현지 시간) 진행될 예정이다.',
   );
   assert.deepEqual(copy.originalSentences, [title, lead, medical]);
   assert.ok(copy.highlight?.kind === 'move');

@@ -1,5 +1,6 @@
 import { visibleLength } from '@/contract/text';
 import type { Claim, NewsEvent } from '@/server/ingest/understand/events/event';
+import { isAnnounced } from '@/server/ingest/understand/events/event-facts';
 import type { Understanding } from '@/server/ingest/understand/understanding';
 import type { KoreanCopy } from '../copy';
 import { trimToSummary, withParticle } from '../korean';
@@ -61,14 +62,10 @@ function joined([first, second, ...rest]: string[]): string[] {
   return link ? [`${link}고, ${second}`, ...rest] : [first, second, ...rest];
 }
 
-function titleOf(
-  { title, titleTails }: Draft,
-  { official, step, mood, kind, relayed, gossip }: Claim,
-): string {
-  const announced = official && step === 'done' && !mood && kind !== 'unclearDeal';
+function titleOf({ title, titleTails }: Draft, main: Claim): string {
   // A report of a report is 설, so that a title never says more than its summary.
-  const rumoured = (relayed ?? gossip) && STATED_AS_FACT.test(title);
-  const whole = announced ? `[오피셜] ${title}` : title + (rumoured ? '설' : '');
+  const rumoured = (main.relayed ?? main.gossip) && STATED_AS_FACT.test(title);
+  const whole = isAnnounced(main) ? `[오피셜] ${title}` : title + (rumoured ? '설' : '');
   const fitting = titleTails.map((tail) => `${whole}… ${tail}`);
   return fitting.find((text) => visibleLength(text) <= TITLE_LENGTH) ?? whole;
 }

@@ -93,22 +93,16 @@ function slotsOf(claim: Claim, register: Register): Slots {
       person,
       job: claim.jobKo,
     }),
-    subject:
-      lead === 'person'
-        ? person
-        : listOf(
-            clubs.map((side) => clubName(side, register)),
-            register,
-          ),
-    other: lead === 'person' ? clubName(to, register) : person,
+    subject: lead === 'person' ? person : listOf(clubs.map(clubName), register),
+    other: lead === 'person' ? clubName(to) : person,
     to:
-      clubName(to, register) ??
+      clubName(to) ??
       (kind === 'move' ? (claim.abroadKo ?? claim.competition?.shortKo) : undefined),
-    from: clubName(from, register),
-    club: clubName(club, register),
-    left: arrived ? clubName(from, register) : undefined,
-    partner: clubName(partner, register),
-    across: clubName(across, register),
+    from: clubName(from),
+    club: clubName(club),
+    left: arrived ? clubName(from) : undefined,
+    partner: clubName(partner),
+    across: clubName(across),
     suitors: fill('[{place} ]복수 구단', { place: claim.abroadKo ?? claim.competition?.shortKo }),
     job: claim.jobKo,
     basis: claim.basis && BASES[claim.basis],

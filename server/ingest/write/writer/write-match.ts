@@ -49,8 +49,8 @@ function slotsOf(claim: Claim, register: Register): Slots {
   const stage = [claim.competition?.shortKo, claim.roundKo].filter(Boolean).join(' ');
   const venue = claim.venue && VENUES[claim.venue];
   return {
-    club: clubName(claim.club, register),
-    opponent: clubName(claim.opponent, register),
+    club: clubName(claim.club),
+    opponent: clubName(claim.opponent),
     score: claim.score?.join('-'),
     shootOut: claim.shootOut?.toSorted((a, b) => b - a).join('-'),
     win: claim.comeback ? '역전승' : '승리',

@@ -1,5 +1,5 @@
 import type { Phrases } from '../parser/pattern';
-import { BUYS, DEALS, MOVES, SELLS } from './sides';
+import { BUYS, MOVES, SELLS } from './sides';
 import { koreanRules } from './vocabulary';
 
 /** Bids, their answers, prices and release clauses. */

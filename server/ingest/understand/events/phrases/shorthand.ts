@@ -1,5 +1,5 @@
 import type { Phrases } from '../parser/pattern';
-import { BUYS, DEALS, MOVES, SELLS } from './sides';
+import { BUYS, DEALS, MOVES } from './sides';
 
 /** A deal as the subject, and the verbless forms of reporters: "X to Leeds, here we go". */
 export const shorthand: Phrases = {
