@@ -4,7 +4,7 @@ import type { Provider } from '@/contract/kinds';
 import type { OfferedProvider, SocialProof } from '@/contract/schemas/accounts';
 import { requestNonce } from '@/lib/api/accounts';
 
-/** What `config/signIn.js` recorded when the app was built. */
+/** What `config/sign-in.ts` recorded when the app was built. */
 interface BuiltWith {
   kakaoAppKey?: string;
   google?: { webClientId: string; iosClientId?: string };

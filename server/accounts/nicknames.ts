@@ -20,11 +20,11 @@ export function tidyNickname(typed: string): string {
 export function nicknameKey(nickname: string): string {
   return nickname
     .normalize('NFKD')
+    .replace(INVISIBLE, '')
+    .replace(/\s/g, '')
     .toLowerCase()
     .toUpperCase()
     .toLowerCase()
-    .replace(INVISIBLE, '')
-    .replace(/\s/g, '')
     .normalize('NFKC');
 }
 

@@ -1,6 +1,6 @@
 const SPELLED_DIGITS = [
-  '공 영 빵 제로 o ᄋ 〇 零',
-  '일 하나 l 一',
+  '공 영 빵 제로 ᄋ 〇 零',
+  '일 하나 一',
   '이 둘 二',
   '삼 셋 三',
   '사 넷 四',
@@ -19,7 +19,7 @@ const SPELLINGS = [...DIGIT_OF.keys()].sort((a, b) => b.length - a.length).join(
 const PIECE = new RegExp(`(\\d+|${SPELLINGS})|(다시|[에의ᅳー]|[^\\p{L}])|.`, 'gsu');
 
 const standingAlone = (pattern: string): RegExp =>
-  new RegExp(`(?<!\\d[-.:/]?)(?:${pattern})(?![-.:/]?\\d)`, 'g');
+  new RegExp(`(?<!\\d[-.:/]?|${SPELLINGS})(?:${pattern})(?![-.:/]?\\d)`, 'g');
 
 /** Figures that fans write all day. Side by side, their digits could spell a phone number. */
 const EVERYDAY_FIGURES = standingAlone(
@@ -55,12 +55,15 @@ function toAsciiDigit(digit: string): string {
   return `${(code - zero) % 10}`;
 }
 
+const readAsDigits = (word: string): string => word.replaceAll('o', '0').replaceAll('l', '1');
+
 function toPlainText(text: string): string {
   return text
     .replace(/[\p{Default_Ignorable_Code_Point}\p{Me}]/gu, '')
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[^\P{Nd}0-9]/gu, toAsciiDigit)
+    .replace(/\b[ol\d]+\b/g, (word) => (/\d/.test(word) ? readAsDigits(word) : word))
     .replace(/[\p{Pd}−]/gu, '-');
 }
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { CommentTarget } from '@/contract/kinds';
 import { COMMENT_MAX_LENGTH, COMMENTS_PER_MINUTE, PAGE_SIZE } from '@/contract/limits';
 import type { Comment, NewComment, Thread } from '@/contract/schemas/comments';
@@ -43,14 +43,16 @@ function presentComment(row: CommentRow, author: Pick<UserRow, 'nickname' | 'tea
   return { ...row, nickname: nickname!, teamId, createdAt: row.createdAt.toISOString() };
 }
 
+type Page = Thread & { cursor?: string };
+type Authored = { row: CommentRow } & Pick<UserRow, 'nickname' | 'teamId'>;
+
 /** Newest first, without the authors that the reader has blocked. */
-export async function readThread(
-  { db, clock }: Context,
-  { cursor, ...thread }: Thread & { cursor?: string },
+export function threadPageQuery(
+  db: Database,
+  { cursor, ...thread }: Page,
   readerId: string | undefined,
-): Promise<List<Comment>> {
-  await requireTarget(db, thread, clock());
-  const rows = await db
+): Promise<Authored[]> & SQLWrapper {
+  return db
     .select({ row: comments, nickname: users.nickname, teamId: users.teamId })
     .from(comments)
     .innerJoin(users, eq(users.id, comments.authorId))
@@ -66,6 +68,15 @@ export async function readThread(
     )
     .orderBy(desc(comments.createdAt), desc(comments.id))
     .limit(PAGE_SIZE + 1);
+}
+
+export async function readThread(
+  { db, clock }: Context,
+  page: Page,
+  readerId: string | undefined,
+): Promise<List<Comment>> {
+  await requireTarget(db, page, clock());
+  const rows = await threadPageQuery(db, page, readerId);
   const { items, nextCursor } = pageOf(rows, ({ row }) => cursorAt(row.createdAt, row.id));
   return { items: items.map(({ row, ...author }) => presentComment(row, author)), nextCursor };
 }
