@@ -1,6 +1,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { withDeviceServices } from './config/device-services';
+import { KAKAO_MAVEN_REPO, withSignIn } from './config/sign-in';
 
 const APP_ID = process.env.APP_ID ?? 'com.example.footballnews';
 
@@ -36,4 +37,4 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, baseUrl: '/app' },
 };
 
-export default withDeviceServices(config);
+export default withDeviceServices(withSignIn(config), [KAKAO_MAVEN_REPO]);

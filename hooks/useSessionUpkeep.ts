@@ -3,6 +3,8 @@ import { useEffect, useState } from 'react';
 import { fetchProfile } from '@/lib/api/accounts';
 import { setCredentials } from '@/lib/api/client';
 import { endSession, PROFILE_KEY, refetchProfile } from './accountActions';
+import { useBlockList } from './stores/blockList';
+import { useDrafts } from './stores/drafts';
 import { restoreSession, useSession } from './stores/session';
 import { openGate, useSignInGate } from './stores/signInGate';
 import { useBlockSync } from './useBlocks';
@@ -17,12 +19,13 @@ function onUnauthorized(refused: string | null): void {
   if (!useSignInGate.getState().open) openGate();
 }
 
-/** Reads the saved session back and hands it to the API client. Draw nothing until it is true. */
+/** Reads back the session, drafts and blocks, and wires the API client. Draw nothing until it is true. */
 export function useSessionRestored(): boolean {
   const [restored, setRestored] = useState(false);
   useEffect(() => {
     setCredentials({ token: () => useSession.getState().token, onUnauthorized });
-    void restoreSession().then(() => setRestored(true));
+    const stores = [useDrafts, useBlockList].map((store) => store.persist.rehydrate());
+    void Promise.all([restoreSession(), ...stores]).then(() => setRestored(true));
   }, []);
   return restored;
 }

@@ -4,9 +4,9 @@ import type { Provider } from '@/contract/kinds';
 import type { OfferedProvider } from '@/contract/schemas/accounts';
 import { fetchProviders } from '@/lib/api/accounts';
 import { ApiError, failureText } from '@/lib/api/client';
+import { sampleToken } from '@/lib/device/sampleToken';
 import { obtainProof, worksHere } from '@/lib/device/socialSignIn';
 import { signIn } from './accountActions';
-import { sampleToken } from './stores/sampleIdentity';
 
 export interface SignInChoice {
   provider: Provider;
@@ -34,7 +34,7 @@ interface SignInAttempt {
 export function useSignIn(): SignInAttempt {
   const { mutate, isPending, variables, error } = useMutation({
     async mutationFn({ provider, sample }: SignInChoice) {
-      const proof = sample ? { provider, token: sampleToken() } : await obtainProof(provider);
+      const proof = sample ? { provider, token: await sampleToken() } : await obtainProof(provider);
       if (proof) await signIn(proof);
     },
   });

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import { PROFILE, SIGN_IN } from '@/constants/strings/account';
@@ -12,8 +12,11 @@ import { SignInChoices } from './SignInChoices';
 export function AccountSheets(): ReactElement {
   useSessionUpkeep();
   const open = useSignInGate((gate) => gate.open);
-  const onboarding = useSession(({ profile }) => profile?.nickname === null);
+  const signedIn = useSession(({ profile }) => profile !== null);
   const isMember = useMember() !== null;
+  // The sheet keeps its last step while it slides away.
+  const [onboarding, setOnboarding] = useState(false);
+  if (!isMember && onboarding !== signedIn) setOnboarding(signedIn);
 
   useEffect(() => {
     if (open && isMember) closeGate();
@@ -25,13 +28,14 @@ export function AccountSheets(): ReactElement {
       title={onboarding ? PROFILE.onboarding : SIGN_IN.title}
       onClose={closeGate}
       onClosed={resumeAfterGate}>
-      {onboarding && (
+      {onboarding ? (
         <>
           <AppText tone="secondary">{PROFILE.onboardingReason}</AppText>
           <ProfileForm submitLabel={PROFILE.start} />
         </>
+      ) : (
+        <SignInChoices />
       )}
-      {!onboarding && !isMember && <SignInChoices />}
     </Sheet>
   );
 }

@@ -9,10 +9,10 @@ import { ERRORS } from '@/constants/strings/errors';
 import type { Comment } from '@/contract/schemas/comments';
 import { useMember } from '@/hooks/stores/session';
 import { showToast } from '@/hooks/stores/toast';
-import { changeBlock } from '@/hooks/useBlocks';
 import { deleteComment } from '@/hooks/useComments';
 import { useMemberAction } from '@/hooks/useMemberAction';
 import { failureText } from '@/lib/api/client';
+import { BlockDialog } from './BlockDialog';
 import { ReportForm } from './ReportForm';
 
 type Step = 'menu' | 'report' | 'block' | 'delete' | null;
@@ -37,11 +37,6 @@ export function CommentActions({ comment }: { comment: Comment }): ReactElement 
   function choose(action: () => void): void {
     afterMenu.current = action;
     close();
-  }
-
-  function confirmBlock(): void {
-    close();
-    void changeBlock({ blockedId: authorId, nickname, teamId }, true);
   }
 
   function confirmDelete(): void {
@@ -80,15 +75,9 @@ export function CommentActions({ comment }: { comment: Comment }): ReactElement 
       <Sheet visible={step === 'report'} title={REPORTS.title} onClose={close}>
         <ReportForm comment={comment} onSent={close} />
       </Sheet>
-      <ConfirmDialog
-        visible={step === 'block'}
-        destructive
-        title={BLOCKS.question(nickname)}
-        message={BLOCKS.effect}
-        confirmLabel={BLOCKS.action}
-        onConfirm={confirmBlock}
-        onCancel={close}
-      />
+      {step === 'block' && (
+        <BlockDialog user={{ blockedId: authorId, nickname, teamId }} onClose={close} />
+      )}
       <ConfirmDialog
         visible={step === 'delete'}
         destructive

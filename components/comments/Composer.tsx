@@ -5,7 +5,6 @@ import type { TextFieldHandle } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
 import { COMPOSER } from '@/constants/strings/comments';
-import { useDrafts } from '@/hooks/stores/drafts';
 import { useMember } from '@/hooks/stores/session';
 import { useMemberAction } from '@/hooks/useMemberAction';
 import { useOnline } from '@/hooks/useOnline';
@@ -27,7 +26,6 @@ export function Composer({ ref, closedBecause, ...field }: Props): ReactElement 
   const member = useMember();
   const online = useOnline();
   const input = useRef<TextFieldHandle>(null);
-  const guestDraft = useDrafts(({ texts }) => (member ? undefined : texts[field.draftKey]));
   const startWriting = useMemberAction(() => input.current?.focus());
   useImperativeHandle(ref, () => ({ startWriting }), [startWriting]);
 
@@ -39,13 +37,13 @@ export function Composer({ ref, closedBecause, ...field }: Props): ReactElement 
   }
   return (
     <Touchable
-      aria-label={field.words.guestLabel}
+      aria-label={closed && `${field.words.guestLabel}, ${closed}`}
       disabled={closed !== undefined}
       onPress={() => startWriting()}
       style={styles.invitation}>
       <Icon name="pencil" tone="secondary" />
       <AppText tone="secondary" numberOfLines={1} style={styles.words}>
-        {closed ?? guestDraft ?? field.words.guestPlaceholder}
+        {closed ?? field.words.guestLabel}
       </AppText>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
 import { COMPOSER } from '@/constants/strings/comments';
 import { visibleLength } from '@/contract/text';
 import { refetchProfile } from '@/hooks/accountActions';
-import { draftAt, keepDraft, useDrafts } from '@/hooks/stores/drafts';
+import { draftAt, keepDraft } from '@/hooks/stores/drafts';
 import { themedStyles } from '@/hooks/usePalette';
 import { failureCode, failureText } from '@/lib/api/client';
 
@@ -17,7 +17,7 @@ const IN_BROWSER = Platform.OS === 'web';
 export interface ComposerFieldProps {
   /** Where the text is typed, such as `chat:<matchId>`. Each place keeps its own draft. */
   draftKey: string;
-  words: Record<'label' | 'placeholder' | 'guestLabel' | 'guestPlaceholder' | 'sendLabel', string>;
+  words: Record<'label' | 'placeholder' | 'guestLabel' | 'sendLabel', string>;
   mostCharacters: number;
   multiline?: boolean;
   /** Disables the box, and says why. */
@@ -32,25 +32,33 @@ export function ComposerField(props: ComposerFieldProps): ReactElement {
   const styles = useStyles();
   const input = useRef<TextFieldHandle>(null);
   useImperativeHandle(ref, () => input.current!);
-  const length = useDrafts(({ texts }) => visibleLength(texts[draftKey]?.trim() ?? ''));
   const [start, setStart] = useState(() => ({ text: draftAt(draftKey), restarts: 0 }));
+  const typed = useRef(start.text);
+  const [length, setLength] = useState(() => visibleLength(start.text.trim()));
   const [refusal, setRefusal] = useState<string>();
   const [busy, setBusy] = useState(false);
   /** An input method can report one Enter twice, sooner than a render. */
   const sending = useRef(false);
 
+  function noteText(text: string): void {
+    typed.current = text;
+    keepDraft(draftKey, text);
+    setLength(visibleLength(text.trim()));
+    setRefusal(undefined);
+  }
+
+  /** An uncontrolled box can only be emptied, so it starts again with what was typed meanwhile. */
   function removeSent(sent: string): void {
-    const now = draftAt(draftKey);
-    if (!now.startsWith(sent)) return;
-    const typedSince = now.slice(sent.length).trimStart();
-    keepDraft(draftKey, typedSince);
+    if (!typed.current.startsWith(sent)) return;
+    const typedSince = typed.current.slice(sent.length).trimStart();
+    noteText(typedSince);
     if (typedSince === '') input.current?.clear();
     else setStart(({ restarts }) => ({ text: typedSince, restarts: restarts + 1 }));
   }
 
   async function send(): Promise<void> {
-    const typed = draftAt(draftKey);
-    const body = typed.trim();
+    const sent = typed.current;
+    const body = sent.trim();
     if (sending.current || closedBecause || !body || visibleLength(body) > mostCharacters) return;
     sending.current = true;
     setBusy(true);
@@ -58,7 +66,7 @@ export function ComposerField(props: ComposerFieldProps): ReactElement {
     try {
       await onSend(body);
       // Only now: a box cleared while a syllable is being composed gets that syllable back.
-      removeSent(typed);
+      removeSent(sent);
     } catch (error) {
       setRefusal(failureText(error));
       if (failureCode(error) === 'suspended') refetchProfile();
@@ -94,10 +102,7 @@ export function ComposerField(props: ComposerFieldProps): ReactElement {
       submitBehavior={multiline ? 'newline' : 'submit'}
       onSubmitEditing={multiline ? undefined : () => void send()}
       onKeyPress={IN_BROWSER ? sendOnEnter : undefined}
-      onChangeText={(text) => {
-        keepDraft(draftKey, text);
-        setRefusal(undefined);
-      }}
+      onChangeText={noteText}
       error={tooLong ? COMPOSER.tooLong(length, mostCharacters) : refusal}
       hint={(length > 0 && closedBecause) || count || undefined}
       style={multiline && styles.growing}

@@ -22,13 +22,13 @@ export const SIGN_IN = {
 
 export const PROFILE = {
   onboarding: '프로필 만들기',
-  onboardingReason: '댓글과 채팅에 보일 닉네임과 응원하는 팀을 정해 주세요.',
+  onboardingReason: '댓글과 채팅에 보일 닉네임과 응원하는 팀을 정해 주세요. 나중에 바꿀 수 있어요.',
   start: '시작하기',
   edit: '프로필 수정',
   save: '저장',
   saved: '프로필을 저장했어요.',
   nickname: '닉네임',
-  nicknameHint: `${NICKNAME_LENGTH.min}~${NICKNAME_LENGTH.max}자, 나중에 바꿀 수 있어요.`,
+  nicknameHint: `${NICKNAME_LENGTH.min}~${NICKNAME_LENGTH.max}자`,
   nicknameLength: `닉네임은 ${NICKNAME_LENGTH.min}~${NICKNAME_LENGTH.max}자로 정해 주세요.`,
   nicknameFree: '사용할 수 있는 닉네임이에요.',
   team: '응원하는 팀',

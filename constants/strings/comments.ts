@@ -13,8 +13,7 @@ export const COMMENTS = {
   composer: {
     label: '댓글 입력',
     placeholder: '댓글을 남겨 보세요',
-    guestLabel: '댓글 쓰기',
-    guestPlaceholder: '로그인하고 댓글 쓰기',
+    guestLabel: '로그인하고 댓글 쓰기',
     sendLabel: '댓글 등록',
   },
   empty: '아직 댓글이 없어요. 첫 댓글을 남겨 보세요.',

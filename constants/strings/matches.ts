@@ -79,7 +79,6 @@ export const CHAT = {
     label: '채팅 입력',
     placeholder: '응원 한마디를 남겨 보세요',
     guestLabel: '로그인하고 채팅하기',
-    guestPlaceholder: '로그인하고 채팅하기',
     sendLabel: '채팅 보내기',
   },
   notLive: '채팅은 경기 중에만 열려요',

@@ -16,7 +16,7 @@ const DIGIT_OF = new Map(
 const SPELLINGS = [...DIGIT_OF.keys()].sort((a, b) => b.length - a.length).join('|');
 
 /** A group of digits, what may stand between two groups, or a character that ends a number. */
-const PIECE = new RegExp(`(\\d+|${SPELLINGS})|(다시|[에의ᅳー]|[^\\p{L}])|.`, 'gsu');
+const PIECE = new RegExp(`(\\d+|${SPELLINGS})|(다시|[에의]|[^\\p{L}])|.`, 'gsu');
 
 const standingAlone = (pattern: string): RegExp =>
   new RegExp(`(?<!\\d[-.:/]?|${SPELLINGS})(?:${pattern})(?![-.:/]?\\d)`, 'g');
@@ -60,6 +60,7 @@ const readAsDigits = (word: string): string => word.replaceAll('o', '0').replace
 function toPlainText(text: string): string {
   return text
     .replace(/[\p{Default_Ignorable_Code_Point}\p{Me}]/gu, '')
+    .replace(/[ㅡー]/g, '-')
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[^\P{Nd}0-9]/gu, toAsciiDigit)

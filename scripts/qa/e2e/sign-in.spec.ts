@@ -74,6 +74,9 @@ test("over a reel's comment sheet, sign-in comes back to that sheet's box", asyn
   await expect(commentBox(page)).toBeHidden();
   await page.getByRole('button', { name: '댓글 0개' }).click();
   await expect(commentBox(page)).toHaveValue('쓰다 만 댓글');
+  await page.reload();
+  await page.getByRole('button', { name: '댓글 0개' }).click();
+  await expect(commentBox(page)).toHaveValue('쓰다 만 댓글');
 });
 
 test('backing out drops the action, and an unfinished onboarding is picked up later', async ({
@@ -122,6 +125,8 @@ test('the sheet states the minimum age, and opens the terms without losing its p
 
   await page.getByRole('button', { name: '로그아웃' }).click();
   await page.getByRole('dialog').getByRole('button', { name: '로그아웃' }).click();
+  await expect(page.getByText('로그아웃했어요')).toBeVisible();
+  await page.reload();
   await page.getByRole('button', { name: '로그인' }).click();
   await page.getByRole('button', { name: '카카오로 계속하기' }).click();
   await expect(page.getByText('약관독자')).toBeVisible();
