@@ -9,6 +9,7 @@ import { useSignInGate } from '@/hooks/stores/signInGate';
 import { useMemberAction } from '@/hooks/useMemberAction';
 import { useSessionRestored } from '@/hooks/useSessionUpkeep';
 import * as client from '@/lib/api/client';
+import { live } from '@/lib/live';
 import { AccountSheets } from './AccountSheets';
 
 jest.mock('expo-secure-store', () => ({
@@ -16,6 +17,7 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(async () => undefined),
   deleteItemAsync: jest.fn(async () => undefined),
 }));
+jest.mock('@/lib/live', () => ({ live: { setToken: jest.fn(), listen: () => () => undefined } }));
 
 const offer = (provider, fields) => ({ provider, onPhones: false, inBrowsers: false, ...fields });
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -59,6 +61,7 @@ test("a guest's action resumes once, after onboarding, when the sheet has gone",
   expect(onVote).toHaveReturnedWith(false);
   expect(screen.queryByLabelText('닉네임')).toBeNull();
   expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith('session-token', 'secret-token');
+  expect(live.setToken).toHaveBeenLastCalledWith('secret-token');
   expect(await AsyncStorage.getItem('session')).not.toContain('secret-token');
 });
 

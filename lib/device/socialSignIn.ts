@@ -1,3 +1,7 @@
+import type * as Google from '@react-native-google-signin/google-signin';
+import type * as KakaoCore from '@react-native-kakao/core';
+import type * as KakaoUser from '@react-native-kakao/user';
+import type * as Apple from 'expo-apple-authentication';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import type { Provider } from '@/contract/kinds';
@@ -18,33 +22,38 @@ const builtWith = (): BuiltWith => Constants.expoConfig?.extra?.signIn ?? {};
 /** Apple's and Kakao's codes for a person who backed out. */
 const CANCELLED = ['ERR_REQUEST_CANCELED', 'Cancelled', 'AccessDenied'];
 
-// Each library is loaded on first use: one whose native half is missing throws as it loads.
+/* eslint-disable @typescript-eslint/no-require-imports -- a library without its native half throws as it loads, so each waits for its first use */
+const loadKakaoCore = (): typeof KakaoCore => require('@react-native-kakao/core');
+const loadKakaoUser = (): typeof KakaoUser => require('@react-native-kakao/user');
+const loadApple = (): typeof Apple => require('expo-apple-authentication');
+const loadGoogle = (): typeof Google => require('@react-native-google-signin/google-signin');
+/* eslint-enable @typescript-eslint/no-require-imports */
+
 async function fromKakao(): Promise<Tokens> {
-  const { initializeKakaoSDK } = await import('@react-native-kakao/core');
-  const { login } = await import('@react-native-kakao/user');
-  await initializeKakaoSDK(builtWith().kakaoAppKey!);
-  const { idToken } = await login({ nonce: await requestNonce() });
+  await loadKakaoCore().initializeKakaoSDK(builtWith().kakaoAppKey!);
+  const { idToken } = await loadKakaoUser().login({ nonce: await requestNonce() });
   return { token: idToken ?? '' };
 }
 
 async function fromApple(): Promise<Tokens> {
-  const { signInAsync } = await import('expo-apple-authentication');
-  const { identityToken, authorizationCode } = await signInAsync({ nonce: await requestNonce() });
+  const { identityToken, authorizationCode } = await loadApple().signInAsync({
+    nonce: await requestNonce(),
+  });
   return { token: identityToken ?? '', authorizationCode };
 }
 
-async function loadGoogle(): Promise<typeof import('@react-native-google-signin/google-signin')> {
-  const library = await import('@react-native-google-signin/google-signin');
-  library.GoogleSignin.configure(builtWith().google);
-  return library;
+function configuredGoogle(): typeof Google.GoogleSignin {
+  const { GoogleSignin } = loadGoogle();
+  GoogleSignin.configure(builtWith().google);
+  return GoogleSignin;
 }
 
 async function fromGoogle(): Promise<Tokens | null> {
-  const { GoogleSignin } = await loadGoogle();
-  await GoogleSignin.hasPlayServices();
+  const google = configuredGoogle();
+  await google.hasPlayServices();
   // Otherwise Android reuses the last account without asking.
-  await GoogleSignin.signOut();
-  const { data } = await GoogleSignin.signIn();
+  await google.signOut();
+  const { data } = await google.signIn();
   return data && { token: data.idToken ?? '' };
 }
 
@@ -75,8 +84,8 @@ export async function obtainProof(provider: Provider): Promise<SocialProof | nul
 /** After a deletion. The server unlinks Kakao and Apple; Google's grant is the device's to return. */
 export async function revokeOnDevice(provider: Provider): Promise<void> {
   if (provider !== 'google' || !builtWith().google) return;
-  await loadGoogle()
-    .then(({ GoogleSignin }) => GoogleSignin.revokeAccess())
+  await configuredGoogle()
+    .revokeAccess()
     .catch(() => undefined);
 }
 
