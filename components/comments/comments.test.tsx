@@ -18,7 +18,11 @@ const box = () => screen.getByLabelText('댓글 입력');
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function showThread(replies = {}, element = <CommentThread {...THREAD} />) {
-  answerApi({ 'GET /comments': { items: [THEIRS], nextCursor: null }, ...replies });
+  answerApi({
+    'GET /teams': () => new Promise(() => undefined),
+    'GET /comments': { items: [THEIRS], nextCursor: null },
+    ...replies,
+  });
   const view = renderInApp(element);
   await screen.findByText(THEIRS.body);
   return view;

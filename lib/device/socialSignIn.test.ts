@@ -51,6 +51,7 @@ test("Google's token is asked for under the web client id, and its grant is retu
   GoogleSignin.signIn.mockResolvedValue({ type: 'success', data: { idToken: 'g' } });
   expect(await obtainProof('google')).toEqual({ provider: 'google', token: 'g' });
   expect(GoogleSignin.configure).toHaveBeenCalledWith({ webClientId: 'web' });
+  GoogleSignin.revokeAccess.mockRejectedValue(withCode('SIGN_IN_REQUIRED'));
   await revokeOnDevice('kakao');
   await revokeOnDevice('google');
   expect(GoogleSignin.revokeAccess).toHaveBeenCalledTimes(1);
