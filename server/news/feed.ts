@@ -1,4 +1,4 @@
-import { and, arrayContains, count, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { and, arrayContains, count, eq, type SQL, sql } from 'drizzle-orm';
 import { PAGE_SIZE } from '@/contract/limits';
 import type { List } from '@/contract/schemas/common';
 import type { NewsFilter, NewsItem } from '@/contract/schemas/news';
@@ -43,12 +43,13 @@ export function reelsPage(
   context: Context,
   { team, cursor }: { team?: TeamId; cursor?: string },
 ): Promise<List<NewsItem>> {
-  const alone = and(isNull(newsItems.clusterId), matching({ team }));
   const leadsItsStory = and(
     eq(clusters.latestItemId, newsItems.id),
     team && arrayContains(clusters.teamIds, [team]),
   );
-  return page(context, or(alone, leadsItsStory), cursor);
+  // An item with no story falls through to its own teams. Written with OR, the planner expects
+  // few matches and sorts the whole archive instead of walking the feed's index.
+  return page(context, sql`coalesce(${leadsItsStory}, ${matching({ team }) ?? sql`true`})`, cursor);
 }
 
 export async function countNewer(
