@@ -48,6 +48,12 @@ test('a gossip column gives its lead item, as a report', () => {
   assert.equal(detailKo, '첼시가 아담 워튼 영입을 노리고 있다는 보도가 나왔다.');
 });
 
+test('words in scare quotes are passed on as a report', () => {
+  const { titleKo, summaryKo } = written({ title: "Chelsea 'agree' deal to sign Adam Wharton" });
+  assert.equal(titleKo, '첼시, 워튼 영입 합의설');
+  assert.equal(summaryKo, '첼시가 아담 워튼 영입에 합의한 것으로 알려졌다.');
+});
+
 test('an injury is drawn only with its time out', () => {
   const { highlight } = written(
     'Arsenal winger Bukayo Saka out for three weeks with a calf injury.',

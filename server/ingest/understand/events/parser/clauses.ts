@@ -84,6 +84,15 @@ function hedgesAfter(parser: Parser, from: number): Facts {
   };
 }
 
+/** What follows the clauses. In a list that ends "plus more", the later stories are no part of it. */
+function restOfStory(tokens: readonly Token[], clauses: Clause[]): Token[] {
+  const isList =
+    tokens.at(-2)?.key === 'more' && ['plus', 'and'].includes(tokens.at(-3)?.key ?? '');
+  const rest = tokens.slice(clauses.at(isList ? 0 : -1)?.end);
+  const next = rest.findIndex(({ key }) => key === ',');
+  return isList && next >= 0 ? rest.slice(0, next) : rest;
+}
+
 /** Where the news starts in "'A high ceiling': Leeds sign X". Otherwise 0. */
 function afterQuotedLabel(tokens: readonly Token[]): number {
   const colon = tokens.findIndex(({ key }) => key === ':');
@@ -114,9 +123,14 @@ export function parseSentence(sentence: Sentence, glossary: Glossary): ParsedSen
   if (!reading) return labelled;
   const { opening, first } = reading;
   const clauses = clausesFrom(parser, first);
-  const rest = tokens.slice(clauses.at(-1)?.end);
+  const rest = restOfStory(tokens, clauses);
   if (rest.some(({ key }) => UNSETTLING_WORDS.has(key))) return labelled;
-  const label = { ...opening.facts, ...hedgesAfter(parser, first.end) };
+  const passedOn = tokens.slice(first.start, first.end).some(({ quoted }) => quoted);
+  const label: Facts = {
+    ...opening.facts,
+    ...hedgesAfter(parser, first.end),
+    ...(passedOn && { hedged: true, relayed: true }),
+  };
   const contested = rest.some(({ key }) => REVERSING_WORDS.has(key));
   return { ...unread, label, clauses, contested };
 }

@@ -25,10 +25,11 @@ interface TokenValues {
 }
 export type TokenType = keyof TokenValues;
 
-export type Token =
+export type Token = { quoted?: boolean } & (
   | { [T in TokenType]: { type: T; key: T; value: TokenValues[T] } }[TokenType]
   /** `key` is the word in lower case, or the punctuation mark. */
-  | { type: 'word'; key: string; value: string };
+  | { type: 'word'; key: string; value: string }
+);
 
 /** Gives one token for the `length` tokens at `at`, or null to leave them. */
 export type Folder = (
@@ -119,6 +120,24 @@ function withoutSilentWords(tokens: Token[]): Token[] {
   });
 }
 
+const LONGEST_SCARE_QUOTE = 4;
+
+/** A headline quotes a few words that it only passes on: Leeds 'agree' deal. They are read, and marked. */
+function withoutScareQuotes(tokens: Token[]): Token[] {
+  const open = tokens.findIndex(({ key }, at) => at > 0 && (key === "'" || key === '"'));
+  const inside = tokens.slice(open + 1, open + 2 + LONGEST_SCARE_QUOTE);
+  const length = inside.findIndex(({ key }) => key === tokens[open]?.key);
+  if (
+    open < 0 ||
+    length < 1 ||
+    tokens[0]?.key === tokens[open]?.key ||
+    tokens[open - 1]?.key === ':'
+  )
+    return tokens;
+  const quoted = inside.slice(0, length).map((token) => ({ ...token, quoted: true }));
+  return tokens.toSpliced(open, length + 2, ...quoted);
+}
+
 /** The sentence as words, marks, numbers and names. Hyphens inside a word split it. */
 export function tokenize({ text: original, mentions }: Sentence): Token[] {
   const text = original.replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
@@ -130,7 +149,7 @@ export function tokenize({ text: original, mentions }: Sentence): Token[] {
     position = mention.end;
   }
   tokens.push(...plainTokens(text.slice(position), position > 0));
-  return [...withoutSilentWords(tokens), word(END)];
+  return [...withoutScareQuotes(withoutSilentWords(tokens)), word(END)];
 }
 
 /** How many tokens the longest of these phrases covers at `at`, with its entry. */

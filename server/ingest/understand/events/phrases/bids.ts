@@ -22,7 +22,7 @@ export const bids: Phrases = {
     'make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|improve|increase|proceed with',
   ],
   forPlayer: ['(for|to sign) <wanted>'],
-  turnDown: ['reject~|turn~ down|rebuff~|knock~ back|refuse~'],
+  turnDown: ['snub~|reject~|turn~ down|rebuff~|knock~ back|refuse~'],
   theirBid: [
     "(CLUB:to 's?)? <bidNoun> (from CLUB:to)? <forPlayer> (from CLUB:to|of MONEY:fee)?",
     "(CLUB:to 's?)? <bidWord>* <who> (bid|offer) (from CLUB:to)?",
@@ -127,5 +127,6 @@ export const bids: Phrases = {
       "CLUB:club 's? <bidNoun> <forPlayer> <source>? : MONEY:fee <addOns>? <term>*",
       { ...BUYS, step: 'bid' },
     ],
+    ['<subject> <mood> subject of <bidNoun> from <clubs>', { ...BUYS, step: 'bid' }],
   ],
 };

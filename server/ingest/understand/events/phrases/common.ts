@@ -90,7 +90,7 @@ export const common: Phrases = {
   ],
   wrapper: [
     [
-      'will|to|(all? set|poised|due|about|going|scheduled|primed|on course) (to|for)',
+      'will|to|(all? set|on track|poised|due|about|going|scheduled|primed|on course) (to|for)',
       { mood: 'set' },
     ],
     [
@@ -136,7 +136,7 @@ export const common: Phrases = {
     ['will not|not going to|(decide~|opt~) (not to|against)', { mood: 'willNot' }],
     ['(unlikely|not (expected|likely)) to', { mood: 'unlikely' }],
     [
-      '(do|does)? not (plan|planning|intend|looking) to|no current? (plan|plans|intention) (to|of)|rule~ out',
+      '(do|does)? not (plan|planning|intend|looking) to|no current? (plan|plans|intention) (to|of) (trying to)?|rule~ out',
       { mood: 'noPlan' },
     ],
     [
@@ -162,7 +162,7 @@ export const common: Phrases = {
   when: ['(on|for|later|earlier)? <day> (morning|afternoon|evening|night)?'],
   /** A past so near that it is still news. */
   lately: [
-    'yesterday|overnight|last (night|week)|earlier this week|in (recent|last) (NUMBER? (days|hours|h))|this (month|window)|at this stage|so far|for time being',
+    'yesterday|overnight|last (night|week)|earlier this week|in (recent|last) (NUMBER? (days|hours|h))|this (month|window)|at this stage|so far|for (time being|moment)',
   ],
   untilMonth: koreanRules('untilKo', { ...MONTHS, summer: '여름' }),
   until: [

@@ -42,6 +42,7 @@ export const contracts: Phrases = {
     ],
     ['(extend~|renew~) CLUB:club? (contract|deal) <atClub>?', PERSON_RENEWS],
     ['commit~ future to (CLUB:club|club) (with|by (signing|penning)) <newContract>', PERSON_RENEWS],
+    ['renew~ with CLUB:club', PERSON_RENEWS],
   ],
   clause: [
     [

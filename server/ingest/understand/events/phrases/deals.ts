@@ -51,7 +51,7 @@ export const deals: Phrases = {
   /** Steps that a club or a person can take. */
   sharedProgress: [
     [
-      '(in|confirm~|open~|begin~|start~|enter~|resume~|continue~|holding|hold|holds|locked in|have) <talksNoun> <across>? (to (discuss|explore))?',
+      '(in|confirm~|open~|reopen~|begin~|start~|enter~|resume~|continue~|holding|hold|holds|locked in|have) <talksNoun> <across>? (to (discuss|explore))?',
       { step: 'talks' },
     ],
     ['(negotiating|negotiate) <across>?', { step: 'talks' }],
@@ -68,7 +68,10 @@ export const deals: Phrases = {
       '(reach~|strike~)? <agreementWord>* agreement <inPrinciple>? (in place)? <across>?',
       { step: 'agreed' },
     ],
-    ['(complete~|seal~|finalise~|finalize~|wrap~ up|tie~ up|secure~|clinch~)', { step: 'done' }],
+    [
+      '(complete~|seal~|finalise~|finalize~|wrap~ up|tie~ up|conclude~|secure~|clinch~)',
+      { step: 'done' },
+    ],
     [
       '(interested|keen)|(show~|express~|register~|retain~|maintain~|hold~|have|has|renew~|rekindle~|revive~|step~ up|accelerate~)? <interestNoun>',
       { step: 'interest' },
@@ -84,7 +87,7 @@ export const deals: Phrases = {
 
   progress: [
     '<sharedProgress>',
-    ['strike~', { step: 'agreed' }],
+    ['strike~|reach~', { step: 'agreed' }],
     ['accelerate~|step~ up|advance on', { step: 'target' }],
     ['(sign~|approve~) all? (documents|paperwork)', { step: 'papersSigned' }],
     [
@@ -123,7 +126,7 @@ export const deals: Phrases = {
       { step: 'inRace' },
     ],
     [
-      '(lead|leads|leading) (race|chase)|(emerge~ as)? (favourites|frontrunners|front runners)|in pole position',
+      '(lead|leads|leading) (race|chase|way|battle)|(emerge~ as)? (favourites|frontrunners|front runners)|in pole position',
       { step: 'leadingRace' },
     ],
     [
@@ -156,13 +159,19 @@ export const deals: Phrases = {
   ],
   medicalNoun: ['medical (test|tests|checks)?'],
   medicalAct: [
-    ['(undergo|have|take|complete)? <medicalNoun> ((at|with) CLUB:to)?', { step: 'medical' }],
-    ['(undergoing|having) <medicalNoun> ((at|with) CLUB:to)?', { step: 'medicalUnderWay' }],
     [
-      '(passes|passed|completes|completed) <medicalNoun> ((at|with) CLUB:to)?',
+      '(undergo|have|take|complete)? <medicalNoun> ((at|with) (CLUB:to|GROUND:to))?',
+      { step: 'medical' },
+    ],
+    [
+      '(undergoing|having) <medicalNoun> ((at|with) (CLUB:to|GROUND:to))?',
+      { step: 'medicalUnderWay' },
+    ],
+    [
+      '(passes|passed|completes|completed) <medicalNoun> ((at|with) (CLUB:to|GROUND:to))?',
       { step: 'medicalPassed' },
     ],
-    ['fail~ <medicalNoun> ((at|with) CLUB:to)?', { step: 'medicalFailed' }],
+    ['fail~ <medicalNoun> ((at|with) (CLUB:to|GROUND:to))?', { step: 'medicalFailed' }],
   ],
   state: [
     [

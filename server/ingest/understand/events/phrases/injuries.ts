@@ -147,6 +147,7 @@ export const injuries: Phrases = {
       '(fit|available) for (CLUB:opponent <game>|<game> (against|with|at) CLUB:opponent)',
       { step: 'back' },
     ],
+    ['(fit|available) for <missed>', { step: 'back' }],
   ],
   clause: [
     ['<subject> <mood> <injuryStep> <injuryDetail>*', INJURY],

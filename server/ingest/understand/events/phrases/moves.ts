@@ -174,8 +174,16 @@ export const moves: Phrases = {
     ],
     ['<subject> <aux> say~ yes to CLUB:to <term>*', { ...MOVES, step: 'personalTerms' }],
     [
-      '<subject> <aux> (given|granted) permission to (undergo|have) (CLUB:to <medicalNoun>|<medicalNoun> (at|with) CLUB:to)',
+      '<subject> <aux> (given|granted) permission to (undergo|have) (CLUB:to <medicalNoun>|<medicalNoun> (at|with) (CLUB:to|GROUND:to))',
       { ...MOVES, step: 'medical', mood: 'set' },
+    ],
+    [
+      '<clubs> <aux> (to|will)? block (exit|exits|move|sale) (for|of) <people> <term>*',
+      { ...SELLS, step: 'notForSale' },
+    ],
+    [
+      '<subject> <mood> (arrive|travel|fly) <when>? (to (CLUB:to|manchester|london))? <when>? for <medicalNoun> <term>*',
+      { ...MOVES, step: 'medical' },
     ],
   ],
 };

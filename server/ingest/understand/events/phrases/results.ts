@@ -11,7 +11,7 @@ export const results: Phrases = {
     'dramatic|late|comfortable|deserved|narrow|thrilling|stunning|superb|emphatic|convincing|vital',
     'crucial|precious|impressive|battling|hard fought|shock|famous|miserable|dominant|routine|nervy',
     'brilliant|fine|early|stoppage time|injury time|last gasp|(first|second) half|deflected|heavy',
-    '(first|second|third|fourth|fifth) (straight|successive|consecutive)?|another|big|huge|tense|decisive|classy',
+    '(first|second|third|fourth|fifth) (straight|successive|consecutive)?|another|big|huge|chaotic|important|tense|decisive|classy',
     'NUMBER man|stubborn|sorry|wasteful|ruthless|clinical|entertaining|frustrating|much needed',
   ],
   resultWord: [
@@ -147,6 +147,7 @@ export const results: Phrases = {
     ],
     ['<scoring> in <outcome> <matchDetail>* for <us>', { kind: 'result' }],
     'PERSON gave <us> <outcome> <matchDetail>*',
+    '<scoring> to inspire <outcome> for <us> <matchDetail>*',
   ],
   tie: ['COMPETITION:competition <round>?', '<round> of COMPETITION:competition'],
   fragment: [

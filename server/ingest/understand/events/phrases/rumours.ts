@@ -65,7 +65,7 @@ export const rumours: Phrases = {
   ],
 
   clause: [
-    ["<clubs> <mood> <pursuit> <wanted> ('s? situation)? <term>*", BUYS],
+    ["<clubs> <mood> <pursuit> <wanted> ('s? contract? situation)? <term>*", BUYS],
     ['<clubs> <mood> (make~|identify~|see|view|consider) <who> as? <rank> <term>*', BUYS],
     ['<clubs> <mood> add~ <who> <term>* to <list> <term>*', { ...BUYS, step: 'shortlisted' }],
     ['<clubs> <mood> make~ <who> (contact|approach)', { ...BUYS, step: 'contact' }],
@@ -177,8 +177,10 @@ export const rumours: Phrases = {
       '<subject> <aux> linked with (return to (CLUB:to|COUNTRY:abroadKo|COMPETITION:competition)|CLUB:to return)',
       { ...MOVES, step: 'linked' },
     ],
+    ['<subject> <aux> would choose CLUB:to over CLUB', { ...MOVES, step: 'done', mood: 'wanting' }],
   ],
   someClubs: [
-    '(NUMBER|several|multiple|many|host of|number of|trio of|more)? top? (COMPETITION:competition|COUNTRY:abroadKo|european)? (clubs|sides|teams|heavyweights|quartet) all?',
+    '(NUMBER|several|multiple|many|host of|number of|ROLE of|more)? top? (COMPETITION:competition|COUNTRY:abroadKo|european)? (clubs|sides|teams|heavyweights|quartet) all?',
+    'clubs (in|from) (COMPETITION:competition|COUNTRY:abroadKo)',
   ],
 };

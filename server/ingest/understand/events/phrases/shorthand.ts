@@ -5,7 +5,7 @@ import { BUYS, DEALS, MOVES } from './sides';
 export const shorthand: Phrases = {
   namedMove: [
     [
-      "<who> 's? <dealWord>* (move|transfer|switch)? (from CLUB:from)? to CLUB:to (from CLUB:from)?",
+      "<who> 's? <dealWord>* (move|transfer|switch)? (from CLUB:from)? to (CLUB:to|GROUND:to) (from CLUB:from)?",
       MOVES,
     ],
     ["<who> 's? CLUB:to <dealWord>* (move|transfer|switch)", MOVES],

@@ -7,8 +7,8 @@ export const surroundings: Phrases = {
   joint: ['(,|-)? (and|but|while|with|\\+|plus)', ',|-|;|:|!'],
   /** Begins background, which is never read: it may tell of another year or another person. */
   background: [
-    '(,|-)? (after|following|amid|despite|as|ahead of|before|having|who|which|where|when|in (bid|attempt) to)',
-    'to (boost|bolster|strengthen|solve|add|fill|replace|be informed|get deal done|seal deal|cover|take (break|time)|reunite|underline|succeed|pave way|continue (midfield|summer|squad))',
+    '(,|-)? (after|following|amid|despite|as|ahead of|in wake of|before|having|who|which|where|when|in (bid|attempt) to)',
+    'to (boost|bolster|strengthen|solve|add|fill|replace|be informed|get deal done|seal deal|cover|aid|fund|raise|ease|improve|provide|kick off|begin|join CLUB in|take (break|time)|reunite|underline|succeed|pave way|continue (midfield|summer|squad))',
     [
       'to (end|go|move|leave|keep|extend|maintain|pile|reach|claim|stay|lift|make|top|set up|book|advance|climb|put|continue|ease|seal|secure|earn)',
       { kind: 'result' },

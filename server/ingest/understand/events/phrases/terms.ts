@@ -112,7 +112,7 @@ export const terms: Phrases = {
     'as ROLE:role',
     ['as new signing', {}],
     'by mutual (consent|agreement)',
-    '(for|on) undisclosed terms',
+    [',? (for|on) undisclosed terms', { price: 'undisclosed' }],
     'at end of (contract|deal)',
   ],
   condition: koreanRules('conditionKo', {
