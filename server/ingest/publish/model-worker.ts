@@ -43,9 +43,12 @@ async function runJob(
     LEASE_MS / 3,
   );
   try {
-    const result = await (job.lengthen
-      ? translator.lengthen(task, job.shown)
-      : translator.translate(task));
+    const asking = job.lengthen ? translator.lengthen(task, job.shown) : translator.translate(task);
+    // A post that breaks the translator's own code spends its attempts, or it would return for ever.
+    const result = await asking.catch((err: unknown): Translation => {
+      log.error({ err, itemId: job.itemId }, 'The translator failed');
+      return { outcome: 'refused', reason: 'The translator failed; see the log' };
+    });
     await changeNews(context, (change) => settleJob(change, job, understanding, result));
     return result;
   } finally {

@@ -36,7 +36,7 @@ export async function startPublisher() {
   const requests: { url: string; headers: IncomingHttpHeaders }[] = [];
   const server = createServer((request, response) => {
     requests.push({ url: request.url!, headers: request.headers });
-    const answer = answers.get(request.url!.split('?')[0]);
+    const answer = answers.get(request.url!.split('?')[0]!);
     if (typeof answer === 'function') answer(request, response);
     else response.writeHead(answer === undefined ? 404 : 200).end(answer);
   });

@@ -9,7 +9,9 @@ const OPENING = /^(?:(?:presented|written|words|interview|exclusive) )?by /i;
 /** "at Anfield" ends a match reporter's credit, and "Produced by" a podcast's presenters. */
 const PLACE_OR_CREW = /(?: at | in |\. Produced by ).*?(?= and \p{Lu}\S+ \p{Lu}\S+ (?:at|in) |$)/gu;
 const SEPARATOR = /,(?! ?[JS]r\b)|;| and | & | with /;
-const NOBODY = /^(?:null|undefined|none|unknown|admin|n\/a)$/i;
+/** "Ana Reyes Chief football writer". */
+const JOB_AFTER_NAME = /(?<=\S \S+) \p{Lu}\p{Ll}+(?: \p{Ll}+)* (?:correspondent|editor|reporter|writer)$/u;
+const NOBODY = /^(?:null|undefined|none|unknown|admin|n\/a)$|^(?:(?:chief|senior|staff|football|sports?) )*(?:correspondent|editor|reporter|writer)$/i;
 
 /** Each person that a post's credits name, once, without addresses or datelines. */
 export function authorNames(credits: (string | undefined)[]): string[] {
@@ -23,7 +25,7 @@ export function authorNames(credits: (string | undefined)[]): string[] {
         .replace(PLACE_OR_CREW, '')
         .split(SEPARATOR),
     )
-    .map((name) => name.trim())
+    .map((name) => name.trim().replace(JOB_AFTER_NAME, ''))
     .filter((name) => /\p{L}/u.test(name) && name.length <= MAX_NAME_LENGTH && !NOBODY.test(name));
   return [...new Set(names)].slice(0, MAX_AUTHORS);
 }

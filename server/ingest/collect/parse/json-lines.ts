@@ -16,7 +16,7 @@ const record = z
     title: optionalText,
     text: optionalText,
   })
-  .refine(({ title, text }) => (title ?? text) !== undefined, 'it has no "title" and no "text"');
+  .refine(({ url, title, text }) => url ?? title ?? text, 'it has no "url", "title" or "text"');
 
 /** These name where a post was made, not who made it. */
 const PLATFORM = /^(?:x|twitter|bluesky|telegram)$/i;

@@ -76,6 +76,8 @@ test('authors are named without addresses or datelines', () => {
     [{ 'dc:creator': 'By Ana Reyes at Anfield and Tom Vale in Lyon' }, ['Ana Reyes', 'Tom Vale']],
     [{ 'dc:creator': 'Ana Reyes at the Park, Leeds' }, ['Ana Reyes']],
     [{ 'dc:creator': 'Tom Vale, Jr.' }, ['Tom Vale, Jr.']],
+    [{ 'dc:creator': 'Ana Reyes Chief football writer' }, ['Ana Reyes']],
+    [{ 'dc:creator': 'Ana Reyes, Senior Football Writer' }, ['Ana Reyes']],
     [{ 'dc:creator': '' }, []],
     [{ author: 'newsdesk@example.com' }, []],
   ]) {
@@ -200,6 +202,8 @@ test('markup, entities and a description of null leave only the words', () => {
   const [post] = read(rss([`<title><![CDATA[&#163;60m &amp; more]]></title><link>${LINK}</link>`]));
   assert.equal(post.title, '£60m & more');
   assert.equal(one({ description: 'null' }).text, '');
+  assert.equal(read(JSON.stringify({ url: LINK, text: '<b>No</b> bid' }))[0].text, 'No bid');
+  assert.deepEqual(read(JSON.stringify({ url: LINK, title: null, text: null })), []);
   const description =
     '<figure><img src="a"><figcaption>A photo</figcaption></figure><p>No bid\n<b>yet</b>.</p><script>x()</script><p>Fee < £5m.</p>';
   assert.equal(one({ description }).text, 'No bid yet.\nFee < £5m.');
@@ -224,7 +228,8 @@ test('what is not a feed is refused with the cause', () => {
     ['Service unavailable', /not RSS, Atom/],
     [rss([{ title: 'He will not', link: LINK }]).replace('</channel></rss>', ''), /cut off/],
     ['{"text":"a"}\n{"text":', /line 2/],
-    ['{"error":"InvalidRequest"}', /no "title" and no "text"/],
+    ['{"error":"InvalidRequest"}', /no "url", "title" or "text"/],
+    ['{"feed":[{"post":', /JSON is broken/],
   ]) {
     assert.throws(() => read(body), cause);
   }

@@ -17,6 +17,7 @@ const MAX_TEXT_LENGTH = 1500;
 const MAX_TITLE_LENGTH = 300;
 const MAX_NAME_LENGTH = 100;
 const MAX_GUID_LENGTH = 500;
+const ONE_DOCUMENT = /^\s*\{(?:\s*"(?:feed|version|items)"|[\r\n])/;
 const EXCERPT_END = /(?:…|\.{3})\]?(?:\n|$)/;
 
 export interface FeedDocument {
@@ -42,10 +43,12 @@ export interface ReadPosts {
   unlinked: number;
 }
 
+/** Null for JSON Lines, which is several documents. */
 function wholeJson(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch {
+  } catch (error) {
+    if (ONE_DOCUMENT.test(text)) throw new Error('its JSON is broken', { cause: error });
     return null;
   }
 }

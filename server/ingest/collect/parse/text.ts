@@ -10,6 +10,8 @@ const BLOCKS = new Set(
 const NOT_PROSE = new Set(
   'script style noscript template head iframe svg figure figcaption video audio aside'.split(' '),
 );
+/** Publishers leave markup in fields that are meant to be plain. */
+const TAG = /<\/[a-z]\w*>|<br ?\/?>/i;
 /** Marks a break between blocks while the markup's own line ends are still in the text. */
 const BREAK = '\u2029';
 /** Control characters, and halves of a surrogate pair, which PostgreSQL cannot store. */
@@ -50,7 +52,7 @@ const keepBreak = (space: string): string => (space === BREAK ? BREAK : ' ');
 /** Free of markup and entities, with each paragraph on a line of its own. */
 export function plainText(markup: Markup | undefined, isAccountPost = false): string {
   const source = markup?.value?.slice(0, MAX_MARKUP_LENGTH) ?? '';
-  const text = decodeHTMLStrict(markup?.isHtml ? stripMarkup(source, isAccountPost) : source)
+  const text = decodeHTMLStrict(markup?.isHtml || TAG.test(source) ? stripMarkup(source, isAccountPost) : source)
     .replace(UNSTORABLE, '')
     .normalize('NFC')
     .split(/[\r\n]/)
