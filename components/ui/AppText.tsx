@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { TONES, type Tone } from '@/constants/palettes';
+import { NEWS } from '@/constants/strings/news';
 import { TYPE_SCALE, type TextVariant } from '@/constants/typeScale';
 import { themedStyles } from '@/hooks/usePalette';
 
@@ -12,12 +13,15 @@ export interface AppTextProps extends TextProps {
 
 export const LARGEST_TEXT_SCALE = 1.8;
 
+const UNBROKEN_HERE_WE_GO = NEWS.hereWeGo.replaceAll(' ', '\u00A0');
+
 /** All text in the app. Korean breaks between words, never inside one. */
 export function AppText({
   variant = 'body',
   tone = 'ink',
   centered,
   style,
+  children,
   ...text
 }: AppTextProps): ReactElement {
   const tones = useToneStyles();
@@ -32,8 +36,11 @@ export function AppText({
         tones[tone],
         centered && styles.centered,
         style,
-      ]}
-    />
+      ]}>
+      {typeof children === 'string' && text.numberOfLines !== 1
+        ? children.replace(NEWS.hereWeGo, UNBROKEN_HERE_WE_GO)
+        : children}
+    </Text>
   );
 }
 
