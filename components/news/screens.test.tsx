@@ -48,7 +48,7 @@ describe('the feed', () => {
     serve({ 'GET /news': list(item) });
     renderInApp(<FeedTab />);
     expect(await screen.findByText('마라 퀼')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /터치라인 포스트.*12분 전/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '마라 퀼' })).toHaveTextContent(/포스트 · 12분 전/);
     expect(await screen.findByText(/샘플 데이터/)).toBeOnTheScreen();
 
     fireEvent.press(screen.getByRole('link', { name: /원문.*touchline\.example/ }));
