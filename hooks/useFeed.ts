@@ -43,6 +43,8 @@ export function useFeed({ team, category, poster }: NewsFilter): Feed {
     // The list never moves under the reader: only a refresh or a change of filter replaces it.
     staleTime: Infinity,
     gcTime: 0,
+    refetchOnReconnect: ({ state }) => !state.data,
+    refetchOnWindowFocus: ({ state }) => !state.data,
   });
 
   const refreshing = useMutation({

@@ -2,8 +2,10 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { serverAnswers } from './api/client';
 import { watchNetwork } from './device/network';
-import { live } from './live';
+import { live, probeServer } from './live';
 import { createSignal } from './signal';
+
+const RECHECK_MS = 5000;
 
 /** The device has a network, and our server answers on it. */
 export const online = createSignal(true);
@@ -11,10 +13,15 @@ export const online = createSignal(true);
 /** Opens the socket, and keeps it, `online` and the queries in step with the device. */
 export function keepConnected(): () => void {
   let hasNetwork = true;
+  let recheck: ReturnType<typeof setInterval> | undefined;
 
   function update(): void {
     online.set(hasNetwork && serverAnswers.get());
     onlineManager.setOnline(online.get());
+    clearInterval(recheck);
+    if (online.get()) return;
+    // One lost call must not disable posting for good. A socket that is down probes by itself.
+    recheck = setInterval(() => live.status.get() === 'open' && probeServer(), RECHECK_MS);
   }
 
   const appState = AppState.addEventListener('change', (state) => {
@@ -36,6 +43,7 @@ export function keepConnected(): () => void {
       else live.stop();
     }),
     () => appState.remove(),
+    () => clearInterval(recheck),
     live.stop,
   ];
   return () => stops.forEach((stop) => stop());

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { BUTTON_SHAPE } from '@/components/ui/Button';
 import { ExternalLink } from '@/components/ui/ExternalLink';
 import { Icon } from '@/components/ui/Icon';
-import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
+import { SIZE, SPACE } from '@/constants/metrics';
 import { NEWS } from '@/constants/strings/news';
 import type { NewsItem } from '@/contract/schemas/news';
 import { themedStyles } from '@/hooks/usePalette';
@@ -61,15 +62,6 @@ const useStyles = themedStyles((palette) => ({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   host: { maxWidth: '100%' },
-  button: {
-    minHeight: SIZE.mainButton,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.action,
-  },
+  button: { ...BUTTON_SHAPE, backgroundColor: palette.action },
   shrinks: { flexShrink: 1 },
 }));

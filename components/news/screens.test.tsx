@@ -51,7 +51,7 @@ describe('the feed', () => {
     expect(screen.getByRole('button', { name: '마라 퀼' })).toHaveTextContent(/포스트 · 12분 전/);
     expect(await screen.findByText(/샘플 데이터/)).toBeOnTheScreen();
 
-    fireEvent.press(screen.getByRole('link', { name: /원문.*touchline\.example/ }));
+    fireEvent.press(screen.getByRole('link', { name: 'touchline.example' }));
     expect(openBrowserAsync).toHaveBeenCalledWith(item.originalUrl, expect.anything());
     fireEvent.press(screen.getByText(item.titleKo));
     expect(router.navigate).toHaveBeenCalledWith({

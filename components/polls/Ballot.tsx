@@ -4,12 +4,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
+import { RADIUS, SPACE } from '@/constants/metrics';
 import { POLLS } from '@/constants/strings/polls';
 import type { Poll } from '@/contract/schemas/polls';
 import { useOnline } from '@/hooks/useOnline';
 import { themedStyles } from '@/hooks/usePalette';
 import { useVote } from '@/hooks/useVote';
+import { OPTION_ROW } from './PollResults';
 
 /** A vote cannot be changed, so choosing and casting are two taps. */
 export function Ballot({ poll }: { poll: Poll }): ReactElement {
@@ -57,12 +58,7 @@ export function Ballot({ poll }: { poll: Poll }): ReactElement {
 const useStyles = themedStyles((palette) => ({
   stack: { gap: SPACE.sm },
   option: {
-    minHeight: SIZE.touch + SPACE.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
+    ...OPTION_ROW,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: palette.track,

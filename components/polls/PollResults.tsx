@@ -11,6 +11,16 @@ import { useStyleTransition } from '@/hooks/useStyleTransition';
 import { dotted } from '@/lib/byline';
 import { percentages } from '@/lib/polls';
 
+/** The ballot's rows are the same, so that nothing jumps when they turn into results. */
+export const OPTION_ROW = {
+  minHeight: SIZE.touch + SPACE.xs,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACE.sm,
+  paddingHorizontal: SPACE.lg,
+  paddingVertical: SPACE.sm,
+} as const;
+
 /** A bar for each option. Nothing here can be tapped. */
 export function PollResults({
   poll,
@@ -65,13 +75,6 @@ const useStyles = themedStyles((palette) => ({
   mine: { borderColor: palette.action },
   bar: { position: 'absolute', top: 0, bottom: 0, backgroundColor: palette.sunken },
   leading: { backgroundColor: palette.actionTint },
-  words: {
-    minHeight: SIZE.touch + SPACE.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
-  },
+  words: OPTION_ROW,
   label: { flex: 1 },
 }));

@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -27,6 +29,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(160),
   };
 });
+
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
   // Loaded here rather than above, so that a test file's own mocks apply to what it imports.

@@ -7,6 +7,17 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** Also for a button with colours or content of its own. */
+export const BUTTON_SHAPE = {
+  minHeight: SIZE.mainButton,
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'center',
+  gap: SPACE.sm,
+  paddingHorizontal: SPACE.lg,
+  borderRadius: RADIUS.card,
+} as const;
+
 const LABEL_TONES = {
   primary: 'onFill',
   danger: 'onFill',
@@ -54,15 +65,7 @@ export function Button({
 }
 
 const useStyles = themedStyles((palette) => ({
-  button: {
-    minHeight: SIZE.mainButton,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    borderRadius: RADIUS.card,
-  },
+  button: BUTTON_SHAPE,
   compact: { minHeight: SIZE.touch },
   label: { flexShrink: 1 },
   primary: { backgroundColor: palette.action },

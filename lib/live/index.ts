@@ -3,7 +3,7 @@ import { fetchServerInfo } from '@/lib/api/news';
 import { createLiveSocket } from './socket';
 
 /** A lost socket may mean a lost server or only a strict proxy. A plain call tells them apart. */
-function probeServer(): void {
+export function probeServer(): void {
   fetchServerInfo().catch(() => undefined);
 }
 

@@ -58,7 +58,7 @@ export function createLiveSocket(url: string, onDrop: () => void): LiveSocket {
   }
 
   function send(message: ClientMessage): boolean {
-    if (socket?.readyState !== WebSocket.OPEN) return false;
+    if (!socket || socket.readyState !== WebSocket.OPEN) return false;
     socket.send(JSON.stringify(message));
     return true;
   }

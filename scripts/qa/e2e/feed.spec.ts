@@ -178,6 +178,10 @@ test('a failed first load offers a retry, and a failed refresh keeps the list', 
   await page.getByRole('button', { name: '새로고침' }).click();
   await expect(page.getByRole('alert')).toContainText('서버에 연결할 수 없어요');
   await expect(cards(page)).toHaveCount(1);
+
+  // The server itself is well, and the app finds that out with no help.
+  await expect(page.getByRole('status')).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
 });
 
 test("a tap on a byline lists that poster's items", async ({ page, server }) => {
