@@ -37,3 +37,24 @@ export interface ErrorBody {
   code: ErrorCode;
   message: string;
 }
+
+/** What can be wrong with one field of a console form. Each is a 400 that names the field. */
+export const FIELD_FAULTS = {
+  field_empty: 'is empty',
+  field_too_long: 'is too long',
+  too_many_sentences: 'has more sentences than a summary may',
+  option_repeated: 'repeats an earlier option',
+  closes_before_opening: 'must come after the opening',
+  closes_in_the_past: 'has already passed',
+  not_latin: 'must be a name in Latin letters',
+  not_hangul: 'must be a name in Hangul',
+} as const;
+
+export type FieldFaultCode = keyof typeof FIELD_FAULTS;
+
+export interface FieldFaultBody {
+  code: FieldFaultCode;
+  message: string;
+  /** Such as `question` or `options.2`. */
+  field: string;
+}

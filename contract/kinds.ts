@@ -31,3 +31,27 @@ export type Provider = (typeof PROVIDERS)[number];
 
 export const MATCH_STATUSES = ['scheduled', 'live', 'finished', 'postponed'] as const;
 export type MatchStatus = (typeof MATCH_STATUSES)[number];
+
+export const MODERATION_ACTIONS = [
+  'reports_upheld',
+  'reports_dismissed',
+  'comment_hidden',
+  'comment_restored',
+  'member_suspended',
+  'member_reinstated',
+  'poll_written',
+  'poll_removed',
+  'notice_posted',
+  'notice_removed',
+  'source_polled',
+  'item_retried',
+  'items_retried',
+  'item_corrected',
+  'item_hidden',
+  'item_restored',
+  'name_added',
+  'moderator_added',
+  'moderator_reset',
+  'moderator_removed',
+] as const;
+export type ModerationAction = (typeof MODERATION_ACTIONS)[number];

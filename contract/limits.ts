@@ -21,3 +21,14 @@ export const CHAT_KEPT_HOURS = 24;
 export const MATCH_NEWS_HOURS = 48;
 
 export const SAVED_FEED_ITEMS = 100;
+
+export const LONGEST_SUSPENSION_DAYS = 3650;
+/** The most characters in each thing that a moderator types. */
+export const CONSOLE_LENGTHS = {
+  question: 100,
+  option: 40,
+  title: 100,
+  notice: 4000,
+  detail: 1000,
+  name: 60,
+} as const;

@@ -58,6 +58,22 @@ program
     (await import('./commands/backup')).restore(configFor(options), file),
   );
 
+const moderator = program.command('moderator').description("manage the console's accounts");
+for (const [change, description] of [
+  ['add', 'make an account, and print its password'],
+  ['reset', 'print a new password, and end the sessions'],
+  ['remove', 'remove an account'],
+] as const) {
+  moderator
+    .command(change)
+    .description(description)
+    .argument('<name>')
+    .option('--live', 'the live database')
+    .action(async (name: string, options: ModeOptions) =>
+      (await import('./commands/moderator')).changeModerator(configFor(options), change, name),
+    );
+}
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -196,6 +196,28 @@ CREATE TABLE "matches" (
 	"complete" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "moderation_log" (
+	"id" text PRIMARY KEY NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"moderator" text,
+	"action" text NOT NULL,
+	"member_id" text,
+	"comment_id" text,
+	"subject_id" text,
+	"detail" text
+);
+--> statement-breakpoint
+CREATE TABLE "moderator_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"moderator" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "moderators" (
+	"name" text PRIMARY KEY NOT NULL,
+	"password_hash" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "clusters" (
 	"id" text PRIMARY KEY NOT NULL,
 	"latest_item_id" text NOT NULL,
@@ -310,6 +332,9 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "model_jobs" ADD CONSTRAINT "model_jobs_item_id_source_posts_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."source_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderator_sessions" ADD CONSTRAINT "moderator_sessions_moderator_moderators_name_fk" FOREIGN KEY ("moderator") REFERENCES "public"."moderators"("name") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news_items" ADD CONSTRAINT "news_items_source_post_id_source_posts_id_fk" FOREIGN KEY ("source_post_id") REFERENCES "public"."source_posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "news_items" ADD CONSTRAINT "news_items_cluster_id_clusters_id_fk" FOREIGN KEY ("cluster_id") REFERENCES "public"."clusters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "poll_options" ADD CONSTRAINT "poll_options_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -334,6 +359,8 @@ CREATE INDEX "sightings_by_guid" ON "sightings" USING btree ("guid");--> stateme
 CREATE INDEX "sightings_by_post" ON "sightings" USING btree ("post_id","seen_at");--> statement-breakpoint
 CREATE INDEX "posts_by_source" ON "source_posts" USING btree ("source_id","posted_at");--> statement-breakpoint
 CREATE INDEX "matches_kickoff_at_index" ON "matches" USING btree ("kickoff_at");--> statement-breakpoint
+CREATE INDEX "moderation_log_member_id_index" ON "moderation_log" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "moderation_log_comment_id_index" ON "moderation_log" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "clusters_by_heat" ON "clusters" USING btree ("heat");--> statement-breakpoint
 CREATE INDEX "news_feed" ON "news_items" USING btree ("status","sort_at","id");--> statement-breakpoint
 CREATE INDEX "news_by_category" ON "news_items" USING btree ("category","status","sort_at","id");--> statement-breakpoint

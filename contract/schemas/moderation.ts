@@ -1,0 +1,143 @@
+import { z } from 'zod';
+import {
+  COMMENT_STATUSES,
+  COMMENT_TARGETS,
+  ITEM_STATUSES,
+  MODERATION_ACTIONS,
+  REPORT_REASONS,
+} from '../kinds';
+import { LONGEST_SUSPENSION_DAYS, POLL_OPTIONS } from '../limits';
+import { id, instant, pageQuery } from './common';
+
+const searchText = z.string().max(200).optional();
+
+export const credentials = z.object({ name: z.string().max(200), password: z.string().max(200) });
+export type Credentials = z.infer<typeof credentials>;
+
+export const moderator = z.object({ name: z.string() });
+export type Moderator = z.infer<typeof moderator>;
+
+export const memberRecord = z
+  .object({
+    userId: id,
+    nickname: z.string().nullable(),
+    createdAt: instant,
+    suspendedUntil: instant.nullable().describe('Null unless a suspension is running'),
+  })
+  .meta({ id: 'MemberRecord' });
+export type MemberRecord = z.infer<typeof memberRecord>;
+
+export const membersQuery = pageQuery.extend({
+  q: searchText.describe('Part of a nickname'),
+  status: z.literal('suspended').optional(),
+});
+export type MembersQuery = z.infer<typeof membersQuery>;
+
+export const suspension = z.object({ days: z.int().min(1).max(LONGEST_SUSPENSION_DAYS) });
+
+export const commentCase = z
+  .object({
+    id,
+    targetType: z.enum(COMMENT_TARGETS),
+    targetId: id,
+    body: z.string(),
+    status: z.enum(COMMENT_STATUSES),
+    createdAt: instant,
+    author: memberRecord,
+    openReports: z.array(
+      z.object({
+        reason: z.enum(REPORT_REASONS),
+        count: z.int(),
+        notes: z.array(z.string()).describe('The first five'),
+      }),
+    ),
+  })
+  .meta({ id: 'CommentCase' });
+export type CommentCase = z.infer<typeof commentCase>;
+
+export const commentsQuery = pageQuery.extend({
+  status: z.enum(['visible', 'hidden_by_mod']).optional(),
+  authorId: id.optional(),
+});
+export type CommentsQuery = z.infer<typeof commentsQuery>;
+
+/** A cursor holds a time from 1970 to 2286. */
+const plannedTime = z.iso
+  .datetime({ offset: true })
+  .refine((time) => /^2[01]/.test(time), 'must be in the years 2000 to 2199');
+
+export const pollDraft = z.object({
+  question: z.string(),
+  options: z.array(z.string()).min(POLL_OPTIONS.min).max(POLL_OPTIONS.max),
+  opensAt: plannedTime,
+  closesAt: plannedTime,
+});
+export type PollDraft = z.infer<typeof pollDraft>;
+
+export const noticeDraft = z.object({ title: z.string(), body: z.string() });
+export type NoticeDraft = z.infer<typeof noticeDraft>;
+
+export const created = z.object({ id });
+
+export const sourceState = z.object({
+  id: z.string(),
+  name: z.string(),
+  address: z.string().describe('Without its query, which may hold a key'),
+  polledAt: instant.nullable(),
+  succeededAt: instant.nullable(),
+  nextPollAt: instant.nullable().describe('Null once the source has answered 410 Gone'),
+  failures: z.int().describe('In a row'),
+  error: z.string().nullable(),
+  postCount: z.int().nullable(),
+});
+export type SourceState = z.infer<typeof sourceState>;
+
+export const correction = z.object({
+  titleKo: z.string(),
+  summaryKo: z.string(),
+  moreKo: z.string().describe('What follows the summary in the longer one; it may be empty'),
+});
+export type Correction = z.infer<typeof correction>;
+
+export const itemRecord = correction
+  .extend({
+    id,
+    status: z.enum(ITEM_STATUSES),
+    statusReason: z.string().nullable(),
+    attempts: z.int(),
+    withdrawn: z.boolean().describe('The pipeline hid it, and only the pipeline can restore it'),
+    sourceName: z.string(),
+    postedAt: instant.nullable(),
+    originalUrl: z.string(),
+    originalTitle: z.string().nullable(),
+    originalText: z.string(),
+  })
+  .meta({ id: 'ItemRecord' });
+export type ItemRecord = z.infer<typeof itemRecord>;
+
+export const itemsQuery = pageQuery.extend({
+  status: z.enum(ITEM_STATUSES),
+  q: searchText.describe('Part of the Korean or the original title'),
+});
+export type ItemsQuery = z.infer<typeof itemsQuery>;
+
+export const unknownName = z.object({ name: z.string(), postCount: z.int(), seenAt: instant });
+export type UnknownName = z.infer<typeof unknownName>;
+
+export const nameDraft = z.object({
+  name: z.string(),
+  nameKo: z.string(),
+  shortKo: z.string().default('').describe('Empty for everything after the given name'),
+});
+export type NameDraft = z.infer<typeof nameDraft>;
+
+export const logEntry = z.object({
+  id,
+  at: instant,
+  moderator: z.string().nullable().describe('Null for the command line'),
+  action: z.enum(MODERATION_ACTIONS),
+  detail: z.string().nullable().describe('A title, a name, or a number of days or items'),
+  nickname: z.string().nullable().describe('Of the member concerned, while the account exists'),
+  commentBody: z.string().nullable().describe('Of the comment concerned, while it exists'),
+});
+export type LogEntry = z.infer<typeof logEntry>;

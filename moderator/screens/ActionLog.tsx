@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import type { ModerationAction } from '@/contract/kinds';
+import type { LogEntry } from '@/contract/schemas/moderation';
+import { API } from '../lib/api';
+import { showTime } from '../lib/korean-time';
+import { useList } from '../lib/queries';
+import { Cards } from '../ui/Cards';
+
+const ACTIONS: Record<ModerationAction, string> = {
+  reports_upheld: '신고 인정',
+  reports_dismissed: '신고 기각',
+  comment_hidden: '댓글 숨김',
+  comment_restored: '댓글 복구',
+  member_suspended: '회원 이용 정지',
+  member_reinstated: '회원 정지 해제',
+  poll_written: '투표 등록',
+  poll_removed: '투표 삭제',
+  notice_posted: '공지 게시',
+  notice_removed: '공지 삭제',
+  source_polled: '소스 수집 요청',
+  item_retried: '뉴스 다시 시도',
+  items_retried: '뉴스 모두 다시 시도',
+  item_corrected: '뉴스 수정',
+  item_hidden: '뉴스 숨김',
+  item_restored: '뉴스 복구',
+  name_added: '이름 추가',
+  moderator_added: '운영자 추가',
+  moderator_reset: '운영자 비밀번호 재발급',
+  moderator_removed: '운영자 삭제',
+};
+const UNITS: Partial<Record<ModerationAction, string>> = {
+  member_suspended: '일',
+  items_retried: '건',
+};
+
+function particulars({ action, detail, nickname, commentBody }: LogEntry): string {
+  const concernsMember = /^(reports|comment|member)_/.test(action);
+  return [
+    concernsMember && (nickname ?? '탈퇴한 사용자'),
+    commentBody,
+    detail && detail + (UNITS[action] ?? ''),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function ActionLog(): ReactNode {
+  const list = useList<LogEntry>(`${API}/log`);
+  return (
+    <Cards list={list} keyOf={({ id }) => id} empty="아직 기록이 없어요.">
+      {(entry) => (
+        <div>
+          <div className="row spread">
+            <h2>{ACTIONS[entry.action]}</h2>
+            <small>{`${entry.moderator ?? '명령줄'} · ${showTime(entry.at)}`}</small>
+          </div>
+          <p>{particulars(entry)}</p>
+        </div>
+      )}
+    </Cards>
+  );
+}
