@@ -11,7 +11,7 @@ import {
   UNSETTLING_WORDS,
 } from './phrases/surroundings';
 import { isReversible, safeguard } from './safeguards';
-import { differ, sameSide, settle } from './settle';
+import { differ, isRecalled, sameSide, settle } from './settle';
 import { growStory, isAbout, placeClauses } from './story';
 
 /** News is at the top of a post. Nothing further down is read. */
@@ -79,9 +79,10 @@ function isHearsay({ speaker, asserted, person, kind }: Facts, topic?: Figure): 
 }
 
 /** In "Leeds: X named head coach" the label's club is the employer, if no other is named. */
-const onlyClub = ({ sentences, label }: Post): boolean =>
+const onlyClub = ({ sentences, label }: Post, { from }: Facts): boolean =>
   sentences[0]?.tokens.every(
-    (token) => token.type !== 'CLUB' || sameSide(token.value, label.topicClub),
+    (token) =>
+      token.type !== 'CLUB' || [label.topicClub, from].some((side) => sameSide(side, token.value)),
   ) === true;
 
 function mainClaim(post: Post, source: ParsedSentence): Claim | null {
@@ -91,7 +92,14 @@ function mainClaim(post: Post, source: ParsedSentence): Claim | null {
   const person = personOf(facts, topicOf(post, source, facts));
   if (facts.person && !person) return null;
   const announcer = facts.announcer ?? post.postingClub;
-  const employer = !facts.role?.club && !facts.club && onlyClub(post) ? topicClub : undefined;
+  const employer =
+    !facts.role?.club && !facts.club && onlyClub(post, facts) ? topicClub : undefined;
+  const arrives =
+    facts.kind === 'appointment' ||
+    (facts.kind === 'move' &&
+      facts.lead === 'person' &&
+      facts.step === 'done' &&
+      differ(facts.from, topicClub));
   const leavesJob =
     facts.kind === 'resignation' ||
     facts.kind === 'sacking' ||
@@ -104,7 +112,7 @@ function mainClaim(post: Post, source: ParsedSentence): Claim | null {
     kind: facts.kind,
     person,
     announcer,
-    to: facts.to ?? (facts.kind === 'appointment' ? employer : undefined),
+    to: facts.to ?? (arrives ? employer : undefined),
     from: facts.from ?? (leavesJob ? employer : undefined),
     club: facts.club ?? (clubLeads ? (announcer ?? topicClub) : undefined),
   };
@@ -133,10 +141,6 @@ function withAnnouncer(claim: Claim, { postingClub }: Post): Claim {
   }
   return { ...claim, official, club: claim.club ?? announcer };
 }
-
-/** "X left Leeds" may be months old, where "X has left Leeds" is news. */
-const isRecalled = ({ past, perfect, kind, lead, dayKo }: Claim): boolean =>
-  !!past && !perfect && !dayKo && kind !== 'injury' && lead === 'person';
 
 /** A first sentence stands for the post only when the headline is plain news of the same thing. */
 function headlineAllows(headline: ParsedSentence | undefined, claim: Claim): boolean {

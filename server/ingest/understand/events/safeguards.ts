@@ -17,7 +17,8 @@ const castsDoubt =
 const isAddOnWord = anyOf('ons|bonuses|variables');
 const ADD_ONS_WITHIN = 9;
 const isInclusion = anyOf('with|including|included|includes|inclusive');
-const isPastWord = anyOf('spent|spell|spells|last|previously|had|was|loans');
+const isPastWord = anyOf('spent|spell|spells|last|previously|had|was|shone|impressed|played');
+const isPastTime = anyOf('last|ended');
 const isInjuryWord = anyOf('injury|injured|injuries|surgery|operation|strain|knock');
 const isBanWord = anyOf('ban|banned|suspension|suspended');
 const isStandIn = anyOf('interim|caretaker');
@@ -28,7 +29,7 @@ function withBound(sum: Sum | undefined, tokens: Token[]): Sum | undefined {
   const bounded = tokens.find(
     (token) =>
       (token.type === 'MONEY' || token.type === 'CEILING') &&
-      token.value.bound !== 'exact' &&
+      (token.value.bound === 'upTo' || token.value.bound === 'initial') &&
       token.value.amount.value === sum.amount.value &&
       token.value.amount.currency === sum.amount.currency,
   );
@@ -69,13 +70,17 @@ function untilBackground(tokens: Token[]): Token[] {
   return at < 0 ? tokens : tokens.slice(0, at);
 }
 
+/** "He spent a year on loan", or "on loan at Hull last season". */
+function isHistory(tokens: Token[]): boolean {
+  const at = tokens.findIndex(isLoanWord);
+  return tokens.slice(0, at).some(isPastWord) || tokens.slice(at + 1, at + 6).some(isPastTime);
+}
+
 /** The sentences that speak of a loan that may be this move. */
 function loanSentences(main: Claim, sentences: ParsedSentence[]): Token[][] {
   return sentences
     .map(({ tokens }) => tokens)
-    .filter(
-      (words) => words.some(isLoanWord) && !words.some(isPastWord) && !isAboutOthers(words, main),
-    );
+    .filter((words) => words.some(isLoanWord) && !isHistory(words) && !isAboutOthers(words, main));
 }
 
 /** Whether the sentence calls this very move a loan, with nothing around that casts doubt on it. */
@@ -144,7 +149,13 @@ function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
         main.loanFee ??
         (main.kind === 'move' && loans.some((words) => statesLoan(words, main)));
       const basis = main.basis ?? (lent ? 'loan' : undefined);
-      if (!basis && loans.length > 0) return null;
+      const goesNowhere =
+        main.kind === 'move' &&
+        main.lead === 'person' &&
+        main.step === 'done' &&
+        !main.mood &&
+        !main.to;
+      if (goesNowhere || (!basis && loans.length > 0)) return null;
       const hasAddOns = main.hasAddOns ?? (isFollowedByAddOns(main.fee, tokens) || undefined);
       // Beside a buy clause with no price of its own, a sum may be that price.
       const fee = main.buyClause && !main.buyFee ? undefined : withBound(main.fee, tokens);

@@ -24,11 +24,16 @@ function settleTime(claim: Claim): Claim {
   return claim.ongoing || planned ? { ...claim, mood: 'set' } : claim;
 }
 
+const SUITORS_STEPS = new Set<Facts['step']>(['enquiry', 'joinedRace', 'inRace', 'leadingRace']);
+
 /** A club in a deal buys or sells according to whose player the post says he is. */
 function settleParty(claim: Claim, person: Figure): Claim | null {
   const clubs = [claim.club, claim.partner, ...(claim.otherClubs ?? [])].flatMap((c) => c ?? []);
   const owner = claim.from ?? person.club;
   const others = clubs.filter((club) => !sameSide(club, owner));
+  if (SUITORS_STEPS.has(claim.step) && claim.kind === 'move' && !sameSide(owner, claim.club)) {
+    return { ...claim, lead: 'buyer', to: claim.club, from: owner ?? claim.partner };
+  }
   if (!owner) {
     const [club, partner] = clubs;
     // A lone club's "deal for X" is a purchase, unless he may be its own player.
@@ -133,3 +138,7 @@ export function settle(unsettled: Claim): Claim | null {
   const club = claim.club ?? claim.partner ?? person.club;
   return kind === 'contract' && differ(club, person.club) ? null : { ...claim, club };
 }
+
+/** "X left Leeds" may be months old, where "X has left Leeds" is news. */
+export const isRecalled = ({ past, perfect, kind, lead, dayKo }: Facts): boolean =>
+  !!past && !perfect && !dayKo && kind !== 'injury' && lead === 'person';

@@ -4,7 +4,7 @@ import { merge } from './merge';
 import type { Clause, ParsedSentence } from './parser/clauses';
 import type { Token } from './parser/tokens';
 import { canBe } from './people';
-import { DEPARTURES, differ, sameSide, settle } from './settle';
+import { DEPARTURES, differ, isRecalled, sameSide, settle } from './settle';
 
 /** A clause, with every token of the post that comes before it. */
 export interface Placed {
@@ -110,6 +110,7 @@ function addStep(event: NewsEvent, claim: Claim): NewsEvent {
 function addClause(event: NewsEvent, placed: Placed): NewsEvent | null {
   const { main } = event;
   const { facts } = placed.clause;
+  if (isRecalled(facts) && facts.kind !== main.kind) return event;
   if (facts.speaker && facts.asserted && main.kind !== 'injury') return event;
   if (!facts.kind) {
     if (!continues(placed, main)) return event;

@@ -51,6 +51,7 @@ function termSlots(claim: Claim): Slots {
     record: flag(claim.clubRecord, '구단 역대 최고액'),
     undisclosed: flag(claim.price === 'undisclosed', '이적료'),
     free: flag(claim.price === 'free' && !(claim.step === 'done' && !claim.mood), '자유계약'),
+    isOrMayBe: firm ? '이다' : '이 거론된다',
     period: loan ? '임대 기간' : '계약 기간',
     length: lengthInKorean(claim),
     until: untilInKorean(claim),
@@ -67,7 +68,10 @@ function termSlots(claim: Claim): Slots {
     predecessor:
       claim.kind === 'appointment' ? personName(claim.predecessor, 'sentence') : undefined,
     succession: settled ? '후임이다' : '후임 자리다',
-    window: claim.kind === 'move' && !settled ? claim.windowKo : undefined,
+    window:
+      claim.kind === 'move' && !settled && claim.lead !== 'seller' && claim.step !== 'hasClause'
+        ? claim.windowKo
+        : undefined,
   };
 }
 
@@ -80,7 +84,7 @@ const PRICE = [
     '{feeName:은} {fee}다',
     '{feeName:은} {record}이다',
     '{undisclosed}는 공개되지 않았다',
-    '이적료가 없는 {free}이다',
+    '이적료가 없는 {free}{isOrMayBe}',
   ].join(' | '),
 ];
 

@@ -15,6 +15,10 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
     ...AGREED,
     as: { ...AGREED.as, fact: ['{noun}', '의 {deal:이} [{agreement} ]합의에 이르렀다'] },
   },
+  'move seller done': {
+    ...STEPS.done,
+    as: { willing: ['{name} {loan} 의향 | {name} 매각 의향', '{stem}할 의향이 있다'] },
+  },
   'move party done': {
     ...STEPS.done,
     as: {

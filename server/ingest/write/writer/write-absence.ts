@@ -151,8 +151,12 @@ function slotsOf(claim: Claim): Slots {
   return { ...given, missed: fill(MISSED, given) };
 }
 
-function subjectOf({ person, otherPeople, club }: Claim, register: Register): string | undefined {
+function subjectOf(
+  { kind, person, otherPeople, club }: Claim,
+  register: Register,
+): string | undefined {
   if (!person) return clubName(club);
+  if (kind === 'death') return personName(person, 'sentence');
   if (register === 'sentence' && !otherPeople) return introduce(person, club);
   const names = listOf(
     [person, ...(otherPeople ?? [])].map((one) => personName(one, register)),

@@ -132,16 +132,21 @@ function tellDeal(claim: Claim): Pair | undefined {
   return withSubject(told, short, long);
 }
 
-/** Once a deal is done, the steps that led to it are not news. */
-function stepsWorthTelling({ main, further }: NewsEvent): Claim[] {
+const isTalking = ({ step }: Claim): boolean => !!step?.toLowerCase().includes('talks');
+
+/** Whether a further claim only repeats the main one, or tells how it came about. */
+function addsNothing(claim: Claim, main: Claim): boolean {
   const done = main.step === 'done' && !main.mood;
-  const talking = (claim: Claim): boolean => !!claim.step?.toLowerCase().includes('talks');
-  return further.filter(
-    (claim) =>
-      !(claim.mood === 'close' && main.mood === 'close') &&
-      !(claim.kind === 'exit' && (done || main.from)) &&
-      !(done && !claim.lead) &&
-      !(talking(claim) && talking(main) && !claim.lead),
+  if (claim.kind === 'exit' && (done || main.from)) return true;
+  if (claim.lead) return false;
+  const earlierBid =
+    claim.step === 'bidRejected' && !!claim.qualifierKo && claim.qualifierKo !== main.qualifierKo;
+  return (
+    done ||
+    earlierBid ||
+    (main.step === 'agreed' && !main.mood && !!claim.step?.startsWith('bid')) ||
+    (claim.mood === 'close' && main.mood === 'close') ||
+    (isTalking(claim) && isTalking(main))
   );
 }
 
@@ -156,7 +161,7 @@ export function writeDeal(event: NewsEvent): Draft | null {
   const { main } = event;
   const told = tellDeal(main);
   if (!told) return null;
-  const further = stepsWorthTelling(event);
+  const further = event.further.filter((claim) => !addsNothing(claim, main));
   const steps = further.flatMap((claim) => {
     const pair = claim.lead ? undefined : furtherStep(claim);
     return pair ? [{ pair, against: isHalted(claim) }] : [];
@@ -166,6 +171,7 @@ export function writeDeal(event: NewsEvent): Draft | null {
   const asides = further.flatMap((claim) => (claim.lead && tellDeal(plainly(claim))?.[1]) || []);
   const { price, others } = isNegative(main) ? { price: [], others: [] } : termSentences(main);
 
+  const loan = main.basis === 'loan' && !told[1].includes(BASES.loan) ? ['임대 이적 조건이다'] : [];
   const showsFee = main.kind === 'move' && main.basis !== 'loan' && !isNegative(main);
   const fee =
     showsFee && main.step !== 'bid' && main.step !== 'valued'
@@ -186,7 +192,7 @@ export function writeDeal(event: NewsEvent): Draft | null {
       !STEPS_WITH_SUM.has(main.step) && !isNegative(main) && length,
     ].flatMap((tail) => tail || []),
     lead: told[1],
-    more: [...sentencesOf(true), ...price, ...sentencesOf(false), ...others],
+    more: [...sentencesOf(true), ...loan, ...price, ...sentencesOf(false), ...others],
     asides,
     highlight: dealHighlight(main),
   };

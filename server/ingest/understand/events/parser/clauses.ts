@@ -27,6 +27,8 @@ export interface ParsedSentence {
 const MOST_CHARACTERS = 500;
 const MOST_TOKENS = 90;
 
+const LONG_PERIODS = new Set(['year', 'summer', 'season', 'winter']);
+
 const factCount = ({ facts }: Parse): number => Object.keys(facts).length;
 
 /** The longest reading that ends where a clause may end; of equals, the one that says most. */
@@ -93,6 +95,12 @@ function restOfStory(tokens: readonly Token[], clauses: Clause[]): Token[] {
   return isList && next >= 0 ? rest.slice(0, next) : rest;
 }
 
+function isDatedLongAgo({ past, perfect }: Facts, rest: Token[]): boolean {
+  const dated = (token: Token, at: number): boolean =>
+    token.type === 'YEAR' || (token.key === 'last' && LONG_PERIODS.has(rest[at + 1]?.key ?? ''));
+  return !!past && !perfect && rest.some(dated);
+}
+
 /** Where the news starts in "'A high ceiling': Leeds sign X". Otherwise 0. */
 function afterQuotedLabel(tokens: readonly Token[]): number {
   const colon = tokens.findIndex(({ key }) => key === ':');
@@ -124,7 +132,8 @@ export function parseSentence(sentence: Sentence, glossary: Glossary): ParsedSen
   const { opening, first } = reading;
   const clauses = clausesFrom(parser, first);
   const rest = restOfStory(tokens, clauses);
-  if (rest.some(({ key }) => UNSETTLING_WORDS.has(key))) return labelled;
+  if (rest.some(({ key }) => UNSETTLING_WORDS.has(key)) || isDatedLongAgo(first.facts, rest))
+    return labelled;
   const passedOn = tokens.slice(first.start, first.end).some(({ quoted }) => quoted);
   const label: Facts = {
     ...opening.facts,

@@ -142,7 +142,9 @@ const foldPerson: Folder = (tokens, at) => {
     else if (token.key === 'former' || token.key === 'ex') former = true;
     else if (token.key === "'s" && (before === 'CLUB' || before === 'COUNTRY')) dangling = false;
     else if (token.key === 'and') {
-      const joins = JOINED_BY_AND.has(tokens[end + 1]?.key ?? '');
+      const joins =
+        JOINED_BY_AND.has(tokens[end + 1]?.key ?? '') ||
+        (former && !!phraseAt(tokens, end + 1, ROLES));
       if (!joins || (before !== 'CLUB' && before !== 'COUNTRY' && !former)) break;
       // "Leeds and Hull striker X" may be a club, and then another club's striker.
       if (!former && before === 'CLUB' && tokens[end + 1]?.type === 'CLUB') break;

@@ -74,7 +74,8 @@ export const common: Phrases = {
   who: ['PERSON:person', 'ROLE:person'],
   /** "Leeds target X" and "Leeds-bound X" are just X. */
   people: [
-    '<who> ((, PERSON:otherPeople)* and PERSON:otherPeople)?',
+    '<who>',
+    'PERSON:person (, PERSON:otherPeople)* and PERSON:otherPeople',
     'CLUB (and CLUB)? (target|linked|bound) PERSON:person',
   ],
   subject: ["((CLUB 's?)? (new|next) signing)? <people> ,?"],

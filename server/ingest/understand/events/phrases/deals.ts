@@ -57,7 +57,7 @@ export const deals: Phrases = {
     ['(negotiating|negotiate) <across>?', { step: 'talks' }],
     [
       '(held|had) (<talksNoun>|direct? (meeting|meetings)) <across>? (to (discuss|negotiate))?',
-      { step: 'talksHeld' },
+      { step: 'talksHeld', past: true },
     ],
     [
       '(in|at) (advanced|final) (stages of)? <talksNoun> <across>?|advancing to final stages|advancing in <talksNoun> <across>?|make~ progress (in|with) <talksNoun> <across>?',

@@ -71,6 +71,7 @@ export const injuries: Phrases = {
   ],
   span: [
     '<countBound>? next? NUMBER:count <unit>',
+    ['another <unit>', { count: 1, countBound: 'further' }],
     '(between|about|around)? (NUMBER:count (to|and|or) NUMBER:countTo|PAIR:range) <unit>',
     ...koreanRules('spellKo', {
       '(several|few|many|number of)? weeks': '수주간',

@@ -76,6 +76,7 @@ export const terms: Phrases = {
     ['conditional obligation to buy', { buyClause: 'conditional' }],
     ['option (for|of) \\+ NUMBER (year|season)', { extraYear: true }],
     'MONEY:releaseClause release clause',
+    ['MONEY:buyFee buy clause', { buyClause: 'option' }],
   ],
 
   term: [
