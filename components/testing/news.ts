@@ -24,6 +24,7 @@ export function aNewsItem(changes: Partial<NewsItem> = {}): NewsItem {
     detailEngine: 'writer',
     category: 'transfer',
     transferStage: 'medical',
+    announced: false,
     hereWeGo: false,
     teamIds: ['chelsea'],
     clubIds: ['chelsea'],

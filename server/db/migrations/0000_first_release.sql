@@ -257,6 +257,7 @@ CREATE TABLE "news_items" (
 	"paywalled" boolean DEFAULT false NOT NULL,
 	"category" text NOT NULL,
 	"transfer_stage" text NOT NULL,
+	"announced" boolean DEFAULT false NOT NULL,
 	"here_we_go" boolean DEFAULT false NOT NULL,
 	"team_ids" text[] NOT NULL,
 	"club_ids" text[] NOT NULL,

@@ -46,6 +46,7 @@ export const newsItems = pgTable(
 
     category: text({ enum: CATEGORIES }).notNull(),
     transferStage: text({ enum: TRANSFER_STAGES }).notNull(),
+    announced: boolean().notNull().default(false),
     hereWeGo: boolean().notNull().default(false),
     teamIds: text({ enum: TEAM_IDS }).array().notNull(),
     clubIds: text().array().notNull(),

@@ -18,7 +18,7 @@ export type ItemFacts = Pick<
 /** All that an item shows besides its Korean. */
 export function itemFacts(understanding: Understanding): ItemFacts {
   const { byline, sourceKey, paywalled, category, transferStage, hereWeGo } = understanding;
-  const { teamIds, clubIds, people, roundUp } = understanding;
+  const { announced, teamIds, clubIds, people, roundUp } = understanding;
   const { sourceName, authors, postedAt, postedDateOnly, originalUrl } = understanding.reading.post;
   const posters = byline.outlet ? [...byline.authors, byline.outlet] : byline.authors;
   return {
@@ -26,6 +26,6 @@ export function itemFacts(understanding: Understanding): ItemFacts {
     authorHandle: authors.join(', ') || null,
     posterIds: posters.map(({ id }) => id),
     ...{ byline, sourceKey, paywalled, postedAt, postedDateOnly, originalUrl },
-    ...{ category, transferStage, hereWeGo, teamIds, clubIds, people, roundUp },
+    ...{ category, transferStage, announced, hereWeGo, teamIds, clubIds, people, roundUp },
   };
 }

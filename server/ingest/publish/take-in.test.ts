@@ -179,3 +179,19 @@ test('an unknown name is listed until a moderator adds it, and is then spelt in 
   assert.match((await push({ title: BID })).titleKo, /브란트/);
   assert.ok(!(await names()).includes('Ivo Brandt'));
 });
+
+test("a signing is announced when a club says so, and not on a reporter's word", async () => {
+  const items = await pushPosts(context, [
+    { title: 'Arsenal confirm the signing of Ivo Brandt from Lille' },
+    { sourceName: 'Arsenal', text: 'Ivo Brandt has joined us from Lille on a long-term contract.' },
+    { title: 'Ivo Brandt joins Arsenal from Lille for £30m' },
+  ]);
+  assert.deepEqual(
+    items.map(({ transferStage, announced }) => [transferStage, announced]),
+    [
+      ['official', true],
+      ['official', true],
+      ['official', false],
+    ],
+  );
+});

@@ -1,6 +1,7 @@
 import { isTeamId } from '@/contract/teams';
 import type { Glossary } from '../glossary/entries';
 import type { CollectedPost } from '../post';
+import { eventFacts } from './events/event-facts';
 import { readEvent } from './events/read-event';
 import { creditOf } from './judge/byline';
 import { gistOf } from './judge/gist';
@@ -18,6 +19,7 @@ export function understand(post: CollectedPost, glossary: Glossary): Understandi
   const topic = topicOf(gist, event);
   const clubIds = topic.clubs.map(({ id }) => id);
   const people = topic.subjects.map(({ person }) => person);
+  const isClubsOwn = reading.postingClub !== null && topic.stage === 'official';
   return {
     reading,
     originalText: reading.cleanedText,
@@ -30,6 +32,7 @@ export function understand(post: CollectedPost, glossary: Glossary): Understandi
     roundUp: topic.roundUp,
     category: topic.category,
     transferStage: topic.stage,
+    announced: isClubsOwn || (event !== null && eventFacts(event).announced),
     hereWeGo: !topic.roundUp && saysHereWeGo(gist),
     event,
     quote: quoteOf(gist.all.map(({ sentence }) => sentence)),

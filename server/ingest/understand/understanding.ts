@@ -26,6 +26,8 @@ export interface Understanding {
   roundUp: boolean;
   category: Category;
   transferStage: TransferStage;
+  /** A club or the league announced it, which alone makes it 오피셜. */
+  announced: boolean;
   hereWeGo: boolean;
   /** The post's main point, where that is an event and certain. */
   event: NewsEvent | null;

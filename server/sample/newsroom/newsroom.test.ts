@@ -12,6 +12,7 @@ import { startServer } from '@/server/server';
 import { eventually, openSocket } from '@/server/testing/client';
 import { createTestDatabase } from '@/server/testing/database';
 import { schedule } from './newsroom';
+import { openNewsroom } from './open';
 
 const database = await createTestDatabase();
 let aheadMs = 0;
@@ -108,4 +109,11 @@ test('PUBLIC_URL is where the articles are', async () => {
     valuesOf(items, (item) => new URL(item.originalUrl).origin),
     ['https://fans.example'],
   );
+});
+
+test('the sample alone never asks for the default model', async () => {
+  const translator = { kind: 'in-process', model: null, modelsDir: 'unused' };
+  const config = { ...server.context.config, translator };
+  const { context } = await openNewsroom({ ...server.context, config }, server.url);
+  assert.deepEqual(context.config.translator, { kind: 'none' });
 });

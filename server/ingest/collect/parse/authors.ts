@@ -10,8 +10,10 @@ const OPENING = /^(?:(?:presented|written|words|interview|exclusive) )?by /i;
 const PLACE_OR_CREW = /(?: at | in |\. Produced by ).*?(?= and \p{Lu}\S+ \p{Lu}\S+ (?:at|in) |$)/gu;
 const SEPARATOR = /,(?! ?[JS]r\b)|;| and | & | with /;
 /** "Ana Reyes Chief football writer". */
-const JOB_AFTER_NAME = /(?<=\S \S+) \p{Lu}\p{Ll}+(?: \p{Ll}+)* (?:correspondent|editor|reporter|writer)$/u;
-const NOBODY = /^(?:null|undefined|none|unknown|admin|n\/a)$|^(?:(?:chief|senior|staff|football|sports?) )*(?:correspondent|editor|reporter|writer)$/i;
+const JOB_AFTER_NAME =
+  /(?<=\S \S+) \p{Lu}\p{Ll}+(?: \p{Ll}+)* (?:correspondent|editor|reporter|writer)$/u;
+const NOBODY =
+  /^(?:null|undefined|none|unknown|admin|n\/a)$|^(?:(?:chief|senior|staff|football|sports?) )*(?:correspondent|editor|reporter|writer)$/i;
 
 /** Each person that a post's credits name, once, without addresses or datelines. */
 export function authorNames(credits: (string | undefined)[]): string[] {

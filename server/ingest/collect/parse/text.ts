@@ -52,7 +52,9 @@ const keepBreak = (space: string): string => (space === BREAK ? BREAK : ' ');
 /** Free of markup and entities, with each paragraph on a line of its own. */
 export function plainText(markup: Markup | undefined, isAccountPost = false): string {
   const source = markup?.value?.slice(0, MAX_MARKUP_LENGTH) ?? '';
-  const text = decodeHTMLStrict(markup?.isHtml || TAG.test(source) ? stripMarkup(source, isAccountPost) : source)
+  const text = decodeHTMLStrict(
+    markup?.isHtml || TAG.test(source) ? stripMarkup(source, isAccountPost) : source,
+  )
     .replace(UNSTORABLE, '')
     .normalize('NFC')
     .split(/[\r\n]/)

@@ -45,13 +45,14 @@ export function createTranslator(
 
   function translatorFor(job: TranslationJob, mayDownload: boolean): TranslateSentence {
     const { glossary, attempt, understanding } = job;
-    const isOfficial = understanding.transferStage === 'official';
     return async (sentence) => {
       const korean = await sentences.translate(sourceOf(sentence, glossary), {
         attempt,
         mayDownload,
       });
-      return typeof korean === 'string' && !isOfficial ? withoutOfficialMark(korean) : korean;
+      return typeof korean === 'string' && !understanding.announced
+        ? withoutOfficialMark(korean)
+        : korean;
     };
   }
 
