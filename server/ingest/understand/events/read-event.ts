@@ -62,7 +62,15 @@ function topicOf(
   if (facts.speaker && !facts.person?.positionKo && facts.kind !== 'injury') return facts.speaker;
   // "X injury: Leeds want striker" wants any striker but X.
   const { club, formerClub, countryKo, age } = facts.person ?? {};
-  const identified = [club, formerClub, countryKo, age, facts.from, facts.partner].some(Boolean);
+  const identified = [
+    club,
+    formerClub,
+    countryKo,
+    age,
+    facts.from,
+    facts.partner,
+    facts.otherClubs,
+  ].some(Boolean);
   const replaces = source.tokens.some(isReplacement) && peopleIn(source.tokens).length === 1;
   const isDone = facts.step === 'done' && !facts.mood;
   return replaces || (facts.kind === 'move' && facts.lead !== 'person' && !identified && !isDone)
@@ -179,6 +187,8 @@ function eventAfterTeaser(post: Post): NewsEvent | null {
   const [teased, ...others] = peopleIn(lead.tokens);
   if (others.length > 0) return null;
   const next = sentences[sentences.indexOf(lead) + 1];
+  // "Not only X's exit." announces other news.
+  if (lead.tokens[0]?.key === 'not' && lead.tokens[1]?.key === 'only') return eventFrom(post, next);
   const event = eventFrom({ ...post, label: { topic: teased, ...post.label } }, next);
   return event && (!teased || teased.name === event.main.person?.name) ? event : null;
 }

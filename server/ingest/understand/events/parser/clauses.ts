@@ -90,9 +90,8 @@ function hedgesAfter(parser: Parser, from: number): Facts {
 function restOfStory(tokens: readonly Token[], clauses: Clause[]): Token[] {
   const isList =
     tokens.at(-2)?.key === 'more' && ['plus', 'and'].includes(tokens.at(-3)?.key ?? '');
-  const rest = tokens.slice(clauses.at(isList ? 0 : -1)?.end);
-  const next = rest.findIndex(({ key }) => key === ',');
-  return isList && next >= 0 ? rest.slice(0, next) : rest;
+  const comma = tokens.findIndex(({ key }, at) => key === ',' && at >= (clauses[0]?.end ?? 0));
+  return tokens.slice(clauses.at(-1)?.end, isList && comma >= 0 ? comma : undefined);
 }
 
 function isDatedLongAgo({ past, perfect }: Facts, rest: Token[]): boolean {

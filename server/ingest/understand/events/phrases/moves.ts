@@ -74,7 +74,7 @@ export const moves: Phrases = {
     ['sign~ contract as ROLE:role', MOVES],
     ['(join|joins|joined) <term> <term>*', MOVES],
     [
-      '(travel~|fly~|flies|arrive~|on way) ((to|in) (CLUB|COUNTRY|manchester|london)|from COUNTRY|<when>)* (in order)? to (join CLUB:to|sign in at CLUB:to|become ROLE:role|complete move (to CLUB:to)?|undergo medical at CLUB:to)',
+      '(travel~|fly~|flies|arrive~|on way) ((to|in) (CLUB|COUNTRY|manchester|london)|from COUNTRY|today|tonight|tomorrow)* (in order)? to (join CLUB:to|sign in at CLUB:to|become ROLE:role|complete move (to CLUB:to)?|undergo medical at CLUB:to)',
       { ...MOVES, mood: 'set' },
     ],
     [

@@ -59,10 +59,15 @@ export const results: Phrases = {
   ],
   beat: [
     'beat~|defeats|thrash~|hammer~|crush~|edge~ past?|see~ off|stun~|sink~|overcome|overcame|rout~',
-    '(ease~|cruise~|sweep~|brush~) (past|aside)|outclass~|demolish~',
+    '(ease~|cruise~|sweep~|brush~) (past|aside)|outclass~|demolish~|thump~|dispatch~|(battle~|scrape~|breeze~|power~) past',
   ],
-  rally: [['(come~ from behind|fight~ back|rally~) to', { comeback: true }], 'hold~ on to'],
-  earn: ['earn~|secure~|seal~|claim~|snatch~|grab~|clinch~|rescue~|salvage~|give~|record~|scrape~'],
+  rally: [
+    ['(come~ from (behind|NUMBER? (goal|goals) down)|fight~ back|rally~) to', { comeback: true }],
+    'hold~ on to',
+  ],
+  earn: [
+    'earn~|secure~|seal~|claim~|snatch~|grab~|clinch~|rescue~|salvage~|give~|hand~|record~|scrape~',
+  ],
 
   scorerList: ['PERSON:scorers ((, PERSON:scorers)* ,? and PERSON:scorers)?'],
   goals: [
@@ -89,16 +94,22 @@ export const results: Phrases = {
     ['<us> (are|were)? (beaten|thrashed|hammered) <matchDetail>*', LOST],
     ['<us> <rally>? draw~ <matchDetail>*', DREW],
     '<us> <rally>? (<earn>|suffer~|(fall~|slump~|ease~|cruise~) to) <outcome> <matchDetail>*',
-    '<us> (are|were)? (held to|forced to settle for) <outcome> <matchDetail>*',
+    '<us> (are|were)? (held to|forced to settle for|had to settle for) <outcome> <matchDetail>*',
     ['<us> <beat> <them> PAIR:shootOut on penalties after PAIR:score draw', DREW],
+    ['<us> hold~ <them> to <outcome> <matchDetail>*', { outcome: 'drew' }],
+    [
+      '<us> and <them> (play~ out|share~ (points|spoils) in) <outcome> <matchDetail>*',
+      { outcome: 'drew' },
+    ],
   ],
   /** What a result did for a side. It is not written. */
   advance: [
-    '(end~|extend~|maintain~|continue~) (NUMBER (game|match)|<colour>|winless|losing|winning|unbeaten|perfect)* (run|streak|start) (of NUMBER (games|matches|defeats) (without win)?)? (in COMPETITION:competition)?',
+    '(end~|extend~|maintain~|continue~|snap~|stretch~|preserve~) <runWord>* (run|streak|start|form|record|lead) <runDetail>*',
     '(move~|climb~|went|go) up? (to|into)? (top|second|third|fourth|fifth) ((in|of) (COMPETITION:competition|table))?',
-    'return~ to winning ways|bounce~ back',
+    'return~ to winning ways|get~ back to winning ways|bounce~ back|ease~ pressure on PERSON',
+    '(move~|climb~) (out of (relegation zone|bottom NUMBER)|NUMBER points clear (at top (of (COMPETITION|table))?)?)',
     'start~ life under PERSON',
-    '(reach~|(move~|ease~|cruise~) into) (COMPETITION (quarter|semi)? (final|finals)|last NUMBER)',
+    '(reach~|book~ place in|(move~|ease~|cruise~) into) (COMPETITION (quarter|semi)? (final|finals)|last NUMBER)',
   ],
   gift: [
     '<earn> <us> <outcome> <matchDetail>*',
@@ -148,10 +159,28 @@ export const results: Phrases = {
     ['<scoring> in <outcome> <matchDetail>* for <us>', { kind: 'result' }],
     'PERSON gave <us> <outcome> <matchDetail>*',
     '<scoring> to inspire <outcome> for <us> <matchDetail>*',
+    '<play> <play>* to? <gift>',
+    "<play> <play>* in <us> 's <outcome> <matchDetail>*",
   ],
   tie: ['COMPETITION:competition <round>?', '<round> of COMPETITION:competition'],
   fragment: [
     ['<scoring>', { kind: 'result' }],
     ['<goals>', { kind: 'result' }],
+  ],
+  /** Words that tell how the goals came. They are passed over, so they name no scorer. */
+  play: [
+    '<colour>',
+    "PERSON|ROLE|NUMBER|ORDINAL|'s|,|and|plus|from|by|in|of|with|off|on|before|either side",
+    'goal|goals|own|strike|strikes|header|headers|penalty|penalties|finish|volley|effort|free kick',
+    'double|brace|hat trick|winner|opener|equaliser|stunner|second|pass|cross|assist|save|solo',
+    'minute|minutes|half time|substitute|bench|debut|scored|struck|headed|netted|twice|target',
+    'was|were|came|got|curling|wonderful|spectacular|only|each',
+  ],
+  runWord: [
+    '<colour>|NUMBER (game|match|%)|winless|losing|winning|unbeaten|perfect|strong|poor|home|away|good',
+  ],
+  runDetail: [
+    'of NUMBER (games|matches|defeats|wins) (without win)?|to (season|NUMBER (games|matches|points))',
+    '(in|at top of) (COMPETITION|table)|under PERSON',
   ],
 };

@@ -78,6 +78,10 @@ export const shorthand: Phrases = {
       "<who> 's? contract <talksNoun> <aux> (stall~|on hold)",
       { kind: 'contract', lead: 'person', step: 'stalled' },
     ],
+    [
+      '(it will be)? <agreementWord>* agreement <inPrinciple>? (reached|in place|signed)? for CLUB:club to <signing> <term>*',
+      { ...BUYS, step: 'agreed' },
+    ],
   ],
   bothClubs: ['between CLUB:club and CLUB:partner (for|over|about) <who>'],
 };
