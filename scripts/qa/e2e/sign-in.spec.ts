@@ -132,25 +132,66 @@ test('the sheet states the minimum age, and opens the terms without losing its p
   await expect(page.getByText('약관독자')).toBeVisible();
 });
 
-const live = test.extend({
-  async serverOptions({}, provide) {
-    const providers = await startProviders();
-    await provide({ mode: 'live', settings: providers.settings });
-    await providers.stop();
+const onLiveServer = (browserSettings) =>
+  test.extend({
+    async providers({}, provide) {
+      const providers = await startProviders();
+      await provide(providers);
+      await providers.stop();
+    },
+    serverOptions: ({ providers }, provide) =>
+      provide({ mode: 'live', settings: { ...providers.settings, ...browserSettings } }),
+  });
+
+onLiveServer({})(
+  'a live server offers a browser only what is set up, through a popup',
+  async ({ page }) => {
+    await page.goto('');
+    await openTab(page, 'MY');
+    await page.getByRole('button', { name: '로그인' }).click();
+    await expect(page.getByRole('button', { name: /로 계속하기$/ })).toHaveText([
+      /카카오로 계속하기/,
+    ]);
+    await expect(signInSheet(page)).not.toContainText('샘플');
+
+    const opened = page.waitForEvent('popup');
+    await signUp(page, '진짜로그인');
+    await expect(page.getByText('진짜로그인')).toBeVisible();
+    expect((await opened).isClosed()).toBe(true);
   },
-});
+);
 
-live('a live server offers a browser only what is set up, through a popup', async ({ page }) => {
-  await page.goto('');
-  await openTab(page, 'MY');
-  await page.getByRole('button', { name: '로그인' }).click();
-  await expect(page.getByRole('button', { name: /로 계속하기$/ })).toHaveText([
-    /카카오로 계속하기/,
-  ]);
-  await expect(signInSheet(page)).not.toContainText('샘플');
+onLiveServer({ APPLE_SERVICES_ID: 'apple-web', GOOGLE_WEB_CLIENT_ID: 'google-web' })(
+  "Apple's and Google's tokens come back in the popup's fragment, and must carry our state",
+  async ({ page, providers }) => {
+    // The mock issuer speaks only the code flow, so the providers' pages are played here.
+    let alter = {};
+    await page.context().route('**/auth/*/start?*', async (route) => {
+      const provider = new URL(route.request().url()).pathname.split('/')[2];
+      const { location } = (await route.fetch({ maxRedirects: 0 })).headers();
+      const { client_id, redirect_uri, nonce, state } = Object.fromEntries(
+        new URL(location).searchParams,
+      );
+      const id_token = await providers.sign(provider, { sub: '1', aud: client_id, nonce });
+      const answer = new URLSearchParams({ id_token, state, ...alter });
+      await route.fulfill({ status: 302, headers: { location: `${redirect_uri}#${answer}` } });
+    });
+    await page.goto('my');
+    await page.getByRole('button', { name: '로그인' }).click();
 
-  const opened = page.waitForEvent('popup');
-  await signUp(page, '진짜로그인');
-  await expect(page.getByText('진짜로그인')).toBeVisible();
-  expect((await opened).isClosed()).toBe(true);
-});
+    alter = { state: 'from-elsewhere' };
+    await page.getByRole('button', { name: 'Google로 계속하기' }).click();
+    await expect(page.getByRole('alert')).toContainText('다시 시도해 주세요');
+
+    alter = {};
+    for (const name of ['Google', 'Apple']) {
+      await page.getByRole('button', { name: `${name}로 계속하기` }).click();
+      await page.getByRole('textbox', { name: '닉네임' }).fill(`${name}팬`);
+      await page.getByRole('button', { name: '시작하기' }).click();
+      await expect(page.getByText(`${name} 계정`)).toBeVisible();
+      await page.getByRole('button', { name: '로그아웃' }).click();
+      await page.getByRole('dialog').getByRole('button', { name: '로그아웃' }).click();
+      await page.getByRole('button', { name: '로그인' }).click();
+    }
+  },
+);
