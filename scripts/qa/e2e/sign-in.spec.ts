@@ -62,7 +62,7 @@ test("over a reel's comment sheet, sign-in comes back to that sheet's box", asyn
   page,
   server,
 }) => {
-  await storeThread(server);
+  const { path } = await storeThread(server);
   await page.goto('reels');
   await page.getByRole('button', { name: '댓글 0개' }).click();
   await page.getByRole('button', { name: '댓글 쓰기' }).click();
@@ -74,8 +74,7 @@ test("over a reel's comment sheet, sign-in comes back to that sheet's box", asyn
   await expect(commentBox(page)).toBeHidden();
   await page.getByRole('button', { name: '댓글 0개' }).click();
   await expect(commentBox(page)).toHaveValue('쓰다 만 댓글');
-  await page.reload();
-  await page.getByRole('button', { name: '댓글 0개' }).click();
+  await page.goto(path);
   await expect(commentBox(page)).toHaveValue('쓰다 만 댓글');
 });
 
@@ -134,6 +133,7 @@ test('the sheet states the minimum age, and opens the terms without losing its p
 
 const onLiveServer = (browserSettings) =>
   test.extend({
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async providers({}, provide) {
       const providers = await startProviders();
       await provide(providers);
