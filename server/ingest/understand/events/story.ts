@@ -11,6 +11,8 @@ export interface Placed {
   clause: Clause;
   parsed: ParsedSentence;
   before: Token[];
+  /** It opens the headline or the sentence after it. */
+  atTop: boolean;
 }
 
 export function placeClauses(sentences: ParsedSentence[]): Placed[] {
@@ -19,6 +21,7 @@ export function placeClauses(sentences: ParsedSentence[]): Placed[] {
     return parsed.clauses.map((clause) => ({
       clause,
       parsed,
+      atTop: index <= 1 && clause === parsed.clauses[0],
       before: [...earlier, ...parsed.tokens.slice(0, clause.start)],
     }));
   });
@@ -35,12 +38,16 @@ const partiesOf = (claim: Claim): Facts['club'][] => [
 ];
 
 /** A clause that names nobody goes on about the last player named. */
-export function isAbout({ clause: { facts }, before }: Placed, main: Claim): boolean {
+export function isAbout({ clause: { facts }, before, atTop }: Placed, main: Claim): boolean {
   const { person } = main;
   if (!person) return facts.kind === main.kind;
   if (facts.otherPeople ?? main.otherPeople) return facts.person?.name === person.name;
   if (facts.person?.name) return facts.person.name === person.name;
   if (main.gossip || (facts.person && !canBe(facts.person, person))) return false;
+  // Further down, "Leeds also want Hull youngster" brings in somebody new.
+  const described = facts.person?.club ?? facts.person?.countryKo;
+  const isObject = facts.kind !== undefined && facts.lead !== 'person';
+  if (described && isObject && !atTop && !sameSide(facts.person?.club, person.club)) return false;
   const last = before.findLast(
     (token) => token.type === 'PERSON' && (!token.value.jobKo || person.jobKo),
   );

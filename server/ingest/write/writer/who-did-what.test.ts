@@ -133,6 +133,14 @@ test("another player's terms and another club's talks stay out", () => {
   assert.equal(detailKo, '첼시가 팰리스 소속 아담 워튼 영입에 합의했다.');
 });
 
+test('a player who is only described later is somebody else', () => {
+  const { detailKo } = written({
+    title: 'Arsenal eye Adam Wharton',
+    text: 'The window opens soon. Arsenal are also interested in a Hull youngster.',
+  });
+  assert.equal(detailKo, '아스날이 아담 워튼 영입을 노리고 있다.');
+});
+
 const NOT_EVENTS = [
   'Liverpool eye Salah replacement.',
   'Chelsea offered £50m for Cole Palmer.',

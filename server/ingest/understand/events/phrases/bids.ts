@@ -93,7 +93,7 @@ export const bids: Phrases = {
       { ...SELLS, step: 'valued' },
     ],
     [
-      '<subject> has secret? MONEY:releaseClause <window>? release clause (in contract)?',
+      '<subject> has secret? MONEY:releaseClause <window>? release clause (in contract)? (that? becomes active in <window>)?',
       { ...MOVES, step: 'hasClause' },
     ],
     ['no <bidNoun> yet? from CLUB:club for <who> yet?', { ...BUYS, step: 'bid', mood: 'not' }],

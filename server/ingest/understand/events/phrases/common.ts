@@ -13,9 +13,13 @@ export const common: Phrases = {
     'more on (<subjectLabel>|<label>|and)* (story|deal)? (revealed earlier? today)? (.|:)',
     ['football? (gossip|transfer rumours) :', { gossip: true, hedged: true }],
     ['official (and|,)? confirmed', { official: true }],
+    [
+      '(plus|(mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays) top stories include) :',
+      { gossip: true, hedged: true },
+    ],
   ],
   label: [
-    'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|plus|talk',
+    'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|talk',
     'transfer|transfers|football|injury|contract|ROLE|report|reports|sources|YEAR|SEASON|deadline day|future|playoffs|roundup|round up',
     ['official', { official: true }],
     ['here we go confirmed?', { hereWeGo: true }],
