@@ -8,7 +8,7 @@ import { sampleToken } from '@/lib/device/sampleToken';
 import { obtainProof, worksHere } from '@/lib/device/socialSignIn';
 import { signIn } from './accountActions';
 
-export interface SignInChoice {
+interface SignInChoice {
   provider: Provider;
   /** Signs in as a sample account, without the provider. */
   sample: boolean;

@@ -2,7 +2,7 @@ import { PROVIDERS, type Provider } from '@/contract/kinds';
 import type { OfferedProvider } from '@/contract/schemas/accounts';
 import type { Config } from '@/server/config';
 
-export interface ProviderFacts {
+interface ProviderFacts {
   issuers: string[];
   keysUrl: string;
   phoneAudiences: string[];
