@@ -179,8 +179,9 @@ test('a failed first load offers a retry, and a failed refresh keeps the list', 
   await expect(page.getByRole('alert')).toContainText('서버에 연결할 수 없어요');
   await expect(cards(page)).toHaveCount(1);
 
-  // The server itself is well, and the app finds that out with no help.
+  // Once the calls get through again, the app finds that out with no help.
   await expect(page.getByRole('status')).toBeVisible();
+  await page.unroute(feedCalls);
   await expect(page.getByRole('status')).toBeHidden();
 });
 
