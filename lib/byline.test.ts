@@ -27,6 +27,8 @@ test.each([
 test.each([
   [{ transferStage: 'offer' }, '이적 · 제안'],
   [{ transferStage: 'offer', hereWeGo: true }, '이적'],
+  [{ transferStage: 'official', announced: true }, '이적 · 오피셜'],
+  [{ transferStage: 'official', announced: false }, '이적 완료'],
   [{ transferStage: 'none', category: 'player' }, '선수'],
 ])('%j is tagged %s', (changes, label) => {
   expect(kindLabel(aNewsItem(changes))).toBe(label);

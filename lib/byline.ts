@@ -1,4 +1,5 @@
 import { CATEGORY_NAMES, NEWS, STAGE_NAMES } from '@/constants/strings/news';
+import type { TransferStage } from '@/contract/kinds';
 import type { NewsItem, Poster } from '@/contract/schemas/news';
 
 export type Credited = Pick<NewsItem, 'byline' | 'sourceName'>;
@@ -45,17 +46,23 @@ export function dotted(...parts: (string | null | undefined | false)[]): string 
   return parts.filter(Boolean).join(' · ');
 }
 
-type Staged = Pick<NewsItem, 'transferStage' | 'hereWeGo'>;
+/** 오피셜 is kept for a club's or the league's own announcement, not a reporter's word. */
+export function stageName(stage: TransferStage, announced: boolean): string {
+  return stage === 'official' && !announced ? NEWS.completed : STAGE_NAMES[stage];
+}
+
+type Staged = Pick<NewsItem, 'transferStage' | 'hereWeGo' | 'announced'>;
 
 /** An agreed fee is still the stage `offer`, but 제안 beside HERE WE GO would read as a mistake. */
-export function stageLabel({ transferStage, hereWeGo }: Staged): string | null {
+export function stageLabel({ transferStage, hereWeGo, announced }: Staged): string | null {
   const silent = transferStage === 'none' || (hereWeGo && transferStage === 'offer');
-  return silent ? null : STAGE_NAMES[transferStage];
+  return silent ? null : stageName(transferStage, announced);
 }
 
 /** `이적 · 메디컬` */
 export function kindLabel(item: Staged & Pick<NewsItem, 'category'>): string {
-  return dotted(CATEGORY_NAMES[item.category], stageLabel(item));
+  const stage = stageLabel(item);
+  return stage === NEWS.completed ? stage : dotted(CATEGORY_NAMES[item.category], stage);
 }
 
 /** `이적 · 첼시` */

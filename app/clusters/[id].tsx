@@ -19,7 +19,7 @@ export default function IssuePage(): ReactElement {
           <NewsHeading title={issue.titleKo} item={issue.latest}>
             <IssueFacts issue={issue} />
           </NewsHeading>
-          <StageTrack stage={issue.latest.transferStage} />
+          <StageTrack stage={issue.latest.transferStage} announced={issue.latest.announced} />
           {issue.summaryKo.split('\n').map((paragraph, index) => (
             <AppText key={index} variant={index === 0 ? 'lead' : 'body'} selectable>
               {paragraph}

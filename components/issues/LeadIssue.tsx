@@ -44,7 +44,7 @@ export function LeadIssue({ issue }: { issue: IssueCluster }): ReactElement {
         <AppText tone="secondary" style={styles.summary}>
           {latest.summaryKo}
         </AppText>
-        <StageTrack stage={latest.transferStage} />
+        <StageTrack stage={latest.transferStage} announced={latest.announced} />
       </Touchable>
       <View style={styles.byline}>
         <Byline item={latest} />

@@ -19,7 +19,7 @@ export function NewsArticle({ item }: { item: ReadableItem }): ReactElement {
     <View role="article" style={styles.article}>
       <NewsHeading title={item.titleKo} item={item} />
       <PosterCard item={item} />
-      <StageTrack stage={item.transferStage} />
+      <StageTrack stage={item.transferStage} announced={item.announced} />
       <View style={styles.words}>
         <AppText variant="lead" selectable>
           {lead}

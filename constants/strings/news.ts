@@ -21,6 +21,7 @@ export const NEWS = {
   openFailed: '원문을 열지 못했어요. 다시 시도해 주세요.',
   paywalled: '유료',
   machineTranslated: '기계 번역',
+  completed: '이적 완료',
   hereWeGo: 'HERE WE GO',
   cited: (name: string): string => `${name} 인용`,
   andOthers: (name: string, others: number): string => `${name} 외 ${others}명`,
