@@ -5,6 +5,10 @@ import { anyOf, type Token } from './parser/tokens';
 import { FRIENDLY } from './phrases/vocabulary';
 
 const isTieBreak = anyOf('shootout|shoot|aggregate|abandoned');
+/** A score beside one of these is old, still in play, or a guess. */
+const isNotTodaysResult = anyOf(
+  'YEAR|ht|halftime|live|minutes|mins|prediction|predictions|predicted',
+);
 const isFinal = anyOf('final|wembley');
 const isMatchWord = anyOf('win|victory|defeat|loss|draw|clash|tie|match|game');
 
@@ -32,7 +36,7 @@ export function checkResult(main: Claim, sentences: ParsedSentence[]): Claim | n
   const top = sentences.slice(0, 2).flatMap((sentence) => sentence.tokens);
   if (!main.score || !main.opponent) return null;
   if (!main.shootOut && (tokens.some(isTieBreak) || wentToPenalties(tokens))) return null;
-  if (sentences[0]?.tokens.some(({ type }) => type === 'YEAR')) return null;
+  if (sentences[0]?.tokens.some(isNotTodaysResult)) return null;
   if (isFriendly(top))
     return { ...main, venue: undefined, competition: undefined, roundKo: FRIENDLY };
   const oneOff = tokens.some(

@@ -79,6 +79,10 @@ function settleMove(claim: Claim, person: Figure): Claim | null {
       claim.step === 'bid' && (claim.mood === 'considering' || claim.mood === 'willing');
     if (own && (claim.step === 'monitoring' || weighsBid || claim.vague)) return null;
     if (sameSide(from, to) && claim.step !== 'done') return null;
+    // Two clubs that agree a deal are its two sides, and not two buyers.
+    const twoSides = claim.step === 'agreed' && claim.otherClubs?.length === 1;
+    if (twoSides && !from)
+      return { ...claim, lead: 'party', partner: claim.otherClubs?.[0], otherClubs: undefined };
     if (claim.otherClubs?.some((club) => sameSide(club, from))) {
       return settleParty({ ...claim, from }, person);
     }

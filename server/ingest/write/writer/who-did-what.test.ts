@@ -6,6 +6,7 @@ test('no buyer is guessed between two clubs', () => {
   for (const post of [
     'Fulham and Lyon agree deal for Tom Quillfeather.',
     'Fulham agree deal with Lyon for Tom Quillfeather.',
+    'Fulham and Lyon agree deal to sign Tom Quillfeather.',
   ]) {
     const { titleKo, detailKo, highlight } = written(post);
     assert.equal(titleKo, '풀럼·리옹, Tom Quillfeather 이적 합의');
@@ -164,6 +165,8 @@ const NOT_EVENTS = [
   'Erling Haaland leaves Arsenal with a mountain to climb.',
   'Jordan Henderson retires. He ends his international career at 36.',
   { title: 'Gabriel Jesus injury: Arsenal want new striker' },
+  'Arsenal 2-1 Everton (HT)',
+  { title: 'Arsenal 2-1 Everton: my prediction' },
   'Arsenal monitor their midfielder Declan Rice.',
   'Bukayo Saka not ruled out of Chelsea game despite knee injury.',
   'Fulham appoint Thomas Frank as academy ambassador.',

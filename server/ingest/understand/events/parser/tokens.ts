@@ -116,7 +116,8 @@ function withoutSilentWords(tokens: Token[]): Token[] {
   return tokens.flatMap((token, index) => {
     const counted = token.key === 'a' && TIME_UNITS.has(tokens[index + 1]?.key ?? '');
     if (counted) return [typed('NUMBER', 1)];
-    return SILENT_WORDS.has(token.key) ? [] : [token];
+    const onceAgain = token.key === 'once' && tokens[index + 1]?.key === 'again';
+    return onceAgain || SILENT_WORDS.has(token.key) ? [] : [token];
   });
 }
 

@@ -136,7 +136,7 @@ export const common: Phrases = {
       { mood: 'confident' },
     ],
     ["(decide~|choose~|opt~) to|'s current? decision is to", { mood: 'decided' }],
-    ['((do|does|did)? not|never) been?', { mood: 'not' }],
+    ['((do|does|did)? not|never|no longer) been?', { mood: 'not' }],
     ['not yet been?|yet to', { mood: 'notYet' }],
     ['will not|not going to|(decide~|opt~) (not to|against)', { mood: 'willNot' }],
     ['(unlikely|not (expected|likely)) to', { mood: 'unlikely' }],

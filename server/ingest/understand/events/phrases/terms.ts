@@ -146,5 +146,6 @@ export const terms: Phrases = {
     '<deal> (is|will be|<aux> expected to be|set to be) MONEY:fee <addOns>? <term>*',
     '<deal> agreed with <who>',
     'CLUB:from <mood> receive MONEY:fee <addOns>? <term>*',
+    '(CLUB:club|they) (have|will have|hold) <buyClause> ((for|at) MONEY:buyFee)?',
   ],
 };

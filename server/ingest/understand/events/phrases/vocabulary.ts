@@ -22,7 +22,7 @@ export const TIME_UNITS = new Set(wordsOf('week|month|year'));
 export const SILENT_WORDS = new Set(
   wordsOf(`a|an|the|his|their|its|our|now|also|already|just|still|currently|actively|finally|both|
     again|very|really|formally|officially|successfully|seriously|strongly|closely|firmly|directly|
-    immediately|comfortably|fully|totally|completely|definitely|increasingly|sir|absolutely|slightly|even|always|hard|genuinely|effectively|once|ever|significantly|heavily|subsequently|eventually`),
+    immediately|comfortably|fully|totally|completely|definitely|increasingly|sir|absolutely|slightly|even|always|hard|genuinely|ever|significantly|heavily|subsequently|eventually`),
 );
 
 export const BOUNDS = tableOf<Sum['bound'] | 'ceiling'>([
