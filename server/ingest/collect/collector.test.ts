@@ -117,6 +117,11 @@ test('a permanent redirect is remembered, and 410 ends the polling until it is a
   assert.equal((await polled(source)).error, null);
 });
 
+test('a feed with too many posts is refused whole', async (t) => {
+  site.serve('/vast', rss(Array.from({ length: 5001 }, (_, n) => bid(`vast-${n}`))));
+  assert.equal((await collect(t, '/vast')).first.error, 'it holds more than 5000 posts');
+});
+
 test('a private address is polled only if it is listed as one', async (t) => {
   const { first } = await collect(t, '/inside', { privateAllowed: false });
   assert.match(first.error, /127\.0\.0\.1 is a private address/);

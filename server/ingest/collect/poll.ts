@@ -21,6 +21,7 @@ const MOST_BACK_OFF_DOUBLINGS = 4;
 const LONGEST_RETRY_AFTER_MS = 24 * 60 * 60 * 1000;
 const MAX_ERROR_LENGTH = 300;
 const MAX_POSTS = 5000;
+const ENTRY_START = /<(?:item|entry)[\s>]|"(?:id|post|postedAt)"\s*:/gi;
 const GONE = 410;
 
 export interface Poll {
@@ -50,9 +51,11 @@ function postsOf({ context, source }: Poll, reply: Fetched): CollectedPost[] {
   if (reply.status !== 200) {
     throw new Error(`it answered ${reply.status} ${STATUS_CODES[reply.status] ?? ''}`);
   }
+  // Counted before parsing, which would block the server for seconds on such a feed.
+  const entryCount = reply.body.toString('latin1').match(ENTRY_START)?.length ?? 0;
+  if (entryCount > MAX_POSTS) throw new Error(`it holds more than ${MAX_POSTS} posts`);
   const { posts, unlinked } = readPosts(reply, source, context.clock());
   if (posts.length === 0 && unlinked > 0) throw new Error('no entry has an http or https link');
-  if (posts.length > MAX_POSTS) throw new Error(`it holds more than ${MAX_POSTS} posts`);
   return source.imagesAllowed ? posts : posts.map((post) => ({ ...post, imageUrl: null }));
 }
 
