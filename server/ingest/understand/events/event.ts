@@ -34,7 +34,7 @@ export interface Sum {
   bound: 'exact' | 'upTo' | 'about' | 'over' | 'initial';
 }
 
-export interface DealTerms {
+interface DealTerms {
   fee?: Sum;
   addOns?: Sum;
   hasAddOns?: true;
@@ -66,7 +66,7 @@ export interface DealTerms {
   predecessor?: Figure;
 }
 
-export interface Absence {
+interface Absence {
   bodyPartKo?: string;
   harmKo?: string;
   suspected?: true;
@@ -85,7 +85,7 @@ export interface Absence {
   ageAtDeath?: number;
 }
 
-export interface Match {
+interface Match {
   opponent?: Side;
   competition?: Competition;
   /** Goals for and against `club`, once the claim is settled. */

@@ -1,7 +1,7 @@
-import type { Facts, Figure } from './event';
+import type { Claim, Facts, Figure } from './event';
 import type { ParsedSentence } from './parser/clauses';
 import type { Token } from './parser/tokens';
-import { differ } from './settle';
+import { differ, sameSide } from './settle';
 
 export const peopleIn = (tokens: readonly Token[]): Figure[] =>
   tokens.flatMap((token) => (token.type === 'PERSON' ? token.value : []));
@@ -34,3 +34,12 @@ export function personOf(facts: Facts, topic: Figure | undefined): Figure | unde
   if (!person || person.name !== null) return person;
   return topic && canBe(person, topic) ? { ...topic, ...person, name: topic.name } : undefined;
 }
+
+export function isAboutOthers(tokens: Token[], main: Claim): boolean {
+  const players = peopleIn(tokens).filter(({ jobKo }) => !jobKo);
+  return players.length > 0 && players.every(({ name }) => name !== main.person?.name);
+}
+
+/** A club that is no party to the claim. */
+export const isStranger = (token: Token, { to, from, club, partner }: Claim): boolean =>
+  token.type === 'CLUB' && ![to, from, club, partner].some((side) => sameSide(side, token.value));

@@ -22,6 +22,12 @@ export function listOf(names: (string | undefined)[], register: Register): strin
     : [first, ...rest].join(', ');
 }
 
+export const namesOf = (people: (Figure | undefined)[], register: Register): string | undefined =>
+  listOf(
+    people.map((person) => personName(person, register)),
+    register,
+  );
+
 /** "뉴캐슬 미드필더 홍길동" or "홍길동 전 풀럼 감독". `club` is left out where the sentence names it anyway. */
 export function introduce(person: Figure | undefined, club: Side | undefined): string | undefined {
   const slots = {

@@ -8,7 +8,7 @@ import { tell, type Wording } from './moods';
 import {
   clubName,
   introduce,
-  listOf,
+  namesOf,
   personName,
   sumInKorean,
   withSubject,
@@ -158,10 +158,7 @@ function subjectOf(
   if (!person) return clubName(club);
   if (kind === 'death') return personName(person, 'sentence');
   if (register === 'sentence' && !otherPeople) return introduce(person, club);
-  const names = listOf(
-    [person, ...(otherPeople ?? [])].map((one) => personName(one, register)),
-    register,
-  );
+  const names = namesOf([person, ...(otherPeople ?? [])], register);
   const slots = {
     names,
     club: otherPeople ? undefined : clubName(club),

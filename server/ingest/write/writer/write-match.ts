@@ -3,7 +3,7 @@ import { clubRef } from '@/server/ingest/glossary';
 import type { Claim, NewsEvent } from '@/server/ingest/understand/events/event';
 import { FRIENDLY } from '@/server/ingest/understand/events/phrases/vocabulary';
 import type { Draft } from './draft';
-import { clubName, listOf, personName, type Register } from './names';
+import { clubName, namesOf, personName, type Register } from './names';
 import { fill, fillEach, type Slots } from './template';
 
 const OUTCOMES = {
@@ -59,7 +59,7 @@ function slotsOf(claim: Claim, register: Register): Slots {
     hatTrick: personName(claim.hatTrick, register),
     twoGoals: personName(claim.twoGoals, register),
     winningGoal: personName(claim.winningGoal, register),
-    scorers: listOf(scorers?.map((scorer) => personName(scorer, register)) ?? [], register),
+    scorers: namesOf(scorers ?? [], register),
   };
 }
 

@@ -23,7 +23,7 @@ interface TokenValues {
   PAIR: [number, number];
   SEASON: null;
 }
-export type TokenType = keyof TokenValues;
+type TokenType = keyof TokenValues;
 
 export type Token = { quoted?: boolean } & (
   | { [T in TokenType]: { type: T; key: T; value: TokenValues[T] } }[TokenType]
