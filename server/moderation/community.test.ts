@@ -142,7 +142,7 @@ test('an action that cannot be logged does not happen, and tells nobody', async 
 });
 
 test('members are found by any part of the nickname, taken literally, a page at a time', async () => {
-  await server.member('Sonny 100%');
+  await (await server.member()).put('/me', { nickname: 'Sonny 100%' });
   for (let count = 0; count < 20; count += 1) await server.member();
   const find = async (q) =>
     (await listed(`/members?q=${encodeURIComponent(q)}`)).map(({ nickname }) => nickname);

@@ -96,7 +96,8 @@ test('failed items show their reasons, and are retried one by one or all togethe
 });
 
 test('items are found by either title, a page at a time', async () => {
-  for (let number = 1; number <= 21; number += 1) await server.storeItem({ titleKo: `${number}번` });
+  for (let number = 1; number <= 21; number += 1)
+    await server.storeItem({ titleKo: `${number}번` });
   const { items, nextCursor } = (await moderator.get('/items?status=published')).body;
   const rest = await listed(`/items?status=published&cursor=${nextCursor}`);
   assert.deepEqual([items.length, ...rest.map(({ titleKo }) => titleKo)], [20, '1번']);
