@@ -1,13 +1,19 @@
-import { once } from 'node:events';
 import { systemClock } from '../clock';
 import type { Config } from '../config';
 import { createLog } from '../log';
 import { consoleAdvice } from '../moderation/accounts';
 import { startServer } from '../server';
 
+const STOP_DEADLINE_MS = 15_000;
+
+/** The handlers stay, since npm passes on a Ctrl-C that the terminal has also sent here. */
+function askedToStop(): Promise<void> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
 export async function start(config: Config): Promise<void> {
   const log = createLog(config.settings.LOG_LEVEL);
-  const signalled = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  const signalled = askedToStop();
   const { context, url, stop } = await startServer(config, systemClock, log);
 
   const advice = url && (await consoleAdvice(context));
@@ -16,5 +22,6 @@ export async function start(config: Config): Promise<void> {
 
   await signalled;
   log.info('Stopping');
+  setTimeout(() => process.exit(1), STOP_DEADLINE_MS).unref();
   await stop();
 }
