@@ -9,7 +9,7 @@ export const PICTURE_TYPE = {
   label: 20,
   strong: 26,
   name: 46,
-  banner: 58,
+  banner: 52,
   figure: 96,
   score: 116,
 } as const;

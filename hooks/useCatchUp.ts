@@ -8,12 +8,15 @@ import { arrivalsSince, oncePerStory, planCatchUp, type Reel } from '@/lib/reels
 import { useSavedContent } from './stores/savedContent';
 import { useRestored } from './stores/savedStore';
 import { useSeenStories } from './stores/seenStories';
-import { useMyTeam } from './stores/session';
+import { useMyTeam, useSession } from './stores/session';
 import { useOnline } from './useOnline';
 import { useRecentStories } from './useRecentStories';
+import { useSettled } from './useSettled';
 
 /** After this long away it is a new visit, and nobody is in the middle of a card. */
 const NEW_VISIT_MS = 30 * 60_000;
+/** The order needs a member's team, but not at the price of an empty screen. */
+const PROFILE_WAIT_MS = 2000;
 
 /** One run through the reels. It never changes, so nothing moves under the reader. */
 export interface Round {
@@ -57,7 +60,9 @@ function useNewVisit(focused: boolean, onVisit: () => void): void {
 export function useCatchUp(team: TeamId | undefined, focused: boolean): CatchUp {
   const { data: fresh, error, refetch } = useRecentStories(team, focused);
   const myTeam = useMyTeam();
-  const restored = useRestored(useSeenStories);
+  const profileDue = useSession(({ token, profile }) => token !== null && profile === null);
+  const waitedEnough = useSettled(profileDue, PROFILE_WAIT_MS);
+  const knowsReader = useRestored(useSeenStories) && (!profileDue || waitedEnough);
   const unreachable = !useOnline() || error !== null;
   const [round, setRound] = useState<Round | null>(null);
 
@@ -70,7 +75,7 @@ export function useCatchUp(team: TeamId | undefined, focused: boolean): CatchUp 
   const saved = useSavedContent(({ items }) => (unreachable && !round ? items : undefined));
   const source = fresh ?? (saved && savedStories(saved, team));
   const nothingToDisturb = !round || (round.source.items.length === 0 && round.source !== source);
-  if (restored && source && nothingToDisturb) begin(source);
+  if (knowsReader && source && nothingToDisturb) begin(source);
 
   useNewVisit(focused, async () => {
     const { data, isError } = await refetch();

@@ -12,7 +12,7 @@ import { themedStyles } from '@/hooks/usePalette';
 import { useTodaysPoll } from '@/hooks/usePolls';
 import { useReelLook } from '@/hooks/useReelLook';
 import type { Reel } from '@/lib/reels/catchUp';
-import type { Frame } from './ReelCard';
+import type { Frame } from './frame';
 import { ReelGround } from './ReelGround';
 
 const RING = 128;
@@ -60,7 +60,7 @@ export function CaughtUpCard({ planned, frame, onContinue }: Props): ReactElemen
             <AppText variant="accent" tone="action">
               {CAUGHT_UP.poll}
             </AppText>
-            <AppText variant="heading" numberOfLines={room >= NEEDS.notes ? 3 : 1}>
+            <AppText variant="heading" numberOfLines={room >= NEEDS.notes ? 3 : 2}>
               {poll.question}
             </AppText>
           </View>

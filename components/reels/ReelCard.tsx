@@ -1,10 +1,8 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Byline } from '@/components/news/Byline';
 import { StageTrack } from '@/components/news/StageTrack';
 import { ReactionButtons } from '@/components/reactions/ReactionBar';
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
 import { SPACE } from '@/constants/metrics';
 import { LEAST_PICTURE_HEIGHT } from '@/constants/reelPicture';
 import type { NewsItem } from '@/contract/schemas/news';
@@ -13,35 +11,31 @@ import { useReelLook } from '@/hooks/useReelLook';
 import type { Reel } from '@/lib/reels/catchUp';
 import { fitWords } from '@/lib/reels/fit';
 import { isHalted } from '@/lib/reels/highlight';
+import { isNarrow, type Frame } from './frame';
 import { ReelPicture } from './pictures/ReelPicture';
+import { ReelCredit } from './ReelCredit';
 import { ReelGround } from './ReelGround';
 import { ReelKicker } from './ReelKicker';
 
 const DOUBLE_TAP_MS = 320;
-const TRACK_HEIGHT = 40;
+const TRACK_HEIGHT = 44;
 /** The heights that nearly every card has. One that differs is fitted again once it is laid out. */
-const USUAL = { kicker: 24, foot: 122 };
+const USUAL = { kicker: 24, foot: 126 };
 
 export type ReelAction = 'like' | 'comments' | 'share' | 'sources' | 'detail';
-
-export interface Frame {
-  width: number;
-  height: number;
-  /** The header lies over this much of the page. */
-  top: number;
-  fontScale: number;
-}
 
 interface Props {
   item: NewsItem;
   moved: Reel['moved'];
   frame: Frame;
+  /** The server's news is a sample, and the card must say so. */
+  sample: boolean;
   onAction: (action: ReelAction, item: NewsItem) => void;
 }
 
 /** One story on one screen. Poster, time and link are in the same place on every card. */
 export const ReelCard = memo(function ReelCard(props: Props): ReactElement {
-  const { item, moved, frame, onAction } = props;
+  const { item, moved, frame, sample, onAction } = props;
   const look = useReelLook(item);
   const { fontScale } = frame;
   const [kickerHeight, measureKicker] = useMeasuredHeight(USUAL.kicker);
@@ -89,6 +83,8 @@ export const ReelCard = memo(function ReelCard(props: Props): ReactElement {
         <View onLayout={measureKicker} style={styles.kicker}>
           <ReelKicker
             reel={{ item, moved }}
+            narrow={isNarrow(frame)}
+            sample={sample}
             onMore={() => onAction(item.sourceCount > 1 ? 'sources' : 'detail', item)}
           />
         </View>
@@ -106,9 +102,7 @@ export const ReelCard = memo(function ReelCard(props: Props): ReactElement {
         )}
       </Pressable>
       <View onLayout={measureFoot} style={styles.foot}>
-        <Card style={styles.byline}>
-          <Byline item={item} otherSources={item.sourceCount - 1} />
-        </Card>
+        <ReelCredit item={item} narrow={isNarrow(frame)} />
         <ReactionButtons
           item={item}
           onComments={() => onAction('comments', item)}
@@ -131,9 +125,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   picture: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  track: { marginBottom: SPACE.md },
+  track: { marginVertical: SPACE.sm },
   kicker: { marginBottom: SPACE.xs, zIndex: 1 },
   summary: { marginTop: SPACE.xs },
-  foot: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-  byline: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+  foot: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
 });

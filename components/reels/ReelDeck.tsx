@@ -16,18 +16,18 @@ import { useOlderReels } from '@/hooks/useOlderReels';
 import { useOpen } from '@/hooks/useOpen';
 import { useReact } from '@/hooks/useReactions';
 import { useReadingOf } from '@/hooks/useReadingOf';
+import { useSampleMode } from '@/hooks/useSampleMode';
 import { online } from '@/lib/connection';
 import { CaughtUpCard } from './CaughtUpCard';
+import { isNarrow, type Frame } from './frame';
 import { Progress, Stepper } from './headerParts';
 import { LikeBurst, type LikeBurstHandle } from './LikeBurst';
 import { OlderEnd } from './OlderEnd';
 import { Pager } from './pager/Pager';
 import type { PagerHandle } from './pager/pagerProps';
-import { ReelCard, type Frame, type ReelAction } from './ReelCard';
+import { ReelCard, type ReelAction } from './ReelCard';
 import { ReelSheets, type SheetRequest } from './ReelSheets';
 import { HEADER_HEIGHT, ReelsHeader } from './ReelsHeader';
-
-const NARROW_WIDTH = 280;
 
 interface Props {
   team: TeamId | undefined;
@@ -64,6 +64,7 @@ export function ReelDeck({ team, round, screen, focused, filter, pill }: Props):
     return () => cancelAnimationFrame(nextFrame);
   }, [continued]);
 
+  const sample = useSampleMode();
   const react = useReact();
   const openNews = useRef(useOpen('/news/[id]'));
   const act = useCallback(
@@ -80,7 +81,8 @@ export function ReelDeck({ team, round, screen, focused, filter, pill }: Props):
 
   function renderPage(page: number): ReactNode {
     const reel = pages[page];
-    if (reel) return <ReelCard key={reel.item.id} {...reel} frame={frame} onAction={act} />;
+    if (reel)
+      return <ReelCard key={reel.item.id} {...reel} frame={frame} sample={sample} onAction={act} />;
     if (page > planned.length) return <OlderEnd older={older} />;
     const anyOlder = older.reels.length > 0 || older.more !== 'none';
     const goOn = (): void => (continued ? pager.current?.step(1) : setContinued(true));
@@ -99,7 +101,7 @@ export function ReelDeck({ team, round, screen, focused, filter, pill }: Props):
             index={index}
             planned={planned.length}
             pages={pages.length}
-            narrow={screen.width < NARROW_WIDTH}
+            narrow={isNarrow(frame)}
             onStep={(by) => pager.current?.step(by)}
           />
         }>

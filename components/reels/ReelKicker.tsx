@@ -8,7 +8,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACE } from '@/constants/metrics';
 import { NEWS } from '@/constants/strings/news';
 import { REELS } from '@/constants/strings/reels';
-import { useSampleMode } from '@/hooks/useSampleMode';
 import { topicLabel } from '@/lib/byline';
 import type { Reel } from '@/lib/reels/catchUp';
 
@@ -16,20 +15,25 @@ const ROW_HEIGHT = 24;
 
 interface Props {
   reel: Reel;
+  /** Leaves out what the card can do without. */
+  narrow: boolean;
+  sample: boolean;
   onMore: () => void;
 }
 
 /** Above the title: how the story has moved or what it is about, and the way to more of it. */
-export function ReelKicker({ reel: { item, moved }, onMore }: Props): ReactElement {
-  const sample = useSampleMode();
+export function ReelKicker({ reel: { item, moved }, narrow, sample, onMore }: Props): ReactElement {
+  const lead = narrow ? moved : moved ? REELS.since(moved) : topicLabel(item);
   const more = item.sourceCount > 1 ? NEWS.sources(item.sourceCount) : REELS.more;
   return (
     <View style={styles.row}>
       <View style={styles.marks}>
-        <AppText variant="accent" tone="action" style={styles.shrinks}>
-          {moved ? REELS.since(moved) : topicLabel(item)}
-        </AppText>
-        <NewsMarks item={item} />
+        {lead && (
+          <AppText variant="accent" tone="action" style={styles.shrinks}>
+            {lead}
+          </AppText>
+        )}
+        <NewsMarks item={narrow ? { ...item, hereWeGo: false } : item} />
         {sample && <Tag label={REELS.sample} />}
       </View>
       <Touchable onPress={onMore} style={styles.more}>

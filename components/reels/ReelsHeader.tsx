@@ -18,7 +18,10 @@ interface Props extends Pick<ViewProps, 'onLayout'> {
 export function ReelsHeader({ filter, stepper, children, onLayout }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <View onLayout={onLayout} style={[styles.header, { paddingTop: top + SPACE.sm }]}>
+    <View
+      testID="reels-header"
+      onLayout={onLayout}
+      style={[styles.header, { paddingTop: top + SPACE.sm }]}>
       <View style={styles.row}>
         {filter}
         {stepper}

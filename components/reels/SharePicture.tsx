@@ -7,12 +7,13 @@ import { SPACE } from '@/constants/metrics';
 import { CANVAS } from '@/constants/reelPicture';
 import { COMMON } from '@/constants/strings/common';
 import { NEWS } from '@/constants/strings/news';
+import { TIME } from '@/constants/strings/time';
 import type { NewsItem } from '@/contract/schemas/news';
 import { useNow } from '@/hooks/useNow';
 import { themedStyles } from '@/hooks/usePalette';
 import { useReelLook } from '@/hooks/useReelLook';
 import { creditOf, dotted, kindLabel } from '@/lib/byline';
-import { postedExactly } from '@/lib/time';
+import { koreanDateTime, postedExactly } from '@/lib/time';
 import { ReelPicture } from './pictures/ReelPicture';
 import { ReelGround } from './ReelGround';
 
@@ -60,7 +61,9 @@ export function SharePicture({ ref, item, width }: Props): ReactElement {
       <View style={styles.credit}>
         <AppText variant="label">{dotted(name, outlet, cited)}</AppText>
         <AppText variant="small" tone="secondary">
-          {postedExactly(item, now)}
+          {item.postedAt && !item.postedDateOnly
+            ? TIME.postedAt(koreanDateTime(item.postedAt, now))
+            : postedExactly(item, now)}
         </AppText>
         <AppText variant="small" tone="action" numberOfLines={ADDRESS_LINES}>
           {`${NEWS.original}\u00A0${item.originalUrl.replace(/^https?:\/\/(www\.)?/, '')}`}

@@ -7,12 +7,17 @@ import { Sheet } from '@/components/ui/Sheet';
 import { ErrorState, LoadingState } from '@/components/ui/States';
 import { Tag } from '@/components/ui/Tag';
 import { SPACE } from '@/constants/metrics';
-import { DETAIL, STAGE_NAMES } from '@/constants/strings/news';
+import { DETAIL } from '@/constants/strings/news';
 import { REELS } from '@/constants/strings/reels';
 import type { NewsItem } from '@/contract/schemas/news';
 import { useNewsDetail } from '@/hooks/useNewsDetail';
 import { useOpen } from '@/hooks/useOpen';
 import { themedStyles } from '@/hooks/usePalette';
+import { stageLabel } from '@/lib/byline';
+
+function StageTag({ label }: { label: string | null }): ReactElement | null {
+  return label ? <Tag label={label} /> : null;
+}
 
 function Reports({ id }: { id: string }): ReactElement {
   const styles = useStyles();
@@ -27,7 +32,7 @@ function Reports({ id }: { id: string }): ReactElement {
           <Byline item={report} />
           <View style={styles.said}>
             {report.first && <Tag label={DETAIL.firstReport} tone="action" />}
-            {report.transferStage !== 'none' && <Tag label={STAGE_NAMES[report.transferStage]} />}
+            <StageTag label={stageLabel(report)} />
             <AppText variant="caption" style={styles.title}>
               {report.titleKo}
             </AppText>

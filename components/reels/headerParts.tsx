@@ -112,7 +112,7 @@ const useStyles = themedStyles((palette) => ({
   stepper: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.md },
   slim: { width: SPACE.xxl },
   place: { alignItems: 'center' },
-  left: { marginTop: -SPACE.xs },
+  left: { marginTop: -2 },
   track: {
     height: BAR_HEIGHT,
     overflow: 'hidden',

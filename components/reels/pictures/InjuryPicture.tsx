@@ -28,11 +28,7 @@ export function InjuryPicture({ fact, look }: PictureProps<'injury'>): ReactElem
       </View>
       <Line size="strong">{person}</Line>
       <Figure text={timeOutLabel(timeOut)} color={look.accent} />
-      {injury && (
-        <View style={styles.injury}>
-          <Stamp label={injury} fill={palette.card} color={palette.ink} />
-        </View>
-      )}
+      {injury && <Stamp label={injury} fill={palette.card} color={palette.ink} />}
     </>
   );
 }
@@ -41,8 +37,8 @@ const useStyles = themedStyles((palette) => ({
   emblem: { marginBottom: SPACE.md },
   cross: {
     position: 'absolute',
-    right: -SPACE.md,
-    bottom: -SPACE.xs,
+    right: -SPACE.lg,
+    bottom: -SPACE.sm,
     width: CROSS,
     height: CROSS,
     alignItems: 'center',
@@ -52,5 +48,4 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  injury: { marginTop: SPACE.sm },
 }));

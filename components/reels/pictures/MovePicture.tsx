@@ -4,12 +4,11 @@ import { Icon } from '@/components/ui/Icon';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { PICTURE } from '@/constants/strings/reels';
 import { themedStyles, usePalette } from '@/hooks/usePalette';
-import { dotted } from '@/lib/byline';
 import { Figure, Line, Side, Stamp, type PictureProps } from './parts';
 
 const SIDE_WIDTH = 148;
 const NAME_HEIGHT = 30;
-const BADGES = { withFee: { from: 72, to: 92 }, alone: { from: 96, to: 128 } };
+const BADGES = { withFee: { from: 68, to: 88 }, alone: { from: 96, to: 128 } };
 
 interface Props extends PictureProps<'move'> {
   /** No offer has been reported. */
@@ -23,9 +22,7 @@ export function MovePicture({ fact, look, rumour }: Props): ReactElement {
   const { person, from, to, fee, loan, state, halted } = fact;
   const badge = fee ? BADGES.withFee : BADGES.alone;
   const link = halted ? 'times' : rumour ? 'ellipsis-h' : 'long-arrow-right';
-  const stamp = halted
-    ? { fill: palette.danger, color: palette.onFill }
-    : { fill: look.fill, color: look.onFill };
+  const stamp = loan && !state.includes(PICTURE.loan) ? `${PICTURE.loan} ${state}` : state;
 
   return (
     <>
@@ -56,10 +53,7 @@ export function MovePicture({ fact, look, rumour }: Props): ReactElement {
           />
         )}
       </View>
-      <Stamp
-        label={dotted(loan && !state.includes(PICTURE.loan) && PICTURE.loan, state)}
-        {...stamp}
-      />
+      <Stamp label={stamp} fill={halted ? palette.secondary : look.accent} color={palette.onFill} />
     </>
   );
 }
@@ -74,5 +68,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingBottom: NAME_HEIGHT },
-  subject: { alignItems: 'center', marginTop: SPACE.sm, marginBottom: SPACE.xs },
+  subject: { alignItems: 'center', marginTop: SPACE.sm, marginBottom: 2 },
 }));

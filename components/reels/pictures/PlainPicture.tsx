@@ -9,8 +9,8 @@ import { dotted } from '@/lib/byline';
 import type { ReelLook } from '@/lib/reels/look';
 import { Line } from './parts';
 
-const HALO = { outer: 200, inner: 156 };
-const BADGE = { main: 108, other: 60 };
+const HALO = { outer: 192, inner: 150 };
+const BADGE = { main: 104, other: 60 };
 const MOST_CLUBS = 3;
 
 /** Only whom the post is about. The other clubs stand aside, so it reads as no move or match. */

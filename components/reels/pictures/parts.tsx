@@ -130,7 +130,8 @@ export function Side({ club, size, width, faded }: SideProps): ReactElement {
 
 const styles = StyleSheet.create({
   tracked: { letterSpacing: 1 },
-  figure: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs },
+  // The face leaves room above its digits and none below them.
+  figure: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.xs, top: -SPACE.md },
   stamp: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs + 1, borderRadius: RADIUS.pill },
   side: { alignItems: 'center', gap: SPACE.xs },
   faded: { opacity: 0.4 },

@@ -8,7 +8,7 @@ export const reel = (page: Page) => page.getByTestId('reels').getByRole('article
 
 const offsetOfPage = (page: Page) =>
   page.getByTestId('reels').evaluate((pager) => {
-    const current = pager.querySelector(':scope > :not([inert])');
+    const current = pager.querySelector(':scope > :not([inert])')!;
     return Math.abs(current.getBoundingClientRect().top - pager.getBoundingClientRect().top);
   });
 
@@ -21,21 +21,27 @@ export async function expectReel(page: Page, title: string) {
 /** Makes a function that flicks with a real touch: up for the next card (1), or down (-1). */
 export async function flicker(page: Page) {
   const devtools = await page.context().newCDPSession(page);
-  const { width, height } = page.viewportSize();
-  return (direction = 1) =>
-    devtools.send('Input.synthesizeScrollGesture', {
+  const { width, height } = page.viewportSize()!;
+  const MOVES = 5;
+  // The synthetic scroll gesture of DevTools moves nothing in a headless browser.
+  return async (direction = 1) => {
+    const pointAt = (move: number) => ({
       x: width / 2,
-      y: height * (direction > 0 ? 0.62 : 0.2),
-      yDistance: -direction * height * 0.4,
-      speed: 4000,
-      preventFling: false,
-      gestureSourceType: 'touch',
+      y: height * (0.45 + direction * 0.28 * (1 - (2 * move) / MOVES)),
     });
+    const touch = (
+      type: 'touchStart' | 'touchMove' | 'touchEnd',
+      touchPoints: { x: number; y: number }[],
+    ) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await touch('touchStart', [pointAt(0)]);
+    for (let move = 1; move <= MOVES; move++) await touch('touchMove', [pointAt(move)]);
+    await touch('touchEnd', []);
+  };
 }
 
 /** The fields of one item for each layout, by the name of its picture. */
 export function layouts(server: TestServer) {
-  const club = (id: string) => clubRef(server.context.glossary().clubsById.get(id));
+  const club = (id: string) => clubRef(server.context.glossary().clubsById.get(id)!);
   const move = {
     ...{ kind: 'move', person: '홍길동', from: club('newcastle'), to: club('chelsea') },
     ...{ fee: { qualifier: null, figure: '6,000', unit: '만 파운드' } },
@@ -140,7 +146,7 @@ export function longestItem(server: TestServer) {
   return {
     ...move,
     titleKo: `첼시, ${person} 영입 원칙적 합의… 메디컬 예정`,
-    summaryKo: `첼시가 뉴캐슬 유나이티드와 ${person} 영입에 옵션을 포함해 최대 1억 500만 파운드로 합의했다. 메디컬은 현지 시간으로 목요일 오전에 런던에서 받는다.`,
+    summaryKo: `첼시가 뉴캐슬 유나이티드와 ${person} 영입에 옵션을 포함해 최대 1억 500만 파운드로 합의했다. 메디컬은 현지 시간으로 목요일 오전에 런던 훈련장에서 받기로 했다.`,
     highlight: {
       ...move.highlight,
       person,
@@ -162,3 +168,25 @@ export async function storeStories(server: TestServer, stories: object[]) {
   }
   return stored;
 }
+
+/**
+ * Evaluate it in the page. From then on it notes each frame's length, the most cards mounted, and
+ * the frames in which the top or the bottom of the pager had no page with a heading.
+ */
+export const WATCH_FRAMES = `(() => {
+  const pager = document.querySelector('[data-testid="reels"]');
+  const seen = { times: [], blank: 0, mostCards: 0 };
+  const height = pager.clientHeight;
+  const isDrawn = (y) => [...pager.children].some(
+    (page) => page.style.top === Math.floor(y / height) * 100 + '%' && page.querySelector('h2'),
+  );
+  let last;
+  requestAnimationFrame(function look(now) {
+    if (last) seen.times.push(now - last);
+    last = now;
+    if (!isDrawn(pager.scrollTop + 1) || !isDrawn(pager.scrollTop + height - 1)) seen.blank += 1;
+    seen.mostCards = Math.max(seen.mostCards, pager.querySelectorAll('article').length);
+    if (!seen.stopped) requestAnimationFrame(look);
+  });
+  return seen;
+})()`;

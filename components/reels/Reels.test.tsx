@@ -1,0 +1,151 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { AccessibilityInfo, Dimensions } from 'react-native';
+import PagerView from 'react-native-pager-view';
+import { aNewsItem } from '@/components/testing/news';
+import { answerApi, renderInApp } from '@/components/testing/render';
+import { useSavedContent } from '@/hooks/stores/savedContent';
+import { useSeenStories } from '@/hooks/stores/seenStories';
+import { useSession } from '@/hooks/stores/session';
+import { Reels } from './Reels';
+
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/cache/reel.png' }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+
+/** `소식 1번` is the newest. */
+const numbered = (count: number, from = 1, hoursApart = 0) =>
+  Array.from({ length: count }, (_, at) => {
+    const postedAt = new Date(
+      Date.now() - (from + at) * (hoursApart * 3_600_000 + 60_000),
+    ).toISOString();
+    return aNewsItem({
+      id: `n${from + at}`,
+      titleKo: `소식 ${from + at}번`,
+      postedAt,
+      position: postedAt,
+    });
+  });
+
+const pager = () => screen.UNSAFE_getByType(PagerView);
+const flickTo = (position: number) =>
+  act(async () => pager().props.onPageSelected({ nativeEvent: { position } }));
+const drawn = () => screen.queryAllByTestId('reel', { includeHiddenElements: true });
+
+async function openReels(replies) {
+  answerApi(replies);
+  renderInApp(<Reels focused />);
+  const layout = { width: 390, height: 780 };
+  fireEvent(screen.getByTestId('reels-screen'), 'layout', { nativeEvent: { layout } });
+  await screen.findByTestId('reels');
+}
+
+const only = (items) => ({ 'GET /reels': { items, nextCursor: null } });
+
+const setTextScale = (fontScale: number) =>
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+
+beforeEach(() => {
+  setTextScale(1);
+  useSeenStories.setState({ stories: [] });
+  useSavedContent.setState({ items: [] });
+  useSession.setState({ token: null, profile: null });
+});
+
+test('draws the card and two either side, and lets a screen reader meet only the card', async () => {
+  await openReels(only(numbered(12)));
+  expect(pager().props.orientation).toBe('vertical');
+  await flickTo(6);
+  expect(drawn()).toHaveLength(5);
+  expect(screen.getAllByRole('heading')).toHaveLength(1);
+  expect(screen.getByRole('heading')).toHaveTextContent('소식 7번');
+  expect(screen.getByText('5개 남음')).toBeVisible();
+  expect(screen.getByText('마라 퀼')).toBeVisible();
+  expect(screen.getByRole('link', { name: /원문/ })).toBeVisible();
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('소식 7번'),
+  );
+});
+
+test('with 200% text the poster, time and link stay, and a long summary is cut at a line', async () => {
+  setTextScale(2);
+  const summaryKo = '첼시가 홍길동 영입에 합의했다. '.repeat(7).trim();
+  await openReels(only([aNewsItem({ titleKo: '첼시, 홍길동 영입 합의… '.repeat(3), summaryKo })]));
+  expect(screen.getByRole('link')).toHaveTextContent(/마라 퀼.*12분 전.*원문/);
+  expect(screen.getByText(summaryKo).props.numberOfLines).toBeGreaterThan(2);
+  expect(screen.getByRole('button', { name: '자세히' })).toBeVisible();
+});
+
+test('only cards that were on the screen count as seen', async () => {
+  await openReels(only(numbered(6)));
+  await flickTo(1);
+  expect(useSeenStories.getState().stories.map(({ itemId }) => itemId)).toEqual(['n2', 'n1']);
+});
+
+test('next and previous turn the native pager', async () => {
+  await openReels(only(numbered(3)));
+  const setPage = jest.spyOn(pager().instance, 'setPage').mockImplementation();
+  expect(screen.getByRole('button', { name: '이전 소식' })).toBeDisabled();
+  fireEvent.press(screen.getByRole('button', { name: '다음 소식' }));
+  await flickTo(1);
+  fireEvent.press(screen.getByRole('button', { name: '이전 소식' }));
+  expect(setPage.mock.calls).toEqual([[1], [0]]);
+});
+
+test('older news comes by choice, and a page that loads late takes the place of the spinner', async () => {
+  let deliver;
+  await openReels({
+    'GET /reels': ({ cursor }) =>
+      cursor
+        ? new Promise((resolve) => (deliver = resolve))
+        : { items: numbered(2, 1, 30), nextCursor: 'next' },
+  });
+  const setPage = jest.spyOn(pager().instance, 'setPage').mockImplementation();
+  expect(pager().props.children).toHaveLength(2);
+  await flickTo(1);
+  fireEvent.press(screen.getByRole('button', { name: '지난 소식 계속 보기' }));
+  await waitFor(() => expect(setPage).toHaveBeenCalledWith(2));
+  await flickTo(3);
+  expect(screen.getByLabelText('불러오는 중')).toBeVisible();
+
+  await act(async () => deliver({ items: numbered(2, 3, 30), nextCursor: null }));
+  expect(await screen.findByRole('heading')).toHaveTextContent('소식 3번');
+  await flickTo(5);
+  expect(screen.getByText('소식을 끝까지 봤어요')).toBeVisible();
+});
+
+test('a double tap likes, and another does not take it back', async () => {
+  const profile = { userId: 'u1', nickname: '팬', teamId: null, status: 'active' };
+  useSession.setState({ token: 't', profile });
+  const sent = jest.fn(() => ({ reactionCounts: { like: 1, fire: 0, doubt: 0 } }));
+  await openReels({ ...only(numbered(1)), 'POST /reactions': sent });
+  const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  const tap = () => act(async () => fireEvent.press(screen.getByTestId('reel-face')));
+  await tap();
+  expect(sent).not.toHaveBeenCalled();
+  for (let more = 0; more < 3; more++) await tap();
+  now.mockRestore();
+  expect(sent.mock.calls).toEqual([[{ newsItemId: 'n1', kind: 'like', active: true }]]);
+});
+
+test('without the server, the saved feed gives each story once', async () => {
+  const [newer, older, other] = numbered(3);
+  const story = { clusterId: 'story' };
+  useSavedContent.setState({ items: [{ ...newer, ...story }, { ...older, ...story }, other] });
+  await openReels({});
+  expect(screen.getByText('1 / 2')).toBeVisible();
+  await flickTo(1);
+  expect(screen.getByRole('heading')).toHaveTextContent('소식 3번');
+});
+
+test('the shared picture names the original, and goes to the share sheet as a file', async () => {
+  await openReels(only(numbered(1)));
+  fireEvent.press(screen.getByRole('button', { name: '공유' }));
+  const picture = await screen.findByTestId('share-picture');
+  expect(picture).toHaveTextContent(/마라 퀼 · 터치라인 포스트.*touchline\.example\/news\/1/);
+  expect(picture).not.toHaveTextContent(/분 전/);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: '이미지로 공유' })));
+  expect(shareAsync).toHaveBeenCalledWith(
+    'file:///cache/reel.png',
+    expect.objectContaining({ mimeType: 'image/png' }),
+  );
+});
