@@ -113,6 +113,28 @@ function addStep(event: NewsEvent, claim: Claim): NewsEvent {
   return told || !claim.step ? event : { ...event, further: [...event.further, claim] };
 }
 
+/** "No talks with Hull", where Hull is neither side of the move, rules out another suitor. */
+function addOutsider(event: NewsEvent, { step, mood, partner, qualifierKo }: Facts): NewsEvent {
+  const { kind, person, from, to } = event.main;
+  const ruledOut =
+    kind === 'move' &&
+    step === 'talks' &&
+    mood === 'not' &&
+    differ(partner, from) &&
+    differ(partner, to);
+  const denial: Claim = {
+    kind,
+    step,
+    mood,
+    qualifierKo,
+    person,
+    lead: 'buyer',
+    club: partner,
+    to: partner,
+  };
+  return ruledOut ? addStep(event, denial) : event;
+}
+
 /** Adds a clause to the event. Null means that the post contradicts its own main point. */
 function addClause(event: NewsEvent, placed: Placed): NewsEvent | null {
   const { main } = event;
@@ -120,7 +142,7 @@ function addClause(event: NewsEvent, placed: Placed): NewsEvent | null {
   if (isRecalled(facts) && facts.kind !== main.kind) return event;
   if (facts.speaker && facts.asserted && main.kind !== 'injury') return event;
   if (!facts.kind) {
-    if (!continues(placed, main)) return event;
+    if (!continues(placed, main)) return addOutsider(event, facts);
     if (facts.step === 'collapsed' && !facts.partner && main.step !== 'collapsed') return null;
     const { kind, person, to, from } = main;
     const seller =

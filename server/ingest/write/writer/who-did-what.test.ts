@@ -112,6 +112,17 @@ test('no bid and no medical are told as no', () => {
   assert.equal(understood(post).transferStage, 'none');
 });
 
+test('a no is kept past background, and about another club', () => {
+  const past = written(
+    'Arsenal remain keen on Adam Wharton after Marc Guehi deal, but no bid yet.',
+  );
+  assert.match(past.summaryKo, /제안은 아직 없다\.$/);
+  const other = written(
+    'Arsenal in talks to sign Adam Wharton from Palace. No talks with Chelsea.',
+  );
+  assert.match(other.summaryKo, /첼시가 워튼 영입 협상을 하고 있지 않다\.$/);
+});
+
 test('a club that is open to offers is selling', () => {
   const { titleKo } = written('Crystal Palace are open to offers for Adam Wharton.');
   assert.equal(titleKo, '팰리스, 워튼 매각 의향');

@@ -1,6 +1,7 @@
 import type { Glossary } from '@/server/ingest/glossary/entries';
 import type { Sentence } from '@/server/ingest/understand/reading';
 import type { Facts } from '../event';
+import { isNegative } from '../kinds';
 import { GRAMMAR } from '../phrases';
 import { REVERSING_WORDS, UNSETTLING_WORDS } from '../phrases/surroundings';
 import { foldNames } from './fold';
@@ -77,6 +78,15 @@ function clausesFrom(parser: Parser, first: Clause): Clause[] {
   return clauses;
 }
 
+/** In "…after Y deal, but no bid yet", the "no" goes on from before the background. */
+function denialAfter(parser: Parser, from: number): Clause | undefined {
+  const but = parser.tokens.findIndex(({ key }, at) => at > from && key === 'but');
+  const clause = but < 0 ? undefined : statementAt(parser, but + 1);
+  return clause && isNegative(clause.facts) && !clause.facts.kind
+    ? { ...clause, start: from }
+    : undefined;
+}
+
 /** A hedge at the end of a sentence covers all of it, even past words that were cut. */
 function hedgesAfter(parser: Parser, from: number): Facts {
   const found = parser.tokens.flatMap((_, at) => (at < from ? [] : parser.phrase('source', at)));
@@ -140,5 +150,6 @@ export function parseSentence(sentence: Sentence, glossary: Glossary): ParsedSen
     ...(passedOn && { hedged: true, relayed: true }),
   };
   const contested = rest.some(({ key }) => REVERSING_WORDS.has(key));
-  return { ...unread, label, clauses, contested };
+  const denial = contested ? denialAfter(parser, clauses.at(-1)?.end ?? 0) : undefined;
+  return { ...unread, label, clauses: denial ? [...clauses, denial] : clauses, contested };
 }
