@@ -44,7 +44,11 @@ export function Desk({ name }: { name: string }): ReactNode {
         <strong className="brand">풋볼 브리핑 운영 콘솔</strong>
         <nav aria-label="메뉴">
           {SCREENS.map((screen) => (
-            <a key={screen.hash} href={screen.hash} aria-current={screen === current && 'page'}>
+            <a
+              key={screen.hash}
+              href={screen.hash}
+              aria-current={screen === current && 'page'}
+              onClick={() => window.scrollTo(0, 0)}>
               {screen.title}
             </a>
           ))}

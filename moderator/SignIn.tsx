@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 import type { Credentials, Moderator } from '@/contract/schemas/moderation';
-import { API, call } from './lib/api';
+import { API, call, Failure } from './lib/api';
 import { queryClient, SESSION } from './lib/queries';
 import { Field, Form } from './ui/Form';
 import { useDraft } from './ui/useDraft';
 
 export function SignIn(): ReactNode {
   const { values, field } = useDraft<Credentials>({ name: '', password: '' });
-  const signIn = async () =>
-    queryClient.setQueryData(SESSION, await call<Moderator>('POST', `${API}/session`, values));
+  const signIn = () =>
+    call<Moderator>('POST', `${API}/session`, values).then(
+      (moderator) => queryClient.setQueryData(SESSION, moderator),
+      // Beside the field, where a phone's keyboard does not cover it.
+      ({ code }: Failure) => Promise.reject(new Failure(code, 'password')),
+    );
   return (
     <main className="gate stack">
       <h1>풋볼 브리핑 운영 콘솔</h1>

@@ -82,7 +82,7 @@ export const created = z.object({ id });
 export const sourceState = z.object({
   id: z.string(),
   name: z.string(),
-  address: z.string().describe('Without its query, which may hold a key'),
+  address: z.string().describe('Without a password or a query, which may hold a key'),
   polledAt: instant.nullable(),
   succeededAt: instant.nullable(),
   nextPollAt: instant.nullable().describe('Null once the source has answered 410 Gone'),

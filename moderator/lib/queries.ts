@@ -35,11 +35,16 @@ export const queryClient = new QueryClient({
 export type PagedList<Item> = UseInfiniteQueryResult<InfiniteData<List<Item>>>;
 
 /** The server reads an empty filter as none. */
-export function useList<Item>(url: string, filters: Record<string, string> = {}): PagedList<Item> {
+export function useList<Item>(
+  url: string,
+  filters: Record<string, string> = {},
+  { refetchOnWindowFocus = true } = {},
+): PagedList<Item> {
   return useInfiniteQuery({
     queryKey: [...LISTS, url, filters],
     queryFn: ({ pageParam: cursor }) =>
       call<List<Item>>('GET', `${url}?${new URLSearchParams({ ...filters, cursor })}`),
+    refetchOnWindowFocus,
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
   });

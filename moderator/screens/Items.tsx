@@ -18,7 +18,8 @@ const STATUSES: Record<ItemStatus, string> = {
 export function Items(): ReactNode {
   const [status, setStatus] = useState<ItemStatus>('published');
   const [q, setQ] = useState('');
-  const list = useList<ItemRecord>(`${API}/items`, { status, q });
+  // New items could push a half-corrected one off the page while its original is being read.
+  const list = useList<ItemRecord>(`${API}/items`, { status, q }, { refetchOnWindowFocus: false });
   return (
     <>
       <div className="row spread">

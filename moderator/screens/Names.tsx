@@ -25,9 +25,9 @@ export function Names(): ReactNode {
       <div className="card" ref={formCard}>
         <Form title="이름 추가" submit="사전에 추가" run={add} done="사전에 추가했어요.">
           <div className="columns">
-            <Field label="원문 이름" placeholder="Virgil van Dijk" {...field('name')} />
-            <Field label="한글 이름" placeholder="버질 반 다이크" {...field('nameKo')} />
-            <Field label="짧은 이름 (선택)" placeholder="반 다이크" {...field('shortKo')} />
+            <Field label="원문 이름" placeholder="예: Virgil van Dijk" {...field('name')} />
+            <Field label="한글 이름" placeholder="예: 버질 반 다이크" {...field('nameKo')} />
+            <Field label="짧은 이름 (선택)" placeholder="예: 반 다이크" {...field('shortKo')} />
           </div>
           <p className="hint">
             앞으로 쓰는 뉴스부터 적용돼요. 이미 있는 이름을 다시 추가하면 표기가 바뀌어요.

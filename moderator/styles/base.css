@@ -54,6 +54,11 @@ h3 {
   font-size: 1.0625rem;
 }
 
+article a {
+  margin-block: -12px;
+  padding-block: 12px;
+}
+
 a {
   color: var(--action-text);
   font-size: 0.875rem;

@@ -94,8 +94,10 @@ button {
   background: var(--ink);
   color: var(--on-fill);
   font-weight: 600;
+  pointer-events: none;
 
   &.failed {
+    pointer-events: auto;
     background: var(--danger);
   }
 

@@ -89,7 +89,7 @@ nav {
     display: flex;
     align-items: center;
     min-height: var(--touch);
-    padding-inline: 16px;
+    padding-inline: 10px;
     border-radius: 12px;
     color: var(--secondary);
     font-size: 1rem;
@@ -132,6 +132,10 @@ nav {
 
   nav {
     flex-direction: column;
+
+    a {
+      padding-inline: 16px;
+    }
   }
 
   main {

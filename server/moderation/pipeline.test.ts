@@ -109,7 +109,7 @@ test('items are found by either title, a page at a time', async () => {
 
 test("a source's failure is shown without its key, and it can be made due", async () => {
   await server.context.db.insert(sources).values({
-    ...{ id: 'paper', name: 'Paper', address: 'https://paper.example/rss?key=secret' },
+    ...{ id: 'paper', name: 'Paper', address: 'https://me:pass@paper.example/rss?key=secret' },
     ...{ imagesAllowed: false, privateAllowed: false, failures: 4, error: 'HTTP 410' },
   });
   const [{ address, failures, error, nextPollAt }] = await listed('/sources');

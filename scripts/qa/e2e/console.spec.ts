@@ -135,7 +135,9 @@ test('a draft survives another screen, a lost connection and an ended session', 
   server.advance(13 * 3_600_000);
   await press(page, '공지 올리기');
   await fillSignIn(page, 'a wrong guess');
-  await expect(page.getByRole('alert')).toHaveText('이름 또는 비밀번호가 맞지 않아요.');
+  await expect(textbox(page, '비밀번호')).toHaveAccessibleDescription(
+    '이름 또는 비밀번호가 맞지 않아요.',
+  );
   await fillSignIn(page, password);
   await press(page, '공지 올리기');
   await expect(cards(page)).toContainText('점검 안내새벽 3시에 점검해요.');
@@ -181,7 +183,7 @@ test('an item is corrected, hidden and retried, and an unknown name is added', a
 });
 
 for (const width of [320, 1280]) {
-  test(`every screen is accessible and fits ${width} px`, async ({ page, server }, info) => {
+  test(`every screen is accessible and fits ${width} px`, async ({ page, server }) => {
     const { id } = await storeTransfer(server);
     const thread = await storeThread(server);
     const comment = await thread.post(
@@ -214,7 +216,6 @@ for (const width of [320, 1280]) {
       await expect(cards(page).first()).toBeVisible();
       await expectAccessible(page);
       expect(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(width);
-      await page.screenshot({ path: info.outputPath(`${name}.png`), fullPage: true });
     }
   });
 }
