@@ -3,6 +3,7 @@ import { FRIENDLY, koreanRules } from './vocabulary';
 
 const WON = { kind: 'result', outcome: 'won' } as const;
 const LOST = { kind: 'result', outcome: 'lost' } as const;
+const CUP_DRAW = { kind: 'cupDraw' } as const;
 const DREW = { kind: 'result', outcome: 'drew' } as const;
 
 /** Results, scorers and cup draws. `club` is the side that the outcome is told for. */
@@ -125,34 +126,6 @@ export const results: Phrases = {
     '<scorerList> (fire~|fired) <us> to <outcome> <matchDetail>*',
     '(<goals>|<scoring> to) <gift>',
     [
-      'CLUB:club (will|to) (face|play|meet) CLUB:opponent in <tie> (after|following)? draw',
-      { kind: 'cupDraw' },
-    ],
-    [
-      'CLUB:club <aux> (drawn (against|with|to (face|play))|draw|draws) CLUB:opponent in <tie>',
-      { kind: 'cupDraw' },
-    ],
-    [
-      'CLUB:club <aux> drawn at home (to|against) CLUB:opponent in <tie>',
-      { kind: 'cupDraw', venue: 'home' },
-    ],
-    [
-      'CLUB:club <aux> drawn away (to|at|against) CLUB:opponent in <tie>',
-      { kind: 'cupDraw', venue: 'away' },
-    ],
-    [
-      '<tie> draw (:|-) CLUB:club (will|to)? (face|play|meet|get) CLUB:opponent',
-      { kind: 'cupDraw' },
-    ],
-    [
-      '<tie> draw (:|-) CLUB:club (will|to)? host CLUB:opponent',
-      { kind: 'cupDraw', venue: 'home' },
-    ],
-    [
-      '<tie> draw (:|-) CLUB:club (will|to)? (visit|travel to) CLUB:opponent',
-      { kind: 'cupDraw', venue: 'away' },
-    ],
-    [
       '<us> knock~ <them> out of COMPETITION:competition with <outcome> <matchDetail>*',
       { kind: 'result' },
     ],
@@ -161,6 +134,9 @@ export const results: Phrases = {
     '<scoring> to inspire <outcome> for <us> <matchDetail>*',
     '<play> <play>* to? <gift>',
     "<play> <play>* in <us> 's <outcome> <matchDetail>*",
+    ['CLUB:club (will|to) <meets> in <tie> (after|following)? draw', CUP_DRAW],
+    ['CLUB:club <aux> <drawnWith> in <tie>', CUP_DRAW],
+    ['<tie> draw (:|-) CLUB:club (will|to)? <meets>', CUP_DRAW],
   ],
   tie: ['COMPETITION:competition <round>?', '<round> of COMPETITION:competition'],
   fragment: [
@@ -182,5 +158,15 @@ export const results: Phrases = {
   runDetail: [
     'of NUMBER (games|matches|defeats|wins) (without win)?|to (season|NUMBER (games|matches|points))',
     '(in|at top of) (COMPETITION|table)|under PERSON',
+  ],
+  meets: [
+    '(face|play|meet|get) CLUB:opponent',
+    ['host CLUB:opponent', { venue: 'home' }],
+    ['(visit|travel to) CLUB:opponent', { venue: 'away' }],
+  ],
+  drawnWith: [
+    '(drawn (against|with|to (face|play))|draw|draws) CLUB:opponent',
+    ['drawn at home (to|against) CLUB:opponent', { venue: 'home' }],
+    ['drawn away (to|at|against) CLUB:opponent', { venue: 'away' }],
   ],
 };
