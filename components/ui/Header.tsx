@@ -12,7 +12,7 @@ interface HeadingProps {
   accent?: string;
 }
 
-export function PageHeading({ title, accent }: HeadingProps): ReactElement {
+function PageHeading({ title, accent }: HeadingProps): ReactElement {
   return (
     <View>
       {accent ? (
