@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import type { TeamId } from '@/contract/teams';
 import { fetchReels } from '@/lib/api/reels';
 import { olderReels, type Reel } from '@/lib/reels/catchUp';
+import { lighten } from '@/lib/reels/lighten';
 import { noteCounts } from './stores/counts';
 import type { Round } from './useCatchUp';
 import { useOnline } from './useOnline';
@@ -25,7 +26,7 @@ export function useOlderReels(team: TeamId | undefined, round: Round, reached: n
     queryFn: async ({ pageParam }) => {
       const page = await fetchReels(team, pageParam);
       noteCounts(page.items);
-      return page;
+      return { ...page, items: page.items.map(lighten) };
     },
     initialData: { pages: [source], pageParams: [undefined] },
     initialPageParam: undefined as string | undefined,

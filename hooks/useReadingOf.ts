@@ -6,7 +6,7 @@ import { useFollowedCounts, useOwnReactions } from './useReactions';
 import { useSettled } from './useSettled';
 
 /** A card that is flicked past sooner than this is not worth a subscription. */
-const RESTING_MS = 250;
+const RESTING_MS = 500;
 const BATCH = 10;
 
 /** What follows from a reel being on the screen: it is seen, spoken, and its counts go live. */

@@ -88,9 +88,9 @@ test('an earlier reaction is shown, and is gone after signing out, late replies 
   const { sent } = await showBar(['like']);
   expect(like(5, true)).toBeVisible();
   fireEvent.press(screen.getByLabelText('대박 0개'));
-  act(() => useSession.setState({ token: null, profile: null }));
+  act(() => void useSession.setState({ token: null, profile: null }));
   await sent[0].answer(5);
-  expect(screen.queryAllByRole('button', { selected: true })).toEqual([]);
+  expect(screen.queryAllByRole('button', { selected: true }).length).toBe(0);
 });
 
 test('a list that was on its way does not undo a count, and a later one replaces it', async () => {

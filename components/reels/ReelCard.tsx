@@ -77,7 +77,7 @@ export const ReelCard = memo(function ReelCard(props: Props): ReactElement {
         </View>
         {tracked && (
           <View style={styles.track}>
-            <StageTrack stage={item.transferStage} />
+            <StageTrack stage={item.transferStage} announced={item.announced} />
           </View>
         )}
         <View onLayout={measureKicker} style={styles.kicker}>

@@ -69,7 +69,7 @@ test('draws the card and two either side, and lets a screen reader meet only the
 test('with 200% text the poster, time and link stay, and a long summary is cut at a line', async () => {
   setTextScale(2);
   const summaryKo = '첼시가 홍길동 영입에 합의했다. '.repeat(7).trim();
-  await openReels(only([aNewsItem({ titleKo: '첼시, 홍길동 영입 합의… '.repeat(3), summaryKo })]));
+  await openReels(only([aNewsItem({ titleKo: '첼시, 홍길동 영입 합의… '.repeat(5), summaryKo })]));
   expect(screen.getByRole('link')).toHaveTextContent(/마라 퀼.*12분 전.*원문/);
   expect(screen.getByText(summaryKo).props.numberOfLines).toBeGreaterThan(2);
   expect(screen.getByRole('button', { name: '자세히' })).toBeVisible();

@@ -97,6 +97,8 @@ describe('a story that was seen', () => {
   test.each([
     [terms, { transferStage: 'medical' }, '개인 합의 → 메디컬'],
     [rumour, bid, '제안 단계로'],
+    [terms, signed, '개인 합의 → 이적 완료'],
+    [terms, { ...signed, announced: true }, '개인 합의 → 오피셜'],
     [bid, { ...bid, highlight: move('합의') }, '첼시 합의'],
     [bid, { ...bid, hereWeGo: true }, 'HERE WE GO'],
     [terms, { ...rumour, highlight: move('무산', { halted: true }) }, '첼시 무산'],

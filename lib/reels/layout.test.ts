@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+import { aNewsItem, CHELSEA } from '@/components/testing/news';
 import { PALETTES } from '@/constants/palettes';
 import { contrastRatio } from '@/lib/contrast';
 import { countLines, fitWords } from './fit';
+import { lighten } from './lighten';
 import { lookOf } from './look';
 import { createWheelStepper } from './wheel';
 
@@ -75,4 +77,13 @@ describe('the wheel', () => {
     expect(steps(Array(20).fill(100), 50)).toEqual([1, 1]);
     expect(steps([2, 3, 1], 16)).toEqual([]);
   });
+});
+
+test('items that are kept for long share their clubs and posters, and lose nothing a reel draws', () => {
+  const highlight = { kind: 'quote', text: '이겼다', speaker: '홍길동', club: CHELSEA } as const;
+  const sent = JSON.stringify(aNewsItem({ highlight }));
+  const [one, other] = [sent, sent].map((text) => lighten(JSON.parse(text)));
+  expect(one).toEqual({ ...JSON.parse(sent), detailKo: one.summaryKo });
+  expect(one.byline).toBe(other.byline);
+  expect(one.highlight.club).toBe(other.clubs[0]);
 });

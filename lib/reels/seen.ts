@@ -1,7 +1,8 @@
-import { CATEGORY_NAMES, NEWS, STAGE_NAMES } from '@/constants/strings/news';
+import { CATEGORY_NAMES, NEWS } from '@/constants/strings/news';
 import { PICTURE, REELS } from '@/constants/strings/reels';
 import { TRANSFER_STAGES, type TransferStage } from '@/contract/kinds';
 import type { NewsItem } from '@/contract/schemas/news';
+import { stageName } from '@/lib/byline';
 import { isHalted, leadClub, timeOutLabel } from './highlight';
 
 export const MOST_SEEN_STORIES = 500;
@@ -39,7 +40,7 @@ function drawnFacts({ highlight: drawn, transferStage }: NewsItem, known: Transf
       return drawn.halted || current ? [step] : [{ ...step, key: clubFact(drawn.to.id) }];
     }
     case 'official':
-      return [fact(`${drawn.action} ${STAGE_NAMES.official}`)];
+      return [fact(`${drawn.action} ${stageName('official', true)}`)];
     case 'injury':
       return [fact(timeOutLabel(drawn.timeOut))];
     case 'result':
@@ -67,10 +68,10 @@ export function findSeen(stories: SeenStory[], item: NewsItem): SeenStory | unde
 export function movementSince(seen: SeenStory, item: NewsItem): string | null {
   if (item.position < seen.position) return null;
   if (!isHalted(item) && rankOf(item.transferStage) > rankOf(seen.stage)) {
-    const reached = STAGE_NAMES[item.transferStage];
+    const reached = stageName(item.transferStage, item.announced);
     return seen.stage === 'none'
       ? REELS.reachedStage(reached)
-      : `${STAGE_NAMES[seen.stage]} → ${reached}`;
+      : `${stageName(seen.stage, false)} → ${reached}`;
   }
   return factsOf(item, seen.stage).find(({ key }) => !seen.facts.includes(key))?.told ?? null;
 }

@@ -115,6 +115,8 @@ const PAGE: CSSProperties = {
   height: '100%',
   display: 'flex',
   contain: 'strict',
+  // A layer for each page, so that drawing a new one does not paint its neighbours again.
+  willChange: 'transform',
   scrollSnapAlign: 'start',
   scrollSnapStop: 'always',
 };

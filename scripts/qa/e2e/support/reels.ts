@@ -54,6 +54,8 @@ export function layouts(server: TestServer) {
       titleKo: '첼시, 홍길동 영입 합의… 메디컬 예정',
       summaryKo: '첼시가 뉴캐슬과 이적료 6,000만 파운드에 합의했다. 메디컬은 목요일로 잡혔다.',
       transferStage: 'medical',
+      likeCount: 52,
+      fireCount: 1280,
       highlight: move,
     },
     halted: {
@@ -83,6 +85,7 @@ export function layouts(server: TestServer) {
       titleKo: '[오피셜] 토트넘, 이몽룡 영입',
       summaryKo: '토트넘이 이몽룡 영입을 발표했다. 계약 기간은 2031년까지다.',
       transferStage: 'official',
+      announced: true,
       highlight: {
         kind: 'official',
         person: '이몽룡',
