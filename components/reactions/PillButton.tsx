@@ -34,7 +34,7 @@ export function PillButton({ icon, count, lit, ...touchable }: Props): ReactElem
       ]}>
       <Icon name={icon} tone={tone} />
       {Boolean(count) && (
-        <AppText aria-hidden variant={stacked ? 'tag' : 'label'} tone={tone} numberOfLines={1}>
+        <AppText variant={stacked ? 'tag' : 'label'} tone={tone} numberOfLines={1}>
           {shortCount(count ?? 0)}
         </AppText>
       )}

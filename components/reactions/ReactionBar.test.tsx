@@ -18,7 +18,7 @@ const signIn = (userId: string) =>
     profile: { userId, nickname: '팬', teamId: null, status: 'active' },
   });
 const like = (count: number, selected: boolean) =>
-  screen.getByRole('button', { name: `좋아요 ${count}개`, selected });
+  screen.getByRole('button', { name: `좋아요 ${count}`, selected });
 
 let items = 0;
 
@@ -97,10 +97,10 @@ test('a list that was on its way does not undo a count, and a later one replaces
   const { item } = await showBar();
   act(() => changeCommentCount(item.id, 1));
   act(() => noteCounts([item]));
-  expect(screen.getByRole('button', { name: '댓글 3개' })).toBeVisible();
+  expect(screen.getByRole('button', { name: '댓글 3' })).toBeVisible();
   act(() => jest.advanceTimersByTime(4000));
   act(() => noteCounts([{ ...item, commentCount: 8 }]));
-  expect(screen.getByRole('button', { name: '댓글 8개' })).toBeVisible();
+  expect(screen.getByRole('button', { name: '댓글 8' })).toBeVisible();
 });
 
 test('offline, only sharing works, and it names the poster', async () => {

@@ -8,6 +8,7 @@ import { isChosen, shownCount, useTally, type Counted } from '@/hooks/stores/cou
 import { useOnline } from '@/hooks/useOnline';
 import { useFollowedCounts, useReact } from '@/hooks/useReactions';
 import type { Shareable } from '@/lib/shareText';
+import { shortCount } from '@/lib/shortCount';
 import { PillButton } from './PillButton';
 
 const LOOKS = {
@@ -39,7 +40,7 @@ export function ReactionButtons({ item, onComments, onShare }: BarProps): ReactE
         return (
           <PillButton
             key={kind}
-            aria-label={REACTIONS.counted(REACTION_NAMES[kind], count)}
+            aria-label={REACTIONS.counted(REACTION_NAMES[kind], shortCount(count))}
             {...{ [CHOSEN]: chosen }}
             icon={chosen ? look.chosenIcon : look.icon}
             lit={chosen ? look.lit : undefined}
@@ -50,7 +51,7 @@ export function ReactionButtons({ item, onComments, onShare }: BarProps): ReactE
         );
       })}
       <PillButton
-        aria-label={REACTIONS.counted(REACTIONS.comments, tally.commentCount)}
+        aria-label={REACTIONS.counted(REACTIONS.comments, shortCount(tally.commentCount))}
         icon="comment-o"
         count={tally.commentCount}
         disabled={!online}

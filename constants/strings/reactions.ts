@@ -9,7 +9,8 @@ export const REACTION_NAMES: Record<ReactionKind, string> = {
 export const REACTIONS = {
   bar: '반응',
   comments: '댓글',
-  counted: (name: string, count: number): string => `${name} ${count}개`,
+  /** Voice control needs the count as the button shows it, as a word of its own. */
+  counted: (name: string, shown: string): string => `${name} ${shown === '0' ? '0개' : shown}`,
   failed: (reason: string): string => `반응을 저장하지 못했어요. ${reason}`,
 } as const;
 

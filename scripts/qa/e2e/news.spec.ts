@@ -74,7 +74,7 @@ test('a reaction and a comment on the page show on its card in the feed', async 
   await page.keyboard.type('드디어 온다');
   await expect(box).toBeInViewport();
   await page.getByRole('button', { name: '댓글 등록' }).click();
-  await expect(page.getByRole('button', { name: '댓글 1개' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '댓글 1' })).toBeVisible();
 
   await page.setViewportSize({ width: 320, height: 568 });
   await page.getByRole('button', { name: '뒤로' }).click();

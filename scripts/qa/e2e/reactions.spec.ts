@@ -26,15 +26,15 @@ test('a reaction agrees across reel, feed and detail, and outlasts a reload', as
   await openTab(page, '릴스');
   const saved = page.waitForResponse((response) => response.request().method() === 'POST');
   await button(page, '대박 0개').click();
-  await expect(button(page, '대박 1개', true)).toBeVisible();
+  await expect(button(page, '대박 1', true)).toBeVisible();
   await saved;
 
   await openTab(page, '피드');
   await page.getByRole('img', { name: '반응 1개' }).click();
   await expect(page).toHaveURL(/\/news\//);
-  await expect(button(page, '대박 1개', true)).toBeVisible();
+  await expect(button(page, '대박 1', true)).toBeVisible();
   await page.reload();
-  await button(page, '대박 1개', true).click();
+  await button(page, '대박 1', true).click();
   await expect(button(page, '대박 0개', false)).toBeVisible();
 });
 
@@ -51,7 +51,7 @@ test('a reaction shows before the answer, and is taken back if there is a refusa
   );
   await page.goto('reels');
   await button(page, '글쎄요 0개').click();
-  await expect(button(page, '글쎄요 1개', true)).toBeVisible();
+  await expect(button(page, '글쎄요 1', true)).toBeVisible();
   refuse();
   await expect(button(page, '글쎄요 0개', false)).toBeVisible();
   await expect(page.getByText(/반응을 저장하지 못했어요/)).toBeVisible();
@@ -73,7 +73,7 @@ test("other readers' reactions arrive, for the card on the screen alone", async 
   await expect.poll(() => [...followed]).toEqual([newsItemId]);
   for (const count of [1, 2]) {
     await (await server.member()).post('/reactions', { newsItemId, kind: 'like', active: true });
-    await expect(button(page, `좋아요 ${count}개`, false)).toBeVisible();
+    await expect(button(page, `좋아요 ${count}`, false)).toBeVisible();
   }
   await openTab(page, 'MY');
   await expect.poll(() => [...followed]).toEqual([]);
@@ -86,7 +86,7 @@ test("a guest's double tap becomes a like after sign-in, on the same card", asyn
   await openThirdReel(page, server);
   await reel(page).getByRole('heading').dblclick();
   await signUp(page);
-  await expect(button(page, '좋아요 1개', true)).toBeVisible();
+  await expect(button(page, '좋아요 1', true)).toBeVisible();
   await expectReel(page, '소식 3번');
 });
 
@@ -96,7 +96,7 @@ test('a guest comments over the reel, and comes back to the same card', async ({
 }) => {
   await openThirdReel(page, server);
   await button(page, '댓글 0개').click();
-  await button(page, '댓글 쓰기').click();
+  await button(page, '로그인하고 댓글 쓰기').click();
   await signUp(page);
   const box = page.getByRole('textbox', { name: '댓글 입력' });
   await expect(box).toBeFocused();
@@ -106,7 +106,7 @@ test('a guest comments over the reel, and comes back to the same card', async ({
   await expect(page.getByRole('dialog').getByText('이건 된다')).toBeVisible();
   await button(page, '닫기').click();
   await expectReel(page, '소식 3번');
-  await expect(button(page, '댓글 1개')).toBeVisible();
+  await expect(button(page, '댓글 1')).toBeVisible();
 });
 
 test('a draft outlasts the sheet, the original and the next card', async ({

@@ -21,7 +21,7 @@ test('acceptance 2: a guest who taps Comment signs in, onboards, and lands in th
   await page.keyboard.insertText('첫 댓글');
   await page.getByRole('button', { name: '댓글 등록' }).click();
   await expect(commentRows(page)).toContainText([/새벽축구.*첫 댓글/]);
-  await expect(page.getByRole('button', { name: '댓글 1개' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '댓글 1' })).toBeVisible();
   await expectAccessible(page);
 
   await page.reload();
@@ -91,7 +91,7 @@ test('backing out drops the action, and an unfinished onboarding is picked up la
   await page.getByRole('button', { name: '대박 0개' }).click();
   await expect(page.getByRole('textbox', { name: '닉네임' })).toHaveValue('나중에');
   await page.getByRole('button', { name: '시작하기' }).click();
-  await expect(page.getByRole('button', { name: '대박 1개' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '대박 1' })).toBeVisible();
   await expect(page.getByRole('button', { name: '좋아요 0개' })).toBeVisible();
 });
 
