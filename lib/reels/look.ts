@@ -6,6 +6,7 @@ const READABLE = 4.5;
 const NEARLY_READABLE = 3.5;
 const STRONGEST_WASH = 0.3;
 const MOST_GAIN = 2.2;
+const MOST_GREEN = 160;
 const NIGHT_LIFT = 0.2;
 const GREY_SPREAD = 24;
 const STEP = 0.04;
@@ -38,8 +39,10 @@ function mix(from: string, to: string, share: number): string {
 
 /** The same hue, brighter. Thinned out as it is, a navy or a claret turns grey. */
 function brightened(color: string): string {
-  const gain = Math.min(255 / Math.max(...channelsOf(color), 1), MOST_GAIN);
-  return colorOf(channelsOf(color).map((value) => value * gain));
+  const channels = channelsOf(color);
+  const belowNeon = Math.max(MOST_GREEN / channels[1]!, 1);
+  const gain = Math.min(255 / Math.max(...channels, 1), belowNeon, MOST_GAIN);
+  return colorOf(channels.map((value) => value * gain));
 }
 
 /** Darker and more saturated, so that a sky blue stays blue. */
