@@ -139,6 +139,8 @@ export interface Facts extends DealTerms, Absence, Match {
   hedged?: true;
   /** The post passes on what others report. */
   relayed?: true;
+  /** The manager who speaks for the club: "Y wants X to stay". */
+  backer?: Figure;
   speaker?: Figure;
   /** The speaker "says" it, which may be an opinion, and does not "confirm" it. */
   asserted?: true;

@@ -40,6 +40,8 @@ export type DealStep =
   | 'leadingRace'
   | 'wonRace'
   | 'valued'
+  | 'priced'
+  | 'chose'
   | 'courted'
   | 'offered'
   | 'missedOut'

@@ -30,8 +30,17 @@ function topicOf(post: ParsedPost, source: ParsedSentence, facts: Facts): Figure
   return seeksAnybody(source, facts) ? undefined : topic;
 }
 
+/** A manager or a director may say what their own club is doing about a player. */
+function speaksForClub({ speaker, club, from, to, person }: Facts): boolean {
+  const ownId = speaker?.jobKo && (speaker.club?.entry?.id ?? speaker.listedClubId);
+  const ids = [club, from, to, person?.club].map((side) => side?.entry?.id);
+  return !!ownId && !!person && !person.jobKo && ids.includes(ownId);
+}
+
 /** An opinion is not an event. People speak for themselves, and managers for their injured. */
-function isHearsay({ speaker, asserted, person, kind }: Facts, topic?: Figure): boolean {
+function isHearsay(facts: Facts, topic?: Figure): boolean {
+  const { speaker, asserted, person, kind } = facts;
+  if (speaksForClub(facts)) return false;
   if (speaker)
     return !!asserted && speaker.name !== person?.name && !(speaker.jobKo && kind === 'injury');
   // "A Pundit: Leeds will sign X" is the pundit talking.

@@ -35,6 +35,7 @@ const EARLY_STEPS = new Set<Claim['step']>([
   'enquiry',
   'contact',
   'valued',
+  'priced',
   'courted',
   'offered',
   'notForSale',
@@ -56,7 +57,9 @@ const SPEAKS_FOR_ITSELF = new Set<Claim['step']>([
 
 function checkMove(unchecked: Claim, sentences: ParsedSentence[]): Claim | null {
   const main = isNegative(unchecked) ? unchecked : withLoan(unchecked, sentences);
-  const losesLoan = !main.basis && !isEarly(main) && loanSentences(main, sentences).length > 0;
+  // Further down, a loan is seldom what a club's mere interest is in.
+  const near = isEarly(main) ? sentences.slice(0, 1) : sentences;
+  const losesLoan = !main.basis && !isNegative(main) && loanSentences(main, near).length > 0;
   const arrived =
     main.kind === 'move' && main.lead === 'person' && main.step === 'done' && !main.mood;
   return losesLoan || (arrived && !main.to) ? null : checkFee(main, sentences);

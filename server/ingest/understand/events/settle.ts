@@ -111,6 +111,7 @@ export function settle(unsettled: Claim): Claim | null {
   const { kind, person, role } = claim;
   if (kind === 'result') return settleResult(claim);
   if (!person) return claim;
+  if (claim.backer && !claim.backer.jobKo) return null;
 
   const jobKo = person.positionKo && kind === 'move' ? undefined : role?.jobKo;
   if (DEPARTURES.has(kind)) {

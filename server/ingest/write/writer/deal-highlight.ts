@@ -36,6 +36,7 @@ const STATES: Partial<Record<DealStep, string>> = {
   leadingRace: '경쟁 선두',
   wonRace: '경쟁 승리',
   hijacking: '하이재킹 시도',
+  chose: '행선지 선택',
   enquiry: '문의',
   contact: '접촉',
   talks: '협상',

@@ -71,6 +71,10 @@ export function dealSlots(claim: Claim, register: Register): Slots {
     ...(bothSides ? [partner] : (claim.otherClubs ?? [])),
   ];
   const isIntroduced = person !== personName(claim.person, register);
+  const backer = fill('{name} {job}', {
+    name: personName(claim.backer, register),
+    job: claim.backer?.jobKo,
+  });
   const given: Slots = {
     person,
     name,
@@ -78,7 +82,7 @@ export function dealSlots(claim: Claim, register: Register): Slots {
       person,
       job: claim.jobKo,
     }),
-    subject: lead === 'person' ? person : listOf(clubs.map(clubName), register),
+    subject: lead === 'person' ? person : (backer ?? listOf(clubs.map(clubName), register)),
     other: lead === 'person' ? clubName(to) : person,
     to:
       clubName(to) ??

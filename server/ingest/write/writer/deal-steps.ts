@@ -52,7 +52,10 @@ export const STEPS: Record<DealStep, Wording> = {
   inRace: {
     noun: '{deal} 경쟁',
     stem: '{deal} 경쟁에 참여',
-    as: { fact: ['{deal} 경쟁', '{deal} 경쟁을 벌이고 있다'] },
+    as: {
+      fact: ['{deal} 경쟁', '{deal} 경쟁을 벌이고 있다'],
+      not: ['{deal} 경쟁 불참', '{deal} 경쟁에 참여하고 있지 않다'],
+    },
   },
   leadingRace: state('{deal} 경쟁 선두', '{deal} 경쟁에서 앞서 있다'),
   wonRace: {
@@ -60,7 +63,13 @@ export const STEPS: Record<DealStep, Wording> = {
     stem: '{deal} 경쟁에서 승리',
     as: { set: ['{noun} 눈앞', '{noun}를 눈앞에 뒀다'] },
   },
-  valued: { noun: '{name} 몸값 {fee} 책정', stem: '{person}의 몸값을 {fee:으로} 책정' },
+  valued: {
+    noun: '{name} 몸값 {fee} 책정',
+    stem: '{person}의 몸값을 {fee:으로} 책정',
+    as: { set: ['{name} 몸값 {fee} 요구 방침', '{person}의 이적료로 {fee:을} 요구할 방침이다'] },
+  },
+  priced: state('{name} 몸값 책정', '{person}의 몸값을 책정했다'),
+  chose: state('{to}행 선택', '{to}행을 택했다'),
   courted: state('{suitors} 관심', '{suitors}의 관심을 받고 있다'),
   missedOut: { noun: '{deal} 실패', stem: '{deal}에 실패' },
   offered: state('{name} 영입 제의받아', '{person} 영입을 제의받았다'),
@@ -95,8 +104,8 @@ export const STEPS: Record<DealStep, Wording> = {
   bidReceived: {
     noun: '{name} 영입 제안',
     as: {
-      fact: ['{noun} 받아', '[{to}의 ]{person} 영입 제안을 받았다'],
-      expected: ['{noun} 예상', '[{to}의 ]{person} 영입 제안이 올 것으로 보고 있다'],
+      fact: ['{noun} 받아', '[{to:으로}부터 ]{person} 영입 제안을 받았다'],
+      expected: ['{noun} 예상', '[{to:으로}부터 ]{person} 영입 제안이 올 것으로 보고 있다'],
     },
   },
   bidRejected: {

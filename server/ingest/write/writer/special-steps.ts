@@ -39,6 +39,10 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
     '{to:으로}부터 {name} 영입 타진 받아',
     '{to:으로}부터 {person} 영입 의사를 전달받았다',
   ),
+  'move buyer medical': {
+    noun: '{name} 메디컬',
+    as: { set: ['{name} 메디컬 예정', '[{day} ]{person}의 메디컬을 진행할 예정이다'] },
+  },
   'move person valued': state('몸값 {fee} 평가', '{fee}의 몸값으로 평가받고 있다'),
   'move person notForSale': state('판매 불가', '판매 불가 선수로 분류됐다'),
   'unclearDeal direct talks': {
@@ -56,10 +60,18 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
     noun: '[{club} ]재계약 거절',
     stem: '[{club}의 ]재계약 제안을 거절',
   },
+  'stay party done': {
+    ...STEPS.done,
+    as: { expected: ['{deal} 예상', '{person:이} 잔류할 것으로 보고 있다'] },
+  },
   'exit seller done': {
     ...STEPS.done,
     as: { willNot: ['{name} 안 보낸다', '{person:을} 보내지 않을 방침이다'] },
   },
+  'exit person linked': state(
+    '{from} 떠나나… 이적설',
+    '{from:을} 떠날 수 있다는 이적설에 휩싸였다',
+  ),
   'exit person requested': state('{from}에 이적 요청', '{from}에 팀을 떠나겠다고 요청했다'),
   'exit person done': {
     ...STEPS.done,

@@ -4,6 +4,8 @@ import type { Facts } from '../event';
 import { isNegative } from '../kinds';
 import { GRAMMAR } from '../phrases';
 import { REVERSING_WORDS, UNSETTLING_WORDS } from '../phrases/surroundings';
+import { MONTHS } from '../phrases/vocabulary';
+import { beforeQuotation, endsLoosely, withoutAsides } from './cuts';
 import { foldNames } from './fold';
 import { Parser, type Parse } from './parser';
 import { END, tokenize, type Token } from './tokens';
@@ -47,7 +49,7 @@ function statementAt(parser: Parser, start: number): Clause | undefined {
   const best = parser
     .phrase('statement', start)
     .toSorted((a, b) => b.end - a.end || factCount(b) - factCount(a))
-    .find((parse) => mayEnd(parse) && !losesJob(parse));
+    .find((parse) => (mayEnd(parse) || endsLoosely(parser, start, parse)) && !losesJob(parse));
   return best && { ...best, start };
 }
 
@@ -106,7 +108,9 @@ function restOfStory(tokens: readonly Token[], clauses: Clause[]): Token[] {
 
 function isDatedLongAgo({ past, perfect }: Facts, rest: Token[]): boolean {
   const dated = (token: Token, at: number): boolean =>
-    token.type === 'YEAR' || (token.key === 'last' && LONG_PERIODS.has(rest[at + 1]?.key ?? ''));
+    token.type === 'YEAR' ||
+    (token.key === 'in' && Object.hasOwn(MONTHS, rest[at + 1]?.key ?? '')) ||
+    (token.key === 'last' && LONG_PERIODS.has(rest[at + 1]?.key ?? ''));
   return !!past && !perfect && rest.some(dated);
 }
 
@@ -116,9 +120,7 @@ function afterQuotedLabel(tokens: readonly Token[]): number {
   return tokens[0]?.key === "'" && tokens[colon - 1]?.key === "'" ? colon + 1 : 0;
 }
 
-export function parseSentence(sentence: Sentence, glossary: Glossary): ParsedSentence {
-  const tooLong = sentence.text.length > MOST_CHARACTERS;
-  const tokens = tooLong ? [] : foldNames(tokenize(sentence), glossary);
+function parseTokens(sentence: Sentence, tokens: Token[]): ParsedSentence {
   const unread = { sentence, tokens, label: {}, onlyLabel: false, clauses: [], contested: false };
   if (tokens.length > MOST_TOKENS) return unread;
 
@@ -152,4 +154,14 @@ export function parseSentence(sentence: Sentence, glossary: Glossary): ParsedSen
   const contested = rest.some(({ key }) => REVERSING_WORDS.has(key));
   const denial = contested ? denialAfter(parser, clauses.at(-1)?.end ?? 0) : undefined;
   return { ...unread, label, clauses: denial ? [...clauses, denial] : clauses, contested };
+}
+
+export function parseSentence(sentence: Sentence, glossary: Glossary): ParsedSentence {
+  const tooLong = sentence.text.length > MOST_CHARACTERS;
+  const tokens = tooLong ? [] : foldNames(tokenize(sentence), glossary);
+  const whole = parseTokens(sentence, tokens);
+  if (whole.clauses.length > 0 || whole.onlyLabel || tokens.length > MOST_TOKENS) return whole;
+  const plain = withoutAsides(beforeQuotation(tokens));
+  const retried = plain.length < tokens.length ? parseTokens(sentence, plain) : whole;
+  return retried.clauses.length > 0 ? retried : whole;
 }

@@ -164,6 +164,13 @@ const foldHalf: Folder = (tokens, at) => {
   return { token: typed('NUMBER', token.value + 0.5), length: 3 };
 };
 
+/** "He's agreed" is "has", and "he's keen" is "is". */
+const foldContraction: Folder = (tokens, at) => {
+  if (keysAt(tokens, at - 1, 2) !== "he 's") return null;
+  const key = /ed$|^been$/.test(keysAt(tokens, at + 1, 1)) ? 'has' : 'is';
+  return { token: { type: 'word', key, value: key }, length: 1 };
+};
+
 const foldPronoun: Folder = (tokens, at) =>
   ['he', 'him'].includes(keysAt(tokens, at, 1))
     ? { token: typed('ROLE', { name: null }), length: 1 }
@@ -188,6 +195,7 @@ export function foldNames(tokens: Token[], glossary: Glossary): Token[] {
     foldUnlistedClub,
     foldClub,
     foldPerson,
+    foldContraction,
     foldPronoun,
   ];
   return folders.reduce(foldWith, tokens);

@@ -46,6 +46,8 @@ const IRREGULAR_PASTS: Record<string, string[]> = {
   sell: ['sold'],
   send: ['sent'],
   sink: ['sank', 'sunk'],
+  speak: ['spoke', 'spoken'],
+  stand: ['stood'],
   strike: ['struck'],
   sweep: ['swept'],
   take: ['took', 'taken'],

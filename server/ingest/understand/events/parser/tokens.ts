@@ -49,10 +49,13 @@ export const END = '.';
 const LONGEST_PHRASE = 6;
 
 const PIECE =
-  /(?<season>20\d\d[-/–]\d\d(?:\d\d)?\b)|(?<pair>\b\d\d?[-–]\d\d?\b)|\d+(?:[.,]\d+)*(?:(?:st|nd|rd|th)\b)?|[@#]\w+|n't|'s\b|y\/o|\p{L}{1,6}(?=n't)|[\p{L}\p{M}]+|(?<=\s)[-–—](?=\s)|[–—]|\.{2,}|[,;:!?…|()"'%+&~/]/gu;
+  /(?<season>20\d\d[-/–]\d\d(?:\d\d)?\b)|(?<pair>\b\d\d?[-–]\d\d?\b)|\d+(?:[.,]\d+)*(?:(?:st|nd|rd|th)\b)?|[@#]\w+|n't|'(?:s|ve|re|ll)\b|y\/o|\p{L}{1,6}(?=n't)|[\p{L}\p{M}]+|(?<=\s)[-–—](?=\s)|[–—]|\.{2,}|[,;:!?…|()"'%+&~/]/gu;
 
 const SPELLINGS: Record<string, string> = {
   "n't": 'not',
+  "'ve": 'have',
+  "'re": 'are',
+  "'ll": 'will',
   wo: 'will',
   gonna: 'will',
   '&': 'and',

@@ -17,9 +17,9 @@ export const bids: Phrases = {
       verbal: '구두',
     }),
   ],
-  bidNoun: ['<bidWord>* (bid|bids|offer|offers|proposal) <worth>?'],
+  bidNoun: ['<bidWord>* (bid|bids|offer|offers|package? proposal|proposals) <worth>?'],
   makeBid: [
-    'make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|improve|increase|proceed with',
+    'make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|improve|increase|proceed with|come~ back with|go~ in with|put forward|step~ up with|raise~|up',
   ],
   forPlayer: ['(for|to sign) <wanted>'],
   turnDown: ['snub~|reject~|turn~ down|rebuff~|knock~ back|refuse~'],
@@ -128,5 +128,18 @@ export const bids: Phrases = {
       { ...BUYS, step: 'bid' },
     ],
     ['<subject> <mood> subject of <bidNoun> from <clubs>', { ...BUYS, step: 'bid' }],
+    [
+      "<clubs> <aux> (brace|braced|bracing) for (CLUB:to 's?)? <bidWord>* <who> (bid|offer)",
+      { ...SELLS, step: 'bidReceived', mood: 'expected' },
+    ],
+    [
+      '<clubs> <aux> (expect|expecting|anticipate|braced for) <bidWord>* CLUB:to <bidNoun> for <who>',
+      { ...SELLS, step: 'bidReceived', mood: 'expected' },
+    ],
+    [
+      '<clubs> <aux> (have|has|had|see~) <bidWord>* <who> (bid|offer) (rejected|turned down|knocked back) (by CLUB:from)?',
+      { ...BUYS, step: 'bidRejected' },
+    ],
+    ['<clubs> <aux> handed <bidNoun> from CLUB:to for <who>', { ...SELLS, step: 'bidReceived' }],
   ],
 };

@@ -17,6 +17,13 @@ export const common: Phrases = {
       '(plus|(mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays) top stories include) :',
       { gossip: true, hedged: true },
     ],
+    [
+      '(latest|headlines) (from CLUB? (papers|newspapers)|transfer news and headlines) (as|with|:)',
+      { gossip: true, hedged: true },
+    ],
+    ['football transfer gossip :', { gossip: true, hedged: true }],
+    '(exclusive? (story|news)|current? plan) (from <lately>)? ,? confirmed? :',
+    'more on (this|that) :',
   ],
   label: [
     'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|talk',
@@ -47,6 +54,8 @@ export const common: Phrases = {
     ],
     ['according to (OUTLET|reports) ,?', { hedged: true }],
     'meanwhile ,?|as it stands|told|after (PERSON|CLUB) ,',
+    'despite (reports|rumours|links|interest) ((on|about|of|from|with) CLUB (and CLUB)?)? (and more clubs keen)? ,',
+    '(as (expected|planned|revealed|reported)|<lately>|elsewhere|separately|in addition) ,?',
   ],
   pleased: ['(delighted|pleased|thrilled|excited|proud|happy) to'],
   source: [
@@ -73,6 +82,7 @@ export const common: Phrases = {
 
   clubs: [
     'CLUB:club ((, CLUB:otherClubs)* ,? and CLUB:otherClubs)? all?',
+    'CLUB:club (board|bosses|chiefs|officials|hierarchy)',
     'they|we|((north|west|south|east)? london|COMPETITION|COUNTRY)? club',
   ],
   who: ['PERSON:person', 'ROLE:person'],
@@ -81,8 +91,10 @@ export const common: Phrases = {
     '<who>',
     'PERSON:person (, PERSON:otherPeople)* and PERSON:otherPeople',
     'CLUB (and CLUB)? (target|linked|bound) PERSON:person',
+    'CLUB (and CLUB)? transfer target PERSON:person',
+    '(long term|top|priority|main|summer|january) target PERSON:person',
   ],
-  subject: ["((CLUB 's?)? (new|next) signing)? <people> ,?"],
+  subject: ["((CLUB 's?)? (new|next|january|summer) signing)? <people> ,?"],
 
   aux: ['(is|are|remain|remains|continue~ to)?', ['(has|have) been?', { perfect: true }]],
   mood: ['<aux> <hedge>? (<wrapper> (be|have)?)?', "'s <wrapper> be?"],
@@ -153,6 +165,30 @@ export const common: Phrases = {
       { mood: 'notTrying' },
     ],
     ['refuse~ to', { mood: 'unwilling' }],
+    [
+      '(will|(set|expected|ready|going) to) (try|attempt|push|look) (to|for)|(make~ push|push~ hard|moving|battling|fighting|bidding|hurrying|pressing ahead) to|insist~ (to|on)|(step~ up|intensify~|accelerate~|continue~) (efforts|attempts|bid|push|plans) to',
+      { mood: 'trying' },
+    ],
+    [
+      '(edge~|inch~|move~) (towards|toward|nearer to)|(nearing|approaching) completion of|on cusp of|(hours|days|inches) (away)? from|putting (final|finishing) touches (to|on)',
+      { mood: 'close' },
+    ],
+    ['ready for|gear~ up (to|for)|(get~|getting) ready to', { mood: 'preparing' }],
+    [
+      'contemplate~|assess~|evaluate~|think~ (about|of)|look~ into|(discuss~|explore~|consider~) (possibility|idea|option) of|tempted (to|by)',
+      { mood: 'considering' },
+    ],
+    [
+      'would love to|(has|have) (heart|sights) set on|hopeful (to|over|that? they (will|can))',
+      { mood: 'wanting' },
+    ],
+    ['would (be (willing|prepared|open|happy) to|welcome|consider)', { mood: 'willing' }],
+    ['confident (in|over)|convinced (to|they (will|can))', { mood: 'confident' }],
+    ['make~ decision to', { mood: 'decided' }],
+    ['not (planning|plotting|preparing)|not thinking (of|about)', { mood: 'noPlan' }],
+    ['not (trying|pushing|aiming) to', { mood: 'notTrying' }],
+    ['no (desire|wish) to|not open to', { mood: 'unwilling' }],
+    ['could (try|look|attempt) to', { mood: 'could' }],
   ],
 
   day: koreanRules('dayKo', {

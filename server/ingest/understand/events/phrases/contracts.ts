@@ -89,5 +89,18 @@ export const contracts: Phrases = {
       '<subject> <mood> (sign~|pen~) <length>? (CLUB:club (contract|deal)|(contract|deal) (at|with) CLUB:club) <term>*',
       { kind: 'unclearDeal', lead: 'person', step: 'done' },
     ],
+    [
+      '<clubs> <aux> (prepare|prepares|preparing) <newContract> for <who> <term>*',
+      { ...CLUB_RENEWS, step: 'bid', mood: 'preparing' },
+    ],
+    ['<clubs> <aux> offered <newContract> to <who> <term>*', { ...CLUB_RENEWS, step: 'bid' }],
+    [
+      '<talksNoun> <aux> (continue|ongoing|underway) (with <who>|between (CLUB:club and <who>|<who> and CLUB:club)) (over|on|about|for) <newContract>',
+      { ...CLUB_RENEWS, step: 'talks' },
+    ],
+    [
+      '(CLUB:club and <who>|<who> and CLUB:club) <mood> <sharedProgress> <link>? <newContract> <term>*',
+      CLUB_RENEWS,
+    ],
   ],
 };

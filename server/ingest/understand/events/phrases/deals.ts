@@ -82,6 +82,18 @@ export const deals: Phrases = {
       '(in|have|had) (initial|direct|fresh|new|club to club)* (contact|contacts) <when>? <across>?',
       { step: 'contact' },
     ],
+    [
+      '(in touch|(get~|got) in touch|keep~ in contact|remain in contact|in (active|regular|constant|close) contact) <across>?',
+      { step: 'contact' },
+    ],
+    [
+      '(speak~|talking) (to|with) CLUB:partner|(engaged in|involved in|initiate~|launch~|step~ up|accelerate~|intensify~|schedule~ new round of) <talksNoun> <across>?',
+      { step: 'talks' },
+    ],
+    [
+      '(meet~|had direct? meeting) with? CLUB:partner <when>? to (discuss|negotiate)',
+      { step: 'talksHeld' },
+    ],
   ],
   interestNoun: ['(strong|genuine|concrete|serious|firm|initial|long standing)? interest'],
 
@@ -103,6 +115,15 @@ export const deals: Phrases = {
     ['(discuss|discussing) <across>?', { step: 'talks' }],
     ['start~ (direct|initial)? (contact|contacts) <across>?', { step: 'contact' }],
     ['(exchange~|check~) all? (documents|paperwork)', { step: 'advancedTalks' }],
+    [
+      'reignite~|rekindle~|revive~|intensify~|(make~|launch~) (fresh|new|late|final)? (attempt|push)',
+      { step: 'target' },
+    ],
+    ['(complete~|exchange~ and sign~) all? (documents|paperwork)', { step: 'papersSigned' }],
+    [
+      '(pull~ plug on|call~ off|back~ out of|pull~ out of|abandon~|scrap~|shelve~) plans?',
+      { step: 'withdrew' },
+    ],
   ],
   raceStep: [
     [
@@ -134,6 +155,27 @@ export const deals: Phrases = {
       { step: 'withdrew' },
     ],
     ['cool~ interest', { step: 'cooled' }],
+    [
+      '(start~|open~|activate~|reactivate~) (direct|initial)? (contact|contacts) <across>?',
+      { step: 'contact' },
+    ],
+    ['(reach~ out to|sound~ out|call~) CLUB:partner', { step: 'contact' }],
+    [
+      '(ask~|call~) CLUB:partner? (for information|for deal conditions|to be informed)',
+      { step: 'enquiry' },
+    ],
+    [
+      '(ahead|in front|in driving seat|best placed|leading (contenders|candidates)|(move~|surge~) ahead|take~ lead) (of CLUB (and CLUB)?)? in (race|battle|chase)|(clear|firm|early) (favourites|frontrunners|front runners)|favorites|(favourites|frontrunners|front runners|in pole position) in race',
+      { step: 'leadingRace' },
+    ],
+    [
+      '(go~|going|locked in|in) (transfer|NUMBER way)? (battle|tussle|head to head) (with CLUB (and CLUB)?)?|(back|remain) in race|in (mix|frame|contention)|in race with CLUB (and CLUB)?',
+      { step: 'inRace' },
+    ],
+    [
+      'out of (race|running)|(bow~|pull~|drop~) out of (race|running|talks|negotiations)|leave~ race',
+      { step: 'withdrew' },
+    ],
   ],
   ownProgress: [
     '<sharedProgress>',

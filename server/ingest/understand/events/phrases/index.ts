@@ -1,4 +1,5 @@
 import { compileGrammar } from '../parser/grammar';
+import { asides } from './asides';
 import { bids } from './bids';
 import { common } from './common';
 import { contracts } from './contracts';
@@ -7,9 +8,11 @@ import { discipline } from './discipline';
 import { injuries } from './injuries';
 import { managers } from './managers';
 import { moves } from './moves';
+import { reporters } from './reporters';
 import { results } from './results';
 import { rumours } from './rumours';
 import { shorthand } from './shorthand';
+import { stances } from './stances';
 import { surroundings } from './surroundings';
 import { terms } from './terms';
 
@@ -22,6 +25,9 @@ export const GRAMMAR = compileGrammar([
   bids,
   rumours,
   shorthand,
+  reporters,
+  stances,
+  asides,
   contracts,
   managers,
   injuries,

@@ -21,6 +21,21 @@ export const moves: Phrases = {
     ['<dealWord>* (sale of <people>|<who> sale) (to CLUB:to)?', SELLS],
     ["<who> 's? exit", SELLS],
     ['<deal> for <who> to join CLUB:to', SELLS],
+    [
+      '(<deal> <across>? to)? (bring|bringing|take|taking|lure|luring) <wanted> back? (to (club|GROUND:to|CLUB:to|COMPETITION|COUNTRY|london)|in)',
+      BUYS,
+    ],
+    [
+      '(<deal> <across>? to)? (acquire|acquiring|secure (signing|signature|services) of|snap up|poach|prise) <wanted> away?',
+      BUYS,
+    ],
+    [
+      '<deal> <across>? to make <who> (first|second|third|latest|new|next|club record|record|<window>)* signing',
+      BUYS,
+    ],
+    ['<dealWord>* <who> fee', DEALS],
+    ['<dealWord>* (loan|transfer|purchase) of <people>', DEALS],
+    ['(<deal> to)? (loan|loaning) <who> out? to CLUB:to', { ...SELLS, basis: 'loan' }],
   ],
   act: [
     ['(re? sign~|land~|buy~|bring~ in|snap~ up|recruit~) MONEY:fee? <people>', BUYS],
@@ -46,6 +61,9 @@ export const moves: Phrases = {
     ],
     ['(trigger~|activate~|exercise~) (option|clause) to (sign|buy) <who>', BUYS],
     ["terminate~ (<who> 's? contract|contract of <who>)", { kind: 'termination', lead: 'seller' }],
+    ['make~ <who> (first|second|third|latest|new|next|club record|record|<window>)* signing', BUYS],
+    ['(take~|bring~) <who> on loan', { ...BUYS, basis: 'loan' }],
+    ['(cash~ in on|part~ with) <people>', SELLS],
   ],
   wish: [
     ['<dealWord>* CLUB:to loan return', { ...MOVES, basis: 'loan' }],
@@ -67,6 +85,12 @@ export const moves: Phrases = {
       { kind: 'exit' },
     ],
     ['(stay|staying|remain|remaining) ((at|with) (CLUB:club|GROUND:club|club))?', { kind: 'stay' }],
+    ['<dealWord>* (move|transfer|switch) away from (CLUB:from|GROUND:from|club)', { kind: 'exit' }],
+    ['<dealWord>* COMPETITION:competition (move|switch|transfer)', MOVES],
+    [
+      '(make|making|complete|completing|seal|sealing) <dealWord>* (move|switch|transfer) (from CLUB:from)? to (CLUB:to|GROUND:to)',
+      MOVES,
+    ],
   ],
   ownAct: [
     ['(join~|rejoin~|sign~ (for|in at)|(moves|moved|switches) to) CLUB:to', MOVES],

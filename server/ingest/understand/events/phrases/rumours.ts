@@ -49,6 +49,33 @@ export const rumours: Phrases = {
     ['(make~|identify~) (priority|target) of|prioritise|prioritises', { step: 'topTarget' }],
     ['(keep~|have) eye on|(run~|running) rule over', { step: 'monitoring' }],
     ['swoop for', { step: 'target' }],
+    [
+      '<amongClubs> (interested in|keen on|(showing|with|to have shown|to show) <interestNoun> in|chasing|targeting|pursuing|eyeing|in race for|linked with|considering (move for)?) signing?',
+      { step: 'interest' },
+    ],
+    [
+      '<amongClubs> (monitoring|tracking|watching|following|scouting|keeping (tabs|close? eye) on)',
+      { step: 'monitoring' },
+    ],
+    [
+      '<amongClubs> (calling for|asking (for|about)|enquiring about|to (have)? (enquire~|ask~) about)',
+      { step: 'enquiry' },
+    ],
+    [
+      '(reignite~|intensify~|ramp~ up|firm~ up|confirm~|declare~|signal~) <interestNoun> in|credited with <interestNoun> in|(fans|admirers) of|admire|admires',
+      { step: 'interest' },
+    ],
+    [
+      '(reignite~|rekindle~|revive~|intensify~|ramp~ up|accelerate~|continue~|renew~|launch~) (pursuit of|chase for)|(go|going|come back|go back) (in)? for|(zero~|home~) in on|circle|circling|(make~|launch~) (play|push) for|(switch~|shift~|turn~) (attention|focus|sights) (to|towards)|work~ on',
+      { step: 'target', vague: true },
+    ],
+    [
+      '(keep~|keeping) (close)? watch on|check~ on|keep~ (close)? eye to',
+      { step: 'monitoring', vague: true },
+    ],
+    ['(ask~|call~) for', { step: 'enquiry', vague: true }],
+    ['not in (race|running) for', { step: 'inRace', mood: 'not' }],
+    ['(be|been)? offered opportunity to sign', { step: 'offered' }],
   ],
   rank: [
     [
@@ -61,7 +88,7 @@ export const rumours: Phrases = {
     ],
   ],
   list: [
-    'transfer? (shortlist|list|wishlist|wish list|radar|sights) (of wide? (options|targets))? (for <window> (/ <window>)?)?',
+    'transfer? (shortlist|list|wishlist|wish list|radar|sights) (of (wide|potential|possible)? (options|targets|candidates))? (for <window> (/ <window>)?)?',
   ],
 
   clause: [
@@ -178,9 +205,43 @@ export const rumours: Phrases = {
       { ...MOVES, step: 'linked' },
     ],
     ['<subject> <aux> would choose CLUB:to over CLUB', { ...MOVES, step: 'done', mood: 'wanting' }],
+    [
+      '<clubs> <mood> (add~|put|puts|place~|have|has|keep~|include~) <people> (from CLUB:from)? (high|top)? (to|on|in|of) <list> <term>*',
+      { ...BUYS, step: 'shortlisted' },
+    ],
+    [
+      "<subject> <aux> (top of|tops|heads) (<list> (of|at|for) CLUB:club targets?|CLUB:club 's? <list>) <term>*",
+      { ...BUYS, step: 'topTarget' },
+    ],
+    ["(CLUB:club 's? <rank>|<rank> (for|of) CLUB:club) <term>* (is|remains) <who>", BUYS],
+    [
+      "<subject> <aux> high? (among|NUMBER of) (main|top|leading|several|NUMBER)? (targets|options|candidates|names|players|ROLE) (CLUB:club <aux> (considering|monitoring|looking at|tracking)|(on|in) (CLUB:club 's? <list>|<list> (of|at|for) CLUB:club)) <term>*",
+      { ...BUYS, step: 'shortlisted' },
+    ],
+    [
+      '<subject> <aux> (subject of|generating|receiving|attracting) <interestNoun> from <clubs> <term>*',
+      { ...BUYS, step: 'interest' },
+    ],
+    [
+      '<subject> <aux> (attract~|draw~|subject of) COMPETITION:competition interest',
+      { ...MOVES, step: 'courted' },
+    ],
+    [
+      '<someClubs> <aux> (watching|scouting|targeting|following|circling|keeping tabs on|(show~|register~|express~) <interestNoun> in|(interested in|keen on) signing|(want|keen) to sign|enquire~ about) <who> <term>*',
+      { ...MOVES, step: 'courted' },
+    ],
+    ['<subject> <aux> being linked (with|to) <wish> <term>*', { step: 'linked', lead: 'person' }],
+    [
+      '<clubs> <mood> (approach~|contact~) CLUB:partner to sign <wanted> <term>*',
+      { ...BUYS, step: 'contact' },
+    ],
+    ['<clubs> <aux> (are|is) after <wanted> <term>*', { ...BUYS, step: 'target' }],
   ],
   someClubs: [
     '(NUMBER|several|multiple|many|host of|number of|ROLE of|more)? top? (COMPETITION:competition|COUNTRY:abroadKo|european)? (clubs|sides|teams|heavyweights|quartet) all?',
     'clubs (in|from) (COMPETITION:competition|COUNTRY:abroadKo)',
+  ],
+  amongClubs: [
+    '(among|amongst|NUMBER of) (NUMBER|several|many|(number|host|group|list) of)? (top|european|COMPETITION|COUNTRY)* (clubs|sides|teams|those) (who are|who have been)?',
   ],
 };

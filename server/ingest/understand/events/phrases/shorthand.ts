@@ -75,7 +75,7 @@ export const shorthand: Phrases = {
     ],
     ['<talksNoun> <bothClubs> <mood> <fate>', DEALS],
     [
-      "<who> 's? contract <talksNoun> <aux> (stall~|on hold)",
+      "<who> 's? contract <talksNoun> <atClub>? <aux> (stall~|on hold)",
       { kind: 'contract', lead: 'person', step: 'stalled' },
     ],
     [

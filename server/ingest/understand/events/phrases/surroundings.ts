@@ -43,7 +43,9 @@ export const REVERSING_WORDS = new Set(
 
 /** A headline with one of these is a feature or an opinion, whatever its first sentence recalls. */
 export const FEATURE_WORDS = new Set(
-  wordsOf('?|why|how|what|inside|analysis|quiz|archive|podcast|remembering|remembered|preview'),
+  wordsOf(
+    '?|why|how|what|inside|explained|analysis|quiz|archive|podcast|remembering|remembered|preview',
+  ),
 );
 
 export const SPEECH_WORDS = new Set(

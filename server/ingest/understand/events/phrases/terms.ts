@@ -115,6 +115,8 @@ export const terms: Phrases = {
     'by mutual (consent|agreement)',
     [',? (for|on) undisclosed terms', { price: 'undisclosed' }],
     'at end of (contract|deal)',
+    'as (possible|potential|top|main|priority) (target|option)',
+    ['as (possible|potential)? loan (target|option|signing|solution)', { basis: 'loan' }],
   ],
   condition: koreanRules('conditionKo', {
     'international clearance': '국제 이적 승인',

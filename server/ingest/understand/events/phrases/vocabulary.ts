@@ -71,7 +71,7 @@ export const ROLES = tableOf<Partial<Figure>>([
     man|hero|int ' l|footballer|sensation|superstar|gem`,
     {},
   ],
-  ['duo|pair|trio', { several: true }],
+  ['duo|pair|trio|twins|brothers', { several: true }],
   ['manager|head coach|boss', job(MANAGER)],
   [
     'interim manager|interim head coach|interim boss|caretaker manager|caretaker boss',

@@ -1,0 +1,59 @@
+import type { Facts } from '../event';
+import { GRAMMAR } from '../phrases';
+import { LOOSE_END } from '../phrases/asides';
+import { Parser, type Parse } from './parser';
+import { END, type Token } from './tokens';
+
+const sidesOf = ({ club, to, from, partner, person, otherClubs = [] }: Facts): Facts['club'][] => [
+  club,
+  to,
+  from,
+  partner,
+  person?.club,
+  ...otherClubs,
+];
+
+/**
+ * Whether a clause that is plainly about a transfer may end before a phrase that no rule reads:
+ * "Leeds make bid for X in late twist". The phrase must hold nothing that could change the clause.
+ */
+export function endsLoosely(parser: Parser, start: number, { end, facts }: Parse): boolean {
+  const { tokens } = parser;
+  if (facts.kind !== 'move' && facts.kind !== 'contract') return false;
+  if (!LOOSE_END.openers.has(tokens[end]?.key ?? '')) return false;
+  const clause = tokens.slice(start, end);
+  if (!clause.some(({ key, type }) => type === 'MONEY' || LOOSE_END.proofs.has(key))) return false;
+  const stop = tokens.findIndex(
+    ({ key }, at) => at > end && (key === END || LOOSE_END.closers.has(key)),
+  );
+  return (
+    stop > end + 1 &&
+    tokens.slice(end, stop).every((token) => {
+      if (token.type === 'CLUB')
+        return sidesOf(facts).some((side) => side?.name === token.value.name);
+      if (token.type === 'MONEY' || token.type === 'CEILING') return !facts.fee;
+      return !LOOSE_END.hazards.has(token.key);
+    })
+  );
+}
+
+/** The sentence without the remarks inside it that change no fact. */
+export function withoutAsides(tokens: readonly Token[]): Token[] {
+  const parser = new Parser(GRAMMAR, tokens);
+  // Without such a verb, "signs today" is a plan that would read as a fact.
+  const hasTense = tokens.some(({ key }) => ['has', 'have', 'will', 'are', 'is'].includes(key));
+  const kept: Token[] = [];
+  for (let at = 0; at < tokens.length;) {
+    const asides = [...parser.phrase('aside', at), ...(hasTense ? parser.phrase('day', at) : [])];
+    const end = Math.max(at, ...asides.map((aside) => aside.end));
+    if (end === at) kept.push(tokens[at] as Token);
+    at = Math.max(end, at + 1);
+  }
+  return kept;
+}
+
+/** `X signs for Leeds: "…"` is read up to the quotation, which is somebody's own words. */
+export function beforeQuotation(tokens: readonly Token[]): Token[] {
+  const colon = tokens.findIndex(({ key }, at) => key === ':' && tokens[at + 1]?.key === '"');
+  return colon > 2 ? [...tokens.slice(0, colon), ...tokens.slice(-1)] : [...tokens];
+}

@@ -1,0 +1,103 @@
+import type { Phrases } from '../parser/pattern';
+import { BUYS, DEALS, MOVES } from './sides';
+
+const ARRIVING = { ...MOVES, step: 'done', mood: 'set' } as const;
+
+/** How transfer reporters tell the last days of a deal: the journey, the medical and the papers. */
+export const reporters: Phrases = {
+  place: [
+    'CLUB|COUNTRY|GROUND|uk|manchester|london|merseyside|birmingham|turin|milano|rome|madrid|munich|paris|naples|istanbul|lisbon|riyadh',
+  ],
+  journey: [
+    '(travel~|fly~|flies|arrive~|land~|on way|heading|in) ((to|in|at|from)? <place>|<when>|right|with (agent|agents|family|camp))*',
+  ],
+  papers: ['all? (documents|paperwork|contracts)'],
+  /** A deal named by its player: "the X deal", "the deal for X". */
+  theDeal: [
+    "<who> 's? <dealWord>* (deal|transfer|move) (to CLUB:to)?",
+    '<dealWord>* (deal|move) for <who> (to (join)? CLUB:to)?',
+  ],
+
+  clause: [
+    [
+      '<subject> <mood> <journey> ,? (for|to (undergo|have|complete)|ahead of) (<medicalNoun> ((at|with) CLUB:to|as ROLE:role|and contract? signing)*|CLUB:to <medicalNoun>) <term>*',
+      { ...MOVES, step: 'medical' },
+    ],
+    [
+      '<subject> <aux> <journey> ,? ((in order)? to (complete|seal|finalise)?|ahead of) <wish> <term>*',
+      { ...MOVES, step: 'done', mood: 'set' },
+    ],
+    [
+      '<subject> <aux> (will|set to) <journey> (in order)? to (complete|seal|finalise)? <wish> <term>*',
+      ARRIVING,
+    ],
+    [
+      '<subject> <aux> completing <medicalNoun> ((at|with) CLUB:to|as ROLE:role) <term>*',
+      { ...MOVES, step: 'medicalUnderWay' },
+    ],
+    [
+      "<clubs> <aux> (book~|schedule~|arrange~) (<medicalNoun> <when>? for <who>|<who> 's? <medicalNoun>) <term>*",
+      { ...BUYS, step: 'medical', mood: 'set' },
+    ],
+    [
+      "<who> 's? (CLUB:to <medicalNoun>|<medicalNoun> ((at|with) CLUB:to|as ROLE:role)) <aux> (booked|scheduled|set|(will|to) take place) <term>*",
+      { ...MOVES, step: 'medical', mood: 'set' },
+    ],
+    [
+      '<medicalNoun> <aux> (completed|passed|done) for <who> ((at|with) CLUB:to|as ROLE:role) <term>*',
+      { ...MOVES, step: 'medicalPassed' },
+    ],
+    [
+      '<medicalNoun> <aux> (underway|ongoing) for <who> ((at|with) CLUB:to|as ROLE:role) <term>*',
+      { ...MOVES, step: 'medicalUnderWay' },
+    ],
+    [
+      '<papers> <aux> (signed|approved|completed) for <who> to join? CLUB:to <term>*',
+      { ...MOVES, step: 'papersSigned' },
+    ],
+    [
+      '<papers> <aux> being (signed|checked|exchanged|prepared) right? for <who> to join? CLUB:to <term>*',
+      ARRIVING,
+    ],
+    [
+      '<theDeal> <aux> (sealed|agreed|done) (between CLUB:club and CLUB:partner)? <term>*',
+      { ...MOVES, step: 'agreed' },
+    ],
+    [
+      '<who> <term>* to CLUB:to <term>* (,|-|:)? (deal|move)? <aux> (almost (done|there)|imminent|at final stages|close|getting closer)',
+      { ...MOVES, step: 'done', mood: 'close' },
+    ],
+    [
+      '(<who> (and|to) CLUB:to|CLUB:to and <who>) (,|-|:) (<talksNoun> <across>? <aux> (ongoing|underway|continue|on)|deal on) <term>*',
+      { ...MOVES, step: 'talks' },
+    ],
+    [
+      '(<who> (and|to) CLUB:to|CLUB:to and <who>) (,|-|:) (<agreementWord>* agreement (reached|in place|done)|deal (agreed|in place)) <term>*',
+      { ...MOVES, step: 'agreed' },
+    ],
+    [
+      '<talksNoun> <aux> (ongoing|underway|continue|continuing|progressing well?|started|opened) <bothClubs> <term>*',
+      { ...DEALS, step: 'talks' },
+    ],
+    [
+      '<agreementWord>* (agreement|deal) <inPrinciple>? <aux> (reached|agreed|done|in place) <bothClubs> <term>*',
+      { ...DEALS, step: 'agreed' },
+    ],
+    [
+      'personal terms <aux> (agreed|in place) between (<who> and CLUB:to|CLUB:to and <who>) <term>*',
+      { ...MOVES, step: 'personalTerms' },
+    ],
+    [
+      '(CLUB:to and <who>|<who> and CLUB:to) <mood> (agree~|reach~ agreement on) personal terms <term>*',
+      { ...MOVES, step: 'personalTerms' },
+    ],
+    [
+      '<clubs> <mood> (reach~)? <agreementWord>* agreement (on personal terms with <who>|with <who> on personal terms) <term>*',
+      { ...BUYS, step: 'personalTerms' },
+    ],
+    [
+      '<bidNoun> <aux> (sent|submitted|made) (from|by) CLUB:club (to CLUB:from)? <forPlayer> <term>*',
+      { ...BUYS, step: 'bid' },
+    ],
+  ],
+};
