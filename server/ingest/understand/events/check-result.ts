@@ -4,13 +4,17 @@ import type { ParsedSentence } from './parser/clauses';
 import { anyOf, type Token } from './parser/tokens';
 import { FRIENDLY } from './phrases/vocabulary';
 
-const isTieBreak = anyOf('shootout|shoot|aggregate|abandoned');
+const isTieBreak = anyOf('shootout|shoot|pens');
+/** The score of the day does not say who went through. */
+const isUnfinished = anyOf('aggregate|agg|abandoned|suspended');
 /** A score beside one of these is old, still in play, or a guess. */
 const isNotTodaysResult = anyOf(
   'YEAR|ht|halftime|live|minutes|mins|prediction|predictions|predicted',
 );
 const isFinal = anyOf('final|wembley');
-const isMatchWord = anyOf('win|victory|defeat|loss|draw|clash|tie|match|game');
+const isMatchWord = anyOf(
+  'win|victory|defeat|loss|draw|clash|tie|match|game|thriller|opener|derby',
+);
 
 /** "On penalties", but not "three penalties". */
 const wentToPenalties = (tokens: Token[]): boolean =>
@@ -25,17 +29,19 @@ const isFriendly = (tokens: Token[]): boolean =>
 function competitionOf(tokens: Token[]): Competition | undefined {
   const named = tokens.flatMap((token, at) => {
     const next = tokens[at + 1];
-    return token.type === 'COMPETITION' && next && isMatchWord(next) ? token.value : [];
+    const ofMatch = next && isMatchWord(next);
+    return token.type === 'COMPETITION' && ofMatch ? token.value : [];
   });
   return new Set(named).size === 1 ? named[0] : undefined;
 }
 
-/** A result needs both sides and a score that settled it, and is at home or away only if it can be. */
+/** A result must have settled the match, and is at home or away only if it can be. */
 export function checkResult(main: Claim, sentences: ParsedSentence[]): Claim | null {
   const tokens = sentences.flatMap((sentence) => sentence.tokens);
   const top = sentences.slice(0, 2).flatMap((sentence) => sentence.tokens);
-  if (!main.score || !main.opponent) return null;
-  if (!main.shootOut && (tokens.some(isTieBreak) || wentToPenalties(tokens))) return null;
+  if (![main.club, main.opponent].some((side) => side?.entry?.leagueSeasons.length)) return null;
+  if (top.some(isUnfinished) || tokens.some(({ key }) => key === 'aggregate')) return null;
+  if (!main.onPenalties && (tokens.some(isTieBreak) || wentToPenalties(tokens))) return null;
   if (sentences[0]?.tokens.some(isNotTodaysResult)) return null;
   if (isFriendly(top))
     return { ...main, venue: undefined, competition: undefined, roundKo: FRIENDLY };

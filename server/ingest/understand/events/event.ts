@@ -1,6 +1,7 @@
 import type { Club, Competition } from '@/server/ingest/glossary/entries';
 import type { Amount, Sentence } from '../reading';
 import type { DealStep, InjuryStep, Kind, Mood } from './kinds';
+import type { NoticeStep, SeasonFacts } from './season';
 
 /** A club as a post names it. `entry` is null for one that the glossary lacks. */
 export interface Side {
@@ -104,9 +105,9 @@ interface Match {
 }
 
 /** What the rules can read from a clause. */
-export interface Facts extends DealTerms, Absence, Match {
+export interface Facts extends DealTerms, Absence, Match, SeasonFacts {
   kind?: Kind;
-  step?: DealStep | InjuryStep;
+  step?: DealStep | InjuryStep | NoticeStep;
   mood?: Mood;
   /** Whose act it is. A `party` is a club that may be buying or selling. */
   lead?: 'buyer' | 'seller' | 'party' | 'person';

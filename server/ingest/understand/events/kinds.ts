@@ -25,6 +25,7 @@ export type Kind =
   | 'award'
   | 'redCard'
   | 'death'
+  | 'notice'
   | 'result'
   | 'cupDraw';
 
@@ -85,6 +86,9 @@ export type InjuryStep =
   | 'missedTraining'
   | 'surgery'
   | 'training'
+  | 'fit'
+  | 'assessed'
+  | 'spared'
   | 'back';
 
 /** How a step is held. A claim with no mood states it as fact. */

@@ -42,7 +42,11 @@ function isHearsay(facts: Facts, topic?: Figure): boolean {
   const { speaker, asserted, person, kind } = facts;
   if (speaksForClub(facts)) return false;
   if (speaker)
-    return !!asserted && speaker.name !== person?.name && !(speaker.jobKo && kind === 'injury');
+    return (
+      !!asserted &&
+      speaker.name !== person?.name &&
+      !(speaker.jobKo && (kind === 'injury' || kind === 'notice'))
+    );
   // "A Pundit: Leeds will sign X" is the pundit talking.
   return !!topic && !!person && topic.name !== person.name && kind !== 'result';
 }
@@ -79,14 +83,13 @@ function withAnnouncer(claim: Claim, { postingClub }: ParsedPost): Claim {
 export function mainClaim(post: ParsedPost, source: ParsedSentence): Claim | null {
   const facts = source.clauses[0]?.facts;
   if (!facts?.kind) return null;
-  const { topic, topicClub, competition, ...marks } = post.label;
+  const { topic, topicClub, competition: _competition, ...marks } = post.label;
   const person = personOf(facts, topicOf(post, source, facts));
   if (facts.person && !person) return null;
   const announcer = facts.announcer ?? post.postingClub;
   const clubLeads = facts.lead !== undefined && facts.lead !== 'person';
   const claim: Claim = {
     ...marks,
-    ...(facts.kind === 'result' && { competition }),
     ...withLabelClub(facts, post),
     kind: facts.kind,
     person,

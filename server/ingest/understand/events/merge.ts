@@ -1,6 +1,5 @@
 import type { Claim, Facts } from './event';
 import { isNegative } from './kinds';
-import { differ, sameSide } from './settle';
 
 type Field = keyof Facts;
 
@@ -32,14 +31,6 @@ const DEAL_GROUPS: Field[][] = [
   ...singly('conditionKo', 'windowKo', 'jobKo', 'predecessor'),
 ];
 const HARM: Field[] = ['bodyPartKo', 'harmKo', 'suspected'];
-const MATCH_GROUPS = singly(
-  'competition',
-  'roundKo',
-  'scorers',
-  'twoGoals',
-  'hatTrick',
-  'winningGoal',
-);
 
 const holds = (facts: Facts, group: Field[]): boolean =>
   group.some((field) => facts[field] !== undefined);
@@ -97,29 +88,9 @@ function mergeInjury(main: Claim, other: Facts): Claim {
   return main.step === 'out' ? fill(hurt, other, [['mood']]) : hurt;
 }
 
-function mergeResult(main: Claim, other: Facts): Claim {
-  if (!other.club) return fill(main, other, MATCH_GROUPS);
-  const flipped = sameSide(other.club, main.opponent) || sameSide(other.opponent, main.club);
-  const [club, opponent] = flipped ? [other.opponent, other.club] : [other.club, other.opponent];
-  const score = other.score && flipped ? ([other.score[1], other.score[0]] as const) : other.score;
-  const outcome = flipped ? OPPOSITE[other.outcome ?? 'drew'] : other.outcome;
-  const anotherMatch =
-    differ(club, main.club) ||
-    differ(opponent, main.opponent) ||
-    outcome !== main.outcome ||
-    (score && main.score && String(score) !== String(main.score));
-  if (anotherMatch) return main;
-  const comeback = flipped ? undefined : other.comeback;
-  const told: Facts = { ...other, opponent, comeback, score: score && [...score] };
-  return fill(main, told, [...MATCH_GROUPS, ...singly('opponent', 'score', 'comeback')]);
-}
-const OPPOSITE = { won: 'lost', lost: 'won', drew: 'drew' } as const;
-
 /** Adds what another clause about the same event says. Where they disagree, the first one stands. */
 export function merge(main: Claim, other: Facts): Claim {
   switch (main.kind) {
-    case 'result':
-      return mergeResult(main, other);
     case 'injury':
       return mergeInjury(main, other);
     case 'ban':
@@ -128,6 +99,8 @@ export function merge(main: Claim, other: Facts): Claim {
     case 'deduction':
     case 'death':
       return fill(main, other, singly('offenceKo', 'fine', 'ageAtDeath'));
+    case 'result':
+    case 'notice':
     case 'redCard':
     case 'award':
     case 'leftOut':

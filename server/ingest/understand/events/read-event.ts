@@ -12,6 +12,7 @@ import {
   SPEECH_WORDS,
   UNSETTLING_WORDS,
 } from './phrases/surroundings';
+import { readMatch } from './read-match';
 import { safeguard } from './safeguards';
 import { sameSide } from './settle';
 import { growStory, placeClauses } from './story';
@@ -68,5 +69,10 @@ function eventAfterTeaser(post: ParsedPost): NewsEvent | null {
 /** The post's main point, or null where that is not an event or is not certain. */
 export function readEvent(reading: Reading, glossary: Glossary): NewsEvent | null {
   const post = parsePost(reading, glossary);
-  return eventFrom(post, post.headline) ?? eventFrom(post, post.lead) ?? eventAfterTeaser(post);
+  return (
+    readMatch(post, reading.post.originalUrl) ??
+    eventFrom(post, post.headline) ??
+    eventFrom(post, post.lead) ??
+    eventAfterTeaser(post)
+  );
 }

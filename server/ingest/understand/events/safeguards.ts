@@ -1,6 +1,5 @@
 import { checkFee } from './check-fee';
 import { isLoanWord, loanSentences, withLoan } from './check-loan';
-import { checkResult } from './check-result';
 import type { Claim, NewsEvent } from './event';
 import { isNegative } from './kinds';
 import type { ParsedSentence } from './parser/clauses';
@@ -50,6 +49,7 @@ export const isReversible = (claim: Claim): boolean =>
 /** Steps that are about fitness whether or not the post names an injury. */
 const SPEAKS_FOR_ITSELF = new Set<Claim['step']>([
   'training',
+  'fit',
   'missedTraining',
   'forcedOff',
   'surgery',
@@ -83,7 +83,8 @@ function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
       return hurt || SPEAKS_FOR_ITSELF.has(main.step) ? main : null;
     }
     case 'result':
-      return checkResult(main, sentences);
+      // A result that `readMatch` passed over is not the post's news.
+      return null;
     case 'recall':
       return (main.partner ?? tokens.some(isLoanWord)) ? main : null;
     case 'sacking':

@@ -69,6 +69,33 @@ const INJURY_STEPS: Record<InjuryStep, Wording> = {
   setback: { noun: '회복 차질', as: { fact: ['부상 {noun}', '부상 회복에 차질을 빚었다'] } },
   missedTraining: { noun: '훈련 불참', stem: '[{harm:으로} ]훈련에 불참' },
   training: { noun: '훈련 복귀', stem: '[{harm}을 털고 ]훈련에 복귀' },
+  fit: {
+    noun: '[{occasion} ]출전 가능',
+    as: {
+      fact: [
+        '{noun}',
+        '[{harm}에서 회복해 ]{occasion}에 출전할 수 있다 | [{harm}에서 회복해 ]경기에 나설 수 있다',
+      ],
+      set: ['{noun}', '{occasion}에 출전할 수 있다 | 경기에 나설 수 있다'],
+      expected: [
+        '{noun} 전망',
+        '{occasion}에 출전할 수 있을 것으로 보인다 | 경기에 나설 수 있을 것으로 보인다',
+      ],
+      could: ['{occasion} 출전 가능성', '{occasion}에 출전할 가능성이 있다'],
+      wanting: ['{occasion} 출전 기대', '{occasion} 출전을 기대하고 있다'],
+      unlikely: ['{occasion} 출전 어려울 듯', '{occasion}에 출전할 가능성은 낮다'],
+    },
+  },
+  assessed: {
+    noun: '상태 점검',
+    as: {
+      set: [
+        '{harm} {noun} 예정 | 몸 {noun} 예정',
+        '{harm} 상태를 점검받을 예정이다 | 몸 상태를 점검받을 예정이다',
+      ],
+    },
+  },
+  spared: { noun: '큰 부상 피해', as: { fact: ['큰 부상 피했다', '큰 부상을 피했다'] } },
   back: {
     noun: '{occasion} 출전 | 부상 복귀',
     stem: '{occasion}에 출전 | {harm}에서 복귀',

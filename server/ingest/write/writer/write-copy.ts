@@ -29,6 +29,7 @@ function draftOf(event: NewsEvent): Draft | null {
     case 'leftOut':
     case 'redCard':
     case 'death':
+    case 'notice':
       return writeAbsence(event);
     default:
       return writeDeal(event);

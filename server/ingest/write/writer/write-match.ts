@@ -2,27 +2,32 @@ import type { Highlight } from '@/contract/schemas/highlight';
 import { clubRef } from '@/server/ingest/glossary';
 import type { Claim, NewsEvent } from '@/server/ingest/understand/events/event';
 import { FRIENDLY } from '@/server/ingest/understand/events/phrases/vocabulary';
+import { turned } from '@/server/ingest/understand/events/turned';
 import type { Draft } from './draft';
 import { clubName, namesOf, personName, type Register } from './names';
 import { fill, fillEach, type Slots } from './template';
 
 const OUTCOMES = {
   won: [
-    '{club}, {opponent}에 {score} {win}',
-    '{club:이} [{where}에서 ]{opponent:을} {score:으로} 꺾었다',
+    '{club}, {opponent}에 [{score} ]{win}',
+    '{club:이} [{where}에서 ][{extraTime} ]{opponent:을} [{score:으로} ]꺾었다',
   ],
   lost: [
-    '{club}, {opponent}에 {score} 패배',
-    '{club:이} [{where}에서 ]{opponent}에 {score:으로} 졌다',
+    '{club}, {opponent}에 [{score} ]{loss}',
+    '{club:이} [{where}에서 ][{extraTime} ]{opponent}에 [{score:으로} ]졌다',
   ],
   drew: [
-    '{club}, {opponent:와} {score} 무승부',
-    '{club:이} [{where}에서 ]{opponent:와} {score:으로} 비겼다',
+    '{club}, {opponent:와} [{score} ]무승부',
+    '{club:이} [{where}에서 ]{opponent:와} [{score:으로} ]비겼다',
   ],
 } as const;
 const SHOOT_OUT = [
   '{club}, 승부차기 끝에 {opponent}에 승리',
-  '{club:이} [{where}에서 ]{opponent:와} {score:으로} 비긴 뒤 승부차기에서 {shootOut:으로} 이겼다',
+  '{club:이} [{where}에서 ]{opponent:와} [{score:으로} ]비긴 뒤 승부차기에서 [{shootOut:으로} ]이겼다',
+] as const;
+const INTERVIEW = [
+  '{club} {score} {opponent}, {interviewee} 경기 후 인터뷰',
+  '경기 후 {interviewee:이} 인터뷰에서 소감을 밝혔다',
 ] as const;
 const CUP_DRAW = [
   '{club}, {stage}에서 {opponent:와} 격돌',
@@ -41,6 +46,10 @@ const GOAL_SENTENCES = [
   '{winningGoal:이} 결승골을 넣었다',
   '{scorers:이} 골을 넣었다',
 ];
+const AFTERMATH = [
+  '{reached} 진출 | {place} 도약',
+  '이 승리로 {winner:은} {reached}에 올랐다 | 이 승리로 {winner:은} {place:으로} 올라섰다',
+] as const;
 const VENUES = { home: '홈', away: '원정' };
 
 function slotsOf(claim: Claim, register: Register): Slots {
@@ -54,26 +63,21 @@ function slotsOf(claim: Claim, register: Register): Slots {
     score: claim.score?.join('-'),
     shootOut: claim.shootOut?.toSorted((a, b) => b - a).join('-'),
     win: claim.comeback ? '역전승' : '승리',
+    loss: claim.comeback ? '역전패' : '패배',
+    winner: clubName(claim.outcome === 'lost' ? claim.opponent : claim.club),
+    extraTime: claim.extraTime && '연장 끝에',
+    reached: claim.reachedKo,
+    place: claim.placeKo,
+    interviewee: fill('{name}[ {job}]', {
+      name: personName(claim.interviewee, register),
+      job: claim.interviewee?.jobKo,
+    }),
     stage,
     where: fill('[{stage} ]{venue} 경기 | {stage}', { stage, venue }),
     hatTrick: personName(claim.hatTrick, register),
     twoGoals: personName(claim.twoGoals, register),
     winningGoal: personName(claim.winningGoal, register),
     scorers: namesOf(scorers ?? [], register),
-  };
-}
-
-/** The same match, told for the other side. */
-function turned(claim: Claim): Claim {
-  const { club, opponent, score, venue, outcome } = claim;
-  return {
-    ...claim,
-    club: opponent,
-    opponent: club,
-    score: score && [score[1], score[0]],
-    venue: venue && (venue === 'home' ? 'away' : 'home'),
-    outcome: outcome && ({ won: 'lost', lost: 'won', drew: 'drew' } as const)[outcome],
-    comeback: undefined,
   };
 }
 
@@ -99,25 +103,39 @@ function highlightOf(told: Claim, note: string | undefined): Highlight | null {
   };
 }
 
+/** The same result, under the title of an interview that followed it. */
+function asInterview(draft: Draft, claim: Claim): Draft | null {
+  const atHome = claim.venue === 'away' ? turned(claim) : claim;
+  const title = fill(INTERVIEW[0], slotsOf(atHome, 'title'));
+  const asides = fillEach([INTERVIEW[1]], slotsOf(claim, 'sentence'));
+  return title ? { ...draft, title, titleTails: [], asides } : null;
+}
+
 export function writeMatch({ main }: NewsEvent): Draft | null {
-  const claim = main.shootOut ? main : fromLeagueSide(main);
+  const claim = main.onPenalties ? main : fromLeagueSide(main);
   const [short, long] = [slotsOf(claim, 'title'), slotsOf(claim, 'sentence')];
-  const played = claim.outcome && (claim.shootOut ? SHOOT_OUT : OUTCOMES[claim.outcome]);
+  const played = claim.outcome && (claim.onPenalties ? SHOOT_OUT : OUTCOMES[claim.outcome]);
   const wording = played ?? CUP_DRAW;
   const [title, lead] = [fill(wording[0], short), fill(wording[1], long)];
   if (!title || !lead) return null;
   const goals = fillEach(GOAL_TAILS, short);
   const [first, ...others] = fillEach(GOAL_SENTENCES, long);
-  // A post seldom says whose the scorers are, so they are not tied to a side that did not win.
-  const won = claim.outcome === 'won';
-  return {
+  // The scorers are the winner's. In a draw they may be either side's.
+  const whose = { won: '', lost: `${long.winner}에서는 `, drew: '이 경기에서는 ' };
+  const tails = [
+    ...(claim.outcome === 'lost' ? [] : fillEach([AFTERMATH[0]], short)),
+    ...(claim.outcome === 'won' ? goals : []),
+  ];
+  const draft = {
     title,
-    titleTails: [...(claim.roundKo === FRIENDLY ? [FRIENDLY] : []), ...(won ? goals : [])],
+    titleTails: [...(claim.roundKo === FRIENDLY ? [FRIENDLY] : []), ...tails],
     lead,
-    more: first ? [won ? first : `이 경기에서는 ${first}`, ...others] : [],
+    more: first ? [whose[claim.outcome ?? 'drew'] + first, ...others] : [],
+    asides: fillEach([AFTERMATH[1]], long),
     highlight: highlightOf(
       claim,
       fill('승부차기 {club} {shootOut} 승', short) ?? goals[0] ?? short.stage,
     ),
   };
+  return claim.interviewee ? asInterview(draft, claim) : draft;
 }

@@ -7,8 +7,10 @@ import { deals } from './deals';
 import { discipline } from './discipline';
 import { injuries } from './injuries';
 import { managers } from './managers';
+import { matchReports } from './match-reports';
 import { moves } from './moves';
 import { reporters } from './reporters';
+import { notices } from './notices';
 import { results } from './results';
 import { rumours } from './rumours';
 import { shorthand } from './shorthand';
@@ -33,4 +35,6 @@ export const GRAMMAR = compileGrammar([
   injuries,
   discipline,
   results,
+  matchReports,
+  notices,
 ]);

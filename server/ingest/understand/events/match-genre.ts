@@ -1,0 +1,89 @@
+import type { Found } from './find-phrases';
+import type { ParsedPost } from './parse-post';
+import type { ParsedSentence } from './parser/clauses';
+import { anyOf, type Token } from './parser/tokens';
+import { FEATURE_WORDS, SPEECH_WORDS } from './phrases/surroundings';
+
+/** A `report` is one by its outlet's own filing. Any other post has to show it by its words. */
+export type Genre = 'report' | 'plain' | 'account' | 'interview';
+
+const REPORT_ADDRESS = /\/report\/|[-/]match-report/;
+
+const isCommentary = anyOf(
+  `say|writes|asks|ask|declares|feels|thinks|told|tells|speaks|discusses|reflects|questions|fumes|
+  apologises|accuses|calls|ratings|rated|verdict|column|pundit|pundits|learned|talking|review|must|
+  should|prediction|predictions|predicted|odds|lessons|takeaways|highlights|watch|reacts|react|overshadow|overshadows|overshadowed`,
+);
+const isOtherSide = anyOf('women|wsl|u|youth|academy|legends');
+const isOtherContest = anyOf('MONEY|sign|signing|signature|race|deal|transfer|appeal|case|bid');
+const isMatchWord = anyOf(
+  `PAIR|win|wins|victory|beat|beats|beaten|lose|loses|defeat|defeats|draw|draws|held|hold|holds|sink|sinks|
+  stun|stuns|down|downs|rescue|rescues|salvage|salvages|winner|double|brace|trick|comeback|knock|knocks|
+  fire|fires|inspire|inspires|seal|seals|earn|earns|cruise|ease|edge|edges|thrash|rout|routs|hammer|
+  crush|past|see|sees|deny|denies|stroll|thump|shock|snatch|snatches|score|scores|strikes|reach`,
+);
+/** What follows one of these is the setting of other news. */
+const opensSetting = anyOf('after|following|despite|amid|since|during|in|before|ahead');
+const unsettles = anyOf(
+  `after|following|despite|since|during|having|from|if|when|will|would|could|can|may|might|need|needs|
+  not|no|never|failed|looked|seemed|hope|hopes|aim|seek|last|ago|YEAR|who|avenge|repeat`,
+);
+const isEarlierMatch = anyOf('avenge|avenged|repeat|last|ago|previous|reverse');
+const NEAR = 4;
+
+function speaks({ tokens }: ParsedSentence): boolean {
+  return (
+    tokens[0]?.key === "'" ||
+    tokens.some(
+      (token) =>
+        token.key === '"' ||
+        token.quoted ||
+        isCommentary(token) ||
+        SPEECH_WORDS.has(token.key) ||
+        FEATURE_WORDS.has(token.key),
+    )
+  );
+}
+
+/** "…| A Columnist", or "… - A Manager". */
+const isSigned = (tokens: Token[]): boolean =>
+  tokens.at(-3)?.key === '-' && ['PERSON', 'OUTLET'].includes(tokens.at(-2)?.key ?? '');
+
+function tellsOfMatch(tokens: Token[]): boolean {
+  const setting = tokens.findIndex(opensSetting);
+  return (setting < 0 ? tokens : tokens.slice(0, setting)).some(isMatchWord);
+}
+
+/** What kind of post about a match this may be, or null where a result cannot be its main point. */
+export function genreOf({ headline, lead }: ParsedPost, url: string): Genre | null {
+  const top = [headline, lead].flatMap((sentence) => sentence ?? []);
+  if (top.some(({ tokens }) => tokens.some(isOtherSide))) return null;
+  if (REPORT_ADDRESS.test(url) || headline?.sentence.text.endsWith('as it happened'))
+    return 'report';
+  if (headline && /post.match/i.test(headline.sentence.text)) return 'interview';
+  if (top.some(speaks) || top.some(({ tokens }) => tokens.some(({ type }) => type === 'YEAR')))
+    return null;
+  if (!headline) return 'account';
+  return tellsOfMatch(headline.tokens) && !isSigned(headline.tokens) ? 'plain' : null;
+}
+
+/** Whether the words around a result leave it as the news, and not a memory, a hope or a setting. */
+export function isToldAsNews(
+  { facts, start, before, after }: Found,
+  sentence: ParsedSentence | undefined,
+  genre: Genre,
+): boolean {
+  if ([...before.slice(-NEAR), ...after.slice(0, 2)].some(isEarlierMatch)) return false;
+  if (genre === 'report' && facts.score) return true;
+  if (genre === 'report') return !before.slice(-NEAR).some(unsettles);
+  const [first] = sentence?.clauses ?? [];
+  const opens = first?.facts.kind === 'result' && start < first.end;
+  if (!facts.score)
+    return opens && ![...after, ...before].some(isOtherContest) && after[0]?.key !== ':';
+  const previous = before.at(-1);
+  const isLabelled = !previous || previous.key === ':';
+  // An account's post has no headline to say that it is about the match.
+  if (opens || genre === 'account') return opens;
+  if (sentence?.sentence.role === 'headline') return isLabelled && !before.some(unsettles);
+  return !before.some(unsettles) && !before.slice(-2).some(opensSetting);
+}

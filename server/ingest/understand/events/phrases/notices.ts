@@ -1,0 +1,3 @@
+import type { Phrases } from '../parser/pattern';
+
+export const notices: Phrases = {};
