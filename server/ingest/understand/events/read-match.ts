@@ -97,7 +97,7 @@ function resultOf(post: ParsedPost, top: ParsedSentence[], genre: Genre): Claim 
   const tellings = tellingsIn(top, genre);
   if (line) {
     // An outlet also puts the score before a column about one player.
-    const scored = findPhrases('toldGoal', post.lead?.tokens ?? []).length > 0;
+    const scored = top.some(({ tokens }) => findPhrases('toldGoal', tokens).length > 0);
     const reported = genre !== 'plain' || !post.lead || tellings.length > 0 || scored;
     const bare = (scoreLine?.after.length ?? 0) <= 1;
     if (!reported && !bare) return null;
@@ -117,5 +117,6 @@ export function readMatch(post: ParsedPost, url: string): NewsEvent | null {
   if (!checked) return null;
   const told = post.headline ? top : post.sentences.slice(0, 3);
   const main = genre === 'interview' ? checked : withAftermath(withGoals(checked, told), top);
-  return { main, further: [], sentences: top.map(({ sentence }) => sentence) };
+  const homeFirst = main.venue === 'away' && !main.onPenalties ? turned(main) : main;
+  return { main: homeFirst, further: [], sentences: top.map(({ sentence }) => sentence) };
 }
