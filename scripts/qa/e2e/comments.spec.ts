@@ -197,7 +197,7 @@ test.describe('typing Hangul', () => {
         await (
           await server.member()
         ).post('/reactions', { newsItemId, kind: 'like', active: true });
-        await expect(page.locator(`[aria-label="좋아요 ${(likes += 1)}개"]`)).toBeAttached();
+        await expect(page.locator(`[aria-label="좋아요 ${(likes += 1)}"]`)).toBeAttached();
       }
       await keyboard.commit(strokes.at(-1));
     }
