@@ -10,7 +10,6 @@ export const ITEM_STATUSES = ['pending', 'published', 'failed', 'hidden'] as con
 export type ItemStatus = (typeof ITEM_STATUSES)[number];
 
 export const ENGINES = ['writer', 'model'] as const;
-export type Engine = (typeof ENGINES)[number];
 
 export const REACTION_KINDS = ['like', 'fire', 'doubt'] as const;
 export type ReactionKind = (typeof REACTION_KINDS)[number];

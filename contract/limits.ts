@@ -5,7 +5,6 @@ export const ALL_ISSUES = 30;
 export const SUMMARY_MAX_SENTENCES = 2;
 export const SUMMARY_MAX_LENGTH = 120;
 export const MAX_WRITE_ATTEMPTS = 3;
-export const STORY_WINDOW_HOURS = 72;
 
 export const NICKNAME_LENGTH = { min: 2, max: 12 } as const;
 export const COMMENT_MAX_LENGTH = 500;

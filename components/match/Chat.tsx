@@ -1,17 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { BlockDialog } from '@/components/comments/BlockDialog';
 import { Composer } from '@/components/comments/Composer';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { ErrorState, LoadingState } from '@/components/ui/States';
-import { BLOCKS, COMPOSER } from '@/constants/strings/comments';
+import { COMPOSER } from '@/constants/strings/comments';
 import { CHAT } from '@/constants/strings/matches';
 import { CHAT_MAX_LENGTH } from '@/contract/limits';
 import type { Match } from '@/contract/schemas/matches';
 import type { BlockedUser } from '@/hooks/stores/blockList';
-import { changeBlock } from '@/hooks/useBlocks';
 import { useChat } from '@/hooks/useChat';
 import { useLiveStatus } from '@/hooks/useLive';
 import { sendChatMessage } from '@/lib/chat';
@@ -48,20 +47,7 @@ function Stream({ match }: { match: Match }): ReactElement {
           loadEarlier && <Button label={CHAT.earlier} kind="quiet" compact onPress={loadEarlier} />
         }
       />
-      {blocking && (
-        <ConfirmDialog
-          visible
-          destructive
-          title={BLOCKS.question(blocking.nickname)}
-          message={BLOCKS.effect}
-          confirmLabel={BLOCKS.action}
-          onCancel={() => setBlocking(undefined)}
-          onConfirm={() => {
-            setBlocking(undefined);
-            void changeBlock(blocking, true);
-          }}
-        />
-      )}
+      {blocking && <BlockDialog user={blocking} onClose={() => setBlocking(undefined)} />}
     </Card>
   );
 }

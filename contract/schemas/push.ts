@@ -17,7 +17,6 @@ export const deviceRegistration = z.object({
   platform: z.enum(['ios', 'android', 'web']),
   optIn,
 });
-export type DeviceRegistration = z.infer<typeof deviceRegistration>;
 
 export const deviceToken = deviceRegistration
   .extend({ userId: z.string() })

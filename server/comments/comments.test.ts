@@ -240,7 +240,11 @@ test('a page deep in a long thread reads a page of rows from the index, and sort
     select 'c' || n, 'news', ${thread.targetId}, ${author.userId}, '골', to_timestamp(n)
     from generate_series(1, 5000) n`);
   await db.execute(sql`analyze`);
-  const query = threadPageQuery(db, { ...thread, cursor: cursorAt(new Date(2_500_000), 'c2500') }, author.userId);
+  const query = threadPageQuery(
+    db,
+    { ...thread, cursor: cursorAt(new Date(2_500_000), 'c2500') },
+    author.userId,
+  );
   const lines = await rowsOf(db, sql`explain analyze ${query.getSQL()}`);
   const plan = lines.map((line) => line['QUERY PLAN']).join('\n');
   assert.match(plan, /Index Scan Backward using comments_thread .*actual .* rows=21\b/);
