@@ -1,9 +1,17 @@
-import Constants from 'expo-constants';
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+import { hostOf } from '@/lib/links';
 
 const SERVER_PORT = 3000;
 
-/** In development, the server is taken to run on the computer that serves the bundle. */
+interface SourceCode extends TurboModule {
+  getConstants: () => { scriptURL: string | null };
+}
+
+/**
+ * In development, the server is taken to run on the computer that serves the bundle. Expo's
+ * `hostUri` would name it too, but is set only in Expo Go and with expo-dev-client.
+ */
 export function defaultServerOrigin(): string {
-  const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-  return `http://${host}:${SERVER_PORT}`;
+  const bundle = TurboModuleRegistry.get<SourceCode>('SourceCode')?.getConstants().scriptURL;
+  return `http://${hostOf(bundle ?? '') || 'localhost'}:${SERVER_PORT}`;
 }
