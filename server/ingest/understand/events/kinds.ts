@@ -89,6 +89,7 @@ export type InjuryStep =
   | 'fit'
   | 'assessed'
   | 'spared'
+  | 'scare'
   | 'back';
 
 /** How a step is held. A claim with no mood states it as fact. */

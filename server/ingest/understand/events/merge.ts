@@ -98,9 +98,10 @@ export function merge(main: Claim, other: Facts): Claim {
     case 'fine':
     case 'deduction':
     case 'death':
-      return fill(main, other, singly('offenceKo', 'fine', 'ageAtDeath'));
-    case 'result':
+      return fill(main, other, singly('offenceKo', 'bodyKo', 'fine', 'ageAtDeath'));
     case 'notice':
+      return other.step === main.step ? fill(main, other, singly('firstTime', 'bodyKo')) : main;
+    case 'result':
     case 'redCard':
     case 'award':
     case 'leftOut':

@@ -1,5 +1,6 @@
 import { checkFee } from './check-fee';
 import { isLoanWord, loanSentences, withLoan } from './check-loan';
+import { checkFine, checkNotice, isFitnessNews, isSanctionNews, standsFirm } from './check-season';
 import type { Claim, NewsEvent } from './event';
 import { isNegative } from './kinds';
 import type { ParsedSentence } from './parser/clauses';
@@ -44,7 +45,7 @@ const isEarly = (claim: Claim): boolean => EARLY_STEPS.has(claim.step) || isNega
 
 /** Whether a "but" that was not read could take the claim back. */
 export const isReversible = (claim: Claim): boolean =>
-  !isEarly(claim) && claim.step !== 'talks' && claim.kind !== 'result';
+  !isEarly(claim) && claim.step !== 'talks' && !standsFirm(claim);
 
 /** Steps that are about fitness whether or not the post names an injury. */
 const SPEAKS_FOR_ITSELF = new Set<Claim['step']>([
@@ -80,8 +81,21 @@ function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
     case 'injury': {
       const hurt =
         main.harmKo !== undefined || (tokens.some(isInjuryWord) && !tokens.some(isBanWord));
-      return hurt || SPEAKS_FOR_ITSELF.has(main.step) ? main : null;
+      return (hurt || SPEAKS_FOR_ITSELF.has(main.step)) && isFitnessNews(main, sentences)
+        ? main
+        : null;
     }
+    case 'notice':
+      return checkNotice(main, sentences);
+    case 'fine':
+      return isSanctionNews(main, sentences) ? checkFine(main, sentences) : null;
+    case 'ban':
+    case 'charge':
+    case 'deduction':
+    case 'redCard':
+    case 'leftOut':
+    case 'award':
+      return isSanctionNews(main, sentences) ? main : null;
     case 'result':
       // A result that `readMatch` passed over is not the post's news.
       return null;

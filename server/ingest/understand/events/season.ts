@@ -20,7 +20,6 @@ export type NoticeStep =
   | 'staysCaptain'
   | 'lostCaptaincy'
   | 'nominated'
-  | 'pickedTeam'
   | 'setRecord'
   | 'postponed'
   | 'rescheduled'
@@ -41,6 +40,8 @@ export interface SeasonFacts {
   /** The post is this person's interview after the match. */
   interviewee?: Figure;
   firstTime?: true;
+  /** A squad that is not one match's. */
+  squadKo?: string;
   /** Who is complained to, or who punishes. */
   bodyKo?: string;
   /** What an appeal or a complaint is about. */

@@ -5,6 +5,7 @@ import { common } from './common';
 import { contracts } from './contracts';
 import { deals } from './deals';
 import { discipline } from './discipline';
+import { harms } from './harms';
 import { injuries } from './injuries';
 import { managers } from './managers';
 import { matchReports } from './match-reports';
@@ -32,6 +33,7 @@ export const GRAMMAR = compileGrammar([
   asides,
   contracts,
   managers,
+  harms,
   injuries,
   discipline,
   results,

@@ -1,62 +1,20 @@
 import type { Phrases } from '../parser/pattern';
-import { koreanRules } from './vocabulary';
+import { koreanRules, MONTHS } from './vocabulary';
 
 const INJURY = { kind: 'injury', lead: 'person' } as const;
 
+const PARTS_OF_MONTH = { early: '초', mid: '중순', late: '말', 'end of': '말' };
+const TIMES_OF_MONTHS = Object.fromEntries(
+  Object.entries(MONTHS).flatMap(([month, monthKo]) =>
+    Object.entries(PARTS_OF_MONTH).map(([part, partKo]) => [
+      `${part} ${month}`,
+      `${monthKo} ${partKo}`,
+    ]),
+  ),
+);
+
 /** Injuries and returns. Missing a match is an injury only where the post names one. */
 export const injuries: Phrases = {
-  bodyPart: koreanRules('bodyPartKo', {
-    hamstring: '햄스트링',
-    knee: '무릎',
-    ankle: '발목',
-    calf: '종아리',
-    'groin|adductor': '사타구니',
-    'thigh|quad|quadriceps': '허벅지',
-    foot: '발',
-    toe: '발가락',
-    hip: '고관절',
-    back: '허리',
-    shoulder: '어깨',
-    wrist: '손목',
-    arm: '팔',
-    hand: '손',
-    leg: '다리',
-    head: '머리',
-    neck: '목',
-    jaw: '턱',
-    'rib|ribs': '갈비뼈',
-    'muscle|muscular': '근육',
-    'achilles tendon?': '아킬레스건',
-    metatarsal: '중족골',
-    meniscus: '반월판',
-    'acl|anterior cruciate ligament (\\( acl \\))?': '전방 십자인대',
-    'cruciate ligament': '십자인대',
-    'mcl|medial collateral? ligament': '내측 측부 인대',
-    'knee ligament': '무릎 인대',
-    'ankle ligament': '발목 인대',
-  }),
-  harmWord: [
-    'serious|minor|slight|fresh|new|another|persistent|freak|left|right|long term|nasty|significant',
-    ['suspected', { suspected: true }],
-  ],
-  harm: [
-    ['<harmWord>* <bodyPart>? (injury|problem|issue|strain|damage|complaint)', { harmKo: '부상' }],
-    ['<harmWord>* injury to <bodyPart> (in (left|right)? knee)?', { harmKo: '부상' }],
-    ['<harmWord>* ((broken|fractured) <bodyPart>|<bodyPart> fracture)', { harmKo: '골절' }],
-    [
-      '<harmWord>* ((torn|ruptured) <bodyPart> injury?|<bodyPart> (tear|rupture))',
-      { harmKo: '파열' },
-    ],
-    ['<harmWord>* concussion', { harmKo: '뇌진탕' }],
-    ['knock', { harmKo: '가벼운 부상' }],
-  ],
-  getHurt: [
-    '(suffer~|sustain~|pick~ up) <harm>',
-    ['(injure~|hurt~|damage~) <harmWord>* <bodyPart>', { harmKo: '부상' }],
-    ['(break~|fracture~) <harmWord>* <bodyPart>', { harmKo: '골절' }],
-    ['(tear~|rupture~) <harmWord>* <bodyPart>', { harmKo: '파열' }],
-  ],
-
   unit: koreanRules('unitKo', {
     'day|days': '일',
     'week|weeks': '주',
@@ -71,16 +29,25 @@ export const injuries: Phrases = {
   ],
   span: [
     '<countBound>? next? NUMBER:count <unit>',
+    ['<countBound>? month', { count: 1, unitKo: '개월' }],
+    ['<countBound>? fortnight', { count: 2, unitKo: '주' }],
     ['another <unit>', { count: 1, countBound: 'further' }],
     '(between|about|around)? (NUMBER:count (to|and|or) NUMBER:countTo|PAIR:range) <unit>',
     ...koreanRules('spellKo', {
-      '(several|few|many|number of)? weeks': '수주간',
+      'next? (several|few|many|number of|couple of)? weeks': '수주간',
       '(several|few|number of)? months': '수개월간',
-      '(extended|lengthy|long) (period|spell|time)': '장기간',
+      '(extended|lengthy|long|significant|prolonged) (period|spell|time) (of time)?': '장기간',
       'spell|period': '당분간',
     }),
   ],
-  game: ['(game|match|clash|trip|visit|fixture|tie|derby|opener|meeting)'],
+  returnDate: koreanRules('untilKo', {
+    ...TIMES_OF_MONTHS,
+    'after (september|october|november|march|next)? international break': 'A매치 휴식기가 끝날 때',
+    'new year': '새해',
+    'after christmas': '크리스마스 이후',
+    'end of year': '연말',
+  }),
+  game: ['(game|match|clash|trip|visit|fixture|tie|derby|opener|meeting|showdown|test)'],
   missed: [
     '<span>',
     ['((rest|remainder) of)? season', { seasonOver: true }],
@@ -90,14 +57,23 @@ export const injuries: Phrases = {
       "(rest|remainder) of COUNTRY? 's? COMPETITION:competition campaign?",
       { roundKo: '잔여 경기' },
     ],
-    "(<day> 's?)? (CLUB 's)? (COUNTRY 's)? COMPETITION? <round>? <game> <when>? (against|with|at|to|v|vs) (CLUB:opponent|COUNTRY:abroadKo) <when>?",
+    "(<day> 's?)? (CLUB 's)? (COUNTRY 's)? (crucial|crunch|home|away)? COMPETITION? <round>? <game> <when>? (against|with|at|to|of|v|vs) (CLUB:opponent|COUNTRY:abroadKo) <when>?",
     "(COUNTRY 's)? COMPETITION? <round> <when>? against COUNTRY:abroadKo",
-    ["COUNTRY 's? (games|matches|squad|COMPETITION qualifiers)", { roundKo: '대표팀 경기' }],
-    'CLUB:opponent <game>',
+    [
+      "COUNTRY 's? upcoming? (games|matches|squad|friendlies|duty|COMPETITION? qualifiers) ((against|with) COUNTRY (and COUNTRY)?)?",
+      { roundKo: '대표팀 경기' },
+    ],
+    'CLUB:opponent <game> <when>?',
+    ['(rest|remainder) of year', { untilKo: '연말' }],
+    ["(CLUB 's?)? pre season tour", { roundKo: '프리시즌 투어' }],
+    ['north london derby', { roundKo: '북런던 더비' }],
+    ['merseyside derby', { roundKo: '머지사이드 더비' }],
+    ['manchester derby', { roundKo: '맨체스터 더비' }],
   ],
   /** Where and how it happened is not written. */
   occasion: [
-    '(in|during) (training|warm up)|on international duty|(while)? playing for COUNTRY',
+    '(in|during) (training|warm up)|on international duty|while? playing for COUNTRY|(while on|on|during) (COUNTRY|international) (duty|break) (with COUNTRY)?',
+    'in freak? (accident at home|home (accident|mishap)|training ground accident)',
     "(in|during) ((CLUB|COUNTRY) 's?)? PAIR? COMPETITION? friendly? (win|victory|defeat|loss|draw|game|match) ((over|against|at|to|by|with) (CLUB|COUNTRY))?",
     '(against|at) (CLUB|COUNTRY|COMPETITION|GROUND)',
     'on (monday|tuesday|wednesday|thursday|friday|saturday|sunday)|last (week|weekend)|today|tonight',
@@ -107,52 +83,137 @@ export const injuries: Phrases = {
     'after <getHurt>',
     '(for|of) <missed>',
     '<until>',
+    'until (at least)? <returnDate>',
+    'after <bodyPart>? surgery',
     '<occasion>',
     'injured',
   ],
+  sidelines: ['rule~ (out <who>|<who> out)|keep~ <who> out|sideline~ <who>'],
   injuryStep: [
     ['<getHurt>|injured', { step: 'injured' }],
     [
-      '(ruled? out (of action)?|sidelined|(ruled out|out|sidelined) <span>|unavailable)',
+      '(ruled? out (of action)?|sidelined|absent|(ruled out|out|sidelined) <span>|unavailable)',
       { step: 'out' },
     ],
-    ['(miss~|sit out) <missed>', { step: 'out' }],
+    ['(miss~|sit~ out) <missed>', { step: 'out' }],
     [
-      "(forced to)? (withdraw~|pull~ out) (from|of) COUNTRY 's? COMPETITION? squad",
+      "(forced to)? (withdraw~|pull~ out) (from|of) COUNTRY 's? COMPETITION? (squad|duty|camp)",
       { step: 'out', roundKo: '대표팀 경기' },
     ],
     ['<span> (out|on sidelines)', { step: 'out' }],
-    ['(serious|major|injury|fitness)* (doubt|doubtful)', { step: 'doubtful' }],
+    ['(in|emerge~ as)? (serious|major|big|injury|fitness)* (doubt|doubtful)', { step: 'doubtful' }],
     [
-      '(undergo~|have|has|had) successful? <bodyPart>? (surgery|operation) (on (<harm>|<bodyPart>))?',
+      '(doubt|doubtful) to (face|play) CLUB:opponent|(face|faces|facing) late? fitness test',
+      { step: 'doubtful' },
+    ],
+    [
+      '(spark~|suffer~|give~ CLUB|hand~ CLUB)? fresh? <bodyPart>? injury (scare|concern|worry) (for CLUB)?',
+      { step: 'scare' },
+    ],
+    ['(avoid~|escape~) (serious|major|long term) <bodyPart>? (injury|damage)', { step: 'spared' }],
+    ['assessed', { step: 'assessed' }],
+    [
+      '(undergo~|have|has|had) (successful|minor)* <bodyPart>? (surgery|operation|surgical procedure) (on (<harm>|<bodyPart>))?',
       { step: 'surgery' },
     ],
     [
       '(need|needs|require|requires) <bodyPart>? (surgery|operation) (on (<harm>|<bodyPart>) (ROLE (suffered|sustained))?)?',
       { step: 'surgery', mood: 'needed' },
     ],
-    ['(back in|return~ to|resume~) (full|team|first team)? training', { step: 'training' }],
-    ['(return~|back|make~ return) from <harm>', { step: 'back' }],
     [
-      '(fit|available) to (face|play) CLUB:opponent|return~ against CLUB:opponent',
+      '(back (in|to)|return~ to|resume~) (CLUB:club|full|team|group|first team)* training (with CLUB:club)?',
+      { step: 'training' },
+    ],
+    [
+      '(return~|back|make~ (return|comeback)) from <harm>|(make~)? injury (return|comeback)',
       { step: 'back' },
     ],
-    ['limp~ off|(forced|stretchered|carried) off', { step: 'forcedOff' }],
+    ['(return~|back) to (action|fitness)', { step: 'back' }],
+    ['(passed|declared) fit|fit to (play|start|return)', { step: 'fit' }],
+    [
+      '(passed|declared)? (fit|available) (to (face|play|start against)|against) CLUB:opponent',
+      { step: 'fit' },
+    ],
+    [
+      '(limp~|hobble~) off|(forced|stretchered|carried) off|(go~|went|come~|taken) off injured',
+      { step: 'forcedOff' },
+    ],
     [
       '(have|undergo) further? (scan|scans|assessment|tests) (on <harm>)?|further (scan|scans)',
       { step: 'scan' },
     ],
     ['suffer~ injury? setback', { step: 'setback' }],
     ['miss~ training|absent from (CLUB:club)? (pre season)? training', { step: 'missedTraining' }],
-    [
-      '(fit|available) for (CLUB:opponent <game>|<game> (against|with|at) CLUB:opponent)',
-      { step: 'back' },
-    ],
-    ['(fit|available) for <missed>', { step: 'back' }],
+    ['(passed|declared)? (fit|available) for <missed>', { step: 'fit' }],
   ],
+  /** "Blow for Leeds as…" only introduces the news. */
+  report: [
+    'CLUB (dealt|handed|suffer~|get~|receive~|hit by|given) <newsWeight>* (blow|boost) (as|with|after)',
+    '<newsWeight>* (blow|boost) for CLUB as',
+  ],
+  newsWeight: ['major|huge|big|fresh|another|massive|injury|fitness'],
   clause: [
+    [
+      '<subject> <aux> <wrapper> return (against CLUB:opponent|for <missed>) <injuryDetail>*',
+      { ...INJURY, step: 'back' },
+    ],
+    [
+      '<subject> <aux> (close to|near~|close~ in on) (return|comeback|fitness) (from <harm>)?',
+      { ...INJURY, step: 'back', mood: 'close' },
+    ],
+    [
+      '<subject> <aux> (face|faces|facing|set for) <span> (absence|lay off|layoff) <injuryDetail>*',
+      { ...INJURY, step: 'out', mood: 'expected' },
+    ],
+    [
+      '<subject> <aux> (face|faces|facing) <bodyPart>? surgery',
+      { ...INJURY, step: 'surgery', mood: 'could' },
+    ],
+    [
+      '<subject> <aux> feared to have <getHurt> <injuryDetail>*',
+      { ...INJURY, step: 'injured', suspected: true },
+    ],
+    [
+      '<subject> (may|might) have <getHurt> <injuryDetail>*',
+      { ...INJURY, step: 'injured', suspected: true },
+    ],
+    ['<harm> <mood> <sidelines> <injuryDetail>*', { ...INJURY, step: 'out' }],
+    ['PERSON:speaker <aux> <sidelines> <injuryDetail>*', { ...INJURY, step: 'out' }],
+    [
+      "(PERSON:speaker|CLUB) <aux> (confirm~|reveal~) <who> 's? <harm> <injuryDetail>*",
+      { ...INJURY, step: 'injured' },
+    ],
+    [
+      "(PERSON:speaker|CLUB) <aux> (confirm~|reveal~) <who> 's? injury? setback",
+      { ...INJURY, step: 'setback' },
+    ],
+    [
+      "<who> 's season <aux> (over|ended) (by <harm>)? <injuryDetail>*",
+      { ...INJURY, step: 'out', seasonOver: true },
+    ],
+    [
+      'PERSON:speaker (expect|expects) <who> to be? <injuryStep> <injuryDetail>*',
+      { ...INJURY, mood: 'expected' },
+    ],
+    [
+      '(PERSON:speaker|CLUB) <aux> (hope|hopes|hopeful|optimistic) that? <who> (will|can|could) be? <injuryStep> <injuryDetail>*',
+      { ...INJURY, mood: 'could' },
+    ],
+    ["CLUB <aux> (to|will) assess <who> 's? <harm>", { ...INJURY, step: 'assessed', mood: 'set' }],
+    [
+      "CLUB <aux> (sweat~ (on|over)|(face|faces|facing|suffer~|dealt|handed) <newsWeight>*) <who> 's? (fitness|<bodyPart>? injury (scare|concern|worry))",
+      { ...INJURY, step: 'scare' },
+    ],
+    [
+      'CLUB <aux> (suffer~|dealt|handed|hit by) <newsWeight>* <who> <harm> blow',
+      { ...INJURY, step: 'injured' },
+    ],
+    ['CLUB <aux> lose~ <who> to <harm> <injuryDetail>*', { ...INJURY, step: 'injured' }],
     ['<subject> <mood> <injuryStep> <injuryDetail>*', INJURY],
-    ['<subject> (has|is battling) <harm> <injuryDetail>*', { ...INJURY, step: 'injured' }],
+    [
+      '<subject> (has|is (battling|nursing|struggling with)) <harm> <injuryDetail>*',
+      { ...INJURY, step: 'injured' },
+    ],
     [
       '<subject> <aux> (face|faces|facing) <span> (out|on sidelines) <injuryDetail>*',
       { ...INJURY, step: 'out', mood: 'expected' },
@@ -162,10 +223,13 @@ export const injuries: Phrases = {
       { ...INJURY, mood: 'expected' },
     ],
     [
-      '(CLUB (fear|fears)|fears) <who> (could|will|may) be? <injuryStep> <injuryDetail>*',
+      '(CLUB (fear|fears)|fears) that? <who> (could|will|may) be? <injuryStep> <injuryDetail>*',
       { ...INJURY, mood: 'could' },
     ],
-    ['CLUB will be without <who> <injuryDetail>*', { ...INJURY, step: 'out', mood: 'set' }],
+    [
+      'CLUB (will be|set to be|to be)? without <people> <injuryDetail>*',
+      { ...INJURY, step: 'out', mood: 'set' },
+    ],
     ['CLUB lose <who> (for <span>) <injuryDetail>*', { ...INJURY, step: 'out' }],
   ],
   fragment: [

@@ -1,4 +1,5 @@
 import type { Phrases } from '../parser/pattern';
+import { ofPerson } from './notices';
 
 const HIRES = { kind: 'appointment', lead: 'buyer' } as const;
 const TAKES_JOB = { kind: 'appointment', lead: 'person' } as const;
@@ -10,6 +11,8 @@ export const managers: Phrases = {
     "as PERSON:predecessor 's? (successor|replacement)",
     'to (replace|succeed) PERSON:predecessor (as ROLE:role)?',
   ],
+  backing: ['(full|immediate|public|total)? (support|backing|confidence|faith)'],
+  board: ["(CLUB:club|club)? 's? (hierarchy|board|owners|ownership|bosses|chiefs)|CLUB:club"],
   post: ['(role|post|job|position)'],
   vacancy: [['CLUB:to (ROLE? job|ROLE role)|ROLE:role (job|role|vacancy)', TAKES_JOB]],
 
@@ -22,7 +25,8 @@ export const managers: Phrases = {
   act: [
     ['(re? appoint~|hire~) <who> <asJob>?', HIRES],
     ['(name~|unveil~) <who> <asJob>', HIRES],
-    ['(sack~|dismiss~|fire~) <who> (as ROLE:role)?', { kind: 'sacking', lead: 'seller' }],
+    ['(confirm~|announce~) <who> as (second|third|fourth) ROLE:role', HIRES],
+    ['(sack~|dismiss~|fire~|axe~) <who> (as ROLE:role)?', { kind: 'sacking', lead: 'seller' }],
     ['part~ (ways|company) with <who>', { kind: 'exit', lead: 'seller' }],
     ['replace~ PERSON:predecessor with <who> (as ROLE:role)?', HIRES],
   ],
@@ -33,6 +37,7 @@ export const managers: Phrases = {
       '(replace|replacing|succeed|succeeding) PERSON:predecessor (as ROLE:role|at CLUB:to)',
       TAKES_JOB,
     ],
+    ['return to (CLUB:to|club) as ROLE:role', TAKES_JOB],
     '(take|taking)? <vacancy>',
   ],
   ownAct: [
@@ -44,7 +49,10 @@ export const managers: Phrases = {
       TAKES_JOB,
     ],
     ['sign~ (<dealWord>* (contract|deal)) (as|to become) ROLE:role', TAKES_JOB],
-    ['(sacked|dismissed|fired) (by CLUB:from)? (as ROLE:role)?', { kind: 'sacking' }],
+    [
+      '(sacked|dismissed|fired|axed|relieved of duties) (by CLUB:from)? (as ROLE:role)?',
+      { kind: 'sacking' },
+    ],
     [
       '(step~ down|stand~ down|resign~) (from <post>)? (as ROLE:role (of (CLUB:from|club))?|(at|from) CLUB:from)?',
       { kind: 'resignation' },
@@ -58,6 +66,40 @@ export const managers: Phrases = {
   ],
   clause: [
     [
+      '<subject> <aux> (retain~|has|keep~|given|receive~|get~) <backing> (of|from|by) <board>',
+      ofPerson('backed'),
+    ],
+    ['<subject> <aux> (backed|given vote of confidence) by <board>', ofPerson('backed')],
+    [
+      '<board> <aux> ((stand~|stick~) (by|with)|back|backs|(keep~|retain~) faith (in|with)|in full support of) <who>',
+      ofPerson('backed'),
+    ],
+    [
+      "<who> 's (CLUB:club)? (job|position) <aux> (safe|secure|not (under immediate? threat|at risk))",
+      ofPerson('backed'),
+    ],
+    [
+      '<subject> <aux> under (increasing|growing|mounting|intense|serious|severe) pressure (at CLUB:club)?',
+      ofPerson('underPressure'),
+    ],
+    [
+      'pressure <aux> (grow~|mount~|build~|increase~) on <who> (at CLUB:club)?',
+      ofPerson('underPressure'),
+    ],
+    [
+      '<subject> <aux> ((face|faces|facing) (sack|axe)|on (brink|verge) of (sack|being sacked)|fighting (for|to save) CLUB:club? job) (at CLUB:club)?',
+      ofPerson('jobAtRisk'),
+    ],
+    [
+      "<who> 's (CLUB:club)? (job|position) <aux> (under serious? threat|at risk|on line|in jeopardy)",
+      ofPerson('jobAtRisk'),
+    ],
+    ['<subject> <aux> interviewed (for <vacancy>|by CLUB:to)', { ...TAKES_JOB, step: 'talksHeld' }],
+    [
+      '<subject> <aux> (rule~ (himself|self) out of|not interested in) <vacancy>',
+      { ...TAKES_JOB, step: 'interest', mood: 'not' },
+    ],
+    [
       '<clubs> <mood> <sharedProgress> with <who> (over|about) (becoming ROLE:role|ROLE:role (job|role|vacancy)|(succeeding|replacing) PERSON:predecessor (as ROLE:role)?)',
       HIRES,
     ],
@@ -66,7 +108,7 @@ export const managers: Phrases = {
       { ...TAKES_JOB, step: 'leadingRace' },
     ],
     [
-      '<subject> <aux> (early? (candidate|contender)|among (candidates|contenders)|in (frame|running|contention)) (for|to) <wish>',
+      '<subject> <aux> ((emerge~ as)? (early|strong|serious|surprise|shock)? (candidate|contender)|(among|NUMBER of) (early|leading|main)? (candidates|contenders|names) (in frame)?|in (frame|running|contention)|on shortlist|under consideration|being considered) (for|to) <wish>',
       { ...TAKES_JOB, step: 'shortlisted' },
     ],
     [

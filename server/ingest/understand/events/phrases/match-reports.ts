@@ -46,7 +46,7 @@ export const matchReports: Phrases = {
     '<scoring>',
     '<goals>',
     '<scorerList> fire~ <colour>* CLUB (to|past)',
-    'PERSON:scorers (, against former club ,)? (was|were) on target',
+    '<scorerList> (, against former club ,)? (was|were) on target',
   ],
 
   aftermath: [
