@@ -148,7 +148,7 @@ const OTHER_EVENTS: Example[] = [
   [
     'Everton charged by the FA with failing to control their players.',
     '에버튼, 선수단 통제 실패 혐의로 회부',
-    '에버튼이 선수단 통제 실패 혐의로 징계 절차에 회부됐다.',
+    '에버튼이 선수단 통제 실패 혐의로 FA 징계 절차에 회부됐다.',
   ],
   [
     'Everton deducted six points for breaching financial rules.',
