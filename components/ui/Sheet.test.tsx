@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { closing } from '@/components/testing/bottomSheet';
 import { renderInApp } from '@/components/testing/render';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -30,4 +31,32 @@ test('a sheet opens, holds an uncontrolled field, and reports once that it has c
   fireEvent.press(screen.getByRole('button', { name: '닫기' }));
   expect(screen.queryByLabelText('내용')).toBeNull();
   expect(onClosed).toHaveBeenCalledTimes(1);
+});
+
+function Chooser({ onChosen }) {
+  const [choice, setChoice] = useState();
+  return (
+    <Sheet visible={!choice} title="팀" onClose={jest.fn()} onClosed={() => onChosen(choice)}>
+      <Button label="첼시" onPress={() => setChoice('chelsea')} />
+    </Sheet>
+  );
+}
+
+test('what was chosen as the sheet closed is known once it has gone', () => {
+  const onChosen = jest.fn();
+  renderInApp(<Chooser onChosen={onChosen} />);
+  fireEvent.press(screen.getByRole('button', { name: '첼시' }));
+  expect(onChosen.mock.calls).toEqual([['chelsea']]);
+});
+
+test('a sheet that is asked for while it slides away comes back', () => {
+  const slide = jest.spyOn(closing, 'slide').mockImplementationOnce(() => undefined);
+  const onClosed = jest.fn();
+  renderInApp(<Example onClosed={onClosed} />);
+  for (const name of ['열기', '닫기', '열기'])
+    fireEvent.press(screen.getByRole('button', { name }));
+
+  act(slide.mock.calls[0][0]);
+  expect(screen.getByLabelText('내용')).toBeOnTheScreen();
+  expect(onClosed).not.toHaveBeenCalled();
 });

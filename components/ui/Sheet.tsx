@@ -4,7 +4,7 @@ import {
   useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATION, RADIUS } from '@/constants/metrics';
@@ -27,33 +27,42 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 
 /** Its children are drawn at the root, so they cannot use a route's own params or focus hooks. */
 export function Sheet(props: SheetProps): ReactElement {
-  const { visible, tall, onClose, onClosed } = props;
+  const { visible, tall } = props;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const timing = useBottomSheetTimingConfigs({ duration: DURATION.normal });
   const modal = useRef<BottomSheetModal>(null);
-  /** Dismissing a modal that is already gone leaves it unable to open again. */
-  const presented = useRef(false);
-  const requestClose = useEffectEvent(onClose);
+  /** The modal ignores `present` while it leaves, and never opens again if dismissed once gone. */
+  const phase = useRef<'gone' | 'shown' | 'leaving'>('gone');
+  /** The modal calls the `onDismiss` that it had before it was dismissed, so props are read here. */
+  const latest = useRef(props);
+  useEffect(() => {
+    latest.current = props;
+  });
 
   useEffect(() => {
-    if (!visible) {
-      if (presented.current) modal.current?.dismiss();
-      return;
+    if (visible && phase.current === 'gone') {
+      phase.current = 'shown';
+      modal.current?.present();
+    } else if (!visible && phase.current === 'shown') {
+      phase.current = 'leaving';
+      modal.current?.dismiss();
     }
-    presented.current = true;
-    modal.current?.present();
+    if (!visible) return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
+      latest.current.onClose();
       return true;
     });
     return () => back.remove();
   }, [visible]);
 
   function handleDismiss(): void {
-    presented.current = false;
-    if (visible) onClose();
-    onClosed?.();
+    const now = latest.current;
+    const wantedBack = now.visible && phase.current === 'leaving';
+    phase.current = wantedBack ? 'shown' : 'gone';
+    if (wantedBack) return modal.current?.present();
+    if (now.visible) now.onClose();
+    now.onClosed?.();
   }
 
   return (
