@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -8,11 +8,14 @@ import { DRAWN_AROUND, type PagerProps } from './pagerProps';
 export function Pager({ ref, count, index, onIndexChange, renderPage }: PagerProps): ReactElement {
   const pager = useRef<PagerView>(null);
   const still = useReducedMotion();
+  // iOS rebuilds the native view when the number of pages changes, so new pages wait out a swipe.
+  const [countAtSwipe, setCountAtSwipe] = useState<number>();
+  const mounted = countAtSwipe ?? count;
 
   useImperativeHandle(ref, () => ({
     step(by) {
       const page = index + by;
-      if (page < 0 || page >= count) return;
+      if (page < 0 || page >= mounted) return;
       if (still) pager.current?.setPageWithoutAnimation(page);
       else pager.current?.setPage(page);
     },
@@ -26,8 +29,11 @@ export function Pager({ ref, count, index, onIndexChange, renderPage }: PagerPro
       offscreenPageLimit={1}
       overdrag
       onPageSelected={({ nativeEvent }) => onIndexChange(nativeEvent.position)}
+      onPageScrollStateChanged={({ nativeEvent }) =>
+        setCountAtSwipe(nativeEvent.pageScrollState === 'idle' ? undefined : mounted)
+      }
       style={styles.fill}>
-      {Array.from({ length: count }, (_, page) => (
+      {Array.from({ length: mounted }, (_, page) => (
         <View key={page} collapsable={false} aria-hidden={page !== index}>
           {Math.abs(page - index) <= DRAWN_AROUND && renderPage(page)}
         </View>
