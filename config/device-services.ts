@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { TRACKING } from '../constants/strings/device';
+import { withoutEntitlement } from './entitlements';
 import { firebaseFiles } from './firebase-files.cjs';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
@@ -27,7 +28,8 @@ export function withDeviceServices(config: ExpoConfig, mavenRepos: string[] = []
       : {},
   };
   return {
-    ...config,
+    // Notifications are local. A push vendor would need this entitlement back.
+    ...withoutEntitlement(config, 'aps-environment'),
     ios: { ...config.ios, googleServicesFile: firebase?.ios },
     android: { ...config.android, googleServicesFile: firebase?.android },
     extra: { ...config.extra, crashReports: firebase !== null },

@@ -1,16 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withoutEntitlement } from './entitlements';
 
 /** Kakao's Android SDK is not on Maven Central, and its module is linked whether or not it is used. */
 export const KAKAO_MAVEN_REPO = 'https://devrepo.kakao.com/nexus/content/groups/public/';
-
-/** Expo applies Apple's plugin by itself, and a free developer account cannot sign its entitlement. */
-function withoutAppleEntitlement(config: ExpoConfig): ExpoConfig {
-  return withEntitlementsPlist(config, (project) => {
-    delete project.modResults['com.apple.developer.applesignin'];
-    return project;
-  });
-}
 
 /** Adds the plugins of the providers whose keys are set, and records them for the app to read. */
 export function withSignIn(config: ExpoConfig): ExpoConfig {
@@ -43,5 +35,5 @@ export function withSignIn(config: ExpoConfig): ExpoConfig {
     ios: { ...config.ios, usesAppleSignIn: apple },
     extra: { ...config.extra, signIn: { kakaoAppKey, google, apple } },
   };
-  return apple ? configured : withoutAppleEntitlement(configured);
+  return apple ? configured : withoutEntitlement(configured, 'com.apple.developer.applesignin');
 }
