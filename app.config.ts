@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withDeviceServices } from './config/device-services';
 import { KAKAO_MAVEN_REPO, withSignIn } from './config/sign-in';
 
+const NAME = '풋볼 브리핑';
 const APP_ID = process.env.APP_ID ?? 'com.example.footballnews';
 
 // The light palette's `ground` and `action`. Expo reads this file without the app's aliases.
@@ -10,7 +11,7 @@ const GROUND = '#F5F6F2';
 const GREEN = '#15803D';
 
 const config: ExpoConfig = {
-  name: '풋볼 브리핑',
+  name: NAME,
   slug: 'football-news',
   scheme: 'footballnews',
   version: '1.0.0',
@@ -18,7 +19,11 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   backgroundColor: GROUND,
-  ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleDevelopmentRegion: 'ko' } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    // Expo calls a product with a Korean name "app", and the system's sign-in prompt would say so.
+    infoPlist: { CFBundleDevelopmentRegion: 'ko', CFBundleName: NAME },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: GREEN },
@@ -34,7 +39,8 @@ const config: ExpoConfig = {
     'expo-image',
     'expo-web-browser',
   ],
-  experiments: { typedRoutes: true, baseUrl: '/app' },
+  // Only the web build sets a base: on iOS its folder of assets would collide with the executable.
+  experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_PATH },
 };
 
 export default withDeviceServices(withSignIn(config), [KAKAO_MAVEN_REPO]);

@@ -9,6 +9,7 @@ import { addWebFonts } from './web-fonts';
 const BASE = '/app/';
 const build = packagePath('dist', 'app');
 
+process.env.WEB_BASE_PATH = BASE.slice(0, -1);
 expoExport(packagePath(), ['--platform', 'web', '--output-dir', build, ...process.argv.slice(2)]);
 
 const page = join(build, 'index.html');
