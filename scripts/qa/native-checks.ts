@@ -1,5 +1,5 @@
 // Proves what can be proved of the phone builds without a phone's toolchain: both native projects
-// generate with and without Firebase, and both JavaScript bundles build.
+// generate with and without Firebase and the sign-in keys, and both JavaScript bundles build.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import {
@@ -31,49 +31,80 @@ const MADE_UP_FIREBASE_FILES = {
   'GoogleService-Info.plist': `<?xml version="1.0" encoding="UTF-8"?>
 <plist version="1.0"><dict><key>PROJECT_ID</key><string>made-up</string></dict></plist>`,
 };
+const MADE_UP_SIGN_IN_KEYS = {
+  KAKAO_NATIVE_APP_KEY: 'madeup',
+  GOOGLE_WEB_CLIENT_ID: '1-web.apps.googleusercontent.com',
+  GOOGLE_IOS_CLIENT_ID: '1-ios.apps.googleusercontent.com',
+  APPLE_TEAM_ID: 'MADEUP',
+};
+const QUIET_EXPO = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  CI: '1',
+  NODE_ENV: 'development',
+} as const;
 
 const scratch = mkdtempSync(join(tmpdir(), 'football-news-native-'));
 
-function checkPrebuild(withFirebase: boolean) {
+function checkPrebuild(withServices: boolean) {
   const root = mkdtempSync(join(scratch, 'project-'));
   for (const name of CONFIG_INPUTS)
     cpSync(packagePath(name), join(root, name), { recursive: true });
   symlinkSync(packagePath('node_modules'), join(root, 'node_modules'), 'junction');
-  for (const [name, text] of withFirebase ? Object.entries(MADE_UP_FIREBASE_FILES) : []) {
+  for (const [name, text] of withServices ? Object.entries(MADE_UP_FIREBASE_FILES) : []) {
     writeFileSync(join(root, name), text);
   }
 
+  const env: NodeJS.ProcessEnv = { ...process.env, ...QUIET_EXPO };
+  for (const [name, key] of Object.entries(MADE_UP_SIGN_IN_KEYS)) {
+    env[name] = withServices ? key : '';
+  }
   const run = (tool: string, ...options: string[]) =>
-    execFileSync(process.execPath, [packagePath('node_modules/expo/bin', tool), ...options], {
+    execFileSync(process.execPath, [packagePath('node_modules', tool), ...options], {
       cwd: root,
       encoding: 'utf8',
       stdio: ['ignore', 'pipe', 'inherit'],
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
+      env,
     });
-  run('cli', 'prebuild', '--no-install');
+  run('expo/bin/cli', 'prebuild', '--no-install');
+  // Xcode and Gradle run this to put the config into the app.
+  run('expo-constants/scripts/getAppConfig.js');
 
   const read = (...path: string[]) => readFileSync(join(root, ...path), 'utf8');
   const iosApp = readdirSync(join(root, 'ios')).find((name) =>
     existsSync(join(root, 'ios', name, 'Info.plist')),
   );
-  assert.match(
-    read('ios', iosApp, 'Info.plist'),
-    /NSUserTrackingUsageDescription<\/key>\s*<string>광고/,
-  );
+  const infoPlist = read('ios', iosApp, 'Info.plist');
+  const entitlements = read('ios', iosApp, `${iosApp}.entitlements`);
+  const appDelegate = read('ios', iosApp, 'AppDelegate.swift');
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const { experiments, extra } = JSON.parse(read('app.config'));
+
+  assert.match(infoPlist, /NSUserTrackingUsageDescription<\/key>\s*<string>광고/);
+  assert.match(infoPlist, /CFBundleName<\/key>\s*<string>풋볼/);
+  assert.doesNotMatch(entitlements, /aps-environment/);
   assert.match(read('android/gradle.properties'), /@notifee\/react-native\/android\/libs/);
+  assert.equal(experiments.baseUrl, undefined, "the web's base path is in a phone build");
 
   const linked = (platform: string) =>
-    run('autolinking', 'react-native-config', '--json', '--platform', platform);
-  const signsOfFirebase = {
-    'the Gradle plugin': read('android/app/build.gradle').includes('firebase.crashlytics'),
-    'the iOS start-up call': read('ios', iosApp, 'AppDelegate.swift').includes('FirebaseApp'),
-    'the Android module': linked('android').includes('@react-native-firebase/crashlytics'),
-    'the iOS module': linked('ios').includes('@react-native-firebase/crashlytics'),
+    run('expo/bin/autolinking', 'react-native-config', '--json', '--platform', platform);
+  const signsOfServices = {
+    "Crashlytics' Gradle plugin": read('android/app/build.gradle').includes('firebase.crashlytics'),
+    "Firebase's iOS start-up call": appDelegate.includes('FirebaseApp'),
+    "Crashlytics' Android module": linked('android').includes('@react-native-firebase/crashlytics'),
+    "Crashlytics' iOS module": linked('ios').includes('@react-native-firebase/crashlytics'),
+    "Crashlytics' switch in the app": extra.crashReports,
+    "Kakao's iOS scheme": infoPlist.includes('kakaomadeup'),
+    "Kakao's iOS callback": appDelegate.includes('isKakaoTalkLoginUrl'),
+    "Kakao's Android scheme": manifest.includes('kakaomadeup'),
+    "Kakao's key in the app": 'kakaoAppKey' in extra.signIn,
+    "Google's iOS scheme": infoPlist.includes('com.googleusercontent.apps.1-ios'),
+    "Apple's entitlement": entitlements.includes('applesignin'),
   };
-  for (const [sign, present] of Object.entries(signsOfFirebase)) {
-    assert.equal(present, withFirebase, `Crashlytics: ${sign} is ${present ? 'there' : 'missing'}`);
+  for (const [sign, present] of Object.entries(signsOfServices)) {
+    assert.equal(present, withServices, `${sign} is ${present ? 'there' : 'missing'}`);
   }
-  console.log(`ok: prebuild ${withFirebase ? 'with' : 'without'} Firebase files`);
+  console.log(`ok: prebuild ${withServices ? 'with' : 'without'} Firebase files and sign-in keys`);
 }
 
 function checkBundles() {
