@@ -2,9 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
-import type { ReelLook } from '@/lib/reels/look';
+import { WASH_ENDS, type ReelLook } from '@/lib/reels/look';
 
-const STOPS = [0, 0.78] as const;
+const STOPS = [0, WASH_ENDS] as const;
 
 /** The club's colour, fading to the plain ground behind the words. It fills its parent. */
 export function ReelGround({ look }: { look: ReelLook }): ReactElement {

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import type { ClubRef } from '@/contract/schemas/common';
 import { serverUrl } from '@/lib/api/address';
 
-interface Props {
+export interface ClubBadgeProps {
   club: Pick<ClubRef, 'nameKo' | 'badgeUrl'>;
   size?: number;
   /** Set it when the club's name is written beside the badge, so that it is not read twice. */
   decorative?: boolean;
 }
 
-export function ClubBadge({ club, size = 24, decorative }: Props): ReactElement {
+export function ClubBadge({ club, size = 24, decorative }: ClubBadgeProps): ReactElement {
   return (
     <Image
       source={serverUrl(club.badgeUrl)}

@@ -1,6 +1,9 @@
 import { PALETTES, type Palette } from '@/constants/palettes';
 import { contrastRatio } from '@/lib/contrast';
 
+/** How far down a card its wash has faded to the plain ground. */
+export const WASH_ENDS = 0.78;
+
 const READABLE = 4.5;
 /** A colour on which white reaches this is darkened for white text. A lighter one gets dark text. */
 const NEARLY_READABLE = 3.5;

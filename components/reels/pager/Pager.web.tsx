@@ -67,11 +67,12 @@ export function Pager(props: PagerProps): ReactElement {
     return () => sizes.disconnect();
   }, []);
 
-  // The page two ahead is drawn between frames. Only the next one cannot wait.
-  const centre = useDeferredValue(index);
-  const pages = Array.from({ length: DRAWN_AROUND * 2 + 1 }, (_, at) => index - DRAWN_AROUND + at)
-    .filter((page) => page >= 0 && page < count)
-    .filter((page) => Math.abs(page - index) <= 1 || Math.abs(page - centre) <= DRAWN_AROUND);
+  // The far pages come and go between frames. Only the next one cannot wait.
+  const centre = Math.min(Math.max(useDeferredValue(index), index - 1), index + 1);
+  const pages = Array.from(
+    { length: DRAWN_AROUND * 2 + 1 },
+    (_, at) => centre - DRAWN_AROUND + at,
+  ).filter((page) => page >= 0 && page < count);
 
   return (
     <div
