@@ -69,6 +69,7 @@ export const ReelCard = memo(function ReelCard(props: Props): ReactElement {
         style={[styles.face, { paddingTop: frame.top }]}>
         <View style={styles.picture}>
           <ReelPicture
+            key={item.id}
             item={item}
             look={look}
             width={width}

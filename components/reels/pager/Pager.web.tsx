@@ -12,6 +12,9 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { DRAWN_AROUND, type PagerProps } from './pagerProps';
 import { useWheelAndKeys } from './useWheelAndKeys';
 
+/** A page takes over the elements of the one that it replaces, which costs less than new ones. */
+const SLOTS = DRAWN_AROUND * 2 + 1;
+
 /**
  * Scroll snapping over the few pages that are drawn. They are placed in percentages, so a
  * fractional height cannot add up to a drift, and a flick can only stop on a page that exists.
@@ -69,10 +72,10 @@ export function Pager(props: PagerProps): ReactElement {
 
   // The far pages come and go between frames. Only the next one cannot wait.
   const centre = Math.min(Math.max(useDeferredValue(index), index - 1), index + 1);
-  const pages = Array.from(
-    { length: DRAWN_AROUND * 2 + 1 },
-    (_, at) => centre - DRAWN_AROUND + at,
-  ).filter((page) => page >= 0 && page < count);
+  const pages = Array.from({ length: SLOTS }, (_, at) => centre - DRAWN_AROUND + at)
+    .filter((page) => page >= 0 && page < count)
+    // In the order of their slots, since an element that moves in the document is laid out afresh.
+    .sort((a, b) => (a % SLOTS) - (b % SLOTS));
 
   return (
     <div
@@ -86,10 +89,12 @@ export function Pager(props: PagerProps): ReactElement {
       style={SCROLLER}>
       {pages.map((page) => (
         <div
-          key={page}
+          key={page % SLOTS}
           inert={page !== index}
           aria-hidden={page !== index}
           style={{ ...PAGE, top: `${page * 100}%` }}>
+          {/* A browser follows the element that it snapped to, so this one is never reused. */}
+          <div key={page} style={SNAP_AREA} />
           {renderPage(page)}
         </div>
       ))}
@@ -118,6 +123,11 @@ const PAGE: CSSProperties = {
   contain: 'strict',
   // A layer for each page, so that drawing a new one does not paint its neighbours again.
   willChange: 'transform',
+};
+
+const SNAP_AREA: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
   scrollSnapAlign: 'start',
   scrollSnapStop: 'always',
 };

@@ -15,6 +15,7 @@ export interface PagerProps {
   /** The page that `onIndexChange` last named. It starts at 0. */
   index: number;
   onIndexChange: (index: number) => void;
+  /** A browser reuses a page's components for another, so key what holds one page's state. */
   renderPage: (index: number) => ReactNode;
   /** False while another screen has the keyboard. */
   focused: boolean;
