@@ -1,11 +1,14 @@
 import {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetModal,
   useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATION, RADIUS } from '@/constants/metrics';
 import { COMMON } from '@/constants/strings/common';
@@ -21,7 +24,21 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel={COMMON.close}
+      accessibilityHint={COMMON.closeHint}
     />
+  );
+}
+
+// The library's own two are stops for a screen reader, named in English, that do nothing.
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} pointerEvents={pointerEvents} />;
+}
+
+function Handle(props: BottomSheetHandleProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} />
+    </View>
   );
 }
 
@@ -79,6 +96,8 @@ export function Sheet(props: SheetProps): ReactElement {
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       backgroundStyle={styles.sheet}
       handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}>

@@ -2,6 +2,7 @@ export const COMMON = {
   appName: '풋볼 브리핑',
   back: '뒤로',
   close: '닫기',
+  closeHint: '누르면 창이 닫혀요',
   cancel: '취소',
   retry: '다시 시도',
   refresh: '새로고침',
