@@ -35,11 +35,14 @@ function competitionOf(tokens: Token[]): Competition | undefined {
   return new Set(named).size === 1 ? named[0] : undefined;
 }
 
+export const hasLeagueClub = ({ club, opponent }: Claim): boolean =>
+  [club, opponent].some((side) => side?.entry?.leagueSeasons.length);
+
 /** A result must have settled the match, and is at home or away only if it can be. */
 export function checkResult(main: Claim, sentences: ParsedSentence[]): Claim | null {
   const tokens = sentences.flatMap((sentence) => sentence.tokens);
   const top = sentences.slice(0, 2).flatMap((sentence) => sentence.tokens);
-  if (![main.club, main.opponent].some((side) => side?.entry?.leagueSeasons.length)) return null;
+  if (!hasLeagueClub(main)) return null;
   if (top.some(isUnfinished) || tokens.some(({ key }) => key === 'aggregate')) return null;
   if (!main.onPenalties && (tokens.some(isTieBreak) || wentToPenalties(tokens))) return null;
   if (sentences[0]?.tokens.some(isNotTodaysResult)) return null;

@@ -1,7 +1,7 @@
 import type { Claim } from './event';
 import type { ParsedSentence } from './parser/clauses';
 import { anyOf, type Token } from './parser/tokens';
-import { CAPTAIN } from './phrases/vocabulary';
+import { CAPTAIN, MANAGER } from './phrases/vocabulary';
 import type { NoticeStep } from './season';
 import { differ } from './settle';
 
@@ -13,6 +13,9 @@ const JOB = anyOf(
   'support|backing|back|backed|backs|safe|pressure|sack|brink|job|confidence|stand|stick',
 );
 const FIXTURE = anyOf('postponed|off|moved|rescheduled|rearranged|switched|date');
+
+const isCaptaincy = (token: Token): boolean =>
+  token.type === 'ROLE' ? token.value.positionKo === CAPTAIN : token.key === 'captaincy';
 
 /** An article's first sentence often recalls old news, so its headline must be about the same thing. */
 const HEADLINE_WORDS: Record<NoticeStep, (token: Token) => boolean> = {
@@ -30,9 +33,10 @@ const HEADLINE_WORDS: Record<NoticeStep, (token: Token) => boolean> = {
   backed: JOB,
   underPressure: anyOf('pressure'),
   jobAtRisk: JOB,
-  namedCaptain: anyOf('captaincy|armband'),
-  staysCaptain: anyOf('captaincy|armband'),
-  lostCaptaincy: anyOf('captaincy|armband'),
+  namedCaptain: isCaptaincy,
+  staysCaptain: isCaptaincy,
+  staysInJob: JOB,
+  lostCaptaincy: isCaptaincy,
   nominated: anyOf('nominated|nominees|shortlist|shortlisted'),
   setRecord: anyOf('youngest|record'),
   postponed: FIXTURE,
@@ -84,7 +88,9 @@ export function checkNotice(main: Claim, sentences: ParsedSentence[]): Claim | n
   if (FOR_MANAGERS.has(step)) return person?.jobKo ? main : null;
   if (FOR_NATIONS.has(step)) return main.abroadKo && !person?.jobKo ? main : null;
   if (FOR_CAPTAINS.has(step)) {
-    const team = role?.club ?? club;
+    const team = role?.club ?? club ?? main.to;
+    if (step === 'staysCaptain' && role?.jobKo === MANAGER && team)
+      return { ...main, step: 'staysInJob', club: team };
     return role?.positionKo === CAPTAIN && team ? { ...main, club: team } : null;
   }
   // The youngest goalkeeper, or the youngest Spaniard, is not the youngest player.

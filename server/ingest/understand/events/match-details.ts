@@ -1,12 +1,14 @@
 import type { Claim, Facts, Figure } from './event';
 import { findPhrases, type Found } from './find-phrases';
 import type { ParsedSentence } from './parser/clauses';
-import { anyOf } from './parser/tokens';
+import { anyOf, type Token } from './parser/tokens';
 import { differ } from './settle';
 
 const voidsGoal = anyOf(
-  'disallowed|ruled|chalked|offside|saved|saves|save|missed|misses|miss|denied|blocked|post|bar|wide',
+  'disallowed|ruled|chalked|offside|saved|saves|save|missed|misses|miss|denied|blocked|post|bar|crossbar|wide|parried|rebound|cleared',
 );
+/** Straight after a goal's words, these make them something else: "X's free kick was headed in". */
+const changesGoal = anyOf('own|drought|tally|record|run|heroics|last|headed|turned|nodded|led');
 /** Around one of these, a goal may be the other side's. */
 const turnsTables = anyOf(
   'but|before|after|despite|though|although|who|cancelled|cancel|cancels|vain|consolation|sandwiching',
@@ -15,26 +17,35 @@ const isShortOf = anyOf(
   'hopes|hope|closer|close|towards|verge|brink|foot|step|chance|miss|missed|fail|failed|not|could|can|will|would|deny|denied|off',
 );
 
-function isWinners(figure: Figure, { before, after }: Found, claim: Claim): boolean {
+const isGoal = ({ before, after }: Found): boolean =>
+  ![...before.slice(-3), ...after.slice(0, 4)].some(voidsGoal) &&
+  !after.slice(0, 2).some(changesGoal);
+
+const isThirdClub = (token: Token, { club, opponent }: Claim): boolean =>
+  token.type === 'CLUB' && differ(token.value, club) && differ(token.value, opponent);
+
+/** Whether the goal is the winner's, or in a draw either side's. The squad list is only a witness. */
+function counts(figure: Figure, { before, after }: Found, claim: Claim): boolean {
+  const drew = claim.outcome === 'drew';
   const listed = figure.club?.entry?.id ?? figure.listedClubId;
-  if (listed && listed === claim.opponent?.entry?.id) return false;
-  if (listed === claim.club?.entry?.id || claim.score?.[1] === 0) return true;
-  return !before.some(turnsTables) && !after.slice(0, 3).some(turnsTables) && !!claim.score;
+  if (listed && listed === claim.opponent?.entry?.id) return drew;
+  if (listed && listed === claim.club?.entry?.id) return true;
+  if ([...before, ...after].some((token) => isThirdClub(token, claim))) return false;
+  if (drew || claim.score?.[1] === 0) return true;
+  return !!claim.score && ![...before, ...after.slice(0, 3)].some(turnsTables);
 }
 
-/** Adds who scored: for a win the winner's scorers only, and for a draw either side's. */
-export function withGoals(told: Claim, sentences: ParsedSentence[]): Claim {
-  const claim = { ...told, scorers: [], twoGoals: undefined, hatTrick: undefined };
+/** Adds who scored. A shoot-out's kicks read like goals, so none is taken from one. */
+export function withGoals(claim: Claim, sentences: ParsedSentence[]): Claim {
   const drew = claim.outcome === 'drew';
-  const most = drew ? 2 * (claim.score?.[0] ?? 0) : (claim.score?.[0] ?? Infinity);
-  const found = sentences
-    .flatMap(({ tokens }) => findPhrases('toldGoal', tokens))
-    .filter(({ before, after }) => ![...before.slice(-3), ...after.slice(0, 4)].some(voidsGoal));
+  const goals = drew ? 2 * (claim.score?.[0] ?? Infinity) : (claim.score?.[0] ?? Infinity);
+  const most = claim.onPenalties ? 0 : goals;
+  const found = sentences.flatMap(({ tokens }) => findPhrases('toldGoal', tokens)).filter(isGoal);
   const pick = (field: 'scorers' | 'twoGoals' | 'hatTrick' | 'winningGoal'): Figure[] =>
     found.flatMap((one) =>
       [one.facts[field] ?? []]
         .flat()
-        .filter((figure) => !figure.jobKo && (drew || isWinners(figure, one, claim))),
+        .filter((figure) => !figure.jobKo && counts(figure, one, claim)),
     );
   const scorers = [...new Map(pick('scorers').map((figure) => [figure.name, figure])).values()];
   return {
@@ -53,16 +64,15 @@ export function withAftermath(claim: Claim, sentences: ParsedSentence[]): Claim 
     .flatMap(({ tokens }) => findPhrases('aftermath', tokens))
     .filter(({ before }) => {
       const last = before.findLast(({ type }) => type === 'CLUB');
-      const stranger =
-        last?.type === 'CLUB' &&
-        differ(last.value, claim.club) &&
-        differ(last.value, claim.opponent);
+      const stranger = last && isThirdClub(last, claim);
       const previous = before.at(-1);
       const losers = previous?.type === 'CLUB' && differ(previous.value, claim.club);
       return !stranger && !losers && !before.slice(-5).some(isShortOf);
     });
   const told: Facts = Object.assign({}, ...found.map(({ facts }) => facts).reverse());
-  const { reachedKo, placeKo, extraTime } = told;
+  const { placeKo, lastOf } = told;
+  const reachedKo = lastOf ? `${lastOf}강` : told.reachedKo;
+  const extraTime = claim.extraTime ?? told.extraTime;
   // "Into the quarter-finals" is not the round that was played.
   const roundKo = claim.roundKo === reachedKo ? undefined : claim.roundKo;
   const competition = claim.competition ?? (reachedKo ? told.competition : undefined);

@@ -28,7 +28,10 @@ const unsettles = anyOf(
   `after|following|despite|since|during|having|from|if|when|will|would|could|can|may|might|need|needs|
   not|no|never|failed|looked|seemed|hope|hopes|aim|seek|last|ago|YEAR|who|avenge|repeat`,
 );
-const isEarlierMatch = anyOf('avenge|avenged|repeat|last|ago|previous|reverse');
+const isRecollection = anyOf('after|following|from|since|despite');
+const isAnotherResult = anyOf(
+  'avenge|avenged|repeat|last|ago|previous|reverse|deny|denied|denies|looked|seemed|heading|course|cost|costs|robbed',
+);
 const NEAR = 4;
 
 function speaks({ tokens }: ParsedSentence): boolean {
@@ -64,6 +67,8 @@ export function genreOf({ headline, lead }: ParsedPost, url: string): Genre | nu
   if (top.some(speaks) || top.some(({ tokens }) => tokens.some(({ type }) => type === 'YEAR')))
     return null;
   if (!headline) return 'account';
+  // "X injured as Leeds win" is about the injury.
+  if ((headline.clauses[0]?.facts.kind ?? 'result') !== 'result') return null;
   return tellsOfMatch(headline.tokens) && !isSigned(headline.tokens) ? 'plain' : null;
 }
 
@@ -73,7 +78,9 @@ export function isToldAsNews(
   sentence: ParsedSentence | undefined,
   genre: Genre,
 ): boolean {
-  if ([...before.slice(-NEAR), ...after.slice(0, 2)].some(isEarlierMatch)) return false;
+  if ([...before.slice(-NEAR), ...after.slice(0, 2)].some(isAnotherResult)) return false;
+  const opener = before.at(-1)?.type === 'PERSON' ? [] : before.slice(-2);
+  if (opener.some(isRecollection)) return false;
   if (genre === 'report' && facts.score) return true;
   if (genre === 'report') return !before.slice(-NEAR).some(unsettles);
   const [first] = sentence?.clauses ?? [];

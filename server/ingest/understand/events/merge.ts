@@ -84,7 +84,8 @@ function mergeInjury(main: Claim, other: Facts): Claim {
   const hurt = vague && holds(other, HARM) ? take(main, other, HARM) : main;
   if (other.step !== 'out' || isNegative(other) || isNegative(main)) return hurt;
   const open = main.step === 'injured' || (main.step === 'out' && !holds(main, TIME_OUT));
-  if (open) return take(hurt, other, ['step', 'mood', ...TIME_OUT]);
+  const longer = main.step === 'out' && !!main.opponent && !!(other.unitKo ?? other.spellKo);
+  if (open || longer) return take(hurt, other, ['step', 'mood', ...TIME_OUT]);
   return main.step === 'out' ? fill(hurt, other, [['mood']]) : hurt;
 }
 

@@ -1,4 +1,4 @@
-import { checkResult } from './check-result';
+import { checkResult, hasLeagueClub } from './check-result';
 import type { Claim, Facts, NewsEvent, Side } from './event';
 import { findPhrases, type Found } from './find-phrases';
 import { withAftermath, withGoals } from './match-details';
@@ -103,7 +103,7 @@ function resultOf(post: ParsedPost, top: ParsedSentence[], genre: Genre): Claim 
     if (!reported && !bare) return null;
     return tellings.reduce((main, other) => withTelling(main, other) ?? main, line);
   }
-  const main = tellings.find(({ score }) => score) ?? tellings[0] ?? null;
+  const main = tellings.find(hasLeagueClub) ?? null;
   return tellings.reduce((claim, other) => claim && withTelling(claim, other), main);
 }
 

@@ -81,7 +81,9 @@ function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
     case 'injury': {
       const hurt =
         main.harmKo !== undefined || (tokens.some(isInjuryWord) && !tokens.some(isBanWord));
-      return (hurt || SPEAKS_FOR_ITSELF.has(main.step)) && isFitnessNews(main, sentences)
+      const lengthy = main.step === 'out' && (main.unitKo === '주' || main.unitKo === '개월');
+      return (hurt || (lengthy && !tokens.some(isBanWord)) || SPEAKS_FOR_ITSELF.has(main.step)) &&
+        isFitnessNews(main, sentences)
         ? main
         : null;
     }

@@ -18,6 +18,7 @@ export type NoticeStep =
   | 'jobAtRisk'
   | 'namedCaptain'
   | 'staysCaptain'
+  | 'staysInJob'
   | 'lostCaptaincy'
   | 'nominated'
   | 'setRecord'
@@ -34,6 +35,8 @@ export interface SeasonFacts {
   reachedKo?: string;
   /** The place in the table that a win took the winner to. */
   placeKo?: string;
+  /** The round of this many clubs. */
+  lastOf?: number;
   extraTime?: true;
   /** `club` won a shoot-out, whether or not its score is given. */
   onPenalties?: true;

@@ -1,7 +1,7 @@
 import type { Claim, Facts, Figure, Side } from './event';
 import type { Kind } from './kinds';
 
-import { MANAGER } from './phrases/vocabulary';
+import { CAPTAIN, MANAGER } from './phrases/vocabulary';
 
 export const sameSide = (a?: Side, b?: Side): boolean => a !== undefined && a.name === b?.name;
 export const differ = (a?: Side, b?: Side): boolean => !!a && !!b && a.name !== b.name;
@@ -127,6 +127,8 @@ export function settle(unsettled: Claim): Claim | null {
   }
   if (kind === 'move' || kind === 'appointment') {
     const hired = kind === 'appointment' || jobKo !== undefined || person.jobKo !== undefined;
+    if (kind === 'appointment' && claim.step === 'done' && role?.positionKo === CAPTAIN)
+      return { ...claim, kind: 'notice', step: 'namedCaptain' };
     if (kind === 'appointment' && role && !jobKo) return null;
     if (!hired && person.neverPlays) return null;
     const settled = settleMove(claim, person);

@@ -23,6 +23,7 @@ export const AIMS: Record<DealKind, Partial<Record<NonNullable<Facts['lead']>, A
   },
   contract: { party: ['{person:와} 재계약'], person: ['[{club:와} ]재계약'] },
   appointment: {
+    seller: ['{person} 선임'],
     buyer: ['{candidate} 선임', '{person:을} [새 {job:으로} ]선임'],
     person: ['{to} [{job} ]부임', '{to} {job:으로} 부임 | {to}에 부임'],
   },

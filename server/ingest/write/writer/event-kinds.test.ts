@@ -174,7 +174,7 @@ const OTHER_EVENTS: Example[] = [
   [
     'Bukayo Saka named Premier League Player of the Month for October.',
     '사카, 10월 프리미어리그 이달의 선수상 수상',
-    '부카요 사카가 10월 프리미어리그 이달의 선수상을 받았다.',
+    '부카요 사카가 10월 프리미어리그 이달의 선수상을 수상했다.',
   ],
   [
     'Bukayo Saka scored twice as Arsenal came from behind to beat Everton 3-1 in the FA Cup.',

@@ -39,8 +39,13 @@ export const SANCTIONS: Partial<Record<Claim['kind'], Wording>> = {
     '받았다',
     '받을',
   ),
-  leftOut: befalls('[{occasion} ]명단 제외', '[{day} ][{occasion} ]{squad}에서 ', '빠졌다', '빠질'),
-  award: stated('{award} 수상', '{award:을} 받았다'),
+  leftOut: befalls(
+    '[{occasion} ]명단 제외',
+    '[{harm:으로} ][{day} ][{occasion} ]{squad}에서 ',
+    '빠졌다',
+    '빠질',
+  ),
+  award: stated('{award} 수상', '{award:을} 수상했다'),
   redCard: stated('[{occasion} ]퇴장', '[{occasion}에서 ][{offence:으로} ]퇴장당했다'),
   death: stated('[{age}세로 ]별세', '[{age}세를 일기로 ]세상을 떠났다'),
 };
@@ -83,6 +88,13 @@ export const NOTICES: Record<NoticeStep, Wording> = {
   staysCaptain: {
     noun: '주장직 유지',
     as: { fact: ['{noun}', '주장직을 유지한다'], set: ['{noun}', '주장직을 유지한다'] },
+  },
+  staysInJob: {
+    noun: '유임',
+    as: {
+      set: ['유임', '계속 팀을 이끈다'],
+      expected: ['유임 전망', '계속 팀을 이끌 것으로 보인다'],
+    },
   },
   lostCaptaincy: befalls('주장직 박탈', '주장직을 ', '박탈당했다', '박탈당할'),
   nominated: stated('{award} 후보', '{award} 후보에 올랐다'),

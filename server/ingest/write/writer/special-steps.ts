@@ -85,6 +85,10 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
       noPlan: ['{from} 떠날 계획 없어', '{from:을} 떠날 계획이 없다'],
     },
   },
+  'appointment seller rebuffed': state(
+    '{to}의 {name} 선임 타진 거절',
+    '{person:을} 데려가려는 {to}의 요청을 거절했다',
+  ),
   'appointment buyer shortlisted': state(
     '{candidate} 후보로 검토',
     '{person:을} [새 {job} ]후보에 올렸다',

@@ -20,12 +20,17 @@ import {
 import { NOTICES, SANCTIONS } from './season-wordings';
 import { fill, fillEach, type Slots } from './template';
 
-const COUNT_BOUNDS = { upTo: '최대 ', about: '약 ', atLeast: '최소 ', further: '추가로 ' };
+const COUNT_BOUNDS = {
+  upTo: '최대 {span}',
+  about: '약 {span}',
+  atLeast: '최소 {span}',
+  further: '{span} 추가',
+};
 
 function spanOf({ count, countTo, range, unitKo, countBound, spellKo }: Claim): string | undefined {
   const figures = (range ?? [count, countTo]).filter((figure) => figure !== undefined).join('~');
   return figures && unitKo
-    ? `${countBound ? COUNT_BOUNDS[countBound] : ''}${figures}${unitKo}`
+    ? fill(countBound ? COUNT_BOUNDS[countBound] : '{span}', { span: figures + unitKo })
     : spellKo;
 }
 
@@ -64,12 +69,16 @@ function slotsOf(claim: Claim): Slots {
     offence: claim.offenceKo,
     count: claim.count?.toString(),
     day: claim.dayKo,
-    award: fill('[{month} ][{competition} ]{period} {role}상', {
-      month: claim.untilKo,
-      competition: claim.competition?.shortKo,
-      period: claim.spellKo,
-      role: claim.role?.jobKo ?? claim.role?.positionKo ?? '선수',
-    }),
+    award: fill(
+      '[{month} ][{competition} ]{period} {feat} | [{month} ][{competition} ]{period} {role}상',
+      {
+        feat: claim.matterKo,
+        month: claim.untilKo,
+        competition: claim.competition?.shortKo,
+        period: claim.spellKo,
+        role: claim.role?.jobKo ?? claim.role?.positionKo ?? '선수',
+      },
+    ),
     fine: sumInKorean(claim.fine),
     penalty: fill('벌금 {sum} | 벌금', { sum: sumInKorean(claim.fine) }),
     age: claim.ageAtDeath?.toString(),

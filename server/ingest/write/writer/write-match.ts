@@ -55,7 +55,8 @@ const VENUES = { home: '홈', away: '원정' };
 function slotsOf(claim: Claim, register: Register): Slots {
   const stars = [claim.hatTrick, claim.twoGoals, claim.winningGoal];
   const scorers = claim.scorers?.filter(({ name }) => !stars.some((star) => star?.name === name));
-  const stage = [claim.competition?.shortKo, claim.roundKo].filter(Boolean).join(' ');
+  const round = claim.kind === 'cupDraw' && claim.lastOf ? `${claim.lastOf}강` : claim.roundKo;
+  const stage = [claim.competition?.shortKo, round].filter(Boolean).join(' ');
   const venue = claim.venue && VENUES[claim.venue];
   return {
     club: clubName(claim.club),
@@ -111,6 +112,13 @@ function asInterview(draft: Draft, claim: Claim): Draft | null {
   return title ? { ...draft, title, titleTails: [], asides } : null;
 }
 
+function furtherTies({ otherClubs = [] }: Claim): string[] {
+  return otherClubs.flatMap((side, at) => {
+    const slots = { club: clubName(side), opponent: clubName(otherClubs[at + 1]) };
+    return at % 2 === 0 ? fillEach(['{club:은} {opponent:와} 만난다'], slots) : [];
+  });
+}
+
 export function writeMatch({ main }: NewsEvent): Draft | null {
   const claim = main.onPenalties ? main : fromLeagueSide(main);
   const [short, long] = [slotsOf(claim, 'title'), slotsOf(claim, 'sentence')];
@@ -131,7 +139,7 @@ export function writeMatch({ main }: NewsEvent): Draft | null {
     titleTails: [...(claim.roundKo === FRIENDLY ? [FRIENDLY] : []), ...tails],
     lead,
     more: first ? [whose[claim.outcome ?? 'drew'] + first, ...others] : [],
-    asides: fillEach([AFTERMATH[1]], long),
+    asides: [...fillEach([AFTERMATH[1]], long), ...furtherTies(claim)],
     highlight: highlightOf(
       claim,
       fill('승부차기 {club} {shootOut} 승', short) ?? goals[0] ?? short.stage,

@@ -29,7 +29,7 @@ export const discipline: Phrases = {
     'var? (decision|decisions)|refereeing|officiating': '판정',
   }),
   offence: koreanRules('offenceKo', {
-    misconduct: '부적절한 행위',
+    'misconduct|acting in improper manner': '부적절한 행위',
     'improper conduct': '부적절한 행위',
     'violent conduct': '폭력 행위',
     '(breaching|breaking|breaches of) fa? (betting|gambling) rules|(betting|gambling) (breaches|offences)':
@@ -52,13 +52,14 @@ export const discipline: Phrases = {
     'and (MONEY:fine fine|fined MONEY:fine)',
   ],
   ban: [
+    ['(extra|additional|further) NUMBER:count <unit> (ban|suspension)', { countBound: 'further' }],
     'NUMBER:count <unit> <body>? (ban|suspension)',
     ['NUMBER:count <unit> (ban|suspension) from touchline', { touchline: true }],
     ['NUMBER:count <unit> touchline ban', { touchline: true }],
   ],
   clause: [
     [
-      '<subject> <mood> (handed|given|hit with|slapped with|receive~|get~|serve~) <ban> <sanctionDetail>*',
+      '<subject> <mood> (handed|given|hit with|slapped with|receive~|get~) <ban> <sanctionDetail>*',
       { kind: 'ban', lead: 'person' },
     ],
     [
@@ -144,7 +145,7 @@ export const discipline: Phrases = {
       { kind: 'deduction' },
     ],
     [
-      '<subject> <aux> (not (on bench|in matchday? squad|(be)? part of CLUB:club? squad)|(left|dropped) (out of|from) CLUB:club? matchday? squad) (for CLUB:club)? (against CLUB:opponent)? <when>?',
+      '<subject> <aux> (not (on bench|in matchday? squad|(be)? part of CLUB:club? squad)|(left|dropped) (out of|from) CLUB:club? matchday? squad) (for CLUB:club)? (against CLUB:opponent)? <when>? ((due to|with) <harm>)?',
       { kind: 'leftOut', lead: 'person' },
     ],
     [
@@ -157,11 +158,11 @@ export const discipline: Phrases = {
       { kind: 'fine' },
     ],
     [
-      '<subject> <mood> miss~ next? NUMBER:count <unit> (after (straight)? red card|through suspension)',
+      '<subject> (will|to) (serve <ban>|miss next? NUMBER:count <unit> (after straight? red card|through suspension))',
       { kind: 'ban', lead: 'person' },
     ],
     ['<subject> <aux> (named|voted|win~) <award>', { kind: 'award', lead: 'person' }],
-    ['<award> : <who>', { kind: 'award', lead: 'person' }],
+    ['<award> winner? : <who>', { kind: 'award', lead: 'person' }],
   ],
   squadName: [
     "(CLUB:club 's?)? (matchday|travelling)? squad",
@@ -180,6 +181,9 @@ export const discipline: Phrases = {
     ['for|over', { kind: 'charge' }],
     ['for (striking|slapping|pushing|kicking|elbowing|foul|tackle|challenge)', { kind: 'redCard' }],
   ],
-  award: ['COMPETITION:competition? ROLE:role of <awardPeriod> award? (for <untilMonth>)?'],
+  award: [
+    "(<untilMonth> 's?)? COMPETITION:competition? 's? (ROLE:role|<feat>) of <awardPeriod> award? (for <untilMonth>)?",
+  ],
+  feat: koreanRules('matterKo', { goal: '골', save: '선방' }),
   awardPeriod: koreanRules('spellKo', { month: '이달의', 'season|year': '올해의' }),
 };

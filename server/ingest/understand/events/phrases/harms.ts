@@ -49,7 +49,10 @@ export const harms: Phrases = {
     ['suspected', { suspected: true }],
   ],
   harm: [
-    ['<harmWord>* <bodyPart>? (injury|injuries|strain)', { harmKo: '부상' }],
+    [
+      '<harmWord>* <bodyPart>? (injury|injuries|strain) (in (left|right) knee)?',
+      { harmKo: '부상' },
+    ],
     [
       '<harmWord>* <bodyPart> (problem|problems|issue|issues|damage|complaint|trouble|sprain|knock)',
       { harmKo: '부상' },
@@ -75,6 +78,6 @@ export const harms: Phrases = {
     ['(injure~|hurt~|damage~|sprain~|twist~|strain~) <harmWord>* <bodyPart>', { harmKo: '부상' }],
     ['(break~|fracture~) <harmWord>* <bodyPart>', { harmKo: '골절' }],
     ['dislocate~ <harmWord>* <bodyPart>', { harmKo: '탈구' }],
-    ['(tear~|rupture~) <harmWord>* <bodyPart>', { harmKo: '파열' }],
+    ['(tear~|rupture~) <harmWord>* <bodyPart> (in (left|right)? knee)?', { harmKo: '파열' }],
   ],
 };

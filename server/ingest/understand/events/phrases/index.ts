@@ -3,6 +3,7 @@ import { asides } from './asides';
 import { bids } from './bids';
 import { common } from './common';
 import { contracts } from './contracts';
+import { cupDraws } from './cup-draws';
 import { deals } from './deals';
 import { discipline } from './discipline';
 import { harms } from './harms';
@@ -37,6 +38,7 @@ export const GRAMMAR = compileGrammar([
   injuries,
   discipline,
   results,
+  cupDraws,
   matchReports,
   notices,
 ]);

@@ -19,6 +19,7 @@ export const injuries: Phrases = {
     'day|days': '일',
     'week|weeks': '주',
     'month|months': '개월',
+    'year|years': '년',
     'game|games|match|matches': '경기',
   }),
   countBound: [
@@ -50,7 +51,8 @@ export const injuries: Phrases = {
   game: ['(game|match|clash|trip|visit|fixture|tie|derby|opener|meeting|showdown|test)'],
   missed: [
     '<span>',
-    ['((rest|remainder) of)? season', { seasonOver: true }],
+    ['((rest|remainder) of|whole|entire)? (season|campaign)', { seasonOver: true }],
+    ['(most|majority|much|bulk) of season', { spellKo: '시즌 대부분' }],
     ['start of new? season', { spellKo: '시즌 초반' }],
     "COUNTRY? 's? COMPETITION:competition (campaign|finals)?",
     [
@@ -86,7 +88,11 @@ export const injuries: Phrases = {
     'until (at least)? <returnDate>',
     'after <bodyPart>? surgery',
     '<occasion>',
+    '(suffered|sustained|picked up)? on debut|(suffered|sustained|picked up) <occasion>',
     'injured',
+  ],
+  nationalGames: [
+    "COUNTRY 's? COMPETITION? (squad|duty|camp|qualifiers|friendlies|games) ((against|with) COUNTRY (and COUNTRY)?)?",
   ],
   sidelines: ['rule~ (out <who>|<who> out)|keep~ <who> out|sideline~ <who>'],
   injuryStep: [
@@ -97,7 +103,7 @@ export const injuries: Phrases = {
     ],
     ['(miss~|sit~ out) <missed>', { step: 'out' }],
     [
-      "(forced to)? (withdraw~|pull~ out) (from|of) COUNTRY 's? COMPETITION? (squad|duty|camp)",
+      '(forced to)? (withdraw~|pull~ out) (from|of) <nationalGames>',
       { step: 'out', roundKo: '대표팀 경기' },
     ],
     ['<span> (out|on sidelines)', { step: 'out' }],
@@ -146,13 +152,23 @@ export const injuries: Phrases = {
     ['miss~ training|absent from (CLUB:club)? (pre season)? training', { step: 'missedTraining' }],
     ['(passed|declared)? (fit|available) for <missed>', { step: 'fit' }],
   ],
-  /** "Blow for Leeds as…" only introduces the news. */
+  /** A manager's own words, or "Blow for Leeds as…", only introduce the news. */
   report: [
+    ['PERSON:speaker : "', { asserted: true }],
     'CLUB (dealt|handed|suffer~|get~|receive~|hit by|given) <newsWeight>* (blow|boost) (as|with|after)',
     '<newsWeight>* (blow|boost) for CLUB as',
   ],
+  background: [['"', { kind: 'injury' }]],
   newsWeight: ['major|huge|big|fresh|another|massive|injury|fitness'],
   clause: [
+    [
+      '<subject> will not (play|feature|be (fit|available|ready)) (against CLUB:opponent|for <missed>|in <missed>|to face CLUB:opponent) <injuryDetail>*',
+      { ...INJURY, step: 'out', mood: 'set' },
+    ],
+    [
+      '<subject> <aux> in contention (to (face|play) CLUB:opponent|to (play|feature) against CLUB:opponent|for (CLUB:opponent <game>|<game> (against|with|at|to) CLUB:opponent)) <when>?',
+      { ...INJURY, step: 'fit', mood: 'could' },
+    ],
     [
       '<subject> <aux> <wrapper> return (against CLUB:opponent|for <missed>) <injuryDetail>*',
       { ...INJURY, step: 'back' },

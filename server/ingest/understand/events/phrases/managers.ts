@@ -66,6 +66,14 @@ export const managers: Phrases = {
   ],
   clause: [
     [
+      '<subject> <aux> in <talksNoun> (over|about) <dealWord>* (CLUB:to return|return to CLUB:to)',
+      { ...TAKES_JOB, step: 'talks' },
+    ],
+    [
+      '<subject> <aux> in advanced <talksNoun> (over|to make) <dealWord>* (CLUB:to return|return to CLUB:to)',
+      { ...TAKES_JOB, step: 'advancedTalks' },
+    ],
+    [
       '<subject> <aux> (retain~|has|keep~|given|receive~|get~) <backing> (of|from|by) <board>',
       ofPerson('backed'),
     ],

@@ -50,7 +50,7 @@ export const matchReports: Phrases = {
   ],
 
   aftermath: [
-    "(reach~|into|(place|spot) in|through to|(advance~|progress~) to) (COMPETITION:competition 's?)? <laterRound> (of COMPETITION:competition)?",
+    "(reach~|into|(place|spot) in|through to|(advance~|progress~) to) (COMPETITION:competition 's?)? (<laterRound>|last NUMBER:lastOf) (of COMPETITION:competition)?",
     '(move~|climb~|go|goes|went|going|rise|rose|return~|(send~|lift~|take~|put~|move~) (CLUB|them)) (back|up)* (to|into)? <place>',
     ['(after|in) extra time', { extraTime: true }],
   ],

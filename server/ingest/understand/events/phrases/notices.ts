@@ -65,10 +65,6 @@ export const notices: Phrases = {
       ofPerson('leftCountry'),
     ],
 
-    [
-      '<subject> <mood> (named|appointed|confirmed|announced) as? ROLE:role',
-      ofPerson('namedCaptain'),
-    ],
     ['<subject> <mood> (remain~|stay~ on?|continue~) as? ROLE:role', ofPerson('staysCaptain')],
     ['<subject> <mood> stripped of CLUB:club? captaincy', ofPerson('lostCaptaincy')],
     ['<subject> <aux> (nominated|shortlisted) for <award>', ofPerson('nominated')],
@@ -101,5 +97,10 @@ export const notices: Phrases = {
       ofClub('qualified'),
     ],
   ],
-  background: [['over|about|regarding|due to|because of', { kind: 'notice' }]],
+  background: [
+    [
+      'over|about|regarding|due to|because of|without (providing|giving|explanation)',
+      { kind: 'notice' },
+    ],
+  ],
 };

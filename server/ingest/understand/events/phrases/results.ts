@@ -3,10 +3,9 @@ import { FRIENDLY, koreanRules } from './vocabulary';
 
 const WON = { kind: 'result', outcome: 'won' } as const;
 const LOST = { kind: 'result', outcome: 'lost' } as const;
-const CUP_DRAW = { kind: 'cupDraw' } as const;
 const DREW = { kind: 'result', outcome: 'drew' } as const;
 
-/** Results, scorers and cup draws. `club` is the side that the outcome is told for. */
+/** Results and scorers. `club` is the side that the outcome is told for. */
 export const results: Phrases = {
   colour: [
     'dramatic|late|comfortable|deserved|narrow|thrilling|stunning|superb|emphatic|convincing|vital',
@@ -84,7 +83,10 @@ export const results: Phrases = {
     'down|downs|downed|trounce~|dismantle~|overpower~|humble~|batter~|blow away|blew away|roll~ over|edge~ out|swat~ aside',
   ],
   rally: [
-    ['(come~ from (behind|NUMBER? (goal|goals) down)|fight~ back|rally~) to', { comeback: true }],
+    [
+      '(come~ from (behind|NUMBER? (goal|goals) down|PAIR down)|fight~ back|rally~) to',
+      { comeback: true },
+    ],
     'hold~ on to',
   ],
   earn: [
@@ -107,7 +109,7 @@ export const results: Phrases = {
     "PERSON:winningGoal 's? <colour>* winner",
   ],
   scoring: [
-    '<scorerList> score~ (<colour>* (goal|penalty|header|equaliser)|late|opener|in (injury|stoppage) time|in ORDINAL minute)?',
+    '<scorerList> score~ (<colour>* ORDINAL? CLUB? (goal|penalty|header|equaliser)|late|opener|in (injury|stoppage) time|in ORDINAL minute)?',
     '<scorerList> (was|were)? (on target|on scoresheet)',
     '<scorerList> (equalise~|open~ scoring|net~|(head~|fire~|slot~|curl~|tap~) (home|in)|hit~ <colour>* goal|(power~|fire~) in <colour>* goal)',
     'PERSON:twoGoals (score~|strike~|net~|hit~|bag~|grab~) (twice|<colour>* (double|brace))',
@@ -160,11 +162,8 @@ export const results: Phrases = {
     '<scoring> to inspire <outcome> for <us> <matchDetail>*',
     '<play> <play>* to? <gift>',
     "<play> <play>* in <us> 's <result>",
-    ['CLUB:club (will|to) <meets> in <tie> (after|following)? draw', CUP_DRAW],
-    ['CLUB:club <aux> <drawnWith> in <tie>', CUP_DRAW],
-    ['<tie> draw (:|-) CLUB:club (will|to)? <meets>', CUP_DRAW],
+    'PERSON (stars|shines|strikes) as <told>',
   ],
-  tie: ['COMPETITION:competition <round>?', '<round> of COMPETITION:competition'],
   /** Words that tell how the goals came. They are passed over, so they name no scorer. */
   play: [
     '<colour>',
@@ -180,15 +179,5 @@ export const results: Phrases = {
   runDetail: [
     'of NUMBER (games|matches|defeats|wins) (without win)?|to (season|NUMBER (games|matches|points))',
     '(in|at top of) (COMPETITION|table)|under PERSON',
-  ],
-  meets: [
-    '(face|play|meet|get) CLUB:opponent',
-    ['host CLUB:opponent', { venue: 'home' }],
-    ['(visit|travel to) CLUB:opponent', { venue: 'away' }],
-  ],
-  drawnWith: [
-    '(drawn (against|with|to (face|play))|draw|draws) CLUB:opponent',
-    ['drawn at home (to|against) CLUB:opponent', { venue: 'home' }],
-    ['drawn away (to|at|against) CLUB:opponent', { venue: 'away' }],
   ],
 };
