@@ -26,6 +26,7 @@ const HEADLINE_WORDS: Record<NoticeStep, (token: Token) => boolean> = {
   appealLost: APPEAL,
   appealWon: APPEAL,
   avoidedBan: LET_OFF,
+  suspendedFor: anyOf('suspended|suspension|ban|banned|miss'),
   warned: LET_OFF,
   cleared: LET_OFF,
   complained: COMPLAINT,
@@ -70,8 +71,12 @@ const isSanctionWord = anyOf(
   docked|sent|red|miss|squad|dropped|left|axed|omitted|month|award|year|season`,
 );
 
+/** A court's fine or ban is not football's. */
+const isOfLaw = anyOf('driving|speeding|police|magistrates|jail|jailed|arrested|drink');
+
 export const isSanctionNews = (main: Claim, sentences: ParsedSentence[]): boolean =>
-  headlineAgrees(main, sentences, isSanctionWord);
+  headlineAgrees(main, sentences, isSanctionWord) &&
+  !sentences.some(({ tokens }) => tokens.some(isOfLaw));
 
 export const isFitnessNews = (main: Claim, sentences: ParsedSentence[]): boolean =>
   headlineAgrees(main, sentences, isFitnessWord);

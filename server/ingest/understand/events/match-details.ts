@@ -14,7 +14,12 @@ const turnsTables = anyOf(
   'but|before|after|despite|though|although|who|cancelled|cancel|cancels|vain|consolation|sandwiching',
 );
 const isShortOf = anyOf(
-  'hopes|hope|closer|close|towards|verge|brink|foot|step|chance|miss|missed|fail|failed|not|could|can|will|would|deny|denied|off',
+  'hopes|hope|closer|close|towards|verge|brink|foot|step|chance|miss|missed|fail|failed|not|could|can|will|would|deny|denied|off|who',
+);
+
+/** "Into the final minute" is no round, and "top of the scoring charts" no table. */
+const isOtherScale = anyOf(
+  'minute|minutes|seconds|third|stages|day|whistle|NUMBER|scoring|scorers|goalscoring|all|assist|assists',
 );
 
 const isGoal = ({ before, after }: Found): boolean =>
@@ -62,11 +67,12 @@ export function withAftermath(claim: Claim, sentences: ParsedSentence[]): Claim 
   if (claim.outcome !== 'won' && !claim.onPenalties) return claim;
   const found = sentences
     .flatMap(({ tokens }) => findPhrases('aftermath', tokens))
-    .filter(({ before }) => {
+    .filter(({ before, after }) => {
       const last = before.findLast(({ type }) => type === 'CLUB');
       const stranger = last && isThirdClub(last, claim);
       const previous = before.at(-1);
       const losers = previous?.type === 'CLUB' && differ(previous.value, claim.club);
+      if (after.slice(0, 1).some(isOtherScale) || previous?.type === 'PERSON') return false;
       return !stranger && !losers && !before.slice(-5).some(isShortOf);
     });
   const told: Facts = Object.assign({}, ...found.map(({ facts }) => facts).reverse());

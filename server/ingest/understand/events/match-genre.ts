@@ -1,4 +1,4 @@
-import type { Found } from './find-phrases';
+import { findPhrases, type Found } from './find-phrases';
 import type { ParsedPost } from './parse-post';
 import type { ParsedSentence } from './parser/clauses';
 import { anyOf, type Token } from './parser/tokens';
@@ -12,7 +12,7 @@ const REPORT_ADDRESS = /\/report\/|[-/]match-report/;
 const isCommentary = anyOf(
   `say|writes|asks|ask|declares|feels|thinks|told|tells|speaks|discusses|reflects|questions|fumes|
   apologises|accuses|calls|ratings|rated|verdict|column|pundit|pundits|learned|talking|review|must|
-  should|prediction|predictions|predicted|odds|lessons|takeaways|highlights|watch|reacts|react|overshadow|overshadows|overshadowed`,
+  classic|classics|memories|throwback|remember|relive|rewind|greatest|otd|anniversary|should|prediction|predictions|predicted|odds|lessons|takeaways|highlights|watch|reacts|react|overshadow|overshadows|overshadowed`,
 );
 const isOtherSide = anyOf('women|wsl|u|youth|academy|legends');
 const isOtherContest = anyOf('MONEY|sign|signing|signature|race|deal|transfer|appeal|case|bid');
@@ -29,14 +29,14 @@ const unsettles = anyOf(
   not|no|never|failed|looked|seemed|hope|hopes|aim|seek|last|ago|YEAR|who|avenge|repeat`,
 );
 const isRecollection = anyOf('after|following|from|since|despite');
-const isAnotherResult = anyOf(
-  'avenge|avenged|repeat|last|ago|previous|reverse|deny|denied|denies|looked|seemed|heading|course|cost|costs|robbed',
-);
+const isAnotherResult = anyOf('avenge|avenged|repeat|last|ago|previous|reverse');
+const takesWinAway = anyOf('deny|denied|denies|looked|seemed|heading|course|cost|costs|robbed');
 const NEAR = 4;
 
-function speaks({ tokens }: ParsedSentence): boolean {
+function speaks({ tokens, sentence }: ParsedSentence): boolean {
   return (
     tokens[0]?.key === "'" ||
+    /^(when|on this day)\b/i.test(sentence.text) ||
     tokens.some(
       (token) =>
         token.key === '"' ||
@@ -79,6 +79,7 @@ export function isToldAsNews(
   genre: Genre,
 ): boolean {
   if ([...before.slice(-NEAR), ...after.slice(0, 2)].some(isAnotherResult)) return false;
+  if (facts.outcome !== 'drew' && before.slice(-NEAR).some(takesWinAway)) return false;
   const opener = before.at(-1)?.type === 'PERSON' ? [] : before.slice(-2);
   if (opener.some(isRecollection)) return false;
   if (genre === 'report' && facts.score) return true;
@@ -87,10 +88,20 @@ export function isToldAsNews(
   const opens = first?.facts.kind === 'result' && start < first.end;
   if (!facts.score)
     return opens && ![...after, ...before].some(isOtherContest) && after[0]?.key !== ':';
-  const previous = before.at(-1);
-  const isLabelled = !previous || previous.key === ':';
-  // An account's post has no headline to say that it is about the match.
-  if (opens || genre === 'account') return opens;
-  if (sentence?.sentence.role === 'headline') return isLabelled && !before.some(unsettles);
+  // Only a headline can vouch that a sentence which opens otherwise is about the match.
+  if (opens || genre === 'account' || sentence?.sentence.role === 'headline') return opens;
   return !before.some(unsettles) && !before.slice(-2).some(opensSetting);
+}
+
+const isFullTime = anyOf('ft|full|report|result');
+
+/** A score line also heads a column about one player, and an account posts one at every goal. */
+export function vouchesForLine(line: Found, top: ParsedSentence[], genre: Genre): boolean {
+  if (genre === 'account') return line.before.some(isFullTime);
+  if (genre !== 'plain' || top.length === 1 || line.after.length <= 1) return true;
+  return top.some(
+    ({ tokens }) =>
+      findPhrases('toldGoal', tokens).length > 0 ||
+      findPhrases('toldResult', tokens).some(({ before }) => !before.some(opensSetting)),
+  );
 }

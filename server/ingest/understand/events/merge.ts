@@ -100,11 +100,12 @@ export function merge(main: Claim, other: Facts): Claim {
     case 'deduction':
     case 'death':
       return fill(main, other, singly('offenceKo', 'bodyKo', 'fine', 'ageAtDeath'));
+    case 'award':
+      return other.spellKo === main.spellKo ? fill(main, other, singly('competition')) : main;
     case 'notice':
       return other.step === main.step ? fill(main, other, singly('firstTime', 'bodyKo')) : main;
     case 'result':
     case 'redCard':
-    case 'award':
     case 'leftOut':
     case 'cupDraw':
       return main;

@@ -9,6 +9,7 @@ export type NoticeStep =
   | 'appealLost'
   | 'appealWon'
   | 'avoidedBan'
+  | 'suspendedFor'
   | 'warned'
   | 'cleared'
   | 'complained'

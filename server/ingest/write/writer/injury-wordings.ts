@@ -75,8 +75,8 @@ export const INJURY_STEPS: Record<InjuryStep, Wording> = {
   spared: { noun: '큰 부상 피해', as: { fact: ['큰 부상 피했다', '큰 부상을 피했다'] } },
   scare: { noun: '부상 우려', as: { fact: ['[{part} ]부상 우려', '의 [{part} ]부상이 우려된다'] } },
   back: {
-    noun: '{occasion} 복귀 | 부상 복귀',
-    stem: '[{harm:을} 털고 ]{occasion}에서 복귀 | {harm}에서 복귀 | 부상에서 복귀',
+    noun: '{occasion} 복귀 | {length} 뒤 복귀 | 부상 복귀',
+    stem: '[{harm:을} 털고 ]{occasion}에서 복귀 | {length} 뒤 [{harm}에서 ]복귀 | {harm}에서 복귀 | 부상에서 복귀',
     as: {
       fact: ['{noun}', '{stem}했다'],
       close: ['부상 복귀 임박', '부상 복귀를 앞두고 있다'],

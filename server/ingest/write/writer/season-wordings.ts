@@ -74,6 +74,7 @@ export const NOTICES: Record<NoticeStep, Wording> = {
       set: ['{matter} 피할 듯', '{matter:을} 피할 전망이다'],
     },
   },
+  suspendedFor: stated('징계로 {occasion} 결장', '출전 정지 징계로 {occasion}에 나서지 못한다'),
   warned: stated('{body} 경고 조치', '{body:으로}부터 경고 조치를 받았다'),
   cleared: stated('{offence} 혐의 벗어', '{offence} 혐의를 벗었다'),
   complained: {

@@ -1,6 +1,7 @@
 import { clubRef } from '@/server/ingest/glossary';
 import type { Claim, NewsEvent } from '@/server/ingest/understand/events/event';
 import { isNegative, type InjuryStep } from '@/server/ingest/understand/events/kinds';
+import { LEAGUE_OFFICE } from '@/server/ingest/understand/events/phrases/discipline';
 import type { NoticeStep } from '@/server/ingest/understand/events/season';
 import { untilInKorean } from './deal-terms';
 import type { Draft } from './draft';
@@ -59,6 +60,10 @@ function slotsOf(claim: Claim): Slots {
     part: claim.bodyPartKo,
     harm: named && claim.suspected ? `${named} 의심` : named,
     suspected: claim.suspected && named,
+    length:
+      claim.mood && claim.unitKo !== '경기' && !claim.countBound
+        ? spanOf({ ...claim, spellKo: undefined })
+        : undefined,
     time: spanOf(claim) ?? untilOf(claim),
     occasion: fill('{opponent}전 | {competition}[ {round}] | {round}', {
       opponent: clubName(claim.opponent) ?? claim.abroadKo,
@@ -82,7 +87,10 @@ function slotsOf(claim: Claim): Slots {
     fine: sumInKorean(claim.fine),
     penalty: fill('벌금 {sum} | 벌금', { sum: sumInKorean(claim.fine) }),
     age: claim.ageAtDeath?.toString(),
-    body: claim.bodyKo,
+    body:
+      claim.bodyKo === LEAGUE_OFFICE
+        ? fill('{name} 사무국', { name: claim.competition?.shortKo })
+        : claim.bodyKo,
     matter: claim.matterKo,
     squad: claim.squadKo ?? '출전 명단',
     country: claim.abroadKo,

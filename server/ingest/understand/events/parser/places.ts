@@ -41,7 +41,7 @@ const BEFORE_A_CLUB = new Set(
 );
 const NOT_CLUBS = new Set([
   ...Object.keys({ ...DAYS, ...MONTHS }),
-  ...wordsOf('europe|london|saudi|africa|asia|america'),
+  ...wordsOf('fa|uefa|fifa|europe|london|saudi|africa|asia|america'),
 ]);
 const LONGEST_NAME = 4;
 

@@ -2,6 +2,8 @@ import type { Phrases } from '../parser/pattern';
 import { ofClub, ofPerson } from './notices';
 import { koreanRules } from './vocabulary';
 
+export const LEAGUE_OFFICE = '사무국';
+
 /** Bans, charges, fines, red cards, being left out, and awards. A charge is never written as a verdict. */
 export const discipline: Phrases = {
   accused: [
@@ -13,7 +15,8 @@ export const discipline: Phrases = {
     '<referees>',
   ],
   referees: [['pgmol|pgmo', { bodyKo: '심판 기구', matterKo: '판정' }]],
-  authority: ['(by|from) (<body>|COMPETITION)'],
+  authority: ['(by|from) (<body>|<league>)'],
+  league: [['COMPETITION:competition', { bodyKo: LEAGUE_OFFICE }]],
   verdict: koreanRules('matterKo', {
     'straight? red card|sending off|dismissal': '퇴장 판정',
     '(NUMBER <unit>)? (ban|suspension)': '출전 정지 징계',
@@ -34,7 +37,7 @@ export const discipline: Phrases = {
     'violent conduct': '폭력 행위',
     '(breaching|breaking|breaches of) fa? (betting|gambling) rules|(betting|gambling) (breaches|offences)':
       '베팅 규정 위반',
-    '(breaching|breaking|breaches of) (european? financial|spending|psr|squad cost) rules|(financial|psr) breaches':
+    '(breaching|breaking|(breach|breaches) of) (european? financial|spending|psr|squad cost) rules|(financial|psr) breaches':
       '재정 규정 위반',
     'failing to control players': '선수단 통제 실패',
     doping: '도핑',
@@ -45,6 +48,7 @@ export const discipline: Phrases = {
     dissent: '판정 항의',
     spitting: '침 뱉기',
   }),
+  breach: ['(alleged|allegedly)? <offence>'],
   sanctionDetail: [
     '<authority>',
     '(for|with|over|after) <offence>',
@@ -58,6 +62,7 @@ export const discipline: Phrases = {
     ['NUMBER:count <unit> touchline ban', { touchline: true }],
   ],
   clause: [
+    ['<subject> (is|will be)? (suspended|banned) for <missedMatch>', ofPerson('suspendedFor')],
     [
       '<subject> <mood> (handed|given|hit with|slapped with|receive~|get~) <ban> <sanctionDetail>*',
       { kind: 'ban', lead: 'person' },
@@ -71,7 +76,7 @@ export const discipline: Phrases = {
       { kind: 'ban', lead: 'person', mood: 'could' },
     ],
     [
-      '<accused> <mood> charged (<authority> ((with|over|for) <offence>)?|with <offence> <authority>?)',
+      '<accused> <mood> charged (<authority> ((with|over|for) <breach>)?|with <breach> <authority>?)',
       { kind: 'charge' },
     ],
     ['<accused> <mood> fined (MONEY:fine|<sanctionDetail>) <sanctionDetail>*', { kind: 'fine' }],
@@ -163,6 +168,9 @@ export const discipline: Phrases = {
     ],
     ['<subject> <aux> (named|voted|win~) <award>', { kind: 'award', lead: 'person' }],
     ['<award> winner? : <who>', { kind: 'award', lead: 'person' }],
+  ],
+  missedMatch: [
+    "CLUB:opponent <game>|(CLUB 's|<day> 's)? <game> (against|with|at|to) CLUB:opponent",
   ],
   squadName: [
     "(CLUB:club 's?)? (matchday|travelling)? squad",

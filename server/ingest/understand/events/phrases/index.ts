@@ -1,4 +1,5 @@
 import { compileGrammar } from '../parser/grammar';
+import { absences } from './absences';
 import { asides } from './asides';
 import { bids } from './bids';
 import { common } from './common';
@@ -35,6 +36,7 @@ export const GRAMMAR = compileGrammar([
   contracts,
   managers,
   harms,
+  absences,
   injuries,
   discipline,
   results,

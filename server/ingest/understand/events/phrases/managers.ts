@@ -41,6 +41,10 @@ export const managers: Phrases = {
     '(take|taking)? <vacancy>',
   ],
   ownAct: [
+    [
+      '(take~|placed in|put in) (interim|caretaker|temporary) charge (at|of) CLUB:to',
+      { ...TAKES_JOB, role: { name: null, jobKo: '임시 감독' } },
+    ],
     ['(appointed|named|announced|confirmed|unveiled) <asJob>', TAKES_JOB],
     ['(join~|return~ to) CLUB:to as ROLE:role', TAKES_JOB],
     ['take~ (over|charge) ((at|of) CLUB:to|as ROLE:role)', TAKES_JOB],

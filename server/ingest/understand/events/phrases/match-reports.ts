@@ -13,6 +13,7 @@ export const matchReports: Phrases = {
       { venue: 'home' },
     ],
   ],
+  label: ['ft|full time|result'],
   aet: [['\\( aet \\)', { extraTime: true }]],
   postMatch: [
     "PERSON:interviewee 's? post match (interview|reaction|press conference) (and reaction)? .",
@@ -23,6 +24,7 @@ export const matchReports: Phrases = {
     '<gift>',
     "<us> 's <result>",
     '<rally>? <earn>? <result> (for <us> <matchDetail>*)?',
+    ['PAIR:score CLUB:club (win|victory) <setting>* <overThem> <setting>*', WON],
     '<outcome> <setting>* for <us> <matchDetail>*',
     ['<rally>? <beat> <them> <setting>*', WON],
     ['<rally>? win~ PAIR:score <setting>* (<overThem> <setting>*)?', WON],
@@ -31,7 +33,7 @@ export const matchReports: Phrases = {
     ['draw~ PAIR:score <setting>* <withThem> <setting>*', DREW],
   ],
   shootOutWin: [
-    ['<us> (<beat>|knock~ out) <them> <byPenalties>', { onPenalties: true }],
+    ['<us>? (<beat>|knock~ out) <them> <byPenalties>', { onPenalties: true }],
     ['<us> win~ (<round>|<round>? (tie|match|game))? <byPenalties>', { onPenalties: true }],
     [
       '<us> (<earn>|win~) PAIR:shootOut? penalty? (shootout|shoot out) (win|victory)? <overThem>',
@@ -62,7 +64,9 @@ export const matchReports: Phrases = {
     'semi (final|finals)|semis': '4강',
     final: '결승',
   }),
-  place: ['<rankInTable> (place|spot)? (.|,|in|of|with|after|as|thanks)'],
+  place: [
+    '<rankInTable> (place|spot)? (.|,|(in|of) (COMPETITION|table)|with|after|as|thanks|and|by)',
+  ],
   rankInTable: koreanRules('placeKo', {
     top: '선두',
     second: '2위',

@@ -19,7 +19,7 @@ export const notices: Phrases = {
   ],
   callDetail: [
     ['for first time', { firstTime: true }],
-    "for (upcoming|next month 's|<untilMonth> 's?)? COMPETITION? (qualifiers|qualifier|friendlies|friendly|games|matches|fixtures|internationals) ((against|with) COUNTRY (and COUNTRY)?)?",
+    "for (upcoming|next month 's|<untilMonth> 's?)? (COMPETITION|COUNTRY (and COUNTRY)?)? (qualifiers|qualifier|friendlies|friendly|games|matches|fixtures|internationals) ((against|with) COUNTRY (and COUNTRY)?)?",
     'for COMPETITION:competition',
     'by (PERSON|<nation>)',
   ],
