@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useMutation, type InfiniteData } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { List } from '@/contract/schemas/common';
 import type { NewsFilter, NewsItem } from '@/contract/schemas/news';
 import { failureText } from '@/lib/api/client';
@@ -26,18 +26,35 @@ export interface Feed {
   refresh: (onFresh?: () => void) => void;
 }
 
+const isUnfiltered = (filter: NewsFilter): boolean => !Object.values(filter).some(Boolean);
+
 async function fetchPage(filter: NewsFilter, cursor?: string): Promise<List<NewsItem>> {
   const page = await fetchNews(filter, cursor);
   noteCounts(page.items);
-  if (!cursor && !Object.values(filter).some(Boolean)) saveFeedTop([page]);
+  if (!cursor && isUnfiltered(filter)) saveFeedTop([page]);
   return page;
+}
+
+let earlyPage: Promise<List<NewsItem>> | undefined;
+
+/** For an app that opens on the feed: its first page travels while the app draws itself. */
+export function prefetchFeed(): void {
+  earlyPage = fetchPage({});
+  // The feed reports a failure, when it takes the page.
+  earlyPage.catch(() => undefined);
+}
+
+function takeEarlyPage(filter: NewsFilter): typeof earlyPage {
+  const page = earlyPage;
+  earlyPage = undefined;
+  return isUnfiltered(filter) ? page : undefined;
 }
 
 export function useFeed({ team, category, poster }: NewsFilter): Feed {
   const filter = useMemo(() => ({ team, category, poster }), [team, category, poster]);
   const query = useInfiniteQuery({
     queryKey: [FEED_KEY, filter],
-    queryFn: ({ pageParam }) => fetchPage(filter, pageParam),
+    queryFn: ({ pageParam }) => takeEarlyPage(filter) ?? fetchPage(filter, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     // The list never moves under the reader: only a refresh or a change of filter replaces it.
@@ -47,7 +64,9 @@ export function useFeed({ team, category, poster }: NewsFilter): Feed {
     refetchOnWindowFocus: ({ state }) => !state.data,
   });
 
-  const refreshing = useMutation({
+  // A mutation's `isPending` comes a tick after the pull, and a phone's spinner would restart.
+  const [refreshing, setRefreshing] = useState(false);
+  const renewal = useMutation({
     mutationFn: async (refreshed: NewsFilter) => {
       const queryKey = [FEED_KEY, refreshed];
       const page = await fetchPage(refreshed);
@@ -74,7 +93,13 @@ export function useFeed({ team, category, poster }: NewsFilter): Feed {
     loadMore() {
       if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
     },
-    refreshing: refreshing.isPending,
-    refresh: (onFresh) => refreshing.mutate(filter, { onSuccess: () => onFresh?.() }),
+    refreshing,
+    refresh(onFresh) {
+      setRefreshing(true);
+      renewal.mutate(filter, {
+        onSuccess: () => onFresh?.(),
+        onSettled: () => setRefreshing(false),
+      });
+    },
   };
 }
