@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { create, type Mutate, type StateCreator, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist, type StorageValue } from 'zustand/middleware';
-import { deviceStorage } from '@/lib/device/storage';
+import { createLazyWriter, deviceStorage } from '@/lib/device/storage';
 
 export type SavedStore<State> = UseBoundStore<
   Mutate<StoreApi<State>, [['zustand/persist', Partial<State>]]>
@@ -11,13 +11,15 @@ interface Saving<State> {
   name: string;
   /** Raise it when a saved field changes shape. Other versions are discarded. */
   version: number;
+  /** For a large store that changes in bursts: it is written after the burst, or on leaving. */
+  lazy?: boolean;
   /** The fields to save, each with a check of what was read back. One that fails starts afresh. */
   fields: { [Field in keyof State]?: (saved: unknown) => boolean };
 }
 
 /** A zustand store whose listed fields outlive the app. */
 export function createSavedStore<State extends object>(
-  { name, version, fields }: Saving<State>,
+  { name, version, lazy, fields }: Saving<State>,
   initializer: StateCreator<State, [['zustand/persist', unknown]]>,
 ): SavedStore<State> {
   const names = Object.keys(fields) as (keyof State)[];
@@ -36,7 +38,11 @@ export function createSavedStore<State extends object>(
       name,
       version,
       partialize: (state) => pick(state, names),
-      storage: { getItem, setItem: deviceStorage.write, removeItem: deviceStorage.remove },
+      storage: {
+        getItem,
+        setItem: lazy ? createLazyWriter() : deviceStorage.write,
+        removeItem: deviceStorage.remove,
+      },
     }),
   );
 }

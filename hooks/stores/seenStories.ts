@@ -13,7 +13,7 @@ const isSeenStory = objectWith({
 
 /** The stories seen as reels on this device, whoever was signed in. It never leaves the device. */
 export const useSeenStories = createSavedStore<{ stories: SeenStory[] }>(
-  { name: 'seen', version: 1, fields: { stories: arrayOf(isSeenStory) } },
+  { name: 'seen', version: 1, lazy: true, fields: { stories: arrayOf(isSeenStory) } },
   () => ({ stories: [] }),
 );
 
