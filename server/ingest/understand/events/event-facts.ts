@@ -18,7 +18,16 @@ export interface EventFacts {
 function categoryOf({ kind, person, jobKo }: Claim): Category {
   if (!person || (jobKo ?? person.jobKo) || kind === 'appointment' || kind === 'sacking')
     return 'team';
-  const transfers = ['move', 'unclearDeal', 'exit', 'stay', 'release', 'termination', 'recall'];
+  const transfers = [
+    'move',
+    'unclearDeal',
+    'exit',
+    'stay',
+    'release',
+    'termination',
+    'recall',
+    'loanEnd',
+  ];
   return transfers.includes(kind) ? 'transfer' : 'player';
 }
 

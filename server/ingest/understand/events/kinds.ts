@@ -10,6 +10,7 @@ export type DealKind =
   | 'release'
   | 'termination'
   | 'recall'
+  | 'loanEnd'
   | 'sacking'
   | 'resignation'
   | 'retirement';
@@ -43,6 +44,9 @@ export type DealStep =
   | 'valued'
   | 'priced'
   | 'chose'
+  | 'boosted'
+  | 'hindered'
+  | 'blocked'
   | 'courted'
   | 'offered'
   | 'missedOut'

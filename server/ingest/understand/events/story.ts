@@ -151,7 +151,14 @@ function addClause(event: NewsEvent, placed: Placed): NewsEvent | null {
     return addStep(merged, { ...facts, kind, person, to, from, lead: undefined });
   }
 
-  const claim = settle({ ...facts, kind: facts.kind, person: main.person });
+  // During a move, an agreement with the player is not the one between the clubs.
+  const withPlayer =
+    main.kind === 'move' &&
+    facts.kind === 'unclearDeal' &&
+    facts.step === 'agreed' &&
+    (facts.direct ?? facts.lead === 'person');
+  const step = withPlayer ? 'personalTerms' : facts.step;
+  const claim = settle({ ...facts, step, kind: facts.kind, person: main.person });
   if (!claim) return event;
   const anotherDeal = differ(claim.to, main.to) || differ(claim.from, main.from);
   // "The teenager" in another club's deal may be another player.

@@ -37,6 +37,12 @@ export const AIMS: Record<DealKind, Partial<Record<NonNullable<Facts['lead']>, A
   recall: {
     seller: ['{person} 임대 조기 복귀', '[{partner}에 ]임대 보낸 {person}의 조기 복귀를 결정'],
   },
+  loanEnd: {
+    person: [
+      '{partner} 임대 종료 | {club} 임대 복귀',
+      '{partner} 임대를 마치고 {club}에 복귀 | {partner} 임대를 종료 | 임대를 마치고 {club}에 복귀',
+    ],
+  },
   sacking: { seller: ['{person} 경질', '{person:을} 경질'] },
   resignation: {
     person: ['{from} {job}직 사임 | {from}에서 사임', '{from} {job}직에서 사임 | {from}에서 사임'],

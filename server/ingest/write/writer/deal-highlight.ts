@@ -19,6 +19,7 @@ const HALTED = new Set<Claim['step']>([
   'stalled',
   'collapsed',
   'notForSale',
+  'blocked',
 ]);
 
 export const isHalted = (claim: Claim): boolean => HALTED.has(claim.step) || isNegative(claim);

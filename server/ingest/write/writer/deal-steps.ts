@@ -8,6 +8,7 @@ const NO_TALKS: Pair = [
   '{deal} [{bid} ]협상 없어',
   '[{across:와} ]{deal} [{bid} ]협상을 하고 있지 않다',
 ];
+const IN_RACE: Pair = ['{deal} 경쟁', '{deal} 경쟁을 벌이고 있다'];
 const RESOLVED: Pair = ['{noun} 방침', '{stem}할 방침이다'];
 const A_BID = '{deal:을} 위해 [{fee} 규모의 ][{bid} ]제안을';
 const NO_BID: Pair = [
@@ -44,6 +45,10 @@ export const STEPS: Record<DealStep, Wording> = {
     stem: '{deal:을} 추진',
     as: {
       fact: ['{deal} 노린다', '{deal:을} 노리고 있다'],
+      set: ['{deal} 나선다', '{deal}에 나설 예정이다'],
+      preparing: ['{deal} 채비', '{deal}에 나설 채비를 하고 있다'],
+      trying: ['{deal} 추진', '{deal:을} 추진하고 있다'],
+      considering: ['{deal} 검토', '{deal:을} 검토하고 있다'],
       not: ['{deal} 추진 안 해', '{deal:을} 추진하고 있지 않다'],
     },
   },
@@ -53,7 +58,8 @@ export const STEPS: Record<DealStep, Wording> = {
     noun: '{deal} 경쟁',
     stem: '{deal} 경쟁에 참여',
     as: {
-      fact: ['{deal} 경쟁', '{deal} 경쟁을 벌이고 있다'],
+      fact: IN_RACE,
+      preparing: ['{deal} 경쟁 가세 채비', '{deal} 경쟁에 뛰어들 채비를 하고 있다'],
       not: ['{deal} 경쟁 불참', '{deal} 경쟁에 참여하고 있지 않다'],
     },
   },
@@ -61,7 +67,7 @@ export const STEPS: Record<DealStep, Wording> = {
   wonRace: {
     noun: '{deal} 경쟁 승리',
     stem: '{deal} 경쟁에서 승리',
-    as: { set: ['{noun} 눈앞', '{noun}를 눈앞에 뒀다'] },
+    as: { set: ['{noun} 눈앞', '{noun}를 눈앞에 뒀다'], trying: IN_RACE, wanting: IN_RACE },
   },
   valued: {
     noun: '{name} 몸값 {fee} 책정',
@@ -70,6 +76,9 @@ export const STEPS: Record<DealStep, Wording> = {
   },
   priced: state('{name} 몸값 책정', '{person}의 몸값을 책정했다'),
   chose: state('{to}행 선택', '{to}행을 택했다'),
+  boosted: state('{deal} 청신호', '{deal} 추진에 힘을 얻었다'),
+  hindered: state('{deal} 난항', '{deal}에 난항을 겪고 있다'),
+  blocked: state('{deal} 불허', '{deal:을} 허락하지 않았다'),
   courted: state('{suitors} 관심', '{suitors}의 관심을 받고 있다'),
   missedOut: { noun: '{deal} 실패', stem: '{deal}에 실패' },
   offered: state('{name} 영입 제의받아', '{person} 영입을 제의받았다'),

@@ -48,13 +48,23 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
   'unclearDeal direct talks': {
     noun: '{person:와} 협상',
     stem: '{person:와} 협상',
-    as: { fact: ['{person:와} 협상', '{person:와} 협상을 진행하고 있다'] },
+    as: {
+      fact: ['{person:와} 협상', '{person:와} 협상을 진행하고 있다'],
+      not: ['{person:와} 협상 없어', '{person:와} 협상하고 있지 않다'],
+    },
   },
   'unclearDeal direct talksHeld': { noun: '{person:와} 논의', stem: '{person:와} 논의를 진행' },
   'unclearDeal direct advancedTalks': state(
     '{person:와} 협상 진전',
     '{person:와}의 협상에서 상당한 진전을 이뤘다',
   ),
+  'unclearDeal direct contact': state('{name} 측과 접촉', '{person} 측과 접촉하고 있다'),
+  'unclearDeal person refused': state('{club} 계약 제안 거절', '{club}의 계약 제안을 거절했다'),
+  'move buyer valued': state(
+    '{name} 영입에 {fee} 필요',
+    '{person:을} 영입하려면 {fee:을} 내야 한다',
+  ),
+  'unclearDeal person bidReceived': state('{club} 제안 받아', '{club:으로}부터 제안을 받았다'),
   'contract party bid': { noun: '{name}에게 재계약 제안', stem: '{person}에게 재계약을 제안' },
   'contract person refused': {
     noun: '[{club} ]재계약 거절',
@@ -66,7 +76,12 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
   },
   'exit seller done': {
     ...STEPS.done,
-    as: { willNot: ['{name} 안 보낸다', '{person:을} 보내지 않을 방침이다'] },
+    as: {
+      willNot: ['{name} 안 보낸다', '{person:을} 보내지 않을 방침이다'],
+      noPlan: ['{name} 보낼 계획 없어', '{person:을} 보낼 계획이 없다'],
+      unwilling: ['{name} 이적 원치 않아', '{person:을} 보내기를 원하지 않는다'],
+      willing: ['{name} 보낼 의향', '{person:을} 보낼 의향이 있다'],
+    },
   },
   'exit person linked': state(
     '{from} 떠나나… 이적설',
@@ -81,6 +96,7 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
       expected: ['{from} 떠날 전망', '{from:을} 떠날 것으로 보인다'],
       could: ['{from} 떠날 가능성', '{from:을} 떠날 가능성이 있다'],
       wanting: ['{from} 떠나길 원해', '{from:을} 떠나기를 원하고 있다'],
+      close: ['{from:와} 결별 임박', '{from:와}의 결별을 앞두고 있다'],
       willNot: ['{from} 안 떠난다', '{from:을} 떠나지 않는다'],
       noPlan: ['{from} 떠날 계획 없어', '{from:을} 떠날 계획이 없다'],
     },

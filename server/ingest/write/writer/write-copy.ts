@@ -12,6 +12,7 @@ import { writeMatch } from './write-match';
 
 /** A title takes a tail only while it stays this short. */
 const TITLE_LENGTH = 38;
+const FULLER_TITLE_LENGTH = 32;
 
 const STATED_AS_FACT = /(합의|영입|이적|제안|재계약|선임|부임|경질|매각|협상)$/;
 
@@ -63,12 +64,14 @@ function joined([first, second, ...rest]: string[]): string[] {
   return link ? [`${link}고, ${second}`, ...rest] : [first, second, ...rest];
 }
 
-function titleOf({ title, titleTails }: Draft, main: Claim): string {
+function titleOf({ title, fullerTitle, titleTails }: Draft, main: Claim): string {
   // A report of a report is 설, so that a title never says more than its summary.
   const rumoured = (main.relayed ?? main.gossip) && STATED_AS_FACT.test(title);
   const whole = isAnnounced(main) ? `[오피셜] ${title}` : title + (rumoured ? '설' : '');
   const fitting = titleTails.map((tail) => `${whole}… ${tail}`);
-  return fitting.find((text) => visibleLength(text) <= TITLE_LENGTH) ?? whole;
+  const plain = fitting.find((text) => visibleLength(text) <= TITLE_LENGTH) ?? whole;
+  const fuller = plain.replace(title, fullerTitle ?? title);
+  return visibleLength(fuller) <= FULLER_TITLE_LENGTH ? fuller : plain;
 }
 
 /** The Korean of the post's event, or null where there is none or it cannot be told exactly. */

@@ -55,6 +55,25 @@ function plainly(claim: Claim): Claim {
   return { ...claim, person: named, from: kind === 'move' && lead !== 'seller' ? undefined : from };
 }
 
+/** "첼시, 팰리스 워튼 영입": the title with the club that the player would leave. */
+function withSeller(
+  title: string,
+  { kind, lead, from, person, otherPeople }: Claim,
+): string | undefined {
+  const [seller, name] = [from?.entry?.shortKo, person?.shortKo];
+  if (kind !== 'move' || !seller || !name || otherPeople || title.includes(seller))
+    return undefined;
+  const named = fill('{seller} {position} {name} | {seller} {name}', {
+    seller,
+    name,
+    position: person.positionKo,
+  });
+  if (lead === 'buyer') return title.replace(`, ${name}`, `, ${named}`);
+  return lead === 'person' && !title.endsWith(' 이적')
+    ? title.replace(`${name}, `, `${named}, `)
+    : undefined;
+}
+
 export function writeDeal(event: NewsEvent): Draft | null {
   const { main } = event;
   const told = tellDeal(main);
@@ -80,9 +99,11 @@ export function writeDeal(event: NewsEvent): Draft | null {
     fill('{length} 계약', { length: main.basis === 'loan' ? undefined : lengthInKorean(main) });
   return {
     title: told[0],
+    fullerTitle: withSeller(told[0], main),
     titleTails: [
       main.hereWeGo && 'HERE WE GO',
       steps.find(({ against }) => against)?.pair[0],
+      main.basis === 'loan' && !told[0].includes(BASES.loan) && BASES.loan,
       fee,
       ...steps.map(({ pair }) => pair[0]),
       main.price === 'free' && '자유계약',

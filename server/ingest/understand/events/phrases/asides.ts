@@ -21,7 +21,7 @@ export const LOOSE_END = {
   closers: setOf(',|-|:|;|!|as|after|amid|following|who|despite|while|but'),
   /** The clause needs one of these: "Leeds want X for derby" is no transfer. */
   proofs: setOf(`sign|signs|signed|signing|bid|bids|offer|offers|proposal|transfer|move|deal|loan|
-    medical|swoop|contract|extension|race|shortlist|list|enquiry|approach|sell|sale|fee|terms|
+    medical|swoop|contract|extension|race|shortlist|list|names|options|targets|candidates|enquiry|approach|sell|sale|fee|terms|
     interested|interest|keen|linked`),
   /** These may negate the clause, set a condition, date it, or make it another kind of deal. */
   hazards: setOf(`no|not|never|nor|without|or|only|instead|rather|than|event|condition|return|

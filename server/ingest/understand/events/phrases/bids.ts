@@ -21,8 +21,9 @@ export const bids: Phrases = {
   makeBid: [
     'make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|improve|increase|proceed with|come~ back with|go~ in with|put forward|step~ up with|raise~|up',
   ],
-  forPlayer: ['(for|to sign) <wanted>'],
+  forPlayer: ['(for|to sign) <wanted>', 'for <wanted> to join'],
   turnDown: ['snub~|reject~|turn~ down|rebuff~|knock~ back|refuse~'],
+  refused: ['rejected|turned down|knocked back|rebuffed|refused'],
   theirBid: [
     "(CLUB:to 's?)? <bidNoun> (from CLUB:to)? <forPlayer> (from CLUB:to|of MONEY:fee)?",
     "(CLUB:to 's?)? <bidWord>* <who> (bid|offer) (from CLUB:to)?",
@@ -30,7 +31,7 @@ export const bids: Phrases = {
 
   clause: [
     [
-      "<clubs> <mood> (<makeBid>|test CLUB:from 's? resolve with) <bidNoun> (to CLUB:from <worth>?)? <forPlayer> (to CLUB:from)? <term>*",
+      "<clubs> <mood> (<makeBid>|test CLUB:from 's? resolve with) <bidNoun> (to CLUB:from <worth>?)? <forPlayer> (to CLUB:from)? (: MONEY:fee <addOns>?)? <term>*",
       { ...BUYS, step: 'bid' },
     ],
     ['<clubs> <mood> <makeBid>? <bidWord>* <who> (bid|offer) <term>*', { ...BUYS, step: 'bid' }],
@@ -47,11 +48,11 @@ export const bids: Phrases = {
       { ...BUYS, step: 'bid', mood: 'not' },
     ],
     [
-      '<clubs> <aux> (have|has|had|see~) <bidNoun> (<forPlayer> (rejected|turned down) (by CLUB:from)?|(rejected|turned down) (by CLUB:from)? <forPlayer>) <term>*',
+      '<clubs> <aux> (have|has|had|see~) <bidNoun> (<forPlayer> <refused> (by CLUB:from)?|<refused> (by CLUB:from)? <forPlayer>) <term>*',
       { ...BUYS, step: 'bidRejected' },
     ],
     [
-      "CLUB:club 's? <bidNoun> <forPlayer> (<aux>|was) (rejected|turned down) (by CLUB:from)?",
+      "CLUB:club 's? <bidNoun> <forPlayer> (<aux>|was) <refused> (by CLUB:from)?",
       { ...BUYS, step: 'bidRejected' },
     ],
     [
@@ -93,7 +94,7 @@ export const bids: Phrases = {
       { ...SELLS, step: 'valued' },
     ],
     [
-      '<subject> has secret? MONEY:releaseClause <window>? release clause (in contract)? (that? becomes active in <window>)?',
+      '<subject> has secret? MONEY:releaseClause <window>? release clause ((in|into) contract (at CLUB:from)?)? (that? becomes active in <window>)?',
       { ...MOVES, step: 'hasClause' },
     ],
     ['no <bidNoun> yet? from CLUB:club for <who> yet?', { ...BUYS, step: 'bid', mood: 'not' }],
@@ -141,5 +142,13 @@ export const bids: Phrases = {
       { ...BUYS, step: 'bidRejected' },
     ],
     ['<clubs> <aux> handed <bidNoun> from CLUB:to for <who>', { ...SELLS, step: 'bidReceived' }],
+    [
+      '<clubs> <aux> prepared <bidNoun> <forPlayer> <term>*',
+      { ...BUYS, step: 'bid', mood: 'preparing' },
+    ],
+    [
+      '<subject> <aux> receive~ <bidNoun> from CLUB:club <term>*',
+      { kind: 'unclearDeal', lead: 'person', step: 'bidReceived' },
+    ],
   ],
 };

@@ -78,6 +78,7 @@ export const common: Phrases = {
     [', CLUB:announcer (have|has)? (confirm~|announce~)', { official: true }],
     ', (PERSON:speaker has? (confirm~|reveal~)|(confirms|reveals) PERSON:speaker)',
     [', (PERSON:speaker says|says PERSON:speaker)', { asserted: true }],
+    '(,|-|and)? (no changes|no doubts|decision made|confirmed|never in doubt|as revealed here)',
   ],
 
   clubs: [
@@ -96,7 +97,10 @@ export const common: Phrases = {
   ],
   subject: ["((CLUB 's?)? (new|next|january|summer) signing)? <people> ,?"],
 
-  aux: ['(is|are|remain|remains|continue~ to)?', ['(has|have) been?', { perfect: true }]],
+  aux: [
+    '(is|are|remain|remains|keep|keeps|continue~ to)?',
+    ['(has|have) been?', { perfect: true }],
+  ],
   mood: ['<aux> <hedge>? (<wrapper> (be|have)?)?', "'s <wrapper> be?"],
   hedge: [
     ['(reportedly|apparently) <aux>', { hedged: true, relayed: true }],
@@ -166,7 +170,7 @@ export const common: Phrases = {
     ],
     ['refuse~ to', { mood: 'unwilling' }],
     [
-      '(will|(set|expected|ready|going) to) (try|attempt|push|look) (to|for)|(make~ push|push~ hard|moving|battling|fighting|bidding|hurrying|pressing ahead) to|insist~ (to|on)|(step~ up|intensify~|accelerate~|continue~) (efforts|attempts|bid|push|plans) to',
+      '(will|(set|expected|ready|going) to) (try|attempt|push|look) (to|for)|(make~ push|push~ hard|moving|battling|fighting|bidding|hurrying|pressing ahead) to|insist~ (to|on|for)|(step~ up|intensify~|accelerate~|continue~) (efforts|attempts|bid|push|plans) to',
       { mood: 'trying' },
     ],
     [

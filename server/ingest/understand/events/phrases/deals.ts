@@ -29,6 +29,12 @@ export const deals: Phrases = {
     ["<subject> 's <ownProgress> <link>? <wish> <term>*", { lead: 'person' }],
     ['<clubs> <mood> get <aim> (done|over line|sealed) <term>*', { step: 'done' }],
     ['<clubs> <mood> get <aim> agreed <term>*', { step: 'agreed' }],
+    ['<clubs> <mood> make <aim> happen <term>*', { step: 'done' }],
+    ['<clubs> <aux> (cancel|cancelled|cancels) <aim> <term>*', { step: 'withdrew' }],
+    [
+      '<clubs> <aux> (not (give|giving) up on|refuse~ to give up on) <wanted> <term>*',
+      { kind: 'move', lead: 'buyer', step: 'target' },
+    ],
   ],
   link: ['to|of|in|on|over|about|for|regarding'],
   denial: [
@@ -40,7 +46,7 @@ export const deals: Phrases = {
   talksNoun: ['<talksWord>* (talks|talk|negotiations|discussions)'],
   talksWord: [
     ...koreanRules('qualifierKo', { 'formal|official': '공식', 'fresh|further|new': '추가' }),
-    'initial|direct|concrete|positive|active|early|preliminary|exploratory|ongoing|transfer|club to club',
+    'initial|direct|concrete|positive|active|early|preliminary|exploratory|ongoing|transfer|club to club|round of|regular|detailed|extensive|face to face',
   ],
   agreementWord: [
     'full|total|complete|club to club',
@@ -99,7 +105,10 @@ export const deals: Phrases = {
 
   progress: [
     '<sharedProgress>',
-    ['strike~|reach~', { step: 'agreed' }],
+    [
+      'strike~|reach~|(seal~|close~|closing) <agreementWord>* agreement <across>?',
+      { step: 'agreed' },
+    ],
     ['accelerate~|step~ up|advance on', { step: 'target' }],
     ['(sign~|approve~) all? (documents|paperwork)', { step: 'papersSigned' }],
     [
@@ -124,6 +133,7 @@ export const deals: Phrases = {
       '(pull~ plug on|call~ off|back~ out of|pull~ out of|abandon~|scrap~|shelve~) plans?',
       { step: 'withdrew' },
     ],
+    ['(proceed|proceeding|go ahead|continue) with|close', { step: 'done' }],
   ],
   raceStep: [
     [
@@ -176,6 +186,14 @@ export const deals: Phrases = {
       'out of (race|running)|(bow~|pull~|drop~) out of (race|running|talks|negotiations)|leave~ race',
       { step: 'withdrew' },
     ],
+    [
+      '(emerge~ as|among) (contenders|rivals)|in NUMBER way (race|battle|fight)',
+      { step: 'inRace' },
+    ],
+    [
+      '(ask~ to be (kept)? informed|ask~ for (information|details|conditions))',
+      { step: 'enquiry' },
+    ],
   ],
   ownProgress: [
     '<sharedProgress>',
@@ -221,12 +239,12 @@ export const deals: Phrases = {
       { step: 'medical', mood: 'set' },
     ],
     ['(travel and)? <medicalNoun> <aux> being planned', { step: 'medical', mood: 'planning' }],
-    ['<medicalNoun> <aux> (expected|likely)', { step: 'medical', mood: 'expected' }],
+    ['<medicalNoun> <aux> (expected|likely|pending)', { step: 'medical', mood: 'expected' }],
     ['<medicalNoun> <aux> (underway|under way|ongoing|taking place)', { step: 'medicalUnderWay' }],
     ['<medicalNoun> <aux> (completed|passed|done)', { step: 'medicalPassed' }],
     ['no <medicalNoun> <aux> (booked|scheduled|planned)? yet?', { step: 'medical', mood: 'not' }],
     [
-      'personal terms <aux> (agreed|in place|done)|agreement (reached|done|in place)? (on personal terms|with ROLE)',
+      'personal terms <aux> (agreed|in place|done)|<agreementWord>* agreement (reached|done|in place)? (on personal terms|with <who> (side|camp)?|on ROLE side)',
       { step: 'personalTerms' },
     ],
     [

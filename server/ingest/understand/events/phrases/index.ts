@@ -8,6 +8,7 @@ import { cupDraws } from './cup-draws';
 import { deals } from './deals';
 import { discipline } from './discipline';
 import { harms } from './harms';
+import { headlines } from './headlines';
 import { injuries } from './injuries';
 import { managers } from './managers';
 import { matchReports } from './match-reports';
@@ -32,6 +33,7 @@ export const GRAMMAR = compileGrammar([
   shorthand,
   reporters,
   stances,
+  headlines,
   asides,
   contracts,
   managers,

@@ -126,6 +126,9 @@ export const moves: Phrases = {
     ['make~ loan move (from CLUB:from)? to CLUB:to permanent', { ...MOVES, basis: 'permanent' }],
     ['return~ to CLUB:club from CLUB:partner with recall clause activated', { kind: 'recall' }],
     ['(on way out of|allowed to leave) (CLUB:from|club)', { kind: 'exit', ongoing: true }],
+    ['(sign~|join~) on loan', { ...MOVES, basis: 'loan' }],
+    ['(return~|go~ back|goes back) to CLUB:to (on <deal>|on loan|for MONEY:fee)', MOVES],
+    ['open~ (door|doors) to CLUB:to move?', { ...MOVES, mood: 'willing' }],
   ],
 
   clause: [
@@ -209,5 +212,6 @@ export const moves: Phrases = {
       '<subject> <mood> (arrive|travel|fly) <when>? (to (CLUB:to|manchester|london))? <when>? for <medicalNoun> <term>*',
       { ...MOVES, step: 'medical' },
     ],
+    ['<subject> <aux> (will|set to) be ROLE:role <when>', { ...MOVES, step: 'done', mood: 'set' }],
   ],
 };

@@ -20,7 +20,7 @@ export const reporters: Phrases = {
 
   clause: [
     [
-      '<subject> <mood> <journey> ,? (for|to (undergo|have|complete)|ahead of) (<medicalNoun> ((at|with) CLUB:to|as ROLE:role|and contract? signing)*|CLUB:to <medicalNoun>) <term>*',
+      '<subject> <mood> <journey> ,? (for|(in order)? to (undergo|have|complete)|ahead of) (<medicalNoun> ((at|with) CLUB:to|as ROLE:role|and contract? signing)*|CLUB:to <medicalNoun>) <term>*',
       { ...MOVES, step: 'medical' },
     ],
     [
@@ -52,7 +52,7 @@ export const reporters: Phrases = {
       { ...MOVES, step: 'medicalUnderWay' },
     ],
     [
-      '<papers> <aux> (signed|approved|completed) for <who> to join? CLUB:to <term>*',
+      '<papers> <aux> (signed|approved|completed) for (<who> to join CLUB:to|<namedMove>) <term>*',
       { ...MOVES, step: 'papersSigned' },
     ],
     [
@@ -99,5 +99,32 @@ export const reporters: Phrases = {
       '<bidNoun> <aux> (sent|submitted|made) (from|by) CLUB:club (to CLUB:from)? <forPlayer> <term>*',
       { ...BUYS, step: 'bid' },
     ],
+    ['<theDeal> ,? <mood> <fate>', MOVES],
+    ['<namedMove> ,? <aux> (signed and sealed|done and sealed) <term>*', { step: 'agreed' }],
+    [
+      '<namedMove> ,? <aux> (imminent|almost done|at final stages|edge~ closer|close to completion)',
+      { step: 'done', mood: 'close' },
+    ],
+    ['deal (sealed|done|in place) for <who> to join CLUB:to <term>*', { ...MOVES, step: 'agreed' }],
+    [
+      '<who> <term>* to CLUB:to <term>* , (confirmed|deal done|agreed|all done) and here we go',
+      { ...MOVES, step: 'agreed', hereWeGo: true },
+    ],
+    ['<who> , ROLE:role <term>* (,|-|!)? here we go', { ...MOVES, step: 'agreed', hereWeGo: true }],
+    [
+      '<agreementWord>* agreement <bothClubs> <aux> (confirmed|done|in place|reached)',
+      { ...DEALS, step: 'agreed' },
+    ],
+    [
+      '<agreementWord>* agreement <bothClubs> <aux> (close|imminent|almost done)',
+      { ...DEALS, step: 'agreed', mood: 'close' },
+    ],
+    ['<talksNoun> <bothClubs> <aux> advancing well?', { ...DEALS, step: 'advancedTalks' }],
+    [
+      'direct? meeting (took|has taken) place <when>? <bothClubs> deal?',
+      { ...DEALS, step: 'talksHeld' },
+    ],
+    ['<talksNoun> for <who> to CLUB:to <aux> over , deal off', { ...MOVES, step: 'collapsed' }],
+    ['<subject> <aux> <journey> in order to become ROLE:role <term>*', ARRIVING],
   ],
 };

@@ -18,7 +18,7 @@ export const rumours: Phrases = {
     ['consider|considers|considering', { step: 'done', mood: 'considering' }],
     ['close~ in on|closing on', { step: 'done', mood: 'close' }],
     [
-      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on signing?|(move|moves|make~ move|made move) for|switch~ focus to|step~ up pursuit of|turn~ attention to|earmark~|push~ for|(make~ another|renew~) attempt to sign|in pursuit of',
+      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on signing?|(move|moves|make~ move|made move) for|switch~ focus to|step~ up pursuit of|turn~ attention to|earmark~|(push~|insist~) for|(make~ another|renew~) attempt to sign|in pursuit of',
       { step: 'target' },
     ],
     [
@@ -178,7 +178,7 @@ export const rumours: Phrases = {
     ],
     ['<subject> <aux> linked (with|to) <clubs> and CLUB:otherClubs', { ...BUYS, step: 'linked' }],
     [
-      '<subject> <aux> (among|NUMBER of) (main|top|leading)? (targets|options|candidates|names) (for|considered by) <clubs>',
+      '<subject> <aux> (among|NUMBER of) (main|top|leading)? (targets|options|candidates|names) (for|being? (considered|monitored) by) <clubs> <term>*',
       { ...BUYS, step: 'shortlisted' },
     ],
     ['<clubs> <mood> include~ <who> (in|on) <list>', { ...BUYS, step: 'shortlisted' }],
@@ -236,6 +236,14 @@ export const rumours: Phrases = {
       { ...BUYS, step: 'contact' },
     ],
     ['<clubs> <aux> (are|is) after <wanted> <term>*', { ...BUYS, step: 'target' }],
+    [
+      "(there ('s|is|are))? (nothing|no (talks|negotiations|contacts|contact) (or (talks|negotiations|contacts))? (ongoing|taking place)?) between (CLUB:club and <who>|<who> and CLUB:club)",
+      { kind: 'unclearDeal', lead: 'party', direct: true, step: 'talks', mood: 'not' },
+    ],
+    [
+      '<subject> <aux> (of interest to|interesting|admired by|appreciated by|liked by|on radar of) <clubs> <term>*',
+      { ...BUYS, step: 'interest', vague: true },
+    ],
   ],
   someClubs: [
     '(NUMBER|several|multiple|many|host of|number of|ROLE of|more)? top? (COMPETITION:competition|COUNTRY:abroadKo|european)? (clubs|sides|teams|heavyweights|quartet) all?',
@@ -243,5 +251,6 @@ export const rumours: Phrases = {
   ],
   amongClubs: [
     '(among|amongst|NUMBER of) (NUMBER|several|many|(number|host|group|list) of)? (top|european|COMPETITION|COUNTRY)* (clubs|sides|teams|those) (who are|who have been)?',
+    'latest COMPETITION? (club|side|team)',
   ],
 };

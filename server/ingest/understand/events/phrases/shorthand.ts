@@ -38,7 +38,7 @@ export const shorthand: Phrases = {
       '<agreementWord>* agreement <inPrinciple>? (reached|in place)? for <who> to join CLUB:to <term>*',
       { ...MOVES, step: 'agreed' },
     ],
-    '<namedMove> <mood> <fate>',
+    '<namedMove> ,? <mood> <fate>',
     [
       '<who> and CLUB:to , deal (close|closer|almost done)',
       { ...MOVES, step: 'done', mood: 'close' },

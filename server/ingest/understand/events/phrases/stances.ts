@@ -116,7 +116,7 @@ export const stances: Phrases = {
       { ...MOVES, step: 'chose' },
     ],
     [
-      "<subject> <aux> (give~ (green light|approval|ok) to|accept~) (CLUB:to 's? (move|proposal|offer|project)|move to CLUB:to|join CLUB:to)",
+      "<subject> <aux> (give~ (green light|approval|ok) to|accept~) (CLUB:to 's? (move|proposal|offer|project)|move to CLUB:to|join CLUB:to)|<subject> <aux> give~ green light to CLUB:to",
       { ...MOVES, step: 'chose' },
     ],
     [

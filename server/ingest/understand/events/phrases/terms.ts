@@ -50,6 +50,7 @@ export const terms: Phrases = {
     'initial? NUMBER:years (year|years|yr|y)',
     'initial? NUMBER:months (month|months)',
     ['NUMBER:years \\+ NUMBER (year|yr|y)', { extraYear: true }],
+    ['NUMBER:years year \\+ option', { extraYear: true }],
   ],
   window: koreanRules('windowKo', { january: '1월', summer: '여름', winter: '겨울', july: '7월' }),
 
@@ -77,6 +78,7 @@ export const terms: Phrases = {
     ['option (for|of) \\+ NUMBER (year|season)', { extraYear: true }],
     'MONEY:releaseClause release clause',
     ['MONEY:buyFee buy clause', { buyClause: 'option' }],
+    ['NUMBER (year|yr) option', { extraYear: true }],
   ],
 
   term: [
@@ -149,5 +151,6 @@ export const terms: Phrases = {
     '<deal> agreed with <who>',
     'CLUB:from <mood> receive MONEY:fee <addOns>? <term>*',
     '(CLUB:club|they) (have|will have|hold) <buyClause> ((for|at) MONEY:buyFee)?',
+    '<deal> for <who> (is|will be)? <worth> <term>*',
   ],
 };
