@@ -18,11 +18,20 @@ function isHistory(tokens: Token[]): boolean {
   return tokens.slice(0, at).some(isPastWord) || tokens.slice(at + 1, at + 6).some(isPastTime);
 }
 
+/** "A permanent move and not a loan" rules the loan out, and "after a loan spell" it is over. */
+function isSetAside(tokens: Token[]): boolean {
+  return tokens.every((token, at) => {
+    const [before, after] = [tokens[at - 1]?.key, tokens[at + 1]?.key];
+    const over = before === 'after' && after === 'spell';
+    return !isLoanWord(token) || before === 'no' || before === 'not' || over;
+  });
+}
+
 /** The sentences that speak of a loan that may be this move. */
 export function loanSentences(main: Claim, sentences: ParsedSentence[]): Token[][] {
   return sentences
     .map(({ tokens }) => tokens)
-    .filter((words) => words.some(isLoanWord) && !isHistory(words) && !isAboutOthers(words, main));
+    .filter((words) => !isSetAside(words) && !isHistory(words) && !isAboutOthers(words, main));
 }
 
 /** Whether the sentence calls this very move a loan, with nothing around that casts doubt on it. */

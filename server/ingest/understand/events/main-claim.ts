@@ -79,6 +79,12 @@ function withAnnouncer(claim: Claim, { postingClub }: ParsedPost): Claim {
   return { ...claim, official, club: claim.club ?? announcer };
 }
 
+/** The label's club acts where the clause names none, unless another club's manager does. */
+function impliedClub({ backer }: Facts, topicClub?: Side): Side | undefined {
+  if (!backer) return topicClub;
+  return backer.club ?? (backer.listedClubId === topicClub?.entry?.id ? topicClub : undefined);
+}
+
 /** The clause that opens `source` as the post's main point, with whatever the post says of its person. */
 export function mainClaim(post: ParsedPost, source: ParsedSentence): Claim | null {
   const facts = source.clauses[0]?.facts;
@@ -94,7 +100,7 @@ export function mainClaim(post: ParsedPost, source: ParsedSentence): Claim | nul
     kind: facts.kind,
     person,
     announcer,
-    club: facts.club ?? (clubLeads ? (announcer ?? topicClub) : undefined),
+    club: facts.club ?? (clubLeads ? (announcer ?? impliedClub(facts, topicClub)) : undefined),
   };
   if (isRecalled(claim)) return null;
   if (isHearsay(claim, source.label.topic && topic)) return null;

@@ -17,7 +17,8 @@ import { safeguard } from './safeguards';
 import { sameSide } from './settle';
 import { growStory, placeClauses } from './story';
 
-const LONGEST_TEASER = 12;
+/** With a club in it, a longer opening is likely to be news of its own. */
+const LONGEST_TEASER = { withClub: 12, without: 20 };
 /** A paper review leads with its headline's story, and its body holds the others. */
 const isPaperTalk = anyOf('talk|papers');
 
@@ -50,7 +51,8 @@ function eventFrom(post: ParsedPost, source: ParsedSentence | undefined): NewsEv
 
 const isTeaser = ({ clauses, tokens }: ParsedSentence): boolean =>
   !clauses[0]?.facts.kind &&
-  tokens.length <= LONGEST_TEASER &&
+  tokens.length <=
+    LONGEST_TEASER[tokens.some(({ type }) => type === 'CLUB') ? 'withClub' : 'without'] &&
   !tokens.some(({ key }) => NOT_IN_TEASERS.has(key) || UNSETTLING_WORDS.has(key));
 
 /** A reporter may open with a few words that state nothing: "X and Leeds, almost there!" */
@@ -63,6 +65,8 @@ function eventAfterTeaser(post: ParsedPost): NewsEvent | null {
   // "Not only X's exit." announces other news.
   if (lead.tokens[0]?.key === 'not' && lead.tokens[1]?.key === 'only') return eventFrom(post, next);
   const event = eventFrom({ ...post, label: { topic: teased, ...post.label } }, next);
+  // What is only recalled is the teaser's background, and not what it announces.
+  if (event?.main.past && !event.main.perfect && event.main.step === 'done') return null;
   return event && (!teased || teased.name === event.main.person?.name) ? event : null;
 }
 

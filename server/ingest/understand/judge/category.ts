@@ -1,6 +1,7 @@
 import type { Category } from '@/contract/kinds';
 import { LEAGUE } from '../lexicon/off-topic';
 import {
+  APPEARANCE,
   CHANGE_OF_CLUB,
   LEAGUE_AFFAIRS,
   MATCH,
@@ -39,10 +40,12 @@ function isOwnJob(gist: Gist, subjects: Subject[]): boolean {
 }
 
 /** "X ruled out, but will it affect transfer plans?" is about whichever it says first. */
-function injuryComesFirst(scope: Outline[]): boolean {
+function playerNewsComesFirst(scope: Outline[]): boolean {
   const text = scope.map((outline) => outline.text).join('');
-  const injury = text.search(INJURY);
-  return injury >= 0 && injury < text.search(TRANSFER);
+  const transfer = text.search(TRANSFER);
+  return [INJURY, APPEARANCE].some(
+    (news) => text.search(news) >= 0 && text.search(news) < transfer,
+  );
 }
 
 function categoryIn(scope: Outline[], gist: Gist, subjects: Subject[]): Category | null {
@@ -59,10 +62,10 @@ function categoryIn(scope: Outline[], gist: Gist, subjects: Subject[]): Category
   if (says(scope, STAFF) && !(hasPlayer && says(scope, TRANSFER))) return 'team';
   if (says(scope, RENEWAL) && !says(gist.lead, CHANGE_OF_CLUB))
     return hasPlayer ? 'player' : 'team';
-  if (says(scope, TRANSFER) && !(isOnePlayer && injuryComesFirst(scope))) {
+  if (says(scope, TRANSFER) && !(isOnePlayer && playerNewsComesFirst(scope))) {
     return isOwnJob(gist, subjects) ? 'team' : 'transfer';
   }
-  if (isOnePlayer && says(scope, PLAYER_NEWS)) return 'player';
+  if (isOnePlayer && (says(scope, PLAYER_NEWS) || says(scope, APPEARANCE))) return 'player';
   return namesClub(scope) && says(scope, MATCH) ? 'team' : null;
 }
 
@@ -79,7 +82,8 @@ function categoryBySubject(gist: Gist, subjects: Subject[]): Category {
 /** The headline decides where it can, then the lead, then the kind of subject. */
 export function categoryOf(gist: Gist): Category {
   const roundUp = isRoundUp(gist);
-  if (roundUp && (says(gist.top, GOSSIP) || says(gist.lead, MORE_STORIES))) return 'transfer';
+  const listsMoves = says(gist.lead, MORE_STORIES) && says(gist.all, TRANSFER);
+  if (roundUp && (says(gist.top, GOSSIP) || listsMoves)) return 'transfer';
   const subjects = roundUp ? [] : subjectsOf(gist);
   const stated = categoryIn(gist.top, gist, subjects);
   if (stated) return stated;

@@ -26,22 +26,28 @@ export const TRANSFER = phrases(`
   (AMOUNT|permanent|summer|january|free|swap|saudi) (move|switch|offer|fee|package|target|sale|exit)
   AMOUNT .. (deal|move) (for|to sign|from|with CLUB); PERSON .. AMOUNT .. (deal|move); AMOUNT PERSON deal; swap deal
   (move|switch|deal|offers?|approach|race|enquiry|proposal|fee|terms) (for|to) .. (PERSON|CLUB|ROLE)
-  PERSON ('s )?(deal|move(?! on)|sale|switch|talks|interest|race|pursuit|to CLUB); CLUB (move(?! on| up| top| to)|switch|target(?! (win|top|title)))
+  PERSON ('s )?(deal|move(?! on)|sale|switch|talks(?! (to|about|up|through|PERSON))|interest|race|pursuit|to CLUB); CLUB (move(?! on| up| top| to)|switch|target(?! (win|top|title)))
   (deal|fee|agreement) (is |was |now )?(agreed|done|off|close|in place|sealed|reached|collapse*); done deal
   (agree*|reach*|seal*|complet*) .. (deal|fee|agreement); (CLUB|his|for|a|undergo*|pass*) medical(?! (staff|team)); medical (tests?|booked)
   interest(ed)? (in|from) .. (PERSON|CLUB|ROLE|mov*); (CLUB|an|their|concrete|strong|genuine) interest; attract* .. interest; keen on; linked (with|to)
   (sign|announce) PERSON; (january|summer|CLUB) raid; (make|made) contact; (for|over|on) AMOUNT (rated )?ROLE; PERSON departure
   shortlist*; swoop; hijack*; suitors; enquir*; asked (about|for) .. (PERSON|ROLE|info*)
-  CLUB .. (eyes?|eyeing|target|targeting|want|chase|chasing|monitor|monitoring|tracking|pursue|pursuing|consider|considering|close in on|closing in on) .. (PERSON|ROLE)
+  CLUB .. (eyes?|eyeing|target|targeting|want|chase|chasing|monitor|monitoring|tracking|pursue|pursuing|consider|considering|close in on|closing in on)(?! legal) .. (PERSON|ROLE)
   (release|buy|exit) clause; (option|obligation) to buy; asking price; price tag; free agent; (not|up) for sale
   (wants?|asks?|asked|set|expected|free|allowed|likely|ready|open|going|decided|decision) to leave; (will|could|can|may|won't|not) leave
   PERSON (leaves CLUB(?! ('s )?(training|camp|tour|squad))|has left|is leaving); (sell|selling|sold|buy) .. (PERSON|ROLE); new CLUB player
-  (?<!(ROLE|PERSON) )(talks|negotiations|in contact|contacts) .. (for|over|about|with) .. (PERSON|ROLE); (bid|offer) from CLUB; as (a )?(top|main|priority) target; sell on; PERSON .. on CLUB ('s )?(list|radar); CLUB (are )?in talks
+  (?<!(ROLE|PERSON) )(talks|negotiations|in contact|contacts) .. (for|over|about|with) .. (PERSON|ROLE); (bid|offer) from CLUB; as (a )?(top|main|priority) target; sell on; PERSON .. on CLUB ('s )?(list|radar); CLUB (are )?in talks(?! to (hold|host|play|stage|build))
 `);
 /** Words that suggest a move when the subject is a player and nothing else explains them. */
 export const TRANSFER_HINT = phrases(`
-  negotiations; (?<!(ROLE|PERSON) )talks; approach*; bids?; proposal; deal; agreement; fee; clause; exit; loan; race for
+  negotiations; (?<!(ROLE|PERSON) )talks; approach*; bids?; proposal; (?<!(to|can|will) )deal; agreement; fee; clause; exit; loan; race for
   links; rumou?rs; PERSON ('s )?(future|replacement); (to|not) leave; leaving; stay(s|ing)? at; his future; wanted by; wants? him
+`);
+
+/** What a player did on the pitch, however he came to the club. */
+export const APPEARANCE = phrases(`
+  PERSON (starts|scores|shines|stars); PERSON (is |back )?in CLUB ('s )?squad; first (goal|start|game|day) (as|for|at); PERSON 's best .. (goals|moments)
+  PERSON .. on (the )?bench; ROLE of the match; PERSON (interview|profile)
 `);
 
 export const RENEWAL = phrases(`

@@ -66,7 +66,7 @@ function withSeller(
   const named = fill('{seller} {position} {name} | {seller} {name}', {
     seller,
     name,
-    position: person.positionKo,
+    position: person?.positionKo,
   });
   if (lead === 'buyer') return title.replace(`, ${name}`, `, ${named}`);
   return lead === 'person' && !title.endsWith(' 이적')

@@ -19,7 +19,8 @@ export const bids: Phrases = {
   ],
   bidNoun: ['<bidWord>* (bid|bids|offer|offers|package? proposal|proposals) <worth>?'],
   makeBid: [
-    'make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|improve|increase|proceed with|come~ back with|go~ in with|put forward|step~ up with|raise~|up',
+    'make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|proceed with|come~ back with|go~ in with|put forward|step~ up with',
+    ['improve~|increase~|raise~|up', { qualifierKo: '상향' }],
   ],
   forPlayer: ['(for|to sign) <wanted>', 'for <wanted> to join'],
   turnDown: ['snub~|reject~|turn~ down|rebuff~|knock~ back|refuse~'],

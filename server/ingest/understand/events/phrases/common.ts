@@ -94,6 +94,7 @@ export const common: Phrases = {
     'CLUB (and CLUB)? (target|linked|bound) PERSON:person',
     'CLUB (and CLUB)? transfer target PERSON:person',
     '(long term|top|priority|main|summer|january) target PERSON:person',
+    ['CLUB (and CLUB)? target', { person: { name: null } }],
   ],
   subject: ["((CLUB 's?)? (new|next|january|summer) signing)? <people> ,?"],
 

@@ -126,5 +126,9 @@ export const reporters: Phrases = {
     ],
     ['<talksNoun> for <who> to CLUB:to <aux> over , deal off', { ...MOVES, step: 'collapsed' }],
     ['<subject> <aux> <journey> in order to become ROLE:role <term>*', ARRIVING],
+    [
+      '<talksNoun> for <who> <aux> (continue|ongoing|underway|progressing well?) (with|between) CLUB:club and CLUB:partner',
+      { ...DEALS, step: 'talks' },
+    ],
   ],
 };

@@ -244,6 +244,14 @@ export const rumours: Phrases = {
       '<subject> <aux> (of interest to|interesting|admired by|appreciated by|liked by|on radar of) <clubs> <term>*',
       { ...BUYS, step: 'interest', vague: true },
     ],
+    [
+      'PERSON:person and PERSON:otherPeople <aux> emerge~ as ROLE? targets for <clubs>',
+      { ...BUYS, step: 'target' },
+    ],
+    [
+      '<subject> <aux> (targeted|wanted|eyed|tracked) by <someClubs>',
+      { ...MOVES, step: 'courted' },
+    ],
   ],
   someClubs: [
     '(NUMBER|several|multiple|many|host of|number of|ROLE of|more)? top? (COMPETITION:competition|COUNTRY:abroadKo|european)? (clubs|sides|teams|heavyweights|quartet) all?',

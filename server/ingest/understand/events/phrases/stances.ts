@@ -44,7 +44,7 @@ export const stances: Phrases = {
       { ...SELLS, step: 'done', mood: 'willing' },
     ],
     [
-      '<clubs> <aux> only? (open to|open~ (door|doors) to) (possibility of)? (<who> (leaving|departure)|letting <who> <leaving>) <term>*',
+      '<clubs> <aux> only? (open to|open~ (door|doors) to) (possibility of)? (<people> (leaving|departure)|letting <who> <leaving>) <term>*',
       { ...SELLS, step: 'done', mood: 'willing' },
     ],
     [
@@ -127,5 +127,10 @@ export const stances: Phrases = {
       '<clubs> <aux> (play~ down|deny~|dismiss~) (links (with|to)|interest in|(reports|rumours|claims) (linking them (with|to)|of interest in)) <who>',
       { ...BUYS, step: 'interest', mood: 'denied' },
     ],
+    [
+      'PERSON:backer <aux> (targeting|targets|eyes|eyeing|(wants|keen|hopes|pushing|determined) to sign|keen on signing) <wanted> <term>*',
+      { ...BUYS, step: 'target', vague: true },
+    ],
+    ['PERSON:backer <aux> (given|handed|gets) boost in <chase>', { ...BUYS, step: 'boosted' }],
   ],
 };

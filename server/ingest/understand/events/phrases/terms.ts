@@ -29,7 +29,7 @@ export const terms: Phrases = {
     ['<dealWord>* loan spell?', { basis: 'loan' }],
   ],
   worth: [
-    '(worth|of|at|around|totalling|valued at)? MONEY:fee <addOns>? (total? package)?',
+    '(worth|of|at|around|totalling|valued at)? MONEY:fee <addOns>? (total? package)? (,? including <extras>)?',
     '(that|which)? CEILING:ceiling',
     [
       '(believed|understood|reported|thought) to be worth? MONEY:fee <addOns>?',
