@@ -4,7 +4,7 @@ import { anyOf, type Token } from './parser/tokens';
 import { isAboutOthers, isStranger } from './people';
 import { wordsOf } from './phrases/vocabulary';
 
-export const isLoanWord = anyOf('loan|loaned|borrow');
+export const isLoanWord = anyOf('loan|loaned|borrow|temporary');
 const isPastWord = anyOf('spent|spell|spells|last|previously|had|was|shone|impressed|played');
 const isPastTime = anyOf('last|ended');
 const AFTER_LOAN = new Set(wordsOf('move|deal|with|until|confirmed'));

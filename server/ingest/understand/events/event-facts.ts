@@ -42,6 +42,7 @@ const STAGE_OF_STEP: Partial<Record<NonNullable<Claim['step']>, TransferStage>> 
   personalTerms: 'personal_terms',
   medical: 'medical',
   medicalUnderWay: 'medical',
+  medicalTaken: 'medical',
   medicalPassed: 'medical',
   done: 'official',
 };

@@ -61,6 +61,7 @@ const PRICED_STEPS = new Set<Facts['step']>([
   'personalTerms',
   'medical',
   'medicalUnderWay',
+  'medicalTaken',
   'medicalPassed',
 ]);
 

@@ -56,6 +56,16 @@ const SPEAKS_FOR_ITSELF = new Set<Claim['step']>([
   'surgery',
 ]);
 
+const isDealWord = anyOf('deal|move|transfer|sign|signing|join|joining|fee|loan|agreement|agreed');
+
+/** Medical tests with no word of a deal may be for an injury. */
+function isCheckUp({ step, to, lead }: Claim, sentences: ParsedSentence[]): boolean {
+  if (!step?.startsWith('medical')) return false;
+  const tokens = sentences.flatMap((sentence) => sentence.tokens);
+  const mayBeOwnPlayer = !to || (lead === 'buyer' && tokens.some(isInjuryWord));
+  return mayBeOwnPlayer && !tokens.some(isDealWord);
+}
+
 function checkMove(unchecked: Claim, sentences: ParsedSentence[]): Claim | null {
   const main = isNegative(unchecked) ? unchecked : withLoan(unchecked, sentences);
   // Further down, a loan is seldom what a club's mere interest is in.
@@ -63,7 +73,9 @@ function checkMove(unchecked: Claim, sentences: ParsedSentence[]): Claim | null 
   const losesLoan = !main.basis && !isNegative(main) && loanSentences(main, near).length > 0;
   const arrived =
     main.kind === 'move' && main.lead === 'person' && main.step === 'done' && !main.mood;
-  return losesLoan || (arrived && !main.to) ? null : checkFee(main, sentences);
+  return losesLoan || (arrived && !main.to) || isCheckUp(main, sentences)
+    ? null
+    : checkFee(main, sentences);
 }
 
 function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {

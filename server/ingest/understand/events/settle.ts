@@ -142,6 +142,7 @@ export function settle(unsettled: Claim): Claim | null {
     const elsewhere = differ(claim.club, person.club);
     return elsewhere ? settle({ ...claim, kind: 'move', to: claim.club }) : claim;
   }
+  if (kind === 'loanEnd') return claim;
   const club = claim.club ?? claim.partner ?? person.club;
   return kind === 'contract' && differ(club, person.club) ? null : { ...claim, club };
 }

@@ -46,7 +46,7 @@ export const TRANSFER_HINT = phrases(`
 
 /** What a player did on the pitch, however he came to the club. */
 export const APPEARANCE = phrases(`
-  PERSON (starts|scores|shines|stars); PERSON (is |back )?in CLUB ('s )?squad; first (goal|start|game|day) (as|for|at); PERSON 's best .. (goals|moments)
+  PERSON (starts|scores) (for|off); PERSON (is |back )?in CLUB ('s )?squad; first (goal|start|game|day) (as|for|at); PERSON 's best .. (goals|moments)
   PERSON .. on (the )?bench; ROLE of the match; PERSON (interview|profile)
 `);
 

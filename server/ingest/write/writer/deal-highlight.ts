@@ -54,6 +54,7 @@ const STATES: Partial<Record<DealStep, string>> = {
   personalTerms: '개인 합의',
   medical: '메디컬',
   medicalUnderWay: '메디컬 진행',
+  medicalTaken: '메디컬 진행',
   medicalPassed: '메디컬 완료',
   medicalFailed: '메디컬 탈락',
   done: '이적',

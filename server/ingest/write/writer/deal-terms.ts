@@ -8,6 +8,7 @@ export const STEPS_WITH_SUM = new Set<Claim['step']>([
   'bidRejected',
   'bidAccepted',
   'valued',
+  'priceCut',
 ]);
 
 const flag = (condition: unknown, text = ' '): string | undefined => (condition ? text : undefined);

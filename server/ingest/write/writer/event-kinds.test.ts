@@ -7,7 +7,7 @@ type Example = [post: string, title: string, detail: string];
 const MOVES: Example[] = [
   [
     'Chelsea are interested in Crystal Palace midfielder Adam Wharton.',
-    '첼시, 워튼 영입에 관심',
+    '첼시, 팰리스 미드필더 워튼 영입에 관심',
     '첼시가 팰리스 미드필더 아담 워튼 영입에 관심을 보이고 있다.',
   ],
   [
@@ -22,7 +22,7 @@ const MOVES: Example[] = [
   ],
   [
     'Chelsea have opened talks with Crystal Palace to sign Adam Wharton.',
-    '첼시, 워튼 영입 협상',
+    '첼시, 팰리스 워튼 영입 협상',
     '첼시가 팰리스와 아담 워튼 영입 협상을 진행하고 있다.',
   ],
   [
@@ -62,12 +62,12 @@ const MOVES: Example[] = [
   ],
   [
     'Adam Wharton to Chelsea, here we go! Agreement reached with Crystal Palace for £55m plus £5m in add-ons.',
-    '워튼, 첼시 이적 합의… HERE WE GO',
+    '팰리스 워튼, 첼시 이적 합의… HERE WE GO',
     '팰리스 소속 아담 워튼의 첼시 이적이 합의에 이르렀다. 이적료는 5,500만 파운드에 옵션 500만 파운드가 붙는 조건이다.',
   ],
   [
     'Chelsea confirm the signing of Adam Wharton from Crystal Palace on a six-year deal.',
-    '[오피셜] 첼시, 워튼 영입… 6년 계약',
+    '[오피셜] 첼시, 팰리스 워튼 영입… 6년 계약',
     '첼시가 팰리스 소속 아담 워튼을 영입했다. 계약 기간은 6년이다.',
   ],
   [

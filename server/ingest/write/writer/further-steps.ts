@@ -13,6 +13,7 @@ const FURTHER_STEPS: Record<string, Pair> = {
   'medical expected': ['메디컬 전망', '메디컬은 {day} 진행될 전망이다 | 메디컬이 진행될 전망이다'],
   'medical not': ['메디컬 미정', '메디컬 일정은 잡히지 않았다'],
   'medicalUnderWay fact': ['메디컬 진행 중', '메디컬이 진행 중이다'],
+  'medicalTaken fact': ['메디컬 진행', '메디컬을 받았다'],
   'medicalPassed fact': ['메디컬 완료', '메디컬을 마쳤다'],
   'medicalFailed fact': ['메디컬 탈락', '메디컬을 통과하지 못했다'],
   'personalTerms fact': ['개인 합의 완료', '개인 합의를 마쳤다'],

@@ -72,7 +72,7 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
   },
   'stay party done': {
     ...STEPS.done,
-    as: { expected: ['{deal} 예상', '{person:이} 잔류할 것으로 보고 있다'] },
+    as: { expected: ['{deal} 예상', '{person}의 잔류를 예상하고 있다'] },
   },
   'exit seller done': {
     ...STEPS.done,

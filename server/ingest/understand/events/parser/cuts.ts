@@ -21,6 +21,9 @@ export function endsLoosely(parser: Parser, start: number, { end, facts }: Parse
   const { tokens } = parser;
   if (facts.kind !== 'move' && facts.kind !== 'contract') return false;
   if (!LOOSE_END.openers.has(tokens[end]?.key ?? '')) return false;
+  // A bare "Leeds sign X" says too much to rest on a guess about what follows.
+  if (facts.step === 'done' && !(facts.mood ?? facts.fee ?? facts.from ?? facts.person?.club))
+    return false;
   const clause = tokens.slice(start, end);
   if (!clause.some(({ key, type }) => type === 'MONEY' || LOOSE_END.proofs.has(key))) return false;
   const stop = tokens.findIndex(
@@ -45,7 +48,8 @@ export function withoutAsides(tokens: readonly Token[]): Token[] {
   const kept: Token[] = [];
   for (let at = 0; at < tokens.length;) {
     const asides = [...parser.phrase('aside', at), ...(hasTense ? parser.phrase('day', at) : [])];
-    const end = Math.max(at, ...asides.map((aside) => aside.end));
+    const certain = tokens[at]?.value === 100 && tokens[at + 1]?.key === '%';
+    const end = Math.max(certain ? at + 2 : at, ...asides.map((aside) => aside.end));
     if (end === at) kept.push(tokens[at] as Token);
     at = Math.max(end, at + 1);
   }

@@ -70,7 +70,6 @@ export const bids: Phrases = {
       "<clubs> <mood> (trigger~|activate~|pay~|meet~) (<who> 's? MONEY:releaseClause? release? clause|MONEY:releaseClause? release clause (for|of|to sign) <who>) <term>*",
       { ...BUYS, step: 'clauseTriggered' },
     ],
-    ['<clubs> <mood> (value|values|valued) <who> at MONEY:fee', { ...SELLS, step: 'valued' }],
     [
       '<clubs> <mood> (want|wants|demand~|ask~ for?) MONEY:fee (for|to sell) <who>',
       { ...SELLS, step: 'valued' },
@@ -150,6 +149,14 @@ export const bids: Phrases = {
     [
       '<subject> <aux> receive~ <bidNoun> from CLUB:club <term>*',
       { kind: 'unclearDeal', lead: 'person', step: 'bidReceived' },
+    ],
+    [
+      '<clubs> <aux> (expect|expecting) CLUB:to to (return with|make|submit) <bidNoun> for <who>',
+      { ...SELLS, step: 'bidReceived', mood: 'expected' },
+    ],
+    [
+      "CLUB:club 's? <bidNoun> <forPlayer> remains on table",
+      { ...BUYS, step: 'bid', perfect: true },
     ],
   ],
 };

@@ -106,7 +106,7 @@ export const common: Phrases = {
   hedge: [
     ['(reportedly|apparently) <aux>', { hedged: true, relayed: true }],
     [
-      '(understood|believed|said|thought|reported|appear|appears) to (be|have been?)?',
+      '(understood|believed|said|thought|reported|rumoured|appear|appears) to (be|have been?)?|(believe|feel) they are',
       { hedged: true },
     ],
   ],
@@ -194,6 +194,13 @@ export const common: Phrases = {
     ['not (trying|pushing|aiming) to', { mood: 'notTrying' }],
     ['no (desire|wish) to|not open to', { mood: 'unwilling' }],
     ['could (try|look|attempt) to', { mood: 'could' }],
+    ['(growing|grow) in confidence (to|of|over)|growing confident (of|to)', { mood: 'confident' }],
+    ['progressing (to|on|with)|(focused|focusing) on', { mood: 'trying' }],
+    ['will refuse to', { mood: 'willNot' }],
+    [
+      '(make~ (it)? clear) ROLE (wants|would like) to|(signal~|state~|communicate~) (desire|wish|intention) to|set heart on',
+      { mood: 'wanting' },
+    ],
   ],
 
   day: koreanRules('dayKo', {

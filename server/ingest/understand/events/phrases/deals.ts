@@ -66,7 +66,7 @@ export const deals: Phrases = {
       { step: 'talksHeld', past: true },
     ],
     [
-      '(in|at) (advanced|final) (stages of)? <talksNoun> <across>?|advancing to final stages|advancing in <talksNoun> <across>?|make~ progress (in|with) <talksNoun> <across>?',
+      '(in|at) (advanced|final) (stages of)? <talksNoun> <across>?|advancing to final stages|(advance|advances|advancing) in <talksNoun> <across>?|make~ progress (in|with) <talksNoun> <across>?',
       { step: 'advancedTalks' },
     ],
     ['<agreementWord>? agree~ (terms|every detail)? <inPrinciple>? <across>?', { step: 'agreed' }],
@@ -106,7 +106,7 @@ export const deals: Phrases = {
   progress: [
     '<sharedProgress>',
     [
-      'strike~|reach~|(seal~|close~|closing) <agreementWord>* agreement <across>?',
+      '(agree~|agree~ on) (all)? (details|terms) (of|for)|strike~|reach~|(seal~|close~|closing) <agreementWord>* agreement <across>?',
       { step: 'agreed' },
     ],
     ['accelerate~|step~ up|advance on', { step: 'target' }],
@@ -133,7 +133,8 @@ export const deals: Phrases = {
       '(pull~ plug on|call~ off|back~ out of|pull~ out of|abandon~|scrap~|shelve~) plans?',
       { step: 'withdrew' },
     ],
-    ['(proceed|proceeding|go ahead|continue) with|close', { step: 'done' }],
+    ['close', { step: 'done' }],
+    ['(proceed|proceeding|go ahead) with', { step: 'target' }],
   ],
   raceStep: [
     [
@@ -153,11 +154,11 @@ export const deals: Phrases = {
       { step: 'joinedRace' },
     ],
     [
-      'in (race|running|hunt)|(rival|battle|battling|compete with|competing with) (CLUB (and CLUB)?|(city|COMPETITION) (rivals|sides|clubs))|battle|battling|competing|fight|tussle|vie|vying|(face|faces|facing) (stiff|major|strong)? competition (from CLUB (and CLUB)?)?',
+      'in (race|running|hunt)|(rival|rivalling|battle|battling|fight|compete with|competing with|vying with) (CLUB (, CLUB)* (and CLUB)?|(city|european|COMPETITION) (rivals|sides|clubs|giants))|in competition (with CLUB (and CLUB)?)?|face CLUB (and CLUB)? in race|battle|battling|competing|fight|tussle|vie|vying|(face|faces|facing) (stiff|major|strong)? competition (from CLUB (and CLUB)?)?',
       { step: 'inRace' },
     ],
     [
-      '(lead|leads|leading) (race|chase|way|battle)|(emerge~ as)? (favourites|frontrunners|front runners)|in pole position',
+      '(lead|leads|leading) (race|chase|way|battle)|(emerge~ as)? (favourites|frontrunners|front runners)|in (pole position|driving seat)',
       { step: 'leadingRace' },
     ],
     [

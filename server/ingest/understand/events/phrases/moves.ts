@@ -6,6 +6,9 @@ export const moves: Phrases = {
   /** A price before a name, as in "£15m Jo Bloggs", is a valuation and not a fee. */
   wanted: ["MONEY? <people> ('s? signature)?"],
   signing: ['(sign|signing|re sign|re signing|land|landing|buy|buying|bring in|recruit) <wanted>'],
+  nthSigning: [
+    '(first|second|third|fourth|fifth|latest|new|next|club record|record|summer|january)* signing (of (summer|window))?',
+  ],
   aim: [
     ['(<deal> <inPrinciple>? <across>? to)? <signing>', BUYS],
     ['<deal> for <who> to join', BUYS],
@@ -22,17 +25,14 @@ export const moves: Phrases = {
     ["<who> 's? exit", SELLS],
     ['<deal> for <who> to join CLUB:to', SELLS],
     [
-      '(<deal> <across>? to)? (bring|bringing|take|taking|lure|luring) <wanted> back? (to (club|GROUND:to|CLUB:to|COMPETITION|COUNTRY|london)|in)',
-      BUYS,
+      '(<deal> <across>? to)? (bring|bringing|take|taking|lure|luring) <wanted> back? (to (club|GROUND:to|CLUB:to|COMPETITION)|in)',
+      { ...BUYS, vague: true },
     ],
     [
       '(<deal> <across>? to)? (acquire|acquiring|secure (signing|signature|services) of|snap up|poach|prise) <wanted> away?',
       BUYS,
     ],
-    [
-      '<deal> <across>? to make <who> (first|second|third|latest|new|next|club record|record|<window>)* signing',
-      BUYS,
-    ],
+    ['<deal> <across>? to make <who> <nthSigning>', BUYS],
     ['<dealWord>* <who> fee', DEALS],
     ['<dealWord>* (loan|transfer|purchase) of <people>', DEALS],
     ['(<deal> to)? (loan|loaning) <who> out? to CLUB:to', { ...SELLS, basis: 'loan' }],
@@ -61,9 +61,9 @@ export const moves: Phrases = {
     ],
     ['(trigger~|activate~|exercise~) (option|clause) to (sign|buy) <who>', BUYS],
     ["terminate~ (<who> 's? contract|contract of <who>)", { kind: 'termination', lead: 'seller' }],
-    ['make~ <who> (first|second|third|latest|new|next|club record|record|<window>)* signing', BUYS],
+    ['make~ <who> <nthSigning>', BUYS],
     ['(take~|bring~) <who> on loan', { ...BUYS, basis: 'loan' }],
-    ['(cash~ in on|part~ with) <people>', SELLS],
+    ['cash~ in on <people>', SELLS],
   ],
   wish: [
     ['<dealWord>* CLUB:to loan return', { ...MOVES, basis: 'loan' }],
@@ -91,6 +91,8 @@ export const moves: Phrases = {
       '(make|making|complete|completing|seal|sealing) <dealWord>* (move|switch|transfer) (from CLUB:from)? to (CLUB:to|GROUND:to)',
       MOVES,
     ],
+    ['(join|joining|move to) CLUB:to over CLUB (and CLUB)?', MOVES],
+    ['<dealWord>* (second|another|new)? loan spell (at|with) CLUB:to', { ...MOVES, basis: 'loan' }],
   ],
   ownAct: [
     ['(join~|rejoin~|sign~ (for|in at)|(moves|moved|switches) to) CLUB:to', MOVES],
@@ -129,6 +131,9 @@ export const moves: Phrases = {
     ['(sign~|join~) on loan', { ...MOVES, basis: 'loan' }],
     ['(return~|go~ back|goes back) to CLUB:to (on <deal>|on loan|for MONEY:fee)', MOVES],
     ['open~ (door|doors) to CLUB:to move?', { ...MOVES, mood: 'willing' }],
+    ['leave~ (for|to join) CLUB:to', MOVES],
+    ["become~ CLUB:to 's? <nthSigning>", MOVES],
+    ['(pledge~) future to CLUB:club', { kind: 'stay' }],
   ],
 
   clause: [
@@ -213,5 +218,17 @@ export const moves: Phrases = {
       { ...MOVES, step: 'medical' },
     ],
     ['<subject> <aux> (will|set to) be ROLE:role <when>', { ...MOVES, step: 'done', mood: 'set' }],
+    [
+      '<subject> <mood> agree~ terms on <deal> (at|with) CLUB:club <term>*',
+      { kind: 'unclearDeal', lead: 'person', step: 'agreed' },
+    ],
+    [
+      '<subject> <aux> (undergone|had) <medicalNoun> ((at|with) CLUB:to|before completing <wish>|ahead of <wish>) <term>*',
+      { ...MOVES, step: 'medicalTaken' },
+    ],
+    [
+      '<subject> <mood> <sharedProgress> with CLUB:to (about|over) (returning to (GROUND|club)|return) <term> <term>*',
+      MOVES,
+    ],
   ],
 };

@@ -130,5 +130,10 @@ export const reporters: Phrases = {
       '<talksNoun> for <who> <aux> (continue|ongoing|underway|progressing well?) (with|between) CLUB:club and CLUB:partner',
       { ...DEALS, step: 'talks' },
     ],
+    [
+      "CLUB:club 's? <talksNoun> with CLUB:partner (for|over) <who> <aux> (ongoing|underway|continue|continuing)",
+      { ...DEALS, step: 'talks' },
+    ],
+    ['<namedMove> <aux> (held up|delayed)', { step: 'delayed' }],
   ],
 };

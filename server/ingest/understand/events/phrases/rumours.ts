@@ -6,7 +6,7 @@ export const rumours: Phrases = {
   /** Steps whose object is the player, and which only a suitor takes. */
   pursuit: [
     [
-      '(interested in|keen on|(show~|express~|register~|retain~|maintain~|hold~|have|has|renew~|rekindle~|revive~|step~ up)? <interestNoun> in)',
+      '(interested in|keen on|(show~|express~|register~|retain~|maintain~|hold~|have|has|renew~|rekindle~|revive~|step~ up|accelerate~)? <interestNoun> in)',
       { step: 'interest' },
     ],
     [
@@ -15,14 +15,17 @@ export const rumours: Phrases = {
     ],
     ['no interest in', { step: 'interest', mood: 'not' }],
     ['want|wants', { step: 'done', mood: 'wanting' }],
-    ['consider|considers|considering', { step: 'done', mood: 'considering' }],
+    [
+      'consider|considers|considering|explore|exploring|weigh~ up',
+      { step: 'done', mood: 'considering' },
+    ],
     ['close~ in on|closing on', { step: 'done', mood: 'close' }],
     [
-      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on signing?|(move|moves|make~ move|made move) for|switch~ focus to|step~ up pursuit of|turn~ attention to|earmark~|(push~|insist~) for|(make~ another|renew~) attempt to sign|in pursuit of',
+      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on signing?|(move|moves|make~ (move|moves)|made move) for|switch~ focus to|step~ up pursuit of|turn~ attention to|earmark~|(push~|insist~) for|(make~ another|renew~) attempt to sign|in pursuit of',
       { step: 'target' },
     ],
     [
-      'monitor~|track~|scout~|watching|look at|looking at|keep~ (tabs|close? eye) on|send~ scouts to watch',
+      'monitor~|track~|scout~|watching|look at|looking at|looked at|keep~ (tabs|close? eye) on|send~ scouts to watch',
       { step: 'monitoring' },
     ],
     ['shortlist~', { step: 'shortlisted' }],
@@ -73,9 +76,10 @@ export const rumours: Phrases = {
       '(keep~|keeping) (close)? watch on|check~ on|keep~ (close)? eye to',
       { step: 'monitoring', vague: true },
     ],
-    ['(ask~|call~) for', { step: 'enquiry', vague: true }],
+    ['ask~ for', { step: 'enquiry', vague: true }],
     ['not in (race|running) for', { step: 'inRace', mood: 'not' }],
     ['(be|been)? offered opportunity to sign', { step: 'offered' }],
+    ['not given up (hope)? (of|on) signing?', { step: 'target' }],
   ],
   rank: [
     [
@@ -83,7 +87,7 @@ export const rumours: Phrases = {
       { step: 'topTarget' },
     ],
     [
-      '(key|potential|possible|realistic|major)? <window>? transfer? (target|signing|option)',
+      '(key|potential|possible|realistic|major|long term)? <window>? transfer? (target|signing|option)',
       { step: 'target' },
     ],
   ],
@@ -133,7 +137,7 @@ export const rumours: Phrases = {
     ['<subject> <aux> considered by <clubs>', { ...BUYS, step: 'done', mood: 'considering' }],
     [
       '<subject> <aux> (picks|chooses|picked|chosen) CLUB:to over CLUB',
-      { ...MOVES, step: 'done', mood: 'wanting' },
+      { ...MOVES, step: 'chose' },
     ],
     [
       'no (active|direct)? (contact|contacts) (taking place)? between CLUB:club and CLUB:partner (for|over|about) <who>',
@@ -251,6 +255,18 @@ export const rumours: Phrases = {
     [
       '<subject> <aux> (targeted|wanted|eyed|tracked) by <someClubs>',
       { ...MOVES, step: 'courted' },
+    ],
+    [
+      "<subject> <aux> (among|NUMBER of) CLUB:club 's? (main|top|leading|priority)? <window>? (transfer)? (targets|options) <term>*",
+      { ...BUYS, step: 'shortlisted' },
+    ],
+    [
+      '<subject> <aux> emerge~ as (potential|possible)? replacement for PERSON at CLUB:club',
+      { ...BUYS, step: 'shortlisted' },
+    ],
+    [
+      '<subject> <aux> (picks|chooses|picked|chosen) CLUB:to ahead of CLUB (and CLUB)?',
+      { ...MOVES, step: 'chose' },
     ],
   ],
   someClubs: [

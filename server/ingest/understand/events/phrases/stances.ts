@@ -28,13 +28,12 @@ export const stances: Phrases = {
     ['<clubs> <aux> <telling> <who> (is|remains) <unsold> <term>*', UNSOLD],
     ['<clubs> <aux> <telling> <who> will not be sold <term>*', UNSOLD],
     ['<clubs> <aux> (consider~|see|view|declare~|deem~) <who> as? <unsold> <term>*', UNSOLD],
-    ['<clubs> <aux> (hold~|stand~) firm (on|over) <who>', UNSOLD],
     ["<clubs> <aux> close~ (door|doors) (to|on) <who> 's? (exit|sale|departure)", UNSOLD],
     [
       '<clubs> <aux> (to|will|hope to|determined to|set to) (resist|reject) (any|all)? <offersFor> <term>*',
       UNSOLD,
     ],
-    ['<subject> <aux> (considered|deemed)? <unsold> <term>*', { ...MOVES, step: 'notForSale' }],
+    ['<subject> <aux> (considered|deemed) <unsold> <term>*', { ...MOVES, step: 'notForSale' }],
     [
       '<clubs> <aux> would? be? (will|could|may|(willing|prepared|ready|open|happy|set) to) (listen to|listening to|consider|considering|entertain)? <offersFor> <term>*',
       { ...SELLS, step: 'done', mood: 'willing' },
@@ -132,5 +131,13 @@ export const stances: Phrases = {
       { ...BUYS, step: 'target', vague: true },
     ],
     ['PERSON:backer <aux> (given|handed|gets) boost in <chase>', { ...BUYS, step: 'boosted' }],
+    [
+      "<clubs> <aux> (drop~|lower~|slash~|reduce~|cut|cuts) (<priceNoun> for <people>|<who> 's? <priceNoun>) (to MONEY:fee)?",
+      { ...SELLS, step: 'priceCut' },
+    ],
+    [
+      '<clubs> <mood> (value|values|valued) <people> at (british record)? MONEY:fee',
+      { ...SELLS, step: 'valued' },
+    ],
   ],
 };

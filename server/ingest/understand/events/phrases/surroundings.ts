@@ -22,7 +22,7 @@ export const surroundings: Phrases = {
   ],
   /** Openings that look like an event and are not one. */
   trap: [
-    '<clubs> <mood> (consider|considers|see|view|want|wants) <who> as (key|important|crucial|vital|part|untouchable|future)',
+    '<clubs> <mood> (consider|considers|see|view|want|wants) <who> as (key|important|crucial|vital|part|future)',
     '<subject> <mood> leave~ CLUB with (NUMBER|no|little|plenty|work|mountain|questions|problem|big|huge|uphill|dilemma|decision)',
   ],
 };

@@ -119,6 +119,10 @@ export const terms: Phrases = {
     'at end of (contract|deal)',
     'as (possible|potential|top|main|priority) (target|option)',
     ['as (possible|potential)? loan (target|option|signing|solution)', { basis: 'loan' }],
+    [
+      'on (temporary basis|(temporary|season long) (move|switch))|on temporary deal',
+      { basis: 'loan' },
+    ],
   ],
   condition: koreanRules('conditionKo', {
     'international clearance': '국제 이적 승인',

@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { copyOf, understood, written } from './testing/written';
+
+const TITLES: [post: string, title: string][] = [
+  ['Everton have made a cheeky £20m bid for Marc Guiu.', '에버튼, 기우 영입에 2,000만 파운드 제안'],
+  ['Everton make bid for Marc Guiu in late twist.', '에버튼, 기우 영입 제안'],
+  [
+    'Chelsea have rejected today a bid from Everton for Marc Guiu.',
+    '첼시, 에버튼의 기우 영입 제안 거절',
+  ],
+  ['Marc Guiu signs for Everton: "Who would say no?"', '기우, 에버튼 이적'],
+  ['Everton sign Marc Guiu on a temporary basis.', '에버튼, 기우 임대 영입'],
+  ['Everton revive Marc Guiu interest.', '에버튼, 기우 영입에 관심'],
+  ['Everton are not in the race for Marc Guiu.', '에버튼, 기우 영입 경쟁 불참'],
+  ['Everton are pushing to beat Leeds to Marc Guiu.', '에버튼, 기우 영입 경쟁'],
+  ['Everton told to pay £30m for Marc Guiu.', '에버튼, 기우 영입에 3,000만 파운드 필요'],
+  ['Everton have booked medical tests for Marc Guiu.', '에버튼, 기우 메디컬 예정'],
+  ['Everton will not trigger the buy option for Marc Guiu.', '에버튼, 기우 완전 영입 안 한다'],
+  ['Chelsea block Marc Guiu move to Everton.', '첼시, 기우의 에버튼 이적 불허'],
+  ['Chelsea could listen to offers for Marc Guiu.', '첼시, 기우 매각 의향'],
+  ['Chelsea tell Arsenal that Cole Palmer is not for sale.', '첼시, 파머 판매 불가'],
+  ['Aston Villa want Ollie Watkins to stay.', '빌라, 왓킨스 잔류 희망'],
+  ['Unai Emery wants Ollie Watkins to stay.', '에메리 감독, 왓킨스 잔류 희망'],
+  ["Marc Guiu's Chelsea future is uncertain.", '기우, 첼시 잔류 불투명'],
+  ["Marc Guiu's loan at Everton is set to be terminated.", '기우, 에버튼 임대 종료 예정'],
+  ['Marc Guiu is expected to leave Chelsea on loan.', '기우, 첼시 떠날 전망… 임대'],
+];
+
+for (const [post, title] of TITLES) {
+  test(post, () => assert.equal(written(post).titleKo, title));
+}
+
+const LEFT_ALONE = [
+  'Everton bid for Marc Guiu in doubt.',
+  'Everton bid for Marc Guiu in January was rejected.',
+  'Everton sign Marc Guiu in exchange for Beto.',
+  'Everton will sign Marc Guiu on one condition.',
+  'Everton sign Marc Guiu in AI experiment.',
+  'Everton signed Marc Guiu for £5m in August.',
+  'Marc Guiu is 70% joining Everton.',
+  'Everton make contact for Marc Guiu but cannot get a loan.',
+  "Chelsea keen on Cole Palmer for Sunday's derby.",
+  'Chelsea expect Cole Palmer to remain sidelined.',
+  'Cole Palmer untouchable as Chelsea beat Leeds.',
+  'Cole Palmer flies to Spain for medical checks.',
+  'Chelsea book medical tests for Cole Palmer after injury.',
+  'Declan Rice wants Bukayo Saka to stay.',
+];
+
+for (const post of LEFT_ALONE) {
+  test(`nothing is written for "${post}"`, () => assert.equal(copyOf(post), null));
+}
+
+test('a loan that is ruled out is no loan, and one that is background to a medical is', () => {
+  assert.equal(written('Marc Guiu joins Everton. It is not a loan.').titleKo, '기우, 에버튼 이적');
+  const medical = 'Marc Guiu is having a medical at Everton after loan deal agreed with Chelsea.';
+  assert.match(written(medical).titleKo, /임대/);
+});
+
+test('an agreement with the player is not the agreement between the clubs', () => {
+  const talks = 'Everton are in talks to sign Marc Guiu.';
+  for (const more of [
+    'Everton have an agreement with Guiu.',
+    'Full agreement reached with the player.',
+  ]) {
+    assert.match(written(`${talks} ${more}`).titleKo, /개인 합의/);
+  }
+});
+
+test("a bidder's name does not read as the player's club", () => {
+  const { summaryKo } = written('Chelsea have received a bid from Como for striker Marc Guiu.');
+  assert.equal(summaryKo, '첼시가 코모로부터 공격수 마르크 기우 영입 제안을 받았다.');
+});
+
+test('a title names the selling club only while it stays short', () => {
+  const deal = 'Everton agree deal to sign Chelsea striker Marc Guiu';
+  assert.equal(written(`${deal}.`).titleKo, '에버튼, 첼시 공격수 기우 영입 합의');
+  assert.equal(
+    written(`${deal} for up to £25m.`).titleKo,
+    '에버튼, 기우 영입 합의… 최대 2,500만 파운드',
+  );
+});
+
+test("a player's appearance is not a transfer for recalling how he came", () => {
+  const post =
+    'Marc Guiu starts for Everton against Leeds after joining from Chelsea for £20m fee.';
+  assert.equal(understood(post).category, 'player');
+});
