@@ -20,9 +20,10 @@ export function parsePost(
   { sentences: all, postingClub }: Reading,
   glossary: Glossary,
 ): ParsedPost {
-  const sentences = all
-    .slice(0, MOST_SENTENCES)
-    .map((sentence) => parseSentence(sentence, glossary));
+  const sentences: ParsedSentence[] = [];
+  for (const sentence of all.slice(0, MOST_SENTENCES)) {
+    sentences.push(parseSentence(sentence, glossary, sentences[0]?.label.gossip));
+  }
   const headline = sentences.find(({ sentence }) => sentence.role === 'headline');
   const lead = sentences.find((parsed) => parsed !== headline && !parsed.onlyLabel);
   const top = sentences.slice(0, lead ? sentences.indexOf(lead) + 1 : undefined);

@@ -23,6 +23,9 @@ const AMOUNT = new RegExp(
     String.raw`(?<range>(?:[-–/]| to )\k<sign>?(?<high>${NUMBER})(?<highScale>${SCALE})?)?(?<unit>${UNIT})?`,
   'giu',
 );
+/** In "€45+5m" both sums are millions of euros. */
+const ADD_ONS = new RegExp(String.raw`^\+(${NUMBER})(${SCALE})`, 'iu');
+const LONGEST_ADD_ONS = 24;
 
 function valueOf(digits: string, scale: string | undefined): number {
   // A comma before one or two digits is a continental decimal point: €7,5m.
@@ -43,6 +46,21 @@ export function findAmounts(text: string): Mention[] {
     const currency = CURRENCIES[(sign ?? unit ?? '').trim().toLowerCase().replace(/s$/, '')];
     const isTournament = !sign && !lowScale && /Euro/.test(unit ?? '');
     if (!currency || isTournament) continue;
+    const end = start + written.length;
+    const extra = lowScale || range ? null : ADD_ONS.exec(text.slice(end, end + LONGEST_ADD_ONS));
+    if (extra) {
+      const [added, digits = '', scale] = extra;
+      const sum = (of: string): Amount => ({
+        value: Math.round(valueOf(of, scale)),
+        upTo: null,
+        currency,
+      });
+      mentions.push(
+        { kind: 'amount', amount: sum(low), start, end },
+        { kind: 'amount', amount: sum(digits), start: end + 1, end: end + added.length },
+      );
+      continue;
+    }
     const read = (digits: string, scale: string | undefined): number =>
       Math.round(valueOf(withCommas(digits, scale), scale));
     const top = high === undefined ? 0 : read(high, highScale);
@@ -51,15 +69,15 @@ export function findAmounts(text: string): Mention[] {
     const isRange = top > bottom && !(range.startsWith(' to') && (lowScale || !highScale));
     if (isRange || !range) {
       const amount = { value: bottom, upTo: isRange ? top : null, currency };
-      mentions.push({ kind: 'amount', amount, start, end: start + written.length });
+      mentions.push({ kind: 'amount', amount, start, end });
       continue;
     }
-    const end = start + written.length - range.length - (unit?.length ?? 0);
+    const cut = end - range.length - (unit?.length ?? 0);
     const amount = { value: read(low, lowScale), upTo: null, currency };
-    const rest = findAmounts(text.slice(end, start + written.length));
+    const rest = findAmounts(text.slice(cut, end));
     mentions.push(
-      { kind: 'amount', amount, start, end },
-      ...rest.map((next) => ({ ...next, start: next.start + end, end: next.end + end })),
+      { kind: 'amount', amount, start, end: cut },
+      ...rest.map((next) => ({ ...next, start: next.start + cut, end: next.end + cut })),
     );
   }
   return mentions;

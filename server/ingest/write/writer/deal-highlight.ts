@@ -7,6 +7,7 @@ import { amountParts } from '../korean';
 import { lengthInKorean, untilInKorean } from './deal-terms';
 import { tell } from './moods';
 import { BOUND_WORDS, personName } from './names';
+import { fill } from './template';
 
 const HALTED = new Set<Claim['step']>([
   'bidRejected',
@@ -102,7 +103,10 @@ export function dealHighlight(claim: Claim): Highlight | null {
   const loan = claim.basis === 'loan';
   const action = ANNOUNCED[kind];
   if (isAnnounced(claim) && action) {
-    const terms = untilInKorean(claim) ?? lengthInKorean(claim) ?? null;
+    const terms =
+      untilInKorean(claim) ??
+      fill(loan ? '{length} 임대' : '{length} 계약', { length: lengthInKorean(claim) }) ??
+      null;
     return {
       kind: 'official',
       person,

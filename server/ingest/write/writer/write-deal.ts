@@ -35,7 +35,7 @@ const isTalking = ({ step }: Claim): boolean => !!step?.toLowerCase().includes('
 /** Whether a further claim only repeats the main one, or tells how it came about. */
 function addsNothing(claim: Claim, main: Claim): boolean {
   const done = main.step === 'done' && !main.mood;
-  if (claim.kind === 'exit' && (done || main.from)) return true;
+  if (claim.kind === 'exit' && (done || main.from || main.basis === 'loan')) return true;
   if (claim.lead) return false;
   const earlierBid =
     claim.step === 'bidRejected' && !!claim.qualifierKo && claim.qualifierKo !== main.qualifierKo;

@@ -5,7 +5,7 @@ import { isNegative } from '../kinds';
 import { GRAMMAR } from '../phrases';
 import { REVERSING_WORDS, UNSETTLING_WORDS } from '../phrases/surroundings';
 import { MONTHS } from '../phrases/vocabulary';
-import { beforeQuotation, endsLoosely, withoutAsides } from './cuts';
+import { afterLeadIn, beforeQuotation, endsLoosely, firstStory, withoutAsides } from './cuts';
 import { foldNames } from './fold';
 import { Parser, type Parse } from './parser';
 import { END, tokenize, type Token } from './tokens';
@@ -134,7 +134,8 @@ function parseTokens(sentence: Sentence, tokens: Token[]): ParsedSentence {
   const labelled = { ...unread, label: longest.facts };
   if (tokens.some(({ key }) => key === '?')) return labelled;
 
-  const readings = openings.flatMap((opening) => {
+  const starts = [...openings, { end: afterLeadIn(tokens), facts: {} }];
+  const readings = starts.flatMap((opening) => {
     const first = statementAt(parser, opening.end);
     return first ? [{ opening, first }] : [];
   });
@@ -156,12 +157,16 @@ function parseTokens(sentence: Sentence, tokens: Token[]): ParsedSentence {
   return { ...unread, label, clauses: denial ? [...clauses, denial] : clauses, contested };
 }
 
-export function parseSentence(sentence: Sentence, glossary: Glossary): ParsedSentence {
+export function parseSentence(
+  sentence: Sentence,
+  glossary: Glossary,
+  isList = false,
+): ParsedSentence {
   const tooLong = sentence.text.length > MOST_CHARACTERS;
   const tokens = tooLong ? [] : foldNames(tokenize(sentence), glossary);
   const whole = parseTokens(sentence, tokens);
   if (whole.clauses.length > 0 || whole.onlyLabel || tokens.length > MOST_TOKENS) return whole;
-  const plain = withoutAsides(beforeQuotation(tokens));
+  const plain = withoutAsides(isList ? firstStory(tokens) : beforeQuotation(tokens));
   const retried = plain.length < tokens.length ? parseTokens(sentence, plain) : whole;
   return retried.clauses.length > 0 ? retried : whole;
 }

@@ -1,6 +1,7 @@
 import type { Facts } from '../event';
 import { GRAMMAR } from '../phrases';
-import { LOOSE_END } from '../phrases/asides';
+import { LEAD_IN_WORDS, LOOSE_END } from '../phrases/asides';
+import { UNSETTLING_WORDS } from '../phrases/surroundings';
 import { Parser, type Parse } from './parser';
 import { END, type Token } from './tokens';
 
@@ -60,4 +61,23 @@ export function withoutAsides(tokens: readonly Token[]): Token[] {
 export function beforeQuotation(tokens: readonly Token[]): Token[] {
   const colon = tokens.findIndex(({ key }, at) => key === ':' && tokens[at + 1]?.key === '"');
   return colon > 2 ? [...tokens.slice(0, colon), ...tokens.slice(-1)] : [...tokens];
+}
+
+/** Where the news starts in "Despite talk of Hull, X joins Leeds". Otherwise 0. */
+export function afterLeadIn(tokens: readonly Token[]): number {
+  const comma = tokens.findIndex(({ key }) => key === ',');
+  const leadIn = tokens.slice(0, Math.max(comma, 0));
+  const unsettled = leadIn.some(({ key }) => UNSETTLING_WORDS.has(key) || key === 'YEAR');
+  return LEAD_IN_WORDS.has(leadIn[0]?.key ?? '') && !unsettled ? comma + 1 : 0;
+}
+
+/** The first story of a gossip column's list: "Leeds want X, Hull eye Y, and is Z leaving?" */
+export function firstStory(tokens: readonly Token[]): Token[] {
+  const person = tokens.findIndex(({ type }) => type === 'PERSON');
+  const comma = tokens.findIndex(({ key }, at) => at > person && key === ',');
+  const next = tokens[comma + 1]?.key ?? '';
+  const isNewStory = ['CLUB', 'PERSON', 'while', 'and', 'plus'].includes(next);
+  return person >= 0 && comma > person + Number(person === 0) && isNewStory
+    ? [...tokens.slice(0, comma), ...tokens.slice(-1)]
+    : [...tokens];
 }

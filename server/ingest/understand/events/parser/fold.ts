@@ -62,7 +62,10 @@ function ageAt(tokens: readonly Token[], at: number): { age: number; length: num
   return spelled ? { age: token.value, length: 3 } : null;
 }
 
-const RESUMING_VERBS = new Set(wordsOf('is|has|will|dies|joins|signs|leaves|retires'));
+const RESUMING_VERBS = new Set(
+  wordsOf(`is|has|will|dies|joins|signs|leaves|retires|are|have|could|may|want|wants|remain|remains|
+    agree|agrees|set|expected|hope|hopes|plan|plans`),
+);
 
 /** The length of ", 23," or ", who left in May," after a name. */
 function asideLength(tokens: readonly Token[], at: number): number {
@@ -157,6 +160,14 @@ const foldPerson: Folder = (tokens, at) => {
   return best;
 };
 
+/** "Leeds, who finished ninth, want X" is about Leeds. */
+const foldClubAside: Folder = (tokens, at) => {
+  const token = tokens[at];
+  if (token?.type !== 'CLUB' || !['who', 'whose', 'which'].includes(keysAt(tokens, at + 2, 1)))
+    return null;
+  return { token, length: 1 + asideLength(tokens, at + 1) };
+};
+
 /** "Four and a half" is one number. */
 const foldHalf: Folder = (tokens, at) => {
   const token = tokens[at];
@@ -195,6 +206,7 @@ export function foldNames(tokens: Token[], glossary: Glossary): Token[] {
     foldUnlistedClub,
     foldClub,
     foldPerson,
+    foldClubAside,
     foldContraction,
     foldPronoun,
   ];

@@ -15,6 +15,9 @@ export const asides: Phrases = {
 
 const setOf = (list: string): Set<string> => new Set(wordsOf(list));
 
+/** These open a phrase before the clause that is background up to its comma. */
+export const LEAD_IN_WORDS = setOf('despite|after|following|amid|having');
+
 /** An unread phrase after a clause about a transfer. */
 export const LOOSE_END = {
   openers: setOf('in|on|at|for|to|by|under|since|during|this|next|within|thanks|because|due|via'),

@@ -24,6 +24,8 @@ export const common: Phrases = {
     ['football transfer gossip :', { gossip: true, hedged: true }],
     '(exclusive? (story|news)|current? plan) (from <lately>)? ,? confirmed? :',
     'more on (this|that) :',
+    'more on <pairing> (<label>|deal)* (revealed earlier? today?|from <lately>)? (.|:)',
+    '<pairing> ,? exclusive? story confirmed (.|!)',
   ],
   label: [
     'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|talk',
@@ -38,6 +40,7 @@ export const common: Phrases = {
     'CLUB (v|vs) CLUB',
     'COMPETITION:competition',
   ],
+  pairing: ['PERSON:topic and CLUB:suitor|CLUB:suitor and PERSON:topic'],
   teller: ['excl|exclusive|breaking', ['understand', { hedged: true }]],
 
   report: [
@@ -53,8 +56,7 @@ export const common: Phrases = {
       { hedged: true },
     ],
     ['according to (OUTLET|reports) ,?', { hedged: true }],
-    'meanwhile ,?|as it stands|told|after (PERSON|CLUB) ,',
-    'despite (reports|rumours|links|interest) ((on|about|of|from|with) CLUB (and CLUB)?)? (and more clubs keen)? ,',
+    'meanwhile ,?|as it stands|told',
     '(as (expected|planned|revealed|reported)|<lately>|elsewhere|separately|in addition) ,?',
   ],
   pleased: ['(delighted|pleased|thrilled|excited|proud|happy) to'],

@@ -263,7 +263,7 @@ export const deals: Phrases = {
       { step: 'agreed', mood: 'not' },
     ],
     [
-      '(club to club)? <talksNoun> (between clubs)? <aux> (ongoing|underway|under way|continue|continuing|progressing well?)',
+      '(club to club)? <talksNoun> (between clubs)? <aux> (ongoing|underway|under way|continue|continuing|progressing well?|started|opened|begun)',
       { step: 'talks' },
     ],
     [

@@ -268,6 +268,14 @@ export const rumours: Phrases = {
       '<subject> <aux> (picks|chooses|picked|chosen) CLUB:to ahead of CLUB (and CLUB)?',
       { ...MOVES, step: 'chose' },
     ],
+    [
+      '<clubs> <mood> in <talksNoun> (for|to sign) ROLE (as|and|with) PERSON:person (is|as)? NUMBER of (main|top)? (targets|candidates)',
+      { ...BUYS, step: 'shortlisted' },
+    ],
+    [
+      '<clubs> <aux> in <talksNoun> (for|to sign) ROLE (as|and|with) PERSON:person (is|as)? <rank>',
+      BUYS,
+    ],
   ],
   someClubs: [
     '(NUMBER|several|multiple|many|host of|number of|ROLE of|more)? top? (COMPETITION:competition|COUNTRY:abroadKo|european)? (clubs|sides|teams|heavyweights|quartet) all?',

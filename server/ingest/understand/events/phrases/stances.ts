@@ -35,7 +35,7 @@ export const stances: Phrases = {
     ],
     ['<subject> <aux> (considered|deemed) <unsold> <term>*', { ...MOVES, step: 'notForSale' }],
     [
-      '<clubs> <aux> would? be? (will|could|may|(willing|prepared|ready|open|happy|set) to) (listen to|listening to|consider|considering|entertain)? <offersFor> <term>*',
+      '<clubs> <aux> would? be? (will|would|could|may|(willing|prepared|ready|open|happy|set) to) (listen to|listening to|consider|considering|entertain)? <offersFor> <term>*',
       { ...SELLS, step: 'done', mood: 'willing' },
     ],
     [
