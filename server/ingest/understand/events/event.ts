@@ -152,8 +152,6 @@ export interface Facts extends DealTerms, Absence, Match, SeasonFacts {
   /** Named in a label before the clause, as in "Jo Bloggs transfer news:". */
   topic?: Figure;
   topicClub?: Side;
-  /** Named beside the topic, as in "More on Jo Bloggs and Leeds." */
-  suitor?: Side;
 }
 
 /** A clause's facts, with its people and the roles of its clubs settled. */

@@ -65,18 +65,6 @@ function withLabelClub(facts: Facts, { label: { topicClub }, sentences }: Parsed
   return leavesJob ? { ...facts, from: from ?? topicClub } : facts;
 }
 
-/** After "More on X and Leeds.", "Talks ongoing with Hull" is a step of that move, between those two. */
-function withLabelParties(facts: Facts | undefined, suitor?: Side): Facts | undefined {
-  if (!facts?.step || facts.kind || facts.club || !differ(facts.partner, suitor)) return facts;
-  return {
-    ...facts,
-    kind: 'move',
-    lead: 'party',
-    club: suitor,
-    person: facts.person ?? { name: null },
-  };
-}
-
 /** A club announces its own business: "Leeds confirm X has joined Hull" is a Leeds player leaving. */
 function withAnnouncer(claim: Claim, { postingClub }: ParsedPost): Claim {
   const { announcer, kind, lead, to } = claim;
@@ -99,8 +87,8 @@ function impliedClub({ backer }: Facts, topicClub?: Side): Side | undefined {
 
 /** The clause that opens `source` as the post's main point, with whatever the post says of its person. */
 export function mainClaim(post: ParsedPost, source: ParsedSentence): Claim | null {
-  const { topic, topicClub, suitor, competition: _competition, ...marks } = post.label;
-  const facts = withLabelParties(source.clauses[0]?.facts, suitor);
+  const { topic, topicClub, competition: _competition, ...marks } = post.label;
+  const facts = source.clauses[0]?.facts;
   if (!facts?.kind) return null;
   const person = personOf(facts, topicOf(post, source, facts));
   if (facts.person && !person) return null;

@@ -43,9 +43,12 @@ const EARLY_STEPS = new Set<Claim['step']>([
 
 const isEarly = (claim: Claim): boolean => EARLY_STEPS.has(claim.step) || isNegative(claim);
 
+/** A wish stands whatever is in its way. */
+const WISHES = new Set<Claim['mood']>(['wanting', 'trying', 'considering']);
+
 /** Whether a "but" that was not read could take the claim back. */
 export const isReversible = (claim: Claim): boolean =>
-  !isEarly(claim) && claim.step !== 'talks' && !standsFirm(claim);
+  !isEarly(claim) && !WISHES.has(claim.mood) && claim.step !== 'talks' && !standsFirm(claim);
 
 /** Steps that are about fitness whether or not the post names an injury. */
 const SPEAKS_FOR_ITSELF = new Set<Claim['step']>([

@@ -143,7 +143,13 @@ function addClause(event: NewsEvent, placed: Placed): NewsEvent | null {
   if (facts.speaker && facts.asserted && main.kind !== 'injury') return event;
   if (!facts.kind) {
     if (!continues(placed, main)) return addOutsider(event, facts);
-    if (facts.step === 'collapsed' && !facts.partner && main.step !== 'collapsed') return null;
+    if (
+      facts.step === 'collapsed' &&
+      !facts.partner &&
+      main.step !== 'collapsed' &&
+      !isNegative(main)
+    )
+      return null;
     const { kind, person, to, from } = main;
     const seller =
       facts.step === 'agreed' && differ(facts.partner, to) ? facts.partner : facts.from;

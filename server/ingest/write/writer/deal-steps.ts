@@ -77,6 +77,7 @@ export const STEPS: Record<DealStep, Wording> = {
   },
   priced: state('{name} 몸값 책정', '{person}의 몸값을 책정했다'),
   priceCut: state('{name} 몸값 낮춰', '{person}의 요구 이적료를 [{fee:으로} ]낮췄다'),
+  hinted: state('{deal} 암시', '{deal:을} 암시했다'),
   chose: state('{to}행 선택', '{to}행을 택했다'),
   boosted: state('{deal} 청신호', '{deal} 추진에 힘을 얻었다'),
   hindered: state('{deal} 난항', '{deal}에 난항을 겪고 있다'),
@@ -92,6 +93,7 @@ export const STEPS: Record<DealStep, Wording> = {
     stem: '{deal:을} 위해 [{across:와} ]접촉',
     as: {
       preparing: ['{deal} 타진 준비', '{deal} 타진을 준비하고 있다'],
+      notYet: ['{deal} 접촉은 아직', '아직 {stem}하지 않았다'],
       not: ['{deal} 접촉 없어', '{stem}하지 않았다'],
     },
   },
@@ -153,6 +155,7 @@ export const STEPS: Record<DealStep, Wording> = {
     },
   },
   medicalUnderWay: state('[{to} ]메디컬 진행 중', '[{to} ]메디컬을 받고 있다'),
+  medicalAllowed: state('{name}의 {to} 메디컬 허가', '{person}의 {to} 메디컬을 허가했다'),
   medicalTaken: state('[{to} ]메디컬 진행', '[{to} ]메디컬을 받았다'),
   medicalPassed: state('[{to} ]메디컬 완료', '[{to} ]메디컬을 마쳤다'),
   medicalFailed: state('[{to} ]메디컬 탈락', '[{to} ]메디컬을 통과하지 못했다'),

@@ -36,8 +36,8 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
     '{deal:을} 위해 낸 [{fee} 규모의 ]제안이 받아들여졌다',
   ),
   'move seller contact': state(
-    '{to:으로}부터 {name} 영입 타진 받아',
-    '{to:으로}부터 {person} 영입 의사를 전달받았다',
+    '[{to:으로}부터 ]{name} 영입 타진 받아',
+    '[{to:으로}부터 ]{person} 영입 의사를 전달받았다',
   ),
   'move buyer medical': {
     noun: '{name} 메디컬',
@@ -65,6 +65,12 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
     '{person:을} 영입하려면 {fee:을} 내야 한다',
   ),
   'unclearDeal person bidReceived': state('{club} 제안 받아', '{club:으로}부터 제안을 받았다'),
+  'unclearDeal direct bid': state('{name}에게 계약 제안', '{person}에게 계약을 제안했다'),
+  'unclearDeal direct agreed': {
+    ...AGREED,
+    noun: '{person:와} 계약 [{agreement} ]합의',
+    stem: '{person:와} 계약에 [{agreed} ]합의',
+  },
   'contract party bid': { noun: '{name}에게 재계약 제안', stem: '{person}에게 재계약을 제안' },
   'contract person refused': {
     noun: '[{club} ]재계약 거절',
@@ -97,6 +103,13 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
       could: ['{from} 떠날 가능성', '{from:을} 떠날 가능성이 있다'],
       wanting: ['{from} 떠나길 원해', '{from:을} 떠나기를 원하고 있다'],
       close: ['{from:와} 결별 임박', '{from:와}의 결별을 앞두고 있다'],
+      willing: ['{from} 떠날 의향', '{from:을} 떠날 의향이 있다'],
+      considering: ['이적 고려', '{from:을} 떠나는 방안을 고려하고 있다'],
+      decided: ['{from} 떠나기로', '{from:을} 떠나기로 했다'],
+      trying: ['이적 추진', '{from:을} 떠나려 하고 있다'],
+      planning: ['{from} 떠날 계획', '{from:을} 떠날 계획이다'],
+      unlikely: ['{from} 떠날 가능성 낮아', '{from:을} 떠날 가능성은 낮다'],
+      unwilling: ['{from} 떠날 생각 없어', '{from:을} 떠나기를 원하지 않는다'],
       willNot: ['{from} 안 떠난다', '{from:을} 떠나지 않는다'],
       noPlan: ['{from} 떠날 계획 없어', '{from:을} 떠날 계획이 없다'],
     },

@@ -16,9 +16,11 @@ const TITLES: [post: string, title: string][] = [
   ['Everton, who finished ninth, are interested in Marc Guiu.', '에버튼, 기우 영입에 관심'],
   ['Marc Guiu to Everton, here we go!', '기우, 에버튼 이적 합의… HERE WE GO'],
   [
-    'More on Marc Guiu and Everton. Talks have started with Chelsea.',
-    '에버튼·첼시, 기우 이적 협상',
+    "Everton's £20m Guiu bid rejected by Chelsea.",
+    '에버튼, 기우 영입 제안 거절당해… 2,000만 파운드',
   ],
+  ['Chelsea will allow Marc Guiu to leave on loan.', '첼시, 기우 임대 예정'],
+  ['Everton want to sign Marc Guiu but face a fight.', '에버튼, 기우 영입 희망'],
   ['Everton revive Marc Guiu interest.', '에버튼, 기우 영입에 관심'],
   ['Everton are not in the race for Marc Guiu.', '에버튼, 기우 영입 경쟁 불참'],
   ['Everton are pushing to beat Leeds to Marc Guiu.', '에버튼, 기우 영입 경쟁'],

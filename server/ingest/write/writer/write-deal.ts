@@ -75,7 +75,10 @@ function withSeller(
 }
 
 export function writeDeal(event: NewsEvent): Draft | null {
-  const { main } = event;
+  // A club that lets its player leave on loan is not parting with him.
+  const lends =
+    event.main.kind === 'exit' && event.main.lead === 'seller' && event.main.basis === 'loan';
+  const main: Claim = lends ? { ...event.main, kind: 'move' } : event.main;
   const told = tellDeal(main);
   if (!told) return null;
   const further = event.further.filter((claim) => !addsNothing(claim, main));
@@ -96,7 +99,9 @@ export function writeDeal(event: NewsEvent): Draft | null {
       : undefined;
   const length =
     untilInKorean(main) ??
-    fill('{length} 계약', { length: main.basis === 'loan' ? undefined : lengthInKorean(main) });
+    fill(told[0].includes('계약') ? '기간은 {length}' : '{length} 계약', {
+      length: main.basis === 'loan' ? undefined : lengthInKorean(main),
+    });
   return {
     title: told[0],
     fullerTitle: withSeller(told[0], main),

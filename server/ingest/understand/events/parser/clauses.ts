@@ -5,7 +5,14 @@ import { isNegative } from '../kinds';
 import { GRAMMAR } from '../phrases';
 import { REVERSING_WORDS, UNSETTLING_WORDS } from '../phrases/surroundings';
 import { MONTHS } from '../phrases/vocabulary';
-import { afterLeadIn, beforeQuotation, endsLoosely, firstStory, withoutAsides } from './cuts';
+import {
+  afterLeadIn,
+  beforeQuotation,
+  endsLoosely,
+  firstStory,
+  withNounsFirst,
+  withoutAsides,
+} from './cuts';
 import { foldNames } from './fold';
 import { Parser, type Parse } from './parser';
 import { END, tokenize, type Token } from './tokens';
@@ -167,6 +174,11 @@ export function parseSentence(
   const whole = parseTokens(sentence, tokens);
   if (whole.clauses.length > 0 || whole.onlyLabel || tokens.length > MOST_TOKENS) return whole;
   const plain = withoutAsides(isList ? firstStory(tokens) : beforeQuotation(tokens));
-  const retried = plain.length < tokens.length ? parseTokens(sentence, plain) : whole;
-  return retried.clauses.length > 0 ? retried : whole;
+  const wordings = [tokens, plain, withNounsFirst(plain)];
+  for (const [at, wording] of wordings.entries()) {
+    const isNew = at > 0 && wording.length !== wordings[at - 1]?.length;
+    const retried = isNew ? parseTokens(sentence, wording) : whole;
+    if (retried.clauses.length > 0) return retried;
+  }
+  return whole;
 }

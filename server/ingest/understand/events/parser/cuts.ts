@@ -1,6 +1,6 @@
 import type { Facts } from '../event';
 import { GRAMMAR } from '../phrases';
-import { LEAD_IN_WORDS, LOOSE_END } from '../phrases/asides';
+import { LEAD_IN_WORDS, LOOSE_END, NOUN_LINKS } from '../phrases/asides';
 import { UNSETTLING_WORDS } from '../phrases/surroundings';
 import { Parser, type Parse } from './parser';
 import { END, type Token } from './tokens';
@@ -80,4 +80,16 @@ export function firstStory(tokens: readonly Token[]): Token[] {
   return person >= 0 && comma > person + Number(person === 0) && isNewStory
     ? [...tokens.slice(0, comma), ...tokens.slice(-1)]
     : [...tokens];
+}
+
+/** A headline's "Leeds make X bid" is read as "Leeds make bid for X". */
+export function withNounsFirst(tokens: readonly Token[]): Token[] {
+  const at = tokens.findIndex(
+    ({ type }, index) => type === 'PERSON' && NOUN_LINKS.has(tokens[index + 1]?.key ?? ''),
+  );
+  const [person, noun] = tokens.slice(at, at + 2);
+  const link = NOUN_LINKS.get(noun?.key ?? '');
+  const hasActor = tokens.slice(0, at).some(({ type }) => type === 'CLUB');
+  if (at < 0 || !person || !noun || !link || !hasActor) return [...tokens];
+  return tokens.toSpliced(at, 2, noun, { type: 'word', key: link, value: link }, person);
 }

@@ -15,6 +15,16 @@ export const asides: Phrases = {
 
 const setOf = (list: string): Set<string> => new Set(wordsOf(list));
 
+/** Nouns that a headline puts after a player, with the word that links them to him in full. */
+export const NOUN_LINKS = new Map([
+  ...wordsOf('bid|offer|proposal|race|battle|chase|approach|enquiry|agreement|swoop').map(
+    (noun) => [noun, 'for'] as const,
+  ),
+  ['interest', 'in'],
+  ['pursuit', 'of'],
+  ['signing', 'of'],
+]);
+
 /** These open a phrase before the clause that is background up to its comma. */
 export const LEAD_IN_WORDS = setOf('despite|after|following|amid|having');
 

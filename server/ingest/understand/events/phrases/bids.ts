@@ -28,6 +28,7 @@ export const bids: Phrases = {
   theirBid: [
     "(CLUB:to 's?)? <bidNoun> (from CLUB:to)? <forPlayer> (from CLUB:to|of MONEY:fee)?",
     "(CLUB:to 's?)? <bidWord>* <who> (bid|offer) (from CLUB:to)?",
+    '<bidWord>* CLUB:to <bidNoun> <forPlayer>',
   ],
 
   clause: [
@@ -157,6 +158,10 @@ export const bids: Phrases = {
     [
       "CLUB:club 's? <bidNoun> <forPlayer> remains on table",
       { ...BUYS, step: 'bid', perfect: true },
+    ],
+    [
+      '<clubs> <aux> receive~ <bidWord>* (approach|approaches|enquiry|enquiries) (from CLUB:to)? (for|about|over) <who> <term>*',
+      { ...SELLS, step: 'contact' },
     ],
   ],
 };

@@ -24,8 +24,6 @@ export const common: Phrases = {
     ['football transfer gossip :', { gossip: true, hedged: true }],
     '(exclusive? (story|news)|current? plan) (from <lately>)? ,? confirmed? :',
     'more on (this|that) :',
-    'more on <pairing> (<label>|deal)* (revealed earlier? today?|from <lately>)? (.|:)',
-    '<pairing> ,? exclusive? story confirmed (.|!)',
   ],
   label: [
     'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|talk',
@@ -40,7 +38,6 @@ export const common: Phrases = {
     'CLUB (v|vs) CLUB',
     'COMPETITION:competition',
   ],
-  pairing: ['PERSON:topic and CLUB:suitor|CLUB:suitor and PERSON:topic'],
   teller: ['excl|exclusive|breaking', ['understand', { hedged: true }]],
 
   report: [

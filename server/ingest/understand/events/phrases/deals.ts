@@ -158,7 +158,7 @@ export const deals: Phrases = {
       { step: 'inRace' },
     ],
     [
-      '(lead|leads|leading) (race|chase|way|battle)|(emerge~ as)? (favourites|frontrunners|front runners)|in (pole position|driving seat)',
+      '(lead|leads|leading) (CLUB (and CLUB)? in)? (race|chase|way|battle)|(emerge~ as)? (favourites|frontrunners|front runners)|in (pole position|driving seat)',
       { step: 'leadingRace' },
     ],
     [

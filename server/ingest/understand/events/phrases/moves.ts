@@ -36,6 +36,7 @@ export const moves: Phrases = {
     ['<dealWord>* <who> fee', DEALS],
     ['<dealWord>* (loan|transfer|purchase) of <people>', DEALS],
     ['(<deal> to)? (loan|loaning) <who> out? to CLUB:to', { ...SELLS, basis: 'loan' }],
+    ['(loan|loaning) (out <who>|<who> out)', { ...SELLS, basis: 'loan' }],
   ],
   act: [
     ['(re? sign~|land~|buy~|bring~ in|snap~ up|recruit~) MONEY:fee? <people>', BUYS],
@@ -64,6 +65,11 @@ export const moves: Phrases = {
     ['make~ <who> <nthSigning>', BUYS],
     ['(take~|bring~) <who> on loan', { ...BUYS, basis: 'loan' }],
     ['cash~ in on <people>', SELLS],
+    [
+      '(bolster~|strengthen~|boost~) (attack|squad|midfield|defence|options) (with <dealWord>* (signing|addition|arrival) of|by signing) <people>',
+      BUYS,
+    ],
+    ['(lend~) <who> to CLUB:to', { ...SELLS, basis: 'loan' }],
   ],
   wish: [
     ['<dealWord>* CLUB:to loan return', { ...MOVES, basis: 'loan' }],
@@ -134,6 +140,10 @@ export const moves: Phrases = {
     ['leave~ (for|to join) CLUB:to', MOVES],
     ["become~ CLUB:to 's? <nthSigning>", MOVES],
     ['(pledge~) future to CLUB:club', { kind: 'stay' }],
+    [
+      '(heads|head|goes) (out)? to CLUB:to on loan|loaned out? to CLUB:to',
+      { ...MOVES, basis: 'loan' },
+    ],
   ],
 
   clause: [
@@ -183,10 +193,6 @@ export const moves: Phrases = {
     [
       '<subject> <mood> <sharedProgress> with CLUB:to (about|over) (joining (COMPETITION? club)?|<deal>) <term>*',
       MOVES,
-    ],
-    [
-      '<clubs> <mood> (in|open~|begin~|start~|hold|enter~) <who> talks <across>?',
-      { kind: 'unclearDeal', lead: 'party', step: 'talks' },
     ],
     [
       "<clubs> <mood> <sharedProgress> with <who> 's? (agent|agents|representatives|camp) <term>*",

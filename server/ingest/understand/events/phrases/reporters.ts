@@ -135,5 +135,25 @@ export const reporters: Phrases = {
       { ...DEALS, step: 'talks' },
     ],
     ['<namedMove> <aux> (held up|delayed)', { step: 'delayed' }],
+    [
+      '<subject> <aux> (reach~)? <agreementWord>* agreement with CLUB:to on personal terms <term>*',
+      { ...MOVES, step: 'personalTerms' },
+    ],
+    [
+      '(CLUB:club and <who>|<who> and CLUB:club) <mood> agree~ (on|terms on)? <dealWord>* (contract|deal) <term>*',
+      { kind: 'unclearDeal', lead: 'party', direct: true, step: 'agreed' },
+    ],
+    [
+      '<clubs> <aux> (offered <dealWord>* contract|send~ <bidWord>* contract (proposal|offer)) to <who> <term>*',
+      { kind: 'unclearDeal', lead: 'party', direct: true, step: 'bid' },
+    ],
+    [
+      '<clubs> <aux> (give~ green light|give~ permission) (for|to) <who> to (travel for|undergo|have) (CLUB:to <medicalNoun>|<medicalNoun> (at|with) CLUB:to)',
+      { ...SELLS, step: 'medicalAllowed' },
+    ],
+    [
+      '<clubs> <mood> (in|open~|begin~|start~|hold|enter~|resume~) <talksWord>* <who> talks <across>?',
+      { kind: 'unclearDeal', lead: 'party', step: 'talks' },
+    ],
   ],
 };

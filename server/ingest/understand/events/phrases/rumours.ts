@@ -21,7 +21,7 @@ export const rumours: Phrases = {
     ],
     ['close~ in on|closing on', { step: 'done', mood: 'close' }],
     [
-      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on signing?|(move|moves|make~ (move|moves)|made move) for|switch~ focus to|step~ up pursuit of|turn~ attention to|earmark~|(push~|insist~) for|(make~ another|renew~) attempt to sign|in pursuit of',
+      'eye|eyes|eyeing|target|targets|targeting|targeted|chase|chasing|pursue|pursues|pursuing|set sights on signing?|(move|moves|make~ (move|moves)|made move) (for|to sign)|switch~ focus to|step~ up pursuit of|turn~ attention to|earmark~|(push~|insist~) for|(make~ another|renew~) attempt to sign|in pursuit of',
       { step: 'target' },
     ],
     [
@@ -38,10 +38,10 @@ export const rumours: Phrases = {
     ['(approach~ CLUB:partner to ask for)', { step: 'enquiry' }],
     ["hijack~ (CLUB 's?)? <dealWord>* (move|deal|pursuit) (for|of)", { step: 'hijacking' }],
     [
-      'beat~ CLUB (and CLUB)? to (sign|signing of|signature of)?|win~ (race|battle) (for|to sign)',
+      'beat~ CLUB (and CLUB)? to (sign|MONEY:fee? signing of|signature of)?|win~ (race|battle) (for|to sign)',
       { step: 'wonRace' },
     ],
-    ['(break~|smash~) (club|transfer)* record to sign', { step: 'agreed' }],
+    ['(break~|smash~) (club|transfer)* record to (sign|land)', { step: 'agreed' }],
     ['line~ up', { step: 'done', mood: 'trying', vague: true }],
     ['miss~ out on', { step: 'missedOut' }],
     [
@@ -97,7 +97,7 @@ export const rumours: Phrases = {
 
   clause: [
     ["<clubs> <mood> <pursuit> <wanted> ('s? contract? situation)? <term>*", BUYS],
-    ['<clubs> <mood> (make~|identify~|see|view|consider) <who> as? <rank> <term>*', BUYS],
+    ['<clubs> <mood> (make~|identify~|see|view|consider|have|has) <who> as? <rank> <term>*', BUYS],
     ['<clubs> <mood> add~ <who> <term>* to <list> <term>*', { ...BUYS, step: 'shortlisted' }],
     ['<clubs> <mood> make~ <who> (contact|approach)', { ...BUYS, step: 'contact' }],
     ['<clubs> <mood> make~ <who> enquiry', { ...BUYS, step: 'enquiry' }],
@@ -231,7 +231,7 @@ export const rumours: Phrases = {
       { ...MOVES, step: 'courted' },
     ],
     [
-      '<someClubs> <aux> (watching|scouting|targeting|following|circling|keeping tabs on|(show~|register~|express~) <interestNoun> in|(interested in|keen on) signing|(want|keen) to sign|enquire~ about) <who> <term>*',
+      '<someClubs> <aux> (watching|scouting|target|targeting|ask~ (about|for)|approach~ CLUB:from (for|about|over)|make~ (approach|approaches|enquiries) (for|about)|following|circling|keeping tabs on|(show~|register~|express~) <interestNoun> in|(interested in|keen on) signing|(want|keen) to sign|enquire~ about) <who> <term>*',
       { ...MOVES, step: 'courted' },
     ],
     ['<subject> <aux> being linked (with|to) <wish> <term>*', { step: 'linked', lead: 'person' }],
@@ -282,7 +282,7 @@ export const rumours: Phrases = {
     'clubs (in|from) (COMPETITION:competition|COUNTRY:abroadKo)',
   ],
   amongClubs: [
-    '(among|amongst|NUMBER of) (NUMBER|several|many|(number|host|group|list) of)? (top|european|COMPETITION|COUNTRY)* (clubs|sides|teams|those) (who are|who have been)?',
+    '(among|amongst|NUMBER of) (NUMBER|several|many|multiple|(number|host|group|list) of)? (top|european|COMPETITION|COUNTRY)* (clubs|sides|teams|those) (who are|who have been)?',
     'latest COMPETITION? (club|side|team)',
   ],
 };

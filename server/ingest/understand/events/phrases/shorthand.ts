@@ -10,7 +10,7 @@ export const shorthand: Phrases = {
     ],
     ["<who> 's? CLUB:to <dealWord>* (move|transfer|switch)", MOVES],
     [
-      "CLUB:club 's? (<dealWord>* <who> (move|transfer|signing)|attempt to (complete <deal> for|sign) <who>|<dealWord>* (move|deal) (for|to sign) <who>)",
+      "CLUB:club 's? (<dealWord>* <who> (move|transfer|signing)|attempt to (complete <deal> for|sign) <who>|<dealWord>* (move|deal) (for|to sign) <who>|pursuit of <who>)",
       BUYS,
     ],
     ["<who> 's? (move|transfer)", MOVES],

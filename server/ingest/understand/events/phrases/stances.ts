@@ -139,5 +139,15 @@ export const stances: Phrases = {
       '<clubs> <mood> (value|values|valued) <people> at (british record)? MONEY:fee',
       { ...SELLS, step: 'valued' },
     ],
+    [
+      "<who> 's priority (is|remains) (to join|joining|move to)? CLUB:to",
+      { ...MOVES, step: 'done', mood: 'wanting' },
+    ],
+    [
+      '<subject> <aux> (made)? available for (loan|loan move) <term>*',
+      { ...LEAVES, mood: 'could', basis: 'loan' },
+    ],
+    ['<clubs> <aux> (do|does) not want to lose <who> <term>*', { ...KEEPS, mood: 'wanting' }],
+    ['<subject> <aux> hint~ at <wish>', { lead: 'person', step: 'hinted' }],
   ],
 };

@@ -14,7 +14,7 @@ export const terms: Phrases = {
     ['permanent', { basis: 'permanent' }],
     ['free', { price: 'free' }],
     '(long|short) term|big money|shock|surprise|sensational|stunning|huge|major|mammoth|statement',
-    'blockbuster|ambitious|audacious|late|potential|possible|proposed|double|lucrative|bumper',
+    'blockbuster|ambitious|audacious|late|potential|possible|proposed|double|lucrative|bumper|deadline day',
   ],
   feeWord: [
     'MONEY:fee <addOns>?',
@@ -123,6 +123,7 @@ export const terms: Phrases = {
       'on (temporary basis|(temporary|season long) (move|switch))|on temporary deal',
       { basis: 'loan' },
     ],
+    'for ROLE (position|role)',
   ],
   condition: koreanRules('conditionKo', {
     'international clearance': '국제 이적 승인',
