@@ -1,5 +1,5 @@
 import type { Phrases } from '../parser/pattern';
-import { BUYS, DEALS, MOVES } from './sides';
+import { BUYS, DEALS, MOVES, SELLS } from './sides';
 
 const ARRIVING = { ...MOVES, step: 'done', mood: 'set' } as const;
 
