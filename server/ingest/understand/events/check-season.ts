@@ -78,8 +78,28 @@ export const isSanctionNews = (main: Claim, sentences: ParsedSentence[]): boolea
   headlineAgrees(main, sentences, isSanctionWord) &&
   !sentences.some(({ tokens }) => tokens.some(isOfLaw));
 
-export const isFitnessNews = (main: Claim, sentences: ParsedSentence[]): boolean =>
-  headlineAgrees(main, sentences, isFitnessWord);
+export const isInjuryWord = anyOf(
+  'injury|injured|injuries|surgery|operation|strain|knock|fracture|fitness',
+);
+const isBanWord = anyOf('ban|banned|suspension|suspended');
+
+/** Steps that are about fitness whether or not the post names an injury. */
+const SPEAKS_FOR_ITSELF = new Set<Claim['step']>([
+  'training',
+  'fit',
+  'missedTraining',
+  'forcedOff',
+  'surgery',
+]);
+
+/** Missing a match is an injury only where the post names one, or the absence runs to weeks. */
+export function isFitnessNews(main: Claim, sentences: ParsedSentence[]): boolean {
+  const tokens = sentences.flatMap((sentence) => sentence.tokens);
+  const lengthy = main.step === 'out' && (main.unitKo === '주' || main.unitKo === '개월');
+  const implied = (lengthy || tokens.some(isInjuryWord)) && !tokens.some(isBanWord);
+  const hurt = main.harmKo !== undefined || implied || SPEAKS_FOR_ITSELF.has(main.step);
+  return hurt && headlineAgrees(main, sentences, isFitnessWord);
+}
 
 const FOR_MANAGERS = new Set<Claim['step']>(['backed', 'underPressure', 'jobAtRisk']);
 const FOR_CAPTAINS = new Set<Claim['step']>(['namedCaptain', 'staysCaptain']);

@@ -55,9 +55,11 @@ function isHearsay(facts: Facts, topic?: Figure): boolean {
 function withLabelClub(facts: Facts, { label: { topicClub }, sentences }: ParsedPost): Facts {
   const { kind, lead, step, role, club, to, from } = facts;
   const expected = (side: Side): boolean => sameSide(side, topicClub) || sameSide(side, from);
-  const alone = sentences[0]?.tokens.every(
-    (token) => token.type !== 'CLUB' || expected(token.value),
-  );
+  // A club in the background of an appointment is the one that he comes from.
+  const read = kind === 'appointment' ? sentences[0]?.clauses[0]?.end : undefined;
+  const alone = sentences[0]?.tokens
+    .slice(0, read)
+    .every((token) => token.type !== 'CLUB' || expected(token.value));
   if (!alone || club || role?.club) return facts;
   const signs = kind === 'move' && lead === 'person' && step === 'done' && differ(from, topicClub);
   if (kind === 'appointment' || signs) return { ...facts, to: to ?? topicClub };

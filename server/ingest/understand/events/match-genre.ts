@@ -9,6 +9,8 @@ export type Genre = 'report' | 'plain' | 'account' | 'interview';
 
 const REPORT_ADDRESS = /\/report\/|[-/]match-report/;
 
+const REPORT_LABEL = /^(Match r|R)eport (as|and)\b|as it happened$/;
+
 const isCommentary = anyOf(
   `say|writes|asks|ask|declares|feels|thinks|told|tells|speaks|discusses|reflects|questions|fumes|
   apologises|accuses|calls|ratings|rated|verdict|column|pundit|pundits|learned|talking|review|must|
@@ -61,8 +63,8 @@ function tellsOfMatch(tokens: Token[]): boolean {
 export function genreOf({ headline, lead }: ParsedPost, url: string): Genre | null {
   const top = [headline, lead].flatMap((sentence) => sentence ?? []);
   if (top.some(({ tokens }) => tokens.some(isOtherSide))) return null;
-  if (REPORT_ADDRESS.test(url) || headline?.sentence.text.endsWith('as it happened'))
-    return 'report';
+  const labelled = headline && top.some(({ sentence }) => REPORT_LABEL.test(sentence.text));
+  if (REPORT_ADDRESS.test(url) || labelled) return 'report';
   if (headline && /post.match/i.test(headline.sentence.text)) return 'interview';
   if (top.some(speaks) || top.some(({ tokens }) => tokens.some(({ type }) => type === 'YEAR')))
     return null;

@@ -42,7 +42,15 @@ function namesUnknownOpponent([first, second]: Token[]): boolean {
 export function withBothSides({ facts, after }: Found, top: ParsedSentence[], url: string): Facts {
   const named = facts.club ?? facts.opponent;
   const tokens = top.flatMap((sentence) => sentence.tokens);
-  if (!named || (!facts.opponent && namesUnknownOpponent(after))) return facts;
+  if (!facts.opponent && namesUnknownOpponent(after)) return facts;
+  if (!named) {
+    // A draw is the same for both sides, so the address alone may name them.
+    const sides = clubsIn(tokens).filter((one) => isInAddress(one, url));
+    const [club, opponent, third] = new Map(sides.map((one) => [one.name, one])).values();
+    return facts.outcome === 'drew' && !third
+      ? { ...facts, club, opponent, venue: undefined }
+      : facts;
+  }
   const all = clubsIn(tokens).filter((one) => differ(one, named));
   const filed = isInAddress(named, url) ? all.filter((one) => isInAddress(one, url)) : [];
   if (filed.length === 0 && tokens.some(opensOtherMatch)) return facts;

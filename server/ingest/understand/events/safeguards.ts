@@ -1,14 +1,12 @@
 import { checkFee } from './check-fee';
 import { isLoanWord, loanSentences, withLoan } from './check-loan';
-import { checkFine, checkNotice, isFitnessNews, isSanctionNews, standsFirm } from './check-season';
+import { checkFine, checkNotice, isFitnessNews, isInjuryWord, isSanctionNews, standsFirm } from './check-season';
 import type { Claim, NewsEvent } from './event';
 import { isNegative } from './kinds';
 import type { ParsedSentence } from './parser/clauses';
 import { anyOf, type Token } from './parser/tokens';
 import { isAboutOthers, isStranger } from './people';
 
-const isInjuryWord = anyOf('injury|injured|injuries|surgery|operation|strain|knock');
-const isBanWord = anyOf('ban|banned|suspension|suspended');
 const isStandIn = anyOf('interim|caretaker');
 
 const ADVANCING_STEPS = new Set<Claim['step']>([
@@ -50,15 +48,6 @@ const WISHES = new Set<Claim['mood']>(['wanting', 'trying', 'considering']);
 export const isReversible = (claim: Claim): boolean =>
   !isEarly(claim) && !WISHES.has(claim.mood) && claim.step !== 'talks' && !standsFirm(claim);
 
-/** Steps that are about fitness whether or not the post names an injury. */
-const SPEAKS_FOR_ITSELF = new Set<Claim['step']>([
-  'training',
-  'fit',
-  'missedTraining',
-  'forcedOff',
-  'surgery',
-]);
-
 const isDealWord = anyOf('deal|move|transfer|sign|signing|join|joining|fee|loan|agreement|agreed');
 
 /** Medical tests with no word of a deal may be for an injury. */
@@ -93,15 +82,8 @@ function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {
       return loanSentences(main, sentences).length > 0 ? null : main;
     case 'appointment':
       return tokens.some(isStandIn) && main.jobKo !== '임시 감독' ? null : main;
-    case 'injury': {
-      const hurt =
-        main.harmKo !== undefined || (tokens.some(isInjuryWord) && !tokens.some(isBanWord));
-      const lengthy = main.step === 'out' && (main.unitKo === '주' || main.unitKo === '개월');
-      return (hurt || (lengthy && !tokens.some(isBanWord)) || SPEAKS_FOR_ITSELF.has(main.step)) &&
-        isFitnessNews(main, sentences)
-        ? main
-        : null;
-    }
+    case 'injury':
+      return isFitnessNews(main, sentences) ? main : null;
     case 'notice':
       return checkNotice(main, sentences);
     case 'fine':

@@ -182,7 +182,7 @@ export const discipline: Phrases = {
   ],
   forMatch: [
     '(to (face|play)|against) CLUB:opponent (in COMPETITION)? <when>?',
-    'for (<missed>|COMPETITION:competition <game>)',
+    'for (<missed>|COMPETITION:competition <game>) too?',
   ],
   background: [
     ['for|over', { kind: 'fine' }],

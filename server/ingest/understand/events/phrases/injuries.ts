@@ -81,6 +81,7 @@ export const injuries: Phrases = {
   ],
   /** A manager's own words, or "Blow for Leeds as…", only introduce the news. */
   report: [
+    ['COUNTRY (outlet|newspaper) OUTLET reports that?', { hedged: true, relayed: true }],
     ['PERSON:speaker : "', { asserted: true }],
     'CLUB (dealt|handed|suffer~|get~|receive~|hit by|given) <newsWeight>* (blow|boost) (as|with|after)',
     '<newsWeight>* (blow|boost) for CLUB as',

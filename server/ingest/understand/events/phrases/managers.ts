@@ -124,7 +124,7 @@ export const managers: Phrases = {
       { ...TAKES_JOB, step: 'shortlisted' },
     ],
     [
-      '<subject> has? (dies|died) (,? (aged|age) NUMBER:ageAtDeath|at (age of)? NUMBER:ageAtDeath)?',
+      '(CLUB (scoring|record|(cup|title) winning))? <subject> has? (dies|died) (,? (aged|age) NUMBER:ageAtDeath|at (age of)? NUMBER:ageAtDeath)?',
       { kind: 'death', lead: 'person' },
     ],
     [
