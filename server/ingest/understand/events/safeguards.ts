@@ -1,6 +1,13 @@
 import { checkFee } from './check-fee';
 import { isLoanWord, loanSentences, withLoan } from './check-loan';
-import { checkFine, checkNotice, isFitnessNews, isInjuryWord, isSanctionNews, standsFirm } from './check-season';
+import {
+  checkFine,
+  checkNotice,
+  isFitnessNews,
+  isInjuryWord,
+  isSanctionNews,
+  standsFirm,
+} from './check-season';
 import type { Claim, NewsEvent } from './event';
 import { isNegative } from './kinds';
 import type { ParsedSentence } from './parser/clauses';
