@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
@@ -13,6 +12,21 @@ import {
   type Table,
   tablesInOrder,
 } from './format';
+
+/** readline would lose a read error that comes while a batch is being inserted. */
+async function* linesOf(file: string): AsyncGenerator<string> {
+  // Iterating reports a broken stream, so the callback has nothing to add.
+  const text = pipeline(createReadStream(file), createGunzip(), () => undefined).setEncoding(
+    'utf8',
+  );
+  let unfinished = '';
+  for await (const chunk of text as AsyncIterable<string>) {
+    const lines = chunk.split('\n');
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop()!;
+    yield* lines;
+  }
+}
 
 async function checkHeader(tx: Database, header: Partial<Header>): Promise<void> {
   if (header.backupOf !== PRODUCT) throw new Error('it is not a backup');
@@ -38,10 +52,8 @@ export async function loadBackup(db: Database, file: string): Promise<number> {
   const loaded = await db.transaction(async (tx) => {
     if ((await tx.$count(constants)) > 0) throw new Error('the database is already in use');
     const tables = await tablesInOrder(tx);
-    // The lines' iterator reports a broken stream, so the callback has nothing to add.
-    const input = pipeline(createReadStream(file), createGunzip(), () => undefined);
     let rowCount: number | null = null;
-    for await (const line of createInterface({ input })) {
+    for await (const line of linesOf(file)) {
       if (rowCount === null) {
         await checkHeader(tx, JSON.parse(line) as Header);
         rowCount = 0;
