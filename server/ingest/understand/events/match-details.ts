@@ -1,5 +1,6 @@
 import type { Claim, Facts, Figure } from './event';
 import { findPhrases, type Found } from './find-phrases';
+import { datesBack } from './match-genre';
 import type { ParsedSentence } from './parser/clauses';
 import { anyOf, type Token } from './parser/tokens';
 import { differ } from './settle';
@@ -8,7 +9,7 @@ const voidsGoal = anyOf(
   'disallowed|ruled|chalked|offside|saved|saves|save|missed|misses|miss|denied|blocked|post|bar|crossbar|wide|parried|rebound|cleared',
 );
 /** Straight after a goal's words, these make them something else: "X's free kick was headed in". */
-const changesGoal = anyOf('own|drought|tally|record|run|heroics|last|headed|turned|nodded|led');
+const changesGoal = anyOf('own|drought|tally|record|run|heroics|headed|turned|nodded|led');
 /** Around one of these, a goal may be the other side's. */
 const turnsTables = anyOf(
   'but|before|after|despite|though|although|who|cancelled|cancel|cancels|vain|consolation|sandwiching',
@@ -24,7 +25,7 @@ const isOtherScale = anyOf(
 
 const isGoal = ({ before, after }: Found): boolean =>
   ![...before.slice(-3), ...after.slice(0, 4)].some(voidsGoal) &&
-  !after.slice(0, 2).some(changesGoal);
+  !after.slice(0, 2).some(changesGoal) && !datesBack(after.slice(0, 4));
 
 const isThirdClub = (token: Token, { club, opponent }: Claim): boolean =>
   token.type === 'CLUB' && differ(token.value, club) && differ(token.value, opponent);

@@ -28,12 +28,19 @@ const isMatchWord = anyOf(
 const opensSetting = anyOf('after|following|despite|amid|since|during|in|before|ahead');
 const unsettles = anyOf(
   `after|following|despite|since|during|having|from|if|when|will|would|could|can|may|might|need|needs|
-  not|no|never|failed|looked|seemed|hope|hopes|aim|seek|last|ago|YEAR|who|avenge|repeat`,
+  not|no|never|failed|looked|seemed|hope|hopes|aim|seek|ago|YEAR|who|avenge|repeat`,
 );
 const isRecollection = anyOf('after|following|from|since|despite');
-const isAnotherResult = anyOf('avenge|avenged|repeat|last|ago|previous|reverse');
+const isAnotherResult = anyOf('avenge|avenged|repeat|ago|previous|reverse');
 const takesWinAway = anyOf('deny|denied|denies|looked|seemed|heading|course|cost|costs|robbed');
+const isPeriod = anyOf(
+  'week|weekend|month|season|year|time|term|monday|tuesday|wednesday|thursday|friday|saturday|sunday',
+);
 const NEAR = 4;
+
+/** "Last week", but not "the last ten minutes". */
+export const datesBack = (tokens: Token[]): boolean =>
+  tokens.some((token, at) => isPeriod(token) && tokens[at - 1]?.key === 'last');
 
 function speaks({ tokens, sentence }: ParsedSentence): boolean {
   return (
@@ -80,7 +87,8 @@ export function isToldAsNews(
   sentence: ParsedSentence | undefined,
   genre: Genre,
 ): boolean {
-  if ([...before.slice(-NEAR), ...after.slice(0, 2)].some(isAnotherResult)) return false;
+  const near = [...before.slice(-NEAR - 1), ...after.slice(0, 3)];
+  if (near.some(isAnotherResult) || datesBack(near)) return false;
   if (facts.outcome !== 'drew' && before.slice(-NEAR).some(takesWinAway)) return false;
   const opener = before.at(-1)?.type === 'PERSON' ? [] : before.slice(-2);
   if (opener.some(isRecollection)) return false;
@@ -92,7 +100,7 @@ export function isToldAsNews(
     return opens && ![...after, ...before].some(isOtherContest) && after[0]?.key !== ':';
   // Only a headline can vouch that a sentence which opens otherwise is about the match.
   if (opens || genre === 'account' || sentence?.sentence.role === 'headline') return opens;
-  return !before.some(unsettles) && !before.slice(-2).some(opensSetting);
+  return !before.some(unsettles) && !datesBack(before) && !before.slice(-2).some(opensSetting);
 }
 
 const isFullTime = anyOf('ft|full|report|result');

@@ -97,7 +97,7 @@ export const results: Phrases = {
   goals: [
     '<colour>* (goal|goals|strike|strikes|headers) (from|by) <scorerList>',
     'NUMBER PERSON:scorers goals',
-    "PERSON:scorers 's (<colour>|unerring|(left|right) footed|long range|solo|curling|ORDINAL minute|debut|professional|CLUB|COMPETITION)* (goal|strike|header|finish|effort)",
+    "PERSON:scorers 's? (<colour>|unerring|(left|right) footed|long range|solo|curling|ORDINAL minute|debut|professional|CLUB|COMPETITION)* (goal|strike|header|finish|effort)",
     '(double|brace) (from|by) PERSON:twoGoals',
     'hat trick (from|by) PERSON:hatTrick',
     'winner (from|by) PERSON:winningGoal',
