@@ -25,7 +25,8 @@ const isOtherScale = anyOf(
 
 const isGoal = ({ before, after }: Found): boolean =>
   ![...before.slice(-3), ...after.slice(0, 4)].some(voidsGoal) &&
-  !after.slice(0, 2).some(changesGoal) && !datesBack(after.slice(0, 4));
+  !after.slice(0, 2).some(changesGoal) &&
+  !datesBack(after.slice(0, 4));
 
 const isThirdClub = (token: Token, { club, opponent }: Claim): boolean =>
   token.type === 'CLUB' && differ(token.value, club) && differ(token.value, opponent);
