@@ -3,6 +3,7 @@ import type { ParsedPost } from './parse-post';
 import type { ParsedSentence } from './parser/clauses';
 import { anyOf } from './parser/tokens';
 import { canBe, describe, peopleIn, personOf } from './people';
+import { UNSAID } from './phrases/sides';
 import { isReversible } from './safeguards';
 import { differ, isRecalled, sameSide, settle } from './settle';
 import { isAbout, placeClauses } from './story';
@@ -11,6 +12,7 @@ const isReplacement = anyOf('replacement|successor|cover');
 
 /** "X injury: Leeds want striker" wants any striker but X. */
 function seeksAnybody(source: ParsedSentence, facts: Facts): boolean {
+  if (facts.person === UNSAID) return false;
   if (source.tokens.some(isReplacement) && peopleIn(source.tokens).length === 1) return true;
   const { club, formerClub, countryKo, age } = facts.person ?? {};
   const clues = [club, formerClub, countryKo, age, facts.from, facts.partner, facts.otherClubs];
@@ -63,6 +65,8 @@ function withLabelClub(facts: Facts, { label: { topicClub }, sentences }: Parsed
   if (!alone || club || role?.club) return facts;
   const signs = kind === 'move' && lead === 'person' && step === 'done' && differ(from, topicClub);
   if (kind === 'appointment' || signs) return { ...facts, to: to ?? topicClub };
+  const isOwn = !!topicClub?.entry && topicClub.entry.id === facts.person?.listedClubId;
+  if (kind === 'contract' && isOwn) return { ...facts, club: topicClub };
   const leavesJob = kind === 'resignation' || kind === 'sacking' || (kind === 'exit' && role);
   return leavesJob ? { ...facts, from: from ?? topicClub } : facts;
 }

@@ -5,6 +5,7 @@ import { parseSentence, type ParsedSentence } from './parser/clauses';
 
 /** News is at the top of a post. Nothing further down is read. */
 const MOST_SENTENCES = 10;
+const TOP_SENTENCES = 3;
 
 export interface ParsedPost {
   sentences: ParsedSentence[];
@@ -22,7 +23,12 @@ export function parsePost(
 ): ParsedPost {
   const sentences: ParsedSentence[] = [];
   for (const sentence of all.slice(0, MOST_SENTENCES)) {
-    sentences.push(parseSentence(sentence, glossary, sentences[0]?.label.gossip));
+    // Further down, a second reading pays only where there is an event to add to.
+    const retries =
+      sentences.length < TOP_SENTENCES || sentences.some(({ clauses }) => clauses[0]?.facts.kind);
+    sentences.push(
+      parseSentence(sentence, glossary, { isList: sentences[0]?.label.gossip, retries }),
+    );
   }
   const headline = sentences.find(({ sentence }) => sentence.role === 'headline');
   const lead = sentences.find((parsed) => parsed !== headline && !parsed.onlyLabel);

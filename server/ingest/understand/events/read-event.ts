@@ -22,11 +22,15 @@ const LONGEST_TEASER = { withClub: 12, without: 20 };
 /** A paper review leads with its headline's story, and its body holds the others. */
 const isPaperTalk = anyOf('talk|papers');
 
+/** Somebody's advice is the point of its post, whatever news it answers. */
+const isAdvice = anyOf('should|urges|urged|backed|advises|advised|tips');
+
 /** A first sentence stands for the post only when the headline is plain news of the same thing. */
 function headlineAllows(headline: ParsedSentence | undefined, claim: Claim): boolean {
   if (!headline || (headline.label.gossip && !headline.tokens.some(isPaperTalk))) return true;
   const { tokens } = headline;
   if (tokens.some(({ key }) => FEATURE_WORDS.has(key))) return false;
+  if (tokens.some(isAdvice)) return false;
   const people = peopleIn(tokens);
   const subject = people.find(({ jobKo }) => !jobKo === !claim.person?.jobKo) ?? people[0];
   const namesClub = tokens.some(

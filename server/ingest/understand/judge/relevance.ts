@@ -79,6 +79,14 @@ function isInLeague(entity: Entity, { clubIds, season }: League): boolean {
   return entity.kind === 'person' && !!entity.entry?.leagueSeasons.some((year) => year === season);
 }
 
+const [JULY, AUGUST] = [6, 7];
+
+/** In the summer window, last season's players are still the league's to a fan. */
+function isSummer({ reading }: Gist): boolean {
+  const month = reading.post.postedAt?.getUTCMonth();
+  return month === JULY || month === AUGUST;
+}
+
 function angleReason(gist: Gist, { category, clubs, subjects }: Topic): string | null {
   const { league } = gist;
   const inTop = gist.top
@@ -95,8 +103,13 @@ function angleReason(gist: Gist, { category, clubs, subjects }: Topic): string |
   if (hasClub || says(gist.top, LEAGUE_MEMBERS)) return null;
   if (clubs.length > 0) {
     // With only clubs from elsewhere named, a league player's move is still league news.
+    const justLeft = subjects.some(({ person }) =>
+      isInLeague(person, { ...league, season: league.season - 1 }),
+    );
     const isLeagueNews =
-      category === 'transfer' ? hasSubject : category === 'league' && says(gist.top, LEAGUE);
+      category === 'transfer'
+        ? hasSubject || (justLeft && isSummer(gist))
+        : category === 'league' && says(gist.top, LEAGUE);
     return isLeagueNews ? null : SKIP.otherLeague;
   }
   const inSquad = subjects.some(({ person }) => league.clubIds.has(person.entry?.clubId ?? ''));

@@ -68,16 +68,25 @@ export const STEPS: Record<DealStep, Wording> = {
   wonRace: {
     noun: '{deal} 경쟁 승리',
     stem: '{deal} 경쟁에서 승리',
-    as: { set: ['{noun} 눈앞', '{noun}를 눈앞에 뒀다'], trying: IN_RACE, wanting: IN_RACE },
+    as: {
+      close: ['{deal} 경쟁 우위', '{deal} 경쟁에서 승리에 다가섰다'],
+      set: ['{noun} 눈앞', '{noun}를 눈앞에 뒀다'],
+      trying: IN_RACE,
+      wanting: IN_RACE,
+    },
   },
   valued: {
     noun: '{name} 몸값 {fee} 책정',
     stem: '{person}의 몸값을 {fee:으로} 책정',
     as: { set: ['{name} 몸값 {fee} 요구 방침', '{person}의 이적료로 {fee:을} 요구할 방침이다'] },
   },
-  priced: state('{name} 몸값 책정', '{person}의 몸값을 책정했다'),
+  priced: state(
+    '{name}에 {bid} 이적료 요구 | {name} 몸값 책정',
+    '{person}의 이적료로 {bid}액을 요구할 방침이다 | {person}의 몸값을 책정했다',
+  ),
   priceCut: state('{name} 몸값 낮춰', '{person}의 요구 이적료를 [{fee:으로} ]낮췄다'),
   hinted: state('{deal} 암시', '{deal:을} 암시했다'),
+  undecided: state('거취 미정', '의 거취가 아직 정해지지 않았다'),
   chose: state('{to}행 선택', '{to}행을 택했다'),
   boosted: state('{deal} 청신호', '{deal} 추진에 힘을 얻었다'),
   hindered: state('{deal} 난항', '{deal}에 난항을 겪고 있다'),

@@ -76,6 +76,7 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
     noun: '[{club} ]재계약 거절',
     stem: '[{club}의 ]재계약 제안을 거절',
   },
+  'stay party undecided': state('{name} 거취 고심', '{person}의 거취를 두고 고심하고 있다'),
   'stay party done': {
     ...STEPS.done,
     as: { expected: ['{deal} 예상', '{person}의 잔류를 예상하고 있다'] },

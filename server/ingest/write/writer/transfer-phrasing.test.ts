@@ -21,6 +21,9 @@ const TITLES: [post: string, title: string][] = [
   ],
   ['Chelsea will allow Marc Guiu to leave on loan.', '첼시, 기우 임대 예정'],
   ['Everton want to sign Marc Guiu but face a fight.', '에버튼, 기우 영입 희망'],
+  ['Bukayo Saka signs new five-year Arsenal contract.', '사카, 아스날과 5년 재계약'],
+  ['Marc Guiu: Chelsea reject Everton bid.', '첼시, 에버튼의 기우 영입 제안 거절'],
+  ['Marc Guiu, the Chelsea striker, is close to joining Everton.', '기우, 에버튼 이적 근접'],
   ['Everton revive Marc Guiu interest.', '에버튼, 기우 영입에 관심'],
   ['Everton are not in the race for Marc Guiu.', '에버튼, 기우 영입 경쟁 불참'],
   ['Everton are pushing to beat Leeds to Marc Guiu.', '에버튼, 기우 영입 경쟁'],
@@ -55,6 +58,7 @@ const LEFT_ALONE = [
   'Cole Palmer untouchable as Chelsea beat Leeds.',
   'Cole Palmer flies to Spain for medical checks.',
   'Chelsea book medical tests for Cole Palmer after injury.',
+  'Chelsea reject Everton bid.',
   'Declan Rice wants Bukayo Saka to stay.',
 ];
 
@@ -81,6 +85,17 @@ test('an agreement with the player is not the agreement between the clubs', () =
 test("a bidder's name does not read as the player's club", () => {
   const { summaryKo } = written('Chelsea have received a bid from Como for striker Marc Guiu.');
   assert.equal(summaryKo, '첼시가 코모로부터 공격수 마르크 기우 영입 제안을 받았다.');
+});
+
+test('the news behind a piece of advice is not its main point', () => {
+  const title = 'Marc Guiu should leave for Italy, says former striker';
+  assert.equal(copyOf({ title, text: 'Napoli are interested in signing Marc Guiu.' }), null);
+});
+
+test("last season's league player is league news in the summer window only", () => {
+  const text = 'Galatasaray are in talks to sign Mohamed Salah.';
+  assert.equal(understood(text).skipReason, null);
+  assert.notEqual(understood({ text, postedAt: new Date('2027-01-10') }).skipReason, null);
 });
 
 test('a title names the selling club only while it stays short', () => {

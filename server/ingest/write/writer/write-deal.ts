@@ -99,11 +99,14 @@ export function writeDeal(event: NewsEvent): Draft | null {
       : undefined;
   const length =
     untilInKorean(main) ??
-    fill(told[0].includes('계약') ? '기간은 {length}' : '{length} 계약', {
+    fill('{length} 계약', {
       length: main.basis === 'loan' ? undefined : lengthInKorean(main),
     });
+  const years = isNegative(main) ? undefined : lengthInKorean(main);
+  const title = years ? told[0].replace(/(?<=[와과게] )(?=재?계약)/, `${years} `) : told[0];
+  const saysLength = title !== told[0] && !untilInKorean(main);
   return {
-    title: told[0],
+    title,
     fullerTitle: withSeller(told[0], main),
     titleTails: [
       main.hereWeGo && 'HERE WE GO',
@@ -113,7 +116,7 @@ export function writeDeal(event: NewsEvent): Draft | null {
       ...steps.map(({ pair }) => pair[0]),
       main.price === 'free' && '자유계약',
       main.buyClause && BUY_CLAUSES[main.buyClause],
-      !STEPS_WITH_SUM.has(main.step) && !isNegative(main) && length,
+      !STEPS_WITH_SUM.has(main.step) && !isNegative(main) && !saysLength && length,
     ].flatMap((tail) => tail || []),
     lead: told[1],
     more: [...sentencesOf(true), ...loan, ...price, ...sentencesOf(false), ...others],

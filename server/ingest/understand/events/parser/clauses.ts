@@ -167,12 +167,13 @@ function parseTokens(sentence: Sentence, tokens: Token[]): ParsedSentence {
 export function parseSentence(
   sentence: Sentence,
   glossary: Glossary,
-  isList = false,
+  { isList = false, retries = true } = {},
 ): ParsedSentence {
   const tooLong = sentence.text.length > MOST_CHARACTERS;
   const tokens = tooLong ? [] : foldNames(tokenize(sentence), glossary);
   const whole = parseTokens(sentence, tokens);
-  if (whole.clauses.length > 0 || whole.onlyLabel || tokens.length > MOST_TOKENS) return whole;
+  if (!retries || whole.clauses.length > 0 || whole.onlyLabel || tokens.length > MOST_TOKENS)
+    return whole;
   const plain = withoutAsides(isList ? firstStory(tokens) : beforeQuotation(tokens));
   const wordings = [tokens, plain, withNounsFirst(plain)];
   for (const [at, wording] of wordings.entries()) {

@@ -6,6 +6,7 @@ import { phraseAt, typed, type Folder, type Token } from './tokens';
 
 const LONGEST_DESCRIPTION = 16;
 const LONGEST_ASIDE = 20;
+const LONGEST_APPOSITION = 4;
 
 const keysAt = (tokens: readonly Token[], at: number, count: number): string =>
   tokens
@@ -75,7 +76,8 @@ function asideLength(tokens: readonly Token[], at: number): number {
   const aside = tokens.slice(at + 1, at + LONGEST_ASIDE);
   const close = aside.findIndex(({ key }) => key === mark);
   // In a list of stories, what stands between two commas is another story.
-  const isStory = aside[0]?.type === 'PERSON' || aside[0]?.type === 'CLUB';
+  const describes = !!phraseAt(aside, close - 1, ROLES) && close <= LONGEST_APPOSITION;
+  const isStory = aside[0]?.type === 'PERSON' || (aside[0]?.type === 'CLUB' && !describes);
   return close > 0 && !isStory && RESUMING_VERBS.has(aside[close + 1]?.key ?? '') ? close + 2 : 0;
 }
 

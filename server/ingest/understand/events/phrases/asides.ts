@@ -9,7 +9,7 @@ export const asides: Phrases = {
     'at (this stage|moment)|as (it stands|things stand|of today)|so far|for (weeks|months|days|long time)|right away',
     '(in|during) (this|next|current|upcoming|coming)? <window>? transfer window|on deadline day|before (transfer)? deadline',
     'clearly|quickly|swiftly|quietly|internally|concretely|exclusively|recently|newly|dramatically|sensationally|surprisingly|unexpectedly|keenly|intensively|aggressively|urgently|desperately|personally|effectively|essentially|extremely|instantly|promptly|quite|indeed',
-    'dramatic|cheeky|bold|daring|massive|big|mega|monster|whopping|staggering|bargain|hefty|sizeable|significant|substantial|important|crucial|decisive|urgent|quick|swift|immediate|dream|marquee|unexpected|remarkable|incredible|last (minute|ditch|gasp)|eye (catching|watering)|long awaited|high profile|much needed|brand|excellent|fantastic|intense|fierce|strong|serious|concrete|genuine|growing|renewed|elite|rising|prolific|gifted|highly (regarded|touted)|sought after|coveted|breakout|outcast|misfit',
+    'dramatic|cheeky|bold|daring|massive|big|mega|monster|whopping|staggering|bargain|hefty|sizeable|significant|substantial|important|crucial|decisive|urgent|quick|swift|immediate|dream|marquee|unexpected|remarkable|incredible|last (minute|ditch|gasp)|eye (catching|watering)|long awaited|high profile|much needed|brand|excellent|fantastic|intense|fierce|strong|serious|concrete|genuine|growing|renewed|elite|rising|prolific|gifted|highly (regarded|touted)|sought after|coveted|breakout',
   ],
 };
 

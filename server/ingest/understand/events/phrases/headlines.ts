@@ -1,5 +1,5 @@
 import type { Phrases } from '../parser/pattern';
-import { BUYS, DEALS, MOVES, SELLS } from './sides';
+import { BUYS, DEALS, MOVES, SELLS, UNSAID } from './sides';
 
 const RENEWS = { kind: 'contract', lead: 'party' } as const;
 
@@ -112,5 +112,30 @@ export const headlines: Phrases = {
       "<who> 's? (loan spell? (at|with) CLUB:partner|CLUB:partner loan spell?) <mood> (terminated|broken|cut short)",
       { kind: 'loanEnd', lead: 'person', step: 'done' },
     ],
+    [
+      "<clubs> <mood> <turnDown> <bidWord>* CLUB:to 's? <bidNoun>",
+      { ...SELLS, step: 'bidRejected', person: UNSAID },
+    ],
+    [
+      "<clubs> <mood> accept~ <bidWord>* CLUB:to 's? <bidNoun>",
+      { ...SELLS, step: 'bidAccepted', person: UNSAID },
+    ],
+    [
+      '<clubs> <aux> (expect|expecting|braced for) <bidWord>* CLUB:to <bidNoun>',
+      { ...SELLS, step: 'bidReceived', mood: 'expected', person: UNSAID },
+    ],
+    [
+      '<clubs> <aux> see~ <bidNoun> <refused> (by CLUB:from)?',
+      { ...BUYS, step: 'bidRejected', person: UNSAID },
+    ],
+    [
+      '<clubs> <mood> agree~ <feeWord>* fee with CLUB:partner',
+      { ...DEALS, step: 'agreed', person: UNSAID },
+    ],
+    [
+      '<subject> <aux> (on|added to) transfer? (shortlist|wishlist)',
+      { ...BUYS, step: 'shortlisted', vague: true },
+    ],
+    ['<subject> <aux> (emerge~|identified|lined up) as <rank>', { ...BUYS, vague: true }],
   ],
 };

@@ -7,12 +7,14 @@ import { contracts } from './contracts';
 import { cupDraws } from './cup-draws';
 import { deals } from './deals';
 import { discipline } from './discipline';
+import { fragments } from './fragments';
 import { harms } from './harms';
 import { headlines } from './headlines';
 import { injuries } from './injuries';
 import { managers } from './managers';
 import { matchReports } from './match-reports';
 import { moves } from './moves';
+import { pursuits } from './pursuits';
 import { reporters } from './reporters';
 import { notices } from './notices';
 import { results } from './results';
@@ -27,8 +29,10 @@ export const GRAMMAR = compileGrammar([
   surroundings,
   terms,
   deals,
+  fragments,
   moves,
   bids,
+  pursuits,
   rumours,
   shorthand,
   reporters,

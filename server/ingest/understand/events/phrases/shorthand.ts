@@ -82,6 +82,7 @@ export const shorthand: Phrases = {
       '(it will be)? <agreementWord>* agreement <inPrinciple>? (reached|in place|signed)? for CLUB:club to <signing> <term>*',
       { ...BUYS, step: 'agreed' },
     ],
+    ['done deal (:|-|!) <who> <term>* to CLUB:to <term>*', { ...MOVES, step: 'agreed' }],
   ],
   bothClubs: ['between CLUB:club and CLUB:partner (for|over|about) <who>'],
 };

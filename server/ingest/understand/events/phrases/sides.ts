@@ -3,4 +3,6 @@ export const BUYS = { kind: 'move', lead: 'buyer' } as const;
 export const SELLS = { kind: 'move', lead: 'seller' } as const;
 /** The words do not say which way the player goes. The rest of the post may. */
 export const DEALS = { kind: 'move', lead: 'party' } as const;
+/** The clause leaves its player to the label before it: "Jo Bloggs: Leeds reject Hull bid". */
+export const UNSAID = { name: null } as const;
 export const MOVES = { kind: 'move', lead: 'person' } as const;

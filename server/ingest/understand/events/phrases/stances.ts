@@ -1,5 +1,6 @@
 import type { Phrases } from '../parser/pattern';
 import { BUYS, MOVES, SELLS } from './sides';
+import { koreanRules } from './vocabulary';
 
 const KEEPS = { kind: 'stay', lead: 'party', step: 'done' } as const;
 const LEAVES = { kind: 'exit', lead: 'person', step: 'done' } as const;
@@ -18,6 +19,11 @@ export const stances: Phrases = {
     '(tell~|inform~|warn~) (CLUB|GROUND side|clubs|suitors|interested clubs) that?',
     '(insist~|say~|maintain~|reiterate~|make~ it? clear (to CLUB)?|adamant|clear) that?',
   ],
+  recordFee: koreanRules('qualifierKo', {
+    'british record': '영국 역대 최고',
+    'club record': '구단 역대 최고',
+    'record breaking?': '역대 최고',
+  }),
   priceNoun: ['asking price|price tag?|valuation|fee'],
   future: [
     "<who> 's? (CLUB:club|GROUND:club)? (long term)? future (at (CLUB:club|GROUND:club|club))?",
@@ -144,10 +150,22 @@ export const stances: Phrases = {
       { ...MOVES, step: 'done', mood: 'wanting' },
     ],
     [
-      '<subject> <aux> (made)? available for (loan|loan move) <term>*',
-      { ...LEAVES, mood: 'could', basis: 'loan' },
+      '<subject> <aux> made? available for loan move? <term>*',
+      { ...MOVES, step: 'done', mood: 'could', basis: 'loan' },
     ],
     ['<clubs> <aux> (do|does) not want to lose <who> <term>*', { ...KEEPS, mood: 'wanting' }],
     ['<subject> <aux> hint~ at <wish>', { lead: 'person', step: 'hinted' }],
+    [
+      '<clubs> <aux> (in (quandary|dilemma)|undecided|face (decision|dilemma)|facing (decision|dilemma)|yet to decide) (over|on|about) <future>',
+      { kind: 'stay', lead: 'party', step: 'undecided' },
+    ],
+    [
+      '<future> <aux> (to|will) be (decided|discussed|resolved) <term>*',
+      { kind: 'stay', lead: 'person', step: 'undecided' },
+    ],
+    [
+      '<clubs> <aux> (to|will|set to)? (demand|demands|demanding|want|wants) <recordFee> fee (for <who>|to (allow <who> sale|sell <who>))',
+      { ...SELLS, step: 'priced' },
+    ],
   ],
 };

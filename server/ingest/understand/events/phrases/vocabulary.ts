@@ -68,7 +68,8 @@ export const ROLES = tableOf<Partial<Figure>>([
   ['talent|prospect|wonderkid|starlet|youngster|prodigy', position('유망주')],
   [
     `player|star|international|teenager|ace|veteran|graduate|legend|great|icon|
-    man|hero|int ' l|footballer|sensation|superstar|gem`,
+    man|hero|int ' l|footballer|sensation|superstar|gem|academy product|flop|goalscorer|hitman|
+    enforcer|marksman|speedster|stalwart|talisman|outcast|misfit|vice captain`,
     {},
   ],
   ['duo|pair|trio|twins|brothers', { several: true }],
