@@ -104,7 +104,7 @@ function angleReason(gist: Gist, { category, clubs, subjects }: Topic): string |
   if (clubs.length > 0) {
     // With only clubs from elsewhere named, a league player's move is still league news.
     const justLeft = subjects.some(({ person }) =>
-      isInLeague(person, { ...league, season: league.season - 1 }),
+      isInLeague(person, { ...league, season: league.season && league.season - 1 }),
     );
     const isLeagueNews =
       category === 'transfer'

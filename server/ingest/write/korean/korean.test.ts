@@ -160,3 +160,11 @@ test("football's word replaces the dictionary's", () => {
     '감독이 경질됐고 임대를 떠났다',
   );
 });
+
+test('a silent or an accented last letter decides the particle of a Latin name', () => {
+  const names = ['Koné', 'Sallé', 'Browne', 'Osborne', 'Scott', 'Webb', 'Cook'];
+  assert.deepEqual(
+    names.map((name) => withParticle(name, '이/가').at(-1)),
+    ['가', '가', '이', '이', '이', '이', '이'],
+  );
+});

@@ -26,9 +26,13 @@ function latinSound(word: string): string {
     if (/[LR]$/.test(word)) return RIEUL;
     return /[MN]$/.test(word) ? CONSONANT : VOWEL;
   }
+  // An accented e is sounded: Koné, where Stone's is not.
+  if (/[éèë]$/.test(word)) return VOWEL;
   const plain = word.toLowerCase().normalize('NFD').replace(/\p{M}/gu, '');
   if (/(?:l|[^aeiou]le|[aoy]le)$/.test(plain)) return RIEUL;
-  return /(?:[mn]|ng|ck|[^aeiou][aeiou][kp]|(?:a|o|y)ne|[^aeiou]ett)$/.test(plain)
+  return /(?:[mn]|ng|ck|[^aeiou][aeiou][kp]|ook|(?:a|o|y|w|r|ee)ne|[^aeiou][aeiou](?:tt|bb|pp))$/.test(
+    plain,
+  )
     ? CONSONANT
     : VOWEL;
 }
