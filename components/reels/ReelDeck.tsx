@@ -81,8 +81,7 @@ export function ReelDeck({ team, round, screen, focused, filter, pill }: Props):
 
   function renderPage(page: number): ReactNode {
     const reel = pages[page];
-    if (reel)
-      return <ReelCard {...reel} frame={frame} sample={sample} onAction={act} />;
+    if (reel) return <ReelCard {...reel} frame={frame} sample={sample} onAction={act} />;
     if (page > planned.length) return <OlderEnd older={older} />;
     const anyOlder = older.reels.length > 0 || older.more !== 'none';
     const goOn = (): void => (continued ? pager.current?.step(1) : setContinued(true));
