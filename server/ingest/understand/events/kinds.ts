@@ -46,6 +46,7 @@ export type DealStep =
   | 'priceCut'
   | 'chose'
   | 'hinted'
+  | 'balked'
   | 'undecided'
   | 'boosted'
   | 'hindered'

@@ -60,6 +60,7 @@ export const STEPS: Record<DealStep, Wording> = {
     stem: '{deal} 경쟁에 참여',
     as: {
       fact: IN_RACE,
+      set: ['{deal} 경쟁 예고', '{deal} 경쟁을 벌일 전망이다'],
       preparing: ['{deal} 경쟁 가세 채비', '{deal} 경쟁에 뛰어들 채비를 하고 있다'],
       not: ['{deal} 경쟁 불참', '{deal} 경쟁에 참여하고 있지 않다'],
     },
@@ -87,6 +88,7 @@ export const STEPS: Record<DealStep, Wording> = {
   priceCut: state('{name} 몸값 낮춰', '{person}의 요구 이적료를 [{fee:으로} ]낮췄다'),
   hinted: state('{deal} 암시', '{deal:을} 암시했다'),
   undecided: state('거취 미정', '의 거취가 아직 정해지지 않았다'),
+  balked: state('{name} 몸값에 난색', '{person}의 이적료에 난색을 보이고 있다'),
   chose: state('{to}행 선택', '{to}행을 택했다'),
   boosted: state('{deal} 청신호', '{deal} 추진에 힘을 얻었다'),
   hindered: state('{deal} 난항', '{deal}에 난항을 겪고 있다'),

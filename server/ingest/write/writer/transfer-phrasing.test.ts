@@ -24,6 +24,8 @@ const TITLES: [post: string, title: string][] = [
   ['Bukayo Saka signs new five-year Arsenal contract.', '사카, 아스날과 5년 재계약'],
   ['Marc Guiu: Chelsea reject Everton bid.', '첼시, 에버튼의 기우 영입 제안 거절'],
   ['Marc Guiu, the Chelsea striker, is close to joining Everton.', '기우, 에버튼 이적 근접'],
+  ['Arsenal have sent a new contract proposal to Bukayo Saka.', '아스날, 사카에게 재계약 제안'],
+  ['Everton launch bid to sign Marc Guiu.', '에버튼, 기우 영입 노린다'],
   ['Everton revive Marc Guiu interest.', '에버튼, 기우 영입에 관심'],
   ['Everton are not in the race for Marc Guiu.', '에버튼, 기우 영입 경쟁 불참'],
   ['Everton are pushing to beat Leeds to Marc Guiu.', '에버튼, 기우 영입 경쟁'],

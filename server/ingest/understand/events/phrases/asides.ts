@@ -17,11 +17,12 @@ const setOf = (list: string): Set<string> => new Set(wordsOf(list));
 
 /** Nouns that a headline puts after a player, with the word that links them to him in full. */
 export const NOUN_LINKS = new Map([
-  ...wordsOf('bid|offer|proposal|race|battle|chase|approach|enquiry|agreement|swoop').map(
+  ...wordsOf('bid|offer|proposal|race|battle|chase|approach|enquiry|agreement|swoop|raid').map(
     (noun) => [noun, 'for'] as const,
   ),
   ['interest', 'in'],
   ['pursuit', 'of'],
+  ['availability', 'of'],
   ['signing', 'of'],
 ]);
 

@@ -134,7 +134,7 @@ export const common: Phrases = {
     ],
     ['(plan|plans|planning|intend|intends) to?', { mood: 'planning' }],
     [
-      '(looking|look|looks|trying|pushing|push|working|aiming|aim|seeking|attempting|racing|work|step~ up efforts|intent|advancing|advance) (to|for|on)|seek|seeks|seeking',
+      '(looking|look|looks|trying|pushing|push|pushes|working|aiming|aim|seeking|attempting|racing|work|step~ up efforts|intent|advancing|advance) (to|for|on)|seek|seeks|seeking',
       { mood: 'trying' },
     ],
     ['plot|plots|plotting', { mood: 'trying' }],

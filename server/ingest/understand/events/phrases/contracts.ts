@@ -27,6 +27,7 @@ export const contracts: Phrases = {
     ["(extend~|renew~) (<who> 's? (contract|deal)|contract of <who>)", CLUB_RENEWS],
     ['(hand~|give~|reward~|tie~ down?|sign~) <who> down? (with|to)? <newContract>', CLUB_RENEWS],
     ["(trigger~|activate~) <length> extension (in|to|on) <who> 's? (contract|deal)", CLUB_RENEWS],
+    ['tie~ (down <who>|<who> down)', CLUB_RENEWS],
   ],
   wish: [
     [
@@ -40,8 +41,11 @@ export const contracts: Phrases = {
       '(sign~|pen~|handed|given|commit~ to|put pen to paper on) <newContract> <atClub>?',
       PERSON_RENEWS,
     ],
-    ['(extend~|renew~) CLUB:club? (contract|deal) <atClub>?', PERSON_RENEWS],
-    ['commit~ future to (CLUB:club|club) (with|by (signing|penning)) <newContract>', PERSON_RENEWS],
+    ['(extend~|renew~) CLUB:club? (contract|deal|stay) <atClub>?', PERSON_RENEWS],
+    [
+      'commit~ (long term)? future to (CLUB:club|club) (with|by (signing|penning)) <newContract>',
+      PERSON_RENEWS,
+    ],
     ['renew~ with CLUB:club', PERSON_RENEWS],
   ],
   clause: [
@@ -101,6 +105,16 @@ export const contracts: Phrases = {
     [
       '(CLUB:club and <who>|<who> and CLUB:club) <mood> <sharedProgress> <link>? <newContract> <term>*',
       CLUB_RENEWS,
+    ],
+    [
+      '<clubs> <aux> make~ (breakthrough|progress) in contract <talksNoun> with <who>',
+      { ...CLUB_RENEWS, step: 'advancedTalks' },
+    ],
+    ['<clubs> <aux> <wrapper> contract <talksNoun> with <who>', { ...CLUB_RENEWS, step: 'talks' }],
+    ['<clubs> <aux> (send~|make~) <newContract> to <who> <term>*', { ...CLUB_RENEWS, step: 'bid' }],
+    [
+      "<who> 's? contract <talksNoun> <atClub>? <aux> (ongoing|underway|continue|progressing well?)",
+      { ...PERSON_RENEWS, step: 'talks' },
     ],
   ],
 };

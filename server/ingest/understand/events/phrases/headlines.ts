@@ -137,5 +137,18 @@ export const headlines: Phrases = {
       { ...BUYS, step: 'shortlisted', vague: true },
     ],
     ['<subject> <aux> (emerge~|identified|lined up) as <rank>', { ...BUYS, vague: true }],
+    [
+      "<clubs> <mood> hijack~ CLUB 's? <dealWord>* <who> (move|deal|transfer)",
+      { ...BUYS, step: 'hijacking' },
+    ],
+    [
+      '<clubs> <aux> <wrapper> (break|smash) (club|transfer)* record (for|to (sign|land)) <who> <term>*',
+      { ...BUYS, step: 'done' },
+    ],
+    [
+      '<subject> <aux> (heading|headed) for (CLUB:from|GROUND:from)? exit door?',
+      { kind: 'exit', lead: 'person', step: 'done', mood: 'expected' },
+    ],
+    ['<subject> <aux> (could|may) be on move <term>*', { ...MOVES, step: 'done', mood: 'could' }],
   ],
 };

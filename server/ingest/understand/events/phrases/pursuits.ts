@@ -23,7 +23,7 @@ export const pursuits: Phrases = {
       { step: 'target' },
     ],
     [
-      'monitor~|track~|scout~|watching|look at|looking at|looked at|keep~ (tabs|close? eye) on|send~ scouts to watch',
+      'monitor~|track~|scout~|watching|look at|looking at|looked at|keep~ close? (tabs|eye) on|send~ scouts to (watch|follow|monitor)',
       { step: 'monitoring' },
     ],
     ['shortlist~', { step: 'shortlisted' }],
@@ -67,7 +67,7 @@ export const pursuits: Phrases = {
       { step: 'interest' },
     ],
     [
-      '(reignite~|rekindle~|revive~|intensify~|ramp~ up|accelerate~|continue~|renew~|launch~) (pursuit of|chase for)|(go|going|come back|go back) (in)? for|(zero~|home~) in on|circle|circling|(make~|launch~) (play|push) for|(switch~|shift~|turn~) (attention|focus|sights) (to|towards)|work~ on',
+      '(reignite~|rekindle~|revive~|intensify~|ramp~ up|accelerate~|continue~|renew~|launch~) (pursuit of|chase for)|(go|going|come back|go back) (in)? for|(zero~|home~) in on|(circle|circling) for?|(make~|launch~) (play|push) for|(switch~|shift~|turn~) (attention|focus|sights) (to|towards)|work~ on',
       { step: 'target', vague: true },
     ],
     [
@@ -78,6 +78,8 @@ export const pursuits: Phrases = {
     ['not in (race|running) for', { step: 'inRace', mood: 'not' }],
     ['(be|been)? offered opportunity to sign', { step: 'offered' }],
     ['not given up (hope)? (of|on) signing?', { step: 'target' }],
+    ['launch~ bid to sign', { step: 'target', vague: true }],
+    ['(alerted to availability of|on alert (for|over))', { step: 'monitoring', vague: true }],
   ],
   amongClubs: [
     '(among|amongst|NUMBER of) (NUMBER|several|many|multiple|(number|host|group|list) of)? (top|european|COMPETITION|COUNTRY)* (clubs|sides|teams|those) (who are|who have been)?',

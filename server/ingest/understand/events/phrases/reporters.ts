@@ -144,7 +144,7 @@ export const reporters: Phrases = {
       { kind: 'unclearDeal', lead: 'party', direct: true, step: 'agreed' },
     ],
     [
-      '<clubs> <aux> (offered <dealWord>* contract|send~ <bidWord>* contract (proposal|offer)) to <who> <term>*',
+      '<clubs> <aux> (offered <dealWord>* contract|send~ (formal|official)? <length>? contract (proposal|offer)) to <who> <term>*',
       { kind: 'unclearDeal', lead: 'party', direct: true, step: 'bid' },
     ],
     [

@@ -167,5 +167,13 @@ export const stances: Phrases = {
       '<clubs> <aux> (to|will|set to)? (demand|demands|demanding|want|wants) <recordFee> fee (for <who>|to (allow <who> sale|sell <who>))',
       { ...SELLS, step: 'priced' },
     ],
+    [
+      "<clubs> <aux> (unwilling to|will not|refuse~ to|reluctant to) (meet|match|pay) (CLUB:from 's?)? MONEY? <priceNoun> (for|of) <who>",
+      { ...BUYS, step: 'balked' },
+    ],
+    [
+      "<clubs> <aux> (put off|deterred) by (CLUB:from 's?)? MONEY? <priceNoun> (for|of) <who>",
+      { ...BUYS, step: 'balked' },
+    ],
   ],
 };

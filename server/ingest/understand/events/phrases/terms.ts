@@ -15,6 +15,7 @@ export const terms: Phrases = {
     ['free', { price: 'free' }],
     '(long|short) term|big money|shock|surprise|sensational|stunning|huge|major|mammoth|statement',
     'blockbuster|ambitious|audacious|late|potential|possible|proposed|double|lucrative|bumper|deadline day',
+    ['loan to buy', { basis: 'loan' }],
   ],
   feeWord: [
     'MONEY:fee <addOns>?',
