@@ -34,6 +34,15 @@ export function loanSentences(main: Claim, sentences: ParsedSentence[]): Token[]
     .filter((words) => !isSetAside(words) && !isHistory(words) && !isAboutOthers(words, main));
 }
 
+export function namesOwnLoan(tokens: Token[], { person }: Claim): boolean {
+  return tokens.some(
+    (token, at) =>
+      token.type === 'PERSON' &&
+      token.value.name === person?.name &&
+      tokens[at + 1]?.key === 'loan',
+  );
+}
+
 /** Whether the sentence calls this very move a loan, with nothing around that casts doubt on it. */
 function statesLoan(tokens: Token[], main: Claim): boolean {
   const at = tokens.findIndex(isLoanWord);

@@ -1,5 +1,5 @@
 import { checkFee } from './check-fee';
-import { isLoanWord, loanSentences, withLoan } from './check-loan';
+import { isLoanWord, loanSentences, namesOwnLoan, withLoan } from './check-loan';
 import {
   checkFine,
   checkNotice,
@@ -67,8 +67,10 @@ function isCheckUp({ step, to, lead }: Claim, sentences: ParsedSentence[]): bool
 
 function checkMove(unchecked: Claim, sentences: ParsedSentence[]): Claim | null {
   const main = isNegative(unchecked) ? unchecked : withLoan(unchecked, sentences);
-  // Further down, a loan is seldom what a club's mere interest is in.
-  const near = isEarly(main) ? sentences.slice(0, 1) : sentences;
+  // Further down, a loan is seldom what a club's mere interest is in, unless it is "the X loan".
+  const near = sentences.filter(
+    ({ tokens }, at) => at === 0 || !isEarly(main) || namesOwnLoan(tokens, main),
+  );
   const losesLoan = !main.basis && !isNegative(main) && loanSentences(main, near).length > 0;
   const arrived =
     main.kind === 'move' && main.lead === 'person' && main.step === 'done' && !main.mood;

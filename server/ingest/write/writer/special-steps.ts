@@ -71,6 +71,11 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
     noun: '{person:와} 계약 [{agreement} ]합의',
     stem: '{person:와} 계약에 [{agreed} ]합의',
   },
+  'unclearDeal party target': {
+    noun: '{deal} 추진',
+    stem: '{deal:을} 추진',
+    as: { fact: ['{noun}', '{stem}하고 있다'], trying: ['{noun}', '{stem}하고 있다'] },
+  },
   'contract party bid': { noun: '{name}에게 재계약 제안', stem: '{person}에게 재계약을 제안' },
   'contract person refused': {
     noun: '[{club} ]재계약 거절',

@@ -26,6 +26,7 @@ const TITLES: [post: string, title: string][] = [
   ['Marc Guiu, the Chelsea striker, is close to joining Everton.', '기우, 에버튼 이적 근접'],
   ['Arsenal have sent a new contract proposal to Bukayo Saka.', '아스날, 사카에게 재계약 제안'],
   ['Everton launch bid to sign Marc Guiu.', '에버튼, 기우 영입 노린다'],
+  ['Everton sign Marc Guiu on season-long switch.', '에버튼, 기우 임대 영입'],
   ['Everton revive Marc Guiu interest.', '에버튼, 기우 영입에 관심'],
   ['Everton are not in the race for Marc Guiu.', '에버튼, 기우 영입 경쟁 불참'],
   ['Everton are pushing to beat Leeds to Marc Guiu.', '에버튼, 기우 영입 경쟁'],
@@ -61,6 +62,7 @@ const LEFT_ALONE = [
   'Cole Palmer flies to Spain for medical checks.',
   'Chelsea book medical tests for Cole Palmer after injury.',
   'Chelsea reject Everton bid.',
+  'Everton make contact for Marc Guiu. Leeds and Fulham may also explore a Guiu loan.',
   'Declan Rice wants Bukayo Saka to stay.',
 ];
 

@@ -10,7 +10,7 @@ export const terms: Phrases = {
     '<window>',
     'MONEY:weeklyWage (per|NUMBER) week',
     ['(straight|dry|initial|paid)? loan', { basis: 'loan' }],
-    ['season long', { seasonLong: true }],
+    ['season long', { seasonLong: true, basis: 'loan' }],
     ['permanent', { basis: 'permanent' }],
     ['free', { price: 'free' }],
     '(long|short) term|big money|shock|surprise|sensational|stunning|huge|major|mammoth|statement',
@@ -120,10 +120,7 @@ export const terms: Phrases = {
     'at end of (contract|deal)',
     'as (possible|potential|top|main|priority) (target|option)',
     ['as (possible|potential)? loan (target|option|signing|solution)', { basis: 'loan' }],
-    [
-      'on (temporary basis|(temporary|season long) (move|switch))|on temporary deal',
-      { basis: 'loan' },
-    ],
+    ['on temporary (basis|move|switch|deal)', { basis: 'loan' }],
     'for ROLE (position|role)',
   ],
   condition: koreanRules('conditionKo', {
