@@ -4,6 +4,13 @@ import { compilePattern, type Node, type Phrases } from './pattern';
 interface CompiledRule {
   nodes: Node[];
   facts: Facts;
+  /** A phrase for the rule's first words, which many rules share, and the tokens that can follow it. */
+  head?: { name: string; follows: ReadonlySet<string> };
+}
+
+function nameOf(node: Node): string | undefined {
+  if (node.op === 'phrase') return `<${node.name}>`;
+  return node.op === 'token' ? node.key : undefined;
 }
 
 /** Each phrase's rules, by the tokens that can begin them. ANYWHERE holds those that can be empty. */
@@ -54,5 +61,18 @@ export function compileGrammar(files: Phrases[]): Grammar {
   for (const name of rules.keys()) indexed(name);
   // Reading every node once finds a misspelt phrase at start-up, not on the post that reaches it.
   for (const rule of [...rules.values()].flat()) rule.nodes.forEach(startsOf);
+  /** A rule's head is its first node, with a second that can be empty, as in "<subject> <mood>". */
+  function shareHead(rule: CompiledRule): void {
+    const twoNodes = rule.nodes[1]?.op === 'phrase' && startsOf(rule.nodes[1]).includes(ANYWHERE);
+    const nodes = rule.nodes.slice(0, twoNodes ? 2 : 1);
+    const names = nodes.map(nameOf);
+    const follows = firstKeys(rule.nodes.slice(nodes.length));
+    const costly = nodes.some(({ op }) => op === 'phrase');
+    if (!costly || names.includes(undefined) || follows.has(ANYWHERE)) return;
+    rule.head = { name: names.join(' '), follows };
+    rules.set(rule.head.name, [{ nodes, facts: {} }]);
+    indexed(rule.head.name);
+  }
+  [...rules.values()].flat().forEach(shareHead);
   return grammar;
 }
