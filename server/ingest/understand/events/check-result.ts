@@ -20,6 +20,13 @@ const isMatchWord = anyOf(
 const wentToPenalties = (tokens: Token[]): boolean =>
   tokens.some(({ key }, at) => key === 'penalties' && tokens[at - 1]?.type !== 'NUMBER');
 
+/** A second leg, or a win "on the night", may still have lost the tie. */
+const isHalfOfTie = (tokens: Token[]): boolean =>
+  tokens.some(({ key }, at) => {
+    const pair = `${key} ${tokens[at + 1]?.key}`;
+    return pair === 'second leg' || (pair === 'on night' && tokens[at + 2]?.key !== 'of');
+  });
+
 const isFriendly = (tokens: Token[]): boolean =>
   tokens.some(
     ({ key }, at) => key === 'friendly' || (key === 'pre' && tokens[at + 1]?.key === 'season'),
@@ -43,7 +50,8 @@ export function checkResult(main: Claim, sentences: ParsedSentence[]): Claim | n
   const tokens = sentences.flatMap((sentence) => sentence.tokens);
   const top = sentences.slice(0, 2).flatMap((sentence) => sentence.tokens);
   if (!hasLeagueClub(main)) return null;
-  if (top.some(isUnfinished) || tokens.some(({ key }) => key === 'aggregate')) return null;
+  if (isHalfOfTie(top) || top.some(isUnfinished) || tokens.some(({ key }) => key === 'aggregate'))
+    return null;
   if (!main.onPenalties && (tokens.some(isTieBreak) || wentToPenalties(tokens))) return null;
   if (sentences[0]?.tokens.some(isNotTodaysResult)) return null;
   if (isFriendly(top))

@@ -141,7 +141,7 @@ export function checkFine(main: Claim, sentences: ParsedSentence[]): Claim {
   return doubtful || main.otherClubs || main.otherPeople ? { ...main, fine: undefined } : main;
 }
 
-const SETTLED_STEPS = new Set<Claim['step']>(['out', 'training', 'surgery', 'calledUp', 'warned']);
+const SETTLED_STEPS = new Set<Claim['step']>(['out', 'surgery', 'calledUp', 'warned']);
 
 /** "Out for a month but…" goes on to other news, where "feared out but…" takes it back. */
 export const standsFirm = ({ step, mood, hedged }: Claim): boolean =>

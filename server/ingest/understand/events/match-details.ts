@@ -12,8 +12,9 @@ const voidsGoal = anyOf(
 const changesGoal = anyOf('own|drought|tally|record|run|heroics|headed|turned|nodded|led');
 /** Around one of these, a goal may be the other side's. */
 const turnsTables = anyOf(
-  'but|before|after|despite|though|although|who|cancelled|cancel|cancels|vain|consolation|sandwiching',
+  'but|before|after|despite|though|although|who|cancelled|cancel|cancels|vain|consolation|sandwiching|whom|not|lose|loses|beaten|reply|replied|pulled|until',
 );
+const givesCause = anyOf(':|to|of');
 const isShortOf = anyOf(
   'hopes|hope|closer|close|towards|verge|brink|foot|step|chance|miss|missed|fail|failed|not|could|can|will|would|deny|denied|off|who',
 );
@@ -31,15 +32,26 @@ const isGoal = ({ before, after }: Found): boolean =>
 const isThirdClub = (token: Token, { club, opponent }: Claim): boolean =>
   token.type === 'CLUB' && differ(token.value, club) && differ(token.value, opponent);
 
+/** Whether the sentence runs straight from the goal to the score, or from the score to the goal. */
+function leadsToWin({ before, after }: Found): boolean {
+  if (before.some(turnsTables)) return false;
+  const score = after.findIndex(({ type }) => type === 'PAIR');
+  if (score >= 0) return !after.slice(0, score).some(turnsTables);
+  const followsScore =
+    before.some(({ type }) => type === 'PAIR') && before.slice(-1).some(givesCause);
+  return followsScore && !after.some(turnsTables);
+}
+
 /** Whether the goal is the winner's, or in a draw either side's. The squad list is only a witness. */
-function counts(figure: Figure, { before, after }: Found, claim: Claim): boolean {
+function counts(figure: Figure, found: Found, claim: Claim): boolean {
+  const { before, after, facts } = found;
   const drew = claim.outcome === 'drew';
   const listed = figure.club?.entry?.id ?? figure.listedClubId;
   if (listed && listed === claim.opponent?.entry?.id) return drew;
   if (listed && listed === claim.club?.entry?.id) return true;
   if ([...before, ...after].some((token) => isThirdClub(token, claim))) return false;
   if (drew || claim.score?.[1] === 0) return true;
-  return !!claim.score && ![...before, ...after.slice(0, 3)].some(turnsTables);
+  return facts.winningGoal !== undefined || leadsToWin(found);
 }
 
 /** Adds who scored. A shoot-out's kicks read like goals, so none is taken from one. */

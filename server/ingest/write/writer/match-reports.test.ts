@@ -62,6 +62,16 @@ const WRITTEN = [
     detail: '아스날이 리즈를 1-0으로 꺾었다.',
   },
   {
+    name: 'a scorer whom the squad list cannot place is not given to the winner',
+    post: report(
+      'leeds-fulham',
+      'Leeds edge it',
+      'Leeds beat Fulham 3-2, for whom Tom Quillfeather scored twice',
+    ),
+    title: '리즈, 풀럼에 3-2 승리',
+    detail: '리즈가 풀럼을 3-2로 꺾었다.',
+  },
+  {
     name: 'a win with no score',
     post: article('Everton beat Fulham to reach FA Cup quarter-finals', 'It was a cold night.'),
     title: '에버튼, 풀럼에 승리… 8강 진출',
@@ -127,6 +137,11 @@ const LEFT_TO_THE_MODEL = {
     'arsenal-leeds',
     'Late twist for Arsenal and Leeds',
     'A slip denied Arsenal a 1-0 win',
+  ),
+  'a win on the night': report(
+    'arsenal-porto',
+    'Arsenal go out',
+    'Arsenal beat Porto 1-0 on the night',
   ),
   'a second leg': report(
     'arsenal-porto',

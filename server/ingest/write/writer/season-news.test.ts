@@ -146,6 +146,7 @@ const NEAR_MISSES = [
   'Bukayo Saka fined £5,000 for speeding.',
   'Bukayo Saka becomes youngest goalkeeper in Premier League history.',
   'Bukayo Saka named in England Under-21 squad.',
+  'Bukayo Saka back in training but will miss Chelsea game.',
   'Arsenal back Bukayo Saka.',
   'Arsenal win Champions League opener.',
   'Supercomputer has its say: Everton relegated.',

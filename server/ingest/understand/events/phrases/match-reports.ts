@@ -28,6 +28,7 @@ export const matchReports: Phrases = {
     '<outcome> <setting>* for <us> <matchDetail>*',
     ['<rally>? <beat> <them> <setting>*', WON],
     ['<rally>? win~ PAIR:score <setting>* (<overThem> <setting>*)?', WON],
+    ['inflict~ <resultWord>* defeat on <them> <setting>*', WON],
     ['lose~ PAIR:score <setting>* <toThem> <setting>*', LOST],
     ['(beaten|thrashed) PAIR:score <setting>* <toThem> <setting>*', LOST],
     ['draw~ PAIR:score <setting>* <withThem> <setting>*', DREW],

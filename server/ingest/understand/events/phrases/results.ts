@@ -121,7 +121,7 @@ export const results: Phrases = {
     ['<us> <rally>? win~ <matchDetail>*', WON],
     ['<us> lose~ <setting>* (<toThem> <setting>*)?', LOST],
     [
-      '<us> (are|were)? (beaten|thrashed|hammered|stunned|humbled) <setting>* (<toThem> <setting>*)?',
+      '<us> (are|were)? (beaten|thrashed|hammered|stunned|humbled|(swept|brushed) aside|undone|routed) <setting>* (<toThem> <setting>*)?',
       LOST,
     ],
     ['<us> <rally>? draw~ PAIR:score <setting>* (<withThem> <setting>*)?', DREW],
