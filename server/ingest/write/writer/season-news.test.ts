@@ -4,6 +4,11 @@ import { copyOf, written } from './testing/written';
 
 const WRITTEN: [post: string, title: string, detail: string][] = [
   [
+    'Bukayo Saka back in training but will miss Chelsea game.',
+    '사카, 훈련 복귀… 첼시전 결장',
+    '부카요 사카가 훈련에 복귀했다. 첼시전에 결장할 예정이다.',
+  ],
+  [
     'Arsenal winger Bukayo Saka earns first England call-up.',
     '아스날 사카, 잉글랜드 대표팀 첫 발탁',
     '아스날 윙어 부카요 사카가 잉글랜드 대표팀에 처음 발탁됐다.',
@@ -146,7 +151,6 @@ const NEAR_MISSES = [
   'Bukayo Saka fined £5,000 for speeding.',
   'Bukayo Saka becomes youngest goalkeeper in Premier League history.',
   'Bukayo Saka named in England Under-21 squad.',
-  'Bukayo Saka back in training but will miss Chelsea game.',
   'Arsenal back Bukayo Saka.',
   'Arsenal win Champions League opener.',
   'Supercomputer has its say: Everton relegated.',

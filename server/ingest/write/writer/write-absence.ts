@@ -7,7 +7,7 @@ import { untilInKorean } from './deal-terms';
 import type { Draft } from './draft';
 import { furtherStep } from './further-steps';
 import { INJURY_STEPS, SEASON_OVER } from './injury-wordings';
-import { tell, type Wording } from './moods';
+import { tell, type Pair, type Wording } from './moods';
 import {
   clubName,
   introduce,
@@ -121,6 +121,16 @@ function subjectOf(
   return fill(otherPeople ? '{names}' : '[{club} ]{names}[ {job}]', slots);
 }
 
+/** "Back in training" must not lose "but will miss the match". */
+function furtherFitness(claim: Claim): Pair | undefined {
+  const absent = (claim.step === 'out' || claim.step === 'doubtful') && !isNegative(claim);
+  const wording = absent ? wordingOf(claim) : undefined;
+  if (!wording) return furtherStep(claim);
+  const slots = { ...slotsOf(claim), harm: undefined };
+  const told = tell(wording, claim.mood, { title: slots, sentence: slots });
+  return told && [told[0], told[1].replace(/^의 /, '')];
+}
+
 /** Injuries, sanctions and notices: things that befall a person or a club. */
 export function writeAbsence({ main, further }: NewsEvent): Draft | null {
   const wording = wordingOf(main);
@@ -134,7 +144,7 @@ export function writeAbsence({ main, further }: NewsEvent): Draft | null {
 
   const [title, lead] = withSubject(told, short, long);
   const steps = further.flatMap((claim) =>
-    claim.kind === 'injury' && main.kind === 'injury' ? [furtherStep(claim)] : [],
+    claim.kind === 'injury' && main.kind === 'injury' ? [furtherFitness(claim)] : [],
   );
   const person = personName(main.person, 'sentence');
   const timeOut = main.seasonOver ? '시즌 아웃' : slots.time;
