@@ -163,6 +163,8 @@ function addClause(event: NewsEvent, placed: Placed): NewsEvent | null {
     facts.kind === 'unclearDeal' &&
     facts.step === 'agreed' &&
     (facts.direct ?? facts.lead === 'person');
+  // Told with no subject, it would hide which club he has agreed with.
+  if (withPlayer && main.lead === 'seller' && !main.to) return event;
   const step = withPlayer ? 'personalTerms' : facts.step;
   const claim = settle({ ...facts, step, kind: facts.kind, person: main.person });
   if (!claim) return event;

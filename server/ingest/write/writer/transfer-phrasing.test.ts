@@ -27,6 +27,8 @@ const TITLES: [post: string, title: string][] = [
   ['Arsenal have sent a new contract proposal to Bukayo Saka.', '아스날, 사카에게 재계약 제안'],
   ['Everton launch bid to sign Marc Guiu.', '에버튼, 기우 영입 노린다'],
   ['Everton sign Marc Guiu on season-long switch.', '에버튼, 기우 임대 영입'],
+  ['Chelsea are open to selling Marc Guiu. Everton have agreed with Guiu.', '첼시, 기우 매각 의향'],
+  ['Marc Guiu, on his way to London as he will become Fulham player.', '기우, 풀럼 이적 임박'],
   ['Everton revive Marc Guiu interest.', '에버튼, 기우 영입에 관심'],
   ['Everton are not in the race for Marc Guiu.', '에버튼, 기우 영입 경쟁 불참'],
   ['Everton are pushing to beat Leeds to Marc Guiu.', '에버튼, 기우 영입 경쟁'],
@@ -63,6 +65,7 @@ const LEFT_ALONE = [
   'Chelsea book medical tests for Cole Palmer after injury.',
   'Chelsea reject Everton bid.',
   'Everton make contact for Marc Guiu. Leeds and Fulham may also explore a Guiu loan.',
+  'Everton new signing Marc Guiu has landed in Spain.',
   'Declan Rice wants Bukayo Saka to stay.',
 ];
 

@@ -146,7 +146,7 @@ export const common: Phrases = {
       '(want|wants|hope|hopes|hoping|keen|eager|determined|desperate|would like) to|hopeful of|(indicate~|express~) desire to',
       { mood: 'wanting' },
     ],
-    ['(willing|prepared|open|happy) to|open~ (door|doors) to', { mood: 'willing' }],
+    ['(willing|prepared|open|happy) to|only? open~ (door|doors) to', { mood: 'willing' }],
     [
       '(confident|optimistic) (of|to|about|that? they (will|can))|(feel|believe) they can',
       { mood: 'confident' },

@@ -9,7 +9,7 @@ export const reporters: Phrases = {
     'CLUB|COUNTRY|GROUND|uk|manchester|london|merseyside|birmingham|turin|milano|rome|madrid|munich|paris|naples|istanbul|lisbon|riyadh',
   ],
   journey: [
-    '(travel~|fly~|flies|arrive~|land~|on way|heading|in) ((to|in|at|from)? <place>|<when>|right|with (agent|agents|family|camp))*',
+    '(travel~|fly~|flies|arrive~|land~|on way|heading|in) ((to|in|at|from)? <place>|<when>|right|with (agent|agents|family|camp) (and COUNTRY? delegation)?)*',
   ],
   papers: ['all? (documents|paperwork|contracts)'],
   /** A deal named by its player: "the X deal", "the deal for X". */
@@ -154,6 +154,34 @@ export const reporters: Phrases = {
     [
       '<clubs> <mood> (in|open~|begin~|start~|hold|enter~|resume~) <talksWord>* <who> talks <across>?',
       { kind: 'unclearDeal', lead: 'party', step: 'talks' },
+    ],
+    [
+      '<subject> <aux> <journey> (as|and) ROLE (will|is set to) (become|sign in as) ROLE:role <term>*',
+      ARRIVING,
+    ],
+    [
+      "CLUB:to 's? (next signing <who> ,? <aux> <journey>|new signing <who> <aux> <journey> , set to join) <term>*",
+      ARRIVING,
+    ],
+    [
+      '<clubs> <aux> had direct? meeting with CLUB:partner <when>? to discuss about? <wanted> <term>*',
+      { ...DEALS, step: 'talksHeld' },
+    ],
+    [
+      '<clubs> <aux> (schedule~|plan~|planned) (new|direct)* (contact|contacts|meeting|talks) with CLUB:partner <when>? (for|to discuss about?) <wanted> <term>*',
+      { ...DEALS, step: 'talks', mood: 'set' },
+    ],
+    [
+      "<clubs> <aux> (exchanging|checking) ((,|and) checking)? <papers> for (<who> 's? <deal>|<who>) <term>*",
+      { ...DEALS, step: 'advancedTalks' },
+    ],
+    [
+      "<clubs> <aux> (approved|signed) <papers> for <who> 's? <deal> <term>*",
+      { ...DEALS, step: 'papersSigned' },
+    ],
+    [
+      '<clubs> <aux> <wrapper> (resolve|sort) final details of <who> <deal> <term>*',
+      { kind: 'unclearDeal', lead: 'party', step: 'done' },
     ],
   ],
 };

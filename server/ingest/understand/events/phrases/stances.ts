@@ -61,7 +61,7 @@ export const stances: Phrases = {
       { ...SELLS, step: 'done', mood: 'willing' },
     ],
     [
-      '<clubs> <mood> (want|wants|demand~|ask~ for?|seek|seeking|hold~ out for|insist~ on|require~|quote~ CLUB?) <priceNoun>? of? MONEY:fee (package|fee)? (for|to (sell|let|part with)) <who> (to? <leaving>)?',
+      '<clubs> <mood> (want|wants|demand~|ask~ for?|seek|seeking|hold~ out for|insist~ on|require~|quote~ CLUB?) <priceNoun>? of? MONEY:fee (package|fee)? (for|to (sell|let|part with)) <who> (to? <leaving>|to CLUB)?',
       { ...SELLS, step: 'valued' },
     ],
     [
