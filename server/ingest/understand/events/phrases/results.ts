@@ -134,7 +134,7 @@ export const results: Phrases = {
   ],
   /** What a result did for a side. It is not written. */
   advance: [
-    '(end~|extend~|maintain~|continue~|snap~|stretch~|preserve~) <runWord>* (run|streak|start|form|record|lead) <runDetail>*',
+    "(end~|extend~|maintain~|continue~|snap~|stretch~|preserve~) (CLUB 's)? <runWord>* (run|streak|start|form|record|lead) <runDetail>*",
     '(move~|climb~|went|go) up? (to|into)? (top|second|third|fourth|fifth) ((in|of) (COMPETITION:competition|table))?',
     'return~ to winning ways|get~ back to winning ways|bounce~ back|ease~ pressure on PERSON',
     '(move~|climb~) (out of (relegation zone|bottom NUMBER)|NUMBER points clear (at top (of (COMPETITION|table))?)?)',
