@@ -62,3 +62,17 @@ export function withLoan(main: Claim, sentences: ParsedSentence[]): Claim {
     ? { ...main, basis: 'loan' }
     : main;
 }
+
+const isObligation = anyOf('obligation|mandatory');
+const isCondition = anyOf('without|conditional|conditions|become|becomes|option|based|depending');
+
+/** A loan that must become a sale is another kind of news, wherever in the post that is said. */
+export function withObligation(main: Claim, sentences: ParsedSentence[]): Claim {
+  const obliged = loanSentences(main, sentences).some(
+    (tokens) =>
+      tokens.some(isObligation) && !tokens.some((token) => castsDoubt(token) || isCondition(token)),
+  );
+  return main.basis === 'loan' && !main.buyClause && obliged
+    ? { ...main, buyClause: 'obligation' }
+    : main;
+}

@@ -22,6 +22,8 @@ const LONGEST_TEASER = { withClub: 12, without: 20 };
 /** A paper review leads with its headline's story, and its body holds the others. */
 const isPaperTalk = anyOf('talk|papers');
 
+const FIRM_STEPS = new Set<Claim['step']>(['agreed', 'done']);
+
 /** Somebody's advice is the point of its post, whatever news it answers. */
 const isAdvice = anyOf('should|urges|urged|backed|advises|advised|tips');
 
@@ -74,13 +76,21 @@ function eventAfterTeaser(post: ParsedPost): NewsEvent | null {
   return event && (!teased || teased.name === event.main.person?.name) ? event : null;
 }
 
+/** "X leaves Leeds" and "Leeds expect another bid" say less than the move or the bid behind them. */
+function isOutdone({ main: headline }: NewsEvent, { main: lead }: NewsEvent): boolean {
+  if (lead.kind !== 'move' || lead.person?.name !== headline.person?.name) return false;
+  if (headline.kind === 'exit') return !!lead.to && !lead.mood && FIRM_STEPS.has(lead.step);
+  return headline.mood === 'expected' && lead.step === 'bidRejected';
+}
+
+function eventAtTop(post: ParsedPost): NewsEvent | null {
+  const headline = eventFrom(post, post.headline);
+  const lead = eventFrom(post, post.lead);
+  return headline && !(lead && isOutdone(headline, lead)) ? headline : lead;
+}
+
 /** The post's main point, or null where that is not an event or is not certain. */
 export function readEvent(reading: Reading, glossary: Glossary): NewsEvent | null {
   const post = parsePost(reading, glossary);
-  return (
-    readMatch(post, reading.post.originalUrl) ??
-    eventFrom(post, post.headline) ??
-    eventFrom(post, post.lead) ??
-    eventAfterTeaser(post)
-  );
+  return readMatch(post, reading.post.originalUrl) ?? eventAtTop(post) ?? eventAfterTeaser(post);
 }

@@ -1,5 +1,5 @@
 import { checkFee } from './check-fee';
-import { isLoanWord, loanSentences, namesOwnLoan, withLoan } from './check-loan';
+import { isLoanWord, loanSentences, namesOwnLoan, withLoan, withObligation } from './check-loan';
 import {
   checkFine,
   checkNotice,
@@ -65,6 +65,18 @@ function isCheckUp({ step, to, lead }: Claim, sentences: ParsedSentence[]): bool
   return mayBeOwnPlayer && !tokens.some(isDealWord);
 }
 
+const isTransferWord = anyOf('deal|move|transfer|sign|signs|signed|signing|contract|loan|MONEY');
+
+const tellsOfTransfer = ({ tokens }: ParsedSentence): boolean =>
+  tokens.some(
+    (token, at) =>
+      isTransferWord(token) || (token.key === 'from' && tokens[at + 1]?.type === 'CLUB'),
+  );
+
+/** "X joins Y on 100 goals": a name that the glossary lacks is a club only where the post tells of a deal. */
+const joinsNoClub = ({ to }: Claim, sentences: ParsedSentence[]): boolean =>
+  to?.entry === null && !sentences.some(tellsOfTransfer);
+
 function checkMove(unchecked: Claim, sentences: ParsedSentence[]): Claim | null {
   const main = isNegative(unchecked) ? unchecked : withLoan(unchecked, sentences);
   // Further down, a loan is seldom what a club's mere interest is in, unless it is "the X loan".
@@ -74,9 +86,10 @@ function checkMove(unchecked: Claim, sentences: ParsedSentence[]): Claim | null 
   const losesLoan = !main.basis && !isNegative(main) && loanSentences(main, near).length > 0;
   const arrived =
     main.kind === 'move' && main.lead === 'person' && main.step === 'done' && !main.mood;
-  return losesLoan || (arrived && !main.to) || isCheckUp(main, sentences)
+  const goesNowhere = (arrived && !main.to) || joinsNoClub(main, sentences);
+  return losesLoan || goesNowhere || isCheckUp(main, sentences)
     ? null
-    : checkFee(main, sentences);
+    : checkFee(withObligation(main, sentences), sentences);
 }
 
 function checkMain(main: Claim, sentences: ParsedSentence[]): Claim | null {

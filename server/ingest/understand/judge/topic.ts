@@ -49,7 +49,11 @@ export function topicOf(gist: Gist, event: NewsEvent | null): Topic {
   const subjects = recorded.length > 0 || roundUp ? recorded : subjectsOf(gist, category);
   const people = namesOf(subjects);
   const { postingClub } = gist.reading;
-  const named = [...(facts?.clubs ?? []), ...clubsOf(gist, { category, people, roundUp })];
+  // A column's lead item is what gets written, so its clubs lead too.
+  const named = [
+    ...(event ? eventFacts(event).clubs : []),
+    ...clubsOf(gist, { category, people, roundUp }),
+  ];
   const clubs = [...new Set(postingClub ? [postingClub, ...named] : named)];
   const spotted = category === 'transfer' && !roundUp ? stageOf(gist, people) : 'none';
   const furthest = event && facts ? furtherStage(event, facts.transferStage, spotted) : spotted;

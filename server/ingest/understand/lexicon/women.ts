@@ -11,7 +11,7 @@ export const WOMENS_GIVEN_NAMES = wordSet(`
   hayley heather helen hinata holly ines ingrid irene isabel isabella isabelle isobel issy izzy jade
   janina jen jenna jennifer jess jessica jill jodie johanna julia julie karen kate kathrine katie
   katja keira kelly kenza kerolin kerstin khadija khiara kiko kirsty klara kyra laia laura lauren
-  leah leila lena lexi lia lily lina linda lindsey lisa lois lotte louise lucia lucy lydia maika
+  lea leah leila lena lexi lia lily lina linda lindsey lisa lois lotte louise lucia lucy lydia maika
   maisie manaka manuela mapi maria marie mariona marta martha martina mary matilde maxine maya mayra
   megan melanie melissa melvine mia michelle millie missy molly nadia naomi natalia natalie natasha
   nathalie niamh nicole nikita nina noelle olga olivia ona oriane patri pernille phallon poppy
@@ -19,6 +19,12 @@ export const WOMENS_GIVEN_NAMES = wordSet(`
   samantha sandy sara sarah sarina selina selma shannon shekiera signe silvia sjoeke smilla sofia
   sofie sonia sophia sophie steph stephanie stina tara toko trinity valentina vanessa veerle
   victoria vivianne wieke yui zara zoe
+  ada agata alexa aline amaia anouk athenea aurora barbra cata chantelle clare cristina
+  dagny delphine diana elena elise ellyse emilie esther fiamma giovana greta inma jacynta
+  jaedyn jana jule juliette justine kadidiatou kailen kamilla kosovare lieke lineth lola lucie luana
+  lynn madelen madison magdalena maja mallory maren mariam marisa mathilde mille miri moeka nadine
+  narumi nerea nora oona paula paulina racheal ramona rikke sabrina sandra sanne selene shelina
+  sherida svenja tabitha tessa thea tuva vicky viktoria wendie yuka
 `);
 
 /** Players and managers whose given names men have too. */

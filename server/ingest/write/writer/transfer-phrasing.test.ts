@@ -119,3 +119,44 @@ test("a player's appearance is not a transfer for recalling how he came", () => 
     'Marc Guiu starts for Everton against Leeds after joining from Chelsea for £20m fee.';
   assert.equal(understood(post).category, 'player');
 });
+
+test('joining somebody in the record books is no move', () => {
+  const title = 'Everton striker Marc Guiu joins Dixie Dean with best scoring record';
+  assert.equal(copyOf({ title, text: 'Guiu has scored 11 goals from 11 games.' }), null);
+  assert.match(written('Everton striker Marc Guiu joins Tiverton on loan.').titleKo, /임대/);
+});
+
+test("a loan's obligation to buy is kept where no phrase reads it, unless it is in doubt", () => {
+  const loan = 'Everton have agreed a deal to sign Marc Guiu on loan.';
+  const detailWith = (more) => written(`${loan} ${more}`).detailKo;
+  assert.match(
+    detailWith('Guiu arrives on a loan whose obligation to buy pleases all.'),
+    /의무 영입/,
+  );
+  assert.doesNotMatch(
+    detailWith('Guiu arrives on a loan that could bring an obligation.'),
+    /의무 영입/,
+  );
+});
+
+test('the move or the bid in the first sentence outdoes a vaguer headline', () => {
+  const signing = written({
+    title: 'Marc Guiu leaves Chelsea',
+    text: 'Everton have completed the £20m signing of Marc Guiu from Chelsea.',
+  });
+  assert.match(signing.titleKo, /^에버튼, .*기우 영입/);
+  const rejection = written({
+    title: 'Chelsea expect another bid from Everton for Marc Guiu',
+    text: 'Chelsea have rejected a £20m offer from Everton for Marc Guiu.',
+  });
+  assert.match(rejection.titleKo, /^첼시, .*제안 거절/);
+  assert.doesNotMatch(rejection.titleKo, /예상/);
+});
+
+test("a gossip column's main club is that of the item which is written", () => {
+  const { clubIds } = understood({
+    title: 'Football gossip: Guiu, Rice, Saka',
+    text: 'Napoli pull out of move for Marc Guiu, Arsenal want Adam Wharton, plus more.',
+  });
+  assert.deepEqual(clubIds.slice(0, 1), ['napoli']);
+});
