@@ -6,13 +6,13 @@ const isAddOnWord = anyOf('ons|bonuses|variables');
 const isInclusion = anyOf('with|including|included|includes|inclusive');
 const ADD_ONS_WITHIN = 9;
 
-/** A headline's flat "£100m" is "up to £100m" if the post says so anywhere. */
+/** A headline's flat "£100m" is "up to" or "more than £100m" if the post says so anywhere. */
 function withBound(sum: Sum | undefined, tokens: Token[]): Sum | undefined {
   if (sum?.bound !== 'exact') return sum;
   const bounded = tokens.find(
     (token) =>
       (token.type === 'MONEY' || token.type === 'CEILING') &&
-      (token.value.bound === 'upTo' || token.value.bound === 'initial') &&
+      token.value.bound !== 'exact' &&
       token.value.amount.value === sum.amount.value &&
       token.value.amount.currency === sum.amount.currency,
   );

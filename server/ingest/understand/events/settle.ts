@@ -18,6 +18,9 @@ export const DEPARTURES = new Set<Kind>([
 ]);
 
 function settleTime(claim: Claim): Claim {
+  // "Six weeks of the season" is six weeks, and not the season.
+  if (claim.seasonOver && (claim.unitKo ?? claim.spellKo))
+    return { ...claim, seasonOver: undefined };
   if (claim.mood || !ONE_OFF_STEPS.has(claim.step)) return claim;
   // "Signs this week" is a plan, and "has signed this week" a fact.
   const planned = claim.step === 'done' && claim.dayKo !== undefined && !claim.past;

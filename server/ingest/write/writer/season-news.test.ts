@@ -171,3 +171,12 @@ const NEAR_MISSES = [
 for (const post of NEAR_MISSES) {
   test(`nothing is written for ${JSON.stringify(post)}`, () => assert.equal(copyOf(post), null));
 }
+
+test('missing a part of the season is not missing the season', () => {
+  const { titleKo } = written('Bukayo Saka set to miss several months of season with knee injury.');
+  assert.match(titleKo, /수개월/);
+  assert.match(
+    written('Bukayo Saka set to miss rest of season with knee injury.').titleKo,
+    /시즌 아웃/,
+  );
+});

@@ -160,3 +160,11 @@ test("a gossip column's main club is that of the item which is written", () => {
   });
   assert.deepEqual(clubIds.slice(0, 1), ['napoli']);
 });
+
+test("a headline's flat fee takes the bound that the body gives it", () => {
+  const { titleKo } = written({
+    title: 'Everton sign Marc Guiu in £20m deal',
+    text: 'Everton have signed Marc Guiu from Chelsea in a deal worth more than £20m.',
+  });
+  assert.match(titleKo, /2,000만 파운드 이상/);
+});
