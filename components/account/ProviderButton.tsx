@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { BUTTON_SHAPE } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
 import { PROVIDER_COLORS } from '@/constants/providerColors';
 import { SIGN_IN } from '@/constants/strings/account';
 import type { Provider } from '@/contract/kinds';
@@ -40,15 +40,6 @@ export function ProviderButton({ provider, busy, disabled, onPress }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  button: {
-    minHeight: SIZE.mainButton,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-  },
+  button: { ...BUTTON_SHAPE, borderWidth: 1 },
   label: { flexShrink: 1 },
 });
