@@ -42,7 +42,8 @@ function furtherStage(
 /** An event's record settles whatever it holds. The phrase rules answer the rest. */
 export function topicOf(gist: Gist, event: NewsEvent | null): Topic {
   const roundUp = isRoundUp(gist) || event?.main.gossip === true;
-  const facts = event && !roundUp ? eventFacts(event) : null;
+  const ofEvent = event && eventFacts(event);
+  const facts = roundUp ? null : ofEvent;
   const recorded = subjectsNamed(gist, facts?.people ?? []);
   const category =
     (recorded[0]?.role === 'staff' ? undefined : facts?.category) ?? categoryOf(gist);
@@ -50,10 +51,7 @@ export function topicOf(gist: Gist, event: NewsEvent | null): Topic {
   const people = namesOf(subjects);
   const { postingClub } = gist.reading;
   // A column's lead item is what gets written, so its clubs lead too.
-  const named = [
-    ...(event ? eventFacts(event).clubs : []),
-    ...clubsOf(gist, { category, people, roundUp }),
-  ];
+  const named = [...(ofEvent?.clubs ?? []), ...clubsOf(gist, { category, people, roundUp })];
   const clubs = [...new Set(postingClub ? [postingClub, ...named] : named)];
   const spotted = category === 'transfer' && !roundUp ? stageOf(gist, people) : 'none';
   const furthest = event && facts ? furtherStage(event, facts.transferStage, spotted) : spotted;
