@@ -1,3 +1,4 @@
+import type { ChangeName } from './changes';
 import type { ErrorBody } from './errors';
 import type { Category } from './kinds';
 import type { ChatMessage } from './schemas/chat';
@@ -36,6 +37,7 @@ export type ServerMessage =
   | { type: 'new.items'; count: number; items: Arrival[] }
   /** To every socket. One that hears nothing for two beats should reconnect. */
   | { type: 'heartbeat' }
+  | { type: 'changed'; names: ChangeName[] }
   | { type: 'reaction.counts'; newsItemId: string; reactionCounts: ReactionCounts }
   | ({ type: 'poll.tally' } & PollTally)
   | ({ type: 'score' } & MatchScore)

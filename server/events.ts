@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
+import type { ChangeName } from '@/contract/changes';
 import type { Arrival } from '@/contract/live';
 import type { ChatMessage } from '@/contract/schemas/chat';
 import type { MatchScore } from '@/contract/schemas/matches';
@@ -11,8 +12,8 @@ import type { Relay } from './db/database';
 
 /** Emitted after commit. As JSON a payload must stay under NOTIFY's 8,000 bytes. */
 export interface EventPayloads {
-  /** An item was published, rewritten, hidden or withdrawn. */
-  'news.changed': null;
+  /** Emitted through `announceChanges`. */
+  changed: ChangeName[];
   /** A published item is recent enough to announce. */
   'news.arrived': Arrival;
   /** Items are waiting to be written. */

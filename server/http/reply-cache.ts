@@ -3,6 +3,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import type { ChangeName } from '@/contract/changes';
 import type { Events } from '../events';
 
 /** Counts change without an event, so this is how far behind they can be. */
@@ -51,16 +52,21 @@ class Reply {
 interface Entry {
   loading: Promise<Reply>;
   ready?: Reply;
+  follows: ChangeName[];
 }
 
-/** Keeps the bytes of news replies, which are the same for every reader, by URL. */
+/** Keeps the bytes of replies that are the same for every reader, by URL. */
 export class ReplyCache {
   private readonly entries = new LRUCache<string, Entry>({ max: MOST_ENTRIES, ttl: FRESH_MS });
   /** Requests answered ahead of the router. */
   hits = 0;
 
   constructor(events: Events) {
-    events.on('news.changed', () => this.entries.clear());
+    events.on('changed', (names) => {
+      for (const [url, { follows }] of [...this.entries]) {
+        if (follows.some((name) => names.includes(name))) this.entries.delete(url);
+      }
+    });
     events.on('gap', () => this.entries.clear());
   }
 
@@ -78,10 +84,11 @@ export class ReplyCache {
     request: FastifyRequest,
     reply: FastifyReply,
     load: () => Promise<unknown>,
+    follows: ChangeName[] = ['news'],
   ): Promise<never> {
     let entry = this.entries.get(request.url);
     if (!entry) {
-      entry = { loading: load().then((value) => new Reply(value)) };
+      entry = { loading: load().then((value) => new Reply(value)), follows };
       this.entries.set(request.url, entry);
     }
     try {

@@ -69,14 +69,18 @@ export class Broadcaster {
 
 const SNAPSHOTS = new Set<ServerMessage['type']>(['score', 'poll.tally', 'reaction.counts']);
 
-/** Only the newest snapshot matters, and arrivals are announced together. */
+/** Only the newest snapshot matters, and arrivals and changes are announced together. */
 function condense(messages: ServerMessage[]): ServerMessage[] {
   const newestOfType = new Map(messages.map((message) => [message.type, message]));
   return messages.flatMap((message): ServerMessage[] => {
     const newest = newestOfType.get(message.type) === message;
-    if (message.type !== 'new.items')
+    if (message.type !== 'new.items' && message.type !== 'changed')
       return newest || !SNAPSHOTS.has(message.type) ? [message] : [];
     if (!newest) return [];
+    if (message.type === 'changed') {
+      const names = messages.flatMap((each) => (each.type === 'changed' ? each.names : []));
+      return [{ ...message, names: [...new Set(names)] }];
+    }
     const items = messages.flatMap((each) => (each.type === 'new.items' ? each.items : []));
     return [{ ...message, count: items.length, items }];
   });

@@ -5,12 +5,17 @@ import type { Context } from '../context';
 import type { Events } from '../events';
 import type { Api } from '../http/api';
 import { Broadcaster } from './broadcaster';
-import { EVERYONE, LiveSession, memberTopic } from './session';
+import { audienceOf, EVERYONE } from './changes';
+import { LiveSession, memberTopic } from './session';
 
 function relayEvents(events: Events, broadcaster: Broadcaster): void {
   events.on('news.arrived', (item) =>
     broadcaster.send(EVERYONE, { type: 'new.items', count: 1, items: [item] }),
   );
+  events.on('changed', (names) => {
+    for (const name of names)
+      broadcaster.send(audienceOf(name), { type: 'changed', names: [name] });
+  });
   for (const type of ['reaction.counts', 'poll.tally', 'score', 'chat.message'] as const) {
     events.on(type, (payload) =>
       broadcaster.send(topicOf(payload), { type, ...payload } as ServerMessage),

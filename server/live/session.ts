@@ -5,9 +5,9 @@ import { sendChat } from '../chat/send';
 import type { Context } from '../context';
 import { Refusal, refusalFor } from '../http/refusal';
 import { type Broadcaster, type Listener, sendTo } from './broadcaster';
+import { EVERYONE } from './changes';
 import { parseClientMessage } from './client-message';
 
-export const EVERYONE = 'everyone';
 export const memberTopic = (userId: string): string => `member:${userId}`;
 
 const POLICY_VIOLATION = 1008;
