@@ -1,3 +1,12 @@
+/** A third party's channel that passed a post on. */
+export interface Via {
+  platform: 'telegram';
+  /** The channel's user name, without the @. */
+  channel: string;
+  /** The channel's own message. */
+  url: string;
+}
+
 /** A post as its source published it, reduced to plain text. */
 export interface CollectedPost {
   /** The outlet, or the owner of an account. An outlet with several feeds has one name. */
@@ -17,4 +26,6 @@ export interface CollectedPost {
   text: string;
   language: string;
   imageUrl: string | null;
+  /** Set where the words are a channel's copy. The poster and the link are still the author's. */
+  via?: Via | null;
 }
