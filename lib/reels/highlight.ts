@@ -1,6 +1,15 @@
 import { PICTURE } from '@/constants/strings/reels';
 import type { ClubRef } from '@/contract/schemas/common';
+import type { Highlight } from '@/contract/schemas/highlight';
 import type { NewsItem } from '@/contract/schemas/news';
+
+export type Fact<Kind extends Highlight['kind']> = Extract<Highlight, { kind: Kind }>;
+
+export function winnerOf(result: Fact<'result'>): 'first' | 'second' | null {
+  if (result.shootOut) return result.shootOut.winner;
+  if (result.firstScore === result.secondScore) return null;
+  return result.firstScore > result.secondScore ? 'first' : 'second';
+}
 
 /** The club whose colour a reel takes. */
 export function leadClub({ highlight, clubs }: NewsItem): ClubRef | undefined {
@@ -8,7 +17,9 @@ export function leadClub({ highlight, clubs }: NewsItem): ClubRef | undefined {
     case 'move':
       return highlight.to;
     case 'result':
-      return highlight.secondScore > highlight.firstScore ? highlight.second : highlight.first;
+      return highlight[winnerOf(highlight) ?? 'first'];
+    case 'draw':
+      return highlight.ties[0]?.first;
     default:
       return highlight?.club ?? clubs[0];
   }
