@@ -1,6 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { followChanges } from '@/contract/follow-changes';
 import { serverAnswers } from './api/client';
+import { queryClient } from './api/queryClient';
 import { watchNetwork } from './device/network';
 import { live, probeServer } from './live';
 import { createSignal } from './signal';
@@ -24,6 +26,7 @@ export function keepConnected(): () => void {
     recheck = setInterval(() => live.status.get() === 'open' && probeServer(), RECHECK_MS);
   }
 
+  const follower = followChanges(queryClient);
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state === 'active' && hasNetwork) live.start();
@@ -34,8 +37,11 @@ export function keepConnected(): () => void {
       if (online.get()) live.start();
     }),
     live.status.subscribe(() => {
-      if (live.status.get() === 'open') serverAnswers.set(true);
+      if (live.status.get() !== 'open') return;
+      serverAnswers.set(true);
+      follower.missed();
     }),
+    live.listen((message) => message.type === 'changed' && follower.changed(message.names)),
     watchNetwork((connected) => {
       hasNetwork = connected;
       update();

@@ -90,7 +90,7 @@ test('a withdrawn item says so, and leaves the feed', async ({ page, server }) =
 
   const { db, events } = server.context;
   await db.update(newsItems).set({ status: 'hidden' }).where(eq(newsItems.id, item.id));
-  events.emit('news.changed', null);
+  events.emit('changed', ['news']);
   await page.getByRole('button', { name: item.titleKo }).click();
   await expect(page.getByText('내려간 소식이에요')).toBeVisible();
   await page.getByRole('button', { name: '뒤로' }).click();
