@@ -2,7 +2,10 @@ import type { Glossary } from '../glossary/entries';
 import type { Understanding } from '../understand/understanding';
 import type { KoreanCopy } from './copy';
 
-/** Checked translations, by their original sentence. */
+/**
+ * The model's own words for each original sentence that passed the checks. House style and the
+ * checks are applied again at each recall, so a mended rule or glossary reaches old sentences.
+ */
 export interface SentenceMemory {
   recall(original: string): Promise<string | null>;
   remember(original: string, korean: string): Promise<void>;
@@ -10,16 +13,24 @@ export interface SentenceMemory {
 
 export type Translation =
   | { outcome: 'written'; copy: KoreanCopy }
-  /** The Korean failed a check, which costs the item an attempt. */
-  | { outcome: 'refused'; reason: string }
-  /** The model is absent, down or still downloading, which is not the item's failure. */
-  | { outcome: 'unavailable'; reason: string };
+  /** The Korean failed a check, which costs the item an attempt. A `malformed` one may be excused. */
+  | { outcome: 'refused'; reason: string; malformed?: boolean }
+  /**
+   * The model is absent, down, downloading or paused, which is not the item's failure. When it has
+   * just been paused for answering with junk, `excused` has an item's id for each attempt that the
+   * junk cost it. Those attempts are given back.
+   */
+  | { outcome: 'unavailable'; reason: string; excused?: string[] };
 
 export interface TranslationJob {
   understanding: Understanding;
   glossary: Glossary;
   /** Counted from 0. Each attempt differs in prompt or seed. */
   attempt: number;
+  /** Names the item in `excused`. */
+  itemId?: string;
+  /** Leaves the model alone: a sentence that is not remembered makes the job `unavailable`. */
+  memoryOnly?: boolean;
 }
 
 /** The open model, behind the glossary and the checks. */

@@ -44,11 +44,12 @@ export function createTranslator(
   const sentences = createSentenceTranslator(engineFor(settings, options), memory, timeoutMs);
 
   function translatorFor(job: TranslationJob, mayDownload: boolean): TranslateSentence {
-    const { glossary, attempt, understanding } = job;
+    const { glossary, attempt, understanding, memoryOnly = false } = job;
     return async (sentence) => {
       const korean = await sentences.translate(sourceOf(sentence, glossary), {
         attempt,
         mayDownload,
+        memoryOnly,
       });
       return typeof korean === 'string' && !understanding.announced
         ? withoutOfficialMark(korean)

@@ -16,7 +16,7 @@ interface SentenceTranslator {
   /** The sentence's checked Korean, from memory or else from the model. */
   translate(
     source: Source,
-    options: { attempt: number; mayDownload: boolean },
+    options: { attempt: number; mayDownload: boolean; memoryOnly: boolean },
   ): Promise<string | Failure>;
   close(): Promise<void>;
 }
@@ -85,9 +85,10 @@ export function createSentenceTranslator(
   }
 
   return {
-    async translate(source, { attempt, mayDownload }) {
+    async translate(source, { attempt, mayDownload, memoryOnly }) {
       const remembered = await memory.recall(source.text);
       if (remembered !== null) return inHouseStyle(remembered, source);
+      if (memoryOnly) return { outcome: 'unavailable', reason: 'A sentence is not remembered' };
 
       const obstacle = closed ? 'The translator is closed' : await engine.obstacle({ mayDownload });
       if (obstacle) return { outcome: 'unavailable', reason: obstacle };
