@@ -3,6 +3,7 @@ import type { Glossary } from '../glossary/entries';
 import type { CollectedPost } from '../post';
 import { eventFacts } from './events/event-facts';
 import { readEvent } from './events/read-event';
+import { happeningOf } from './events/to-happening';
 import { creditOf } from './judge/byline';
 import { gistOf } from './judge/gist';
 import { quoteOf } from './judge/quote';
@@ -24,17 +25,22 @@ export function understand(post: CollectedPost, glossary: Glossary): Understandi
     reading,
     originalText: reading.cleanedText,
     skipReason: skipReasonOf(gist, topic),
+    holdReason: null,
     ...creditOf(gist, glossary),
     clubIds,
     teamIds: clubIds.filter(isTeamId),
     people: people.map(({ name }) => name),
     unknownNames: people.flatMap(({ name, entry }) => (entry ? [] : name)),
     roundUp: topic.roundUp,
+    gossip: event?.main.gossip === true,
+    storyKey: 'main',
+    others: [],
     category: topic.category,
     transferStage: topic.stage,
     announced: isClubsOwn || (event !== null && eventFacts(event).announced),
     hereWeGo: !topic.roundUp && saysHereWeGo(gist),
     event,
+    happening: event && happeningOf(event),
     quote: quoteOf(gist.all.map(({ sentence }) => sentence)),
   };
 }
