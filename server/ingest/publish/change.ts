@@ -5,6 +5,7 @@ import { type Database, inTransaction } from '@/server/db/database';
 import type { NewsRow } from '@/server/db/schema/news';
 import { cursorAt } from '@/server/http/paging';
 import { regroupAround } from '@/server/issues/regroup';
+import { announceChanges } from '@/server/live/changes';
 
 /** An older post still publishes, in its place, but readers are not told of it. */
 const ANNOUNCE_WITHIN_MS = 6 * 60 * 60 * 1000;
@@ -61,8 +62,9 @@ export async function changeNews(context: Context, work: Work): Promise<void> {
   const committing = Promise.resolve(lastChanges.get(db)).then(() => commit(context, work));
   const breathe = (): Promise<void> => yieldToOthers();
   lastChanges.set(db, committing.then(breathe, breathe));
-  const { isVisible, arrivals, hasQueued } = await committing;
-  if (isVisible) events.emit('news.changed', null);
+  const { isVisible, regrouped, arrivals, hasQueued } = await committing;
+  if (isVisible)
+    announceChanges(events, 'news', ...[...regrouped].map((id) => `item:${id}` as const));
   for (const { id, sortAt, category, teamIds } of arrivals) {
     events.emit('news.arrived', { id, position: cursorAt(sortAt, id), category, teamIds });
   }
