@@ -132,9 +132,9 @@ test('a bad term, member or comment is refused, and nothing is logged', async ()
 
 test('an action that cannot be logged does not happen, and tells nobody', async () => {
   let told = 0;
-  server.context.events.on('news.changed', () => (told += 1));
+  server.context.events.on('changed', () => (told += 1));
   const unloggable = async (context) => {
-    context.events.emit('news.changed', null);
+    context.events.emit('changed', ['news']);
     return { ...(await suspend(author.userId, 7)(context)), commentId: 'no-such-comment' };
   };
   await assert.rejects(perform(server.context, 'minji', unloggable));
