@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, isNull, lt } from 'drizzle-orm';
 import type { Context } from '../context';
-import { modelJobs, sightings, sources, unknownNames } from '../db/schema/ingest';
+import { sightings, sources, unknownNames } from '../db/schema/ingest';
+import { modelJobs } from '../db/schema/queue';
 import { repeat, type Stop } from '../jobs';
 
 const HOUR_MS = 60 * 60 * 1000;

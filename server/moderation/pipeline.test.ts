@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
 import { eq } from 'drizzle-orm';
-import { addedNames, modelJobs, sourcePosts, sources } from '../db/schema/ingest';
+import { addedNames, sourcePosts, sources } from '../db/schema/ingest';
+import { modelJobs } from '../db/schema/queue';
 import { findPerson } from '../ingest/glossary';
 import { pushPosts } from '../ingest/testing/push-posts';
 import { eventually } from '../testing/client';

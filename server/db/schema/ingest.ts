@@ -1,5 +1,5 @@
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import type { KoreanCopy } from '@/server/ingest/write/copy';
+import type { Via } from '@/server/ingest/post';
 import { counter, instant, primaryId } from '../columns';
 
 /** The listed sources, with the state of their polling. */
@@ -27,7 +27,7 @@ export const sources = pgTable('sources', {
 
 export type SourceRow = typeof sources.$inferSelect;
 
-/** The opening of each post that became an item. The two share their id. */
+/** The opening of each post that became one or more items. */
 export const sourcePosts = pgTable(
   'source_posts',
   {
@@ -44,12 +44,13 @@ export const sourcePosts = pgTable(
     originalText: text().notNull(),
     language: text().notNull(),
     imageUrl: text(),
+    via: jsonb().$type<Via>(),
     postedAt: instant(),
     postedDateOnly: boolean().notNull().default(false),
     fetchedAt: instant().notNull(),
     /** It came with its source's first fetch, so without a date it may be of any age. */
     backlog: boolean().notNull().default(false),
-    /** The pipeline hid its item, and may show it again. What a moderator hid stays hidden. */
+    /** It was deleted, or is no longer league news. Its items are hidden until it is back. */
     withdrawn: boolean().notNull().default(false),
   },
   (table) => [index('posts_by_source').on(table.sourceId, table.postedAt)],
@@ -79,33 +80,17 @@ export const sightings = pgTable(
   ],
 );
 
-/** Work for the model, at most one piece for an item. */
-export const modelJobs = pgTable(
-  'model_jobs',
+/** The model's own words for a sentence, once they passed the checks, by a digest of the original. */
+export const sentences = pgTable(
+  'sentences',
   {
-    itemId: text()
-      .primaryKey()
-      .references(() => sourcePosts.id, { onDelete: 'cascade' }),
-    /** True where the writer's item is published, and only its detail is to grow. */
-    lengthen: boolean().notNull(),
-    sortAt: instant().notNull(),
-    /** The item's Korean when this was queued. If it differs later, a moderator corrected it. */
-    shown: jsonb().$type<KoreanCopy>().notNull(),
-    /** It found the model unavailable. */
-    parked: boolean().notNull().default(false),
-    lease: text(),
-    leaseUntil: instant(),
+    digest: text().primaryKey(),
+    korean: text().notNull(),
+    /** Null on a row of 1.0.0, which holds our rewording and not the model's. It is never recalled. */
+    rememberedAt: instant(),
   },
-  (table) => [index('jobs_in_order').on(table.lengthen, table.sortAt.desc().nullsFirst())],
+  (table) => [index('sentences_by_age').on(table.rememberedAt)],
 );
-
-export type ModelJob = typeof modelJobs.$inferSelect;
-
-/** Checked translations, by a digest of the original sentence. */
-export const sentences = pgTable('sentences', {
-  digest: text().primaryKey(),
-  korean: text().notNull(),
-});
 
 /** Subjects of the news that the glossary lacked. */
 export const unknownNames = pgTable('unknown_names', {

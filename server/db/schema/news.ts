@@ -1,32 +1,55 @@
 import { sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+} from 'drizzle-orm/pg-core';
 import { CATEGORIES, ENGINES, ITEM_STATUSES, TRANSFER_STAGES } from '@/contract/kinds';
 import type { Highlight } from '@/contract/schemas/highlight';
 import type { Byline } from '@/contract/schemas/news';
 import { TEAM_IDS } from '@/contract/teams';
+import type { Via } from '@/server/ingest/post';
+import type { Happening } from '@/server/ingest/understand/happening';
 import { counter, instant, primaryId } from '../columns';
 import { sourcePosts } from './ingest';
+
+export const ITEM_FORMAT = 1;
 
 /** A row holds all that a card shows, so that a feed page reads one table in index order. */
 export const newsItems = pgTable(
   'news_items',
   {
     id: primaryId(),
+    /** A post has an item for each of its stories. The first that was stored has the post's id. */
     sourcePostId: text()
       .notNull()
-      .unique()
       .references(() => sourcePosts.id),
+    /** Tells a post's stories apart, across its edits. */
+    storyKey: text().notNull().default(''),
+    /** Null on a row of 1.0.0, until the start-up pass has read its post again. */
+    format: integer().$defaultFn(() => ITEM_FORMAT),
     status: text({ enum: ITEM_STATUSES }).notNull().default('pending'),
-    /** Why the item is pending, failed or hidden. */
+    /** Why the pipeline does not show the item. Null on one that a moderator hid. */
     statusReason: text(),
+    /** The doubt about the post. It stays once a moderator has let the item through. */
+    holdReason: text(),
     attempts: counter(),
     /** The posting time, or the fetch time where that is unknown. It is never shown. */
     sortAt: instant().notNull(),
+    /** The first time. A pending item that has one is waiting to be rewritten. */
     publishedAt: instant(),
+    /** When an edit of the post, or a moderator, last changed what readers had been told. */
+    correctedAt: instant(),
 
     titleKo: text().notNull().default(''),
     summaryKo: text().notNull().default(''),
     detailKo: text().notNull().default(''),
+    /** The post's headline, or else its opening: what readers see while the item is pending. */
+    originalTitle: text().notNull().default(''),
     originalSentences: text().array().notNull().default([]),
     engine: text({ enum: ENGINES }).notNull().default('writer'),
     detailEngine: text({ enum: ENGINES }).notNull().default('writer'),
@@ -42,6 +65,7 @@ export const newsItems = pgTable(
     postedAt: instant(),
     postedDateOnly: boolean().notNull().default(false),
     originalUrl: text().notNull(),
+    via: jsonb().$type<Via>(),
     paywalled: boolean().notNull().default(false),
 
     category: text({ enum: CATEGORIES }).notNull(),
@@ -52,6 +76,10 @@ export const newsItems = pgTable(
     clubIds: text().array().notNull(),
     people: text().array().notNull(),
     roundUp: boolean().notNull().default(false),
+    gossip: boolean().notNull().default(false),
+    happening: jsonb().$type<Happening>(),
+    /** A moderator set the clubs, category or stage, so a new reading of the same post does not. */
+    retagged: boolean().notNull().default(false),
     clusterId: text().references(() => clusters.id),
 
     likeCount: counter(),
@@ -64,6 +92,10 @@ export const newsItems = pgTable(
     index('news_by_category').on(table.category, table.status, table.sortAt, table.id),
     index('news_by_poster').using('gin', table.posterIds),
     index('news_by_cluster').on(table.clusterId),
+    index('news_by_post').on(table.sourcePostId),
+    index('news_to_bring_forward')
+      .on(table.sortAt)
+      .where(sql`format is null`),
   ],
 );
 

@@ -31,8 +31,8 @@ export function draftOf({ glossary, config }: Context, post: CollectedPost): Dra
 
 type StoredWords = Pick<SourcePostRow, Exclude<keyof CollectedPost, 'text'> | 'originalText'>;
 
-export function toStored({ text, ...post }: CollectedPost): StoredWords {
-  return { ...post, originalText: text };
+export function toStored({ text, via = null, ...post }: CollectedPost): StoredWords {
+  return { ...post, via, originalText: text };
 }
 
 export function fromStored(row: SourcePostRow): CollectedPost {

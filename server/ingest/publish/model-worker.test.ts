@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { eq } from 'drizzle-orm';
-import { modelJobs, sentences } from '@/server/db/schema/ingest';
+import { sentences } from '@/server/db/schema/ingest';
 import { newsItems } from '@/server/db/schema/news';
+import { modelJobs } from '@/server/db/schema/queue';
 import { eventually } from '@/server/testing/client';
 import { startTestServer } from '@/server/testing/server';
 import { retryItems } from '../oversight';

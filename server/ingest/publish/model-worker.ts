@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '@/server/context';
-import { type ModelJob, modelJobs, sourcePosts } from '@/server/db/schema/ingest';
+import { sourcePosts } from '@/server/db/schema/ingest';
 import { newsItems } from '@/server/db/schema/news';
+import { type ModelJob, modelJobs } from '@/server/db/schema/queue';
 import { repeat, type Stop } from '@/server/jobs';
 import { understand } from '../understand/understand';
 import type { Translation, Translator } from '../write/translator';

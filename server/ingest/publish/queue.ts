@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '@/server/context';
-import { type ModelJob, modelJobs } from '@/server/db/schema/ingest';
 import type { NewsRow } from '@/server/db/schema/news';
+import { type ModelJob, modelJobs } from '@/server/db/schema/queue';
 import { newId } from '@/server/ids';
 import type { KoreanCopy } from '../write/copy';
 import type { Change } from './change';

@@ -1,5 +1,5 @@
-import { type ModelJob, modelJobs } from '@/server/db/schema/ingest';
 import type { NewsRow } from '@/server/db/schema/news';
+import { type ModelJob, modelJobs } from '@/server/db/schema/queue';
 import type { Understanding } from '../understand/understanding';
 import type { Translation } from '../write/translator';
 import type { Change } from './change';
