@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useSteady } from './steadiness';
 import { useAction } from './useAction';
 
 interface Props {
@@ -13,11 +14,17 @@ interface Props {
 
 export function ActionButton({ run, done, question, tone, children }: Props): ReactNode {
   const action = useAction(run, done);
+  const steady = useSteady();
   const start = (): void => {
-    if (!question || window.confirm(question)) action.mutate();
+    if (steady && (!question || window.confirm(question))) action.mutate();
   };
   return (
-    <button type="button" className={tone} disabled={action.isPending} onClick={start}>
+    <button
+      type="button"
+      className={tone}
+      disabled={action.isPending}
+      aria-disabled={!steady}
+      onClick={start}>
       {children}
     </button>
   );

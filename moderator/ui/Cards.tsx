@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { errorWords } from '../lib/error-words';
 import type { PagedList } from '../lib/queries';
+import { unsteady } from './steadiness';
 
 interface Props<Item> {
   list: PagedList<Item>;
@@ -12,6 +13,14 @@ interface Props<Item> {
 /** A paged list with its loading, empty and failed states. */
 export function Cards<Item>({ list, keyOf, empty, children }: Props<Item>): ReactNode {
   const items = list.data?.pages.flatMap((page) => page.items) ?? [];
+  const order = items.map(keyOf).join();
+  const lastOrder = useRef('');
+  useLayoutEffect(() => {
+    // Cards that join at the end move nothing.
+    if (!order.startsWith(lastOrder.current)) unsteady();
+    lastOrder.current = order;
+  }, [order]);
+
   return (
     <div className="stack">
       {list.isPending && <p className="empty">불러오는 중이에요.</p>}

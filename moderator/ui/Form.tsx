@@ -2,6 +2,7 @@ import { createContext, type ReactNode, use, useEffect, useId, useRef } from 're
 import { visibleLength } from '@/contract/text';
 import type { Failure } from '../lib/api';
 import { errorWords } from '../lib/error-words';
+import { useSteady } from './steadiness';
 import { useAction } from './useAction';
 
 const FailureContext = createContext<Failure | null>(null);
@@ -19,6 +20,7 @@ interface FormProps {
 /** The server checks the fields, and its refusal appears beside the one that it names. */
 export function Form({ title, submit, run, done, buttons, children }: FormProps): ReactNode {
   const action = useAction(run, done);
+  const steady = useSteady();
   return (
     <form
       aria-label={title}
@@ -31,7 +33,12 @@ export function Form({ title, submit, run, done, buttons, children }: FormProps)
       <h2>{title}</h2>
       <FailureContext value={action.error}>{children}</FailureContext>
       <div className="row">
-        <button className="main" disabled={action.isPending}>
+        <button
+          className="main"
+          disabled={action.isPending}
+          aria-disabled={!steady}
+          // Enter in a field also clicks it, with a count of 0, and cannot have missed its aim.
+          onClick={(click) => !steady && click.detail > 0 && click.preventDefault()}>
           {submit}
         </button>
         {buttons}

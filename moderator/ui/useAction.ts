@@ -4,6 +4,7 @@ import type { Failure } from '../lib/api';
 import { errorWords } from '../lib/error-words';
 import { LISTS, queryClient } from '../lib/queries';
 import { AnnounceContext } from './announcements';
+import { unsteady } from './steadiness';
 
 export type RunningAction = UseMutationResult<unknown, Failure, void>;
 
@@ -12,11 +13,15 @@ export function useAction(run: () => Promise<unknown>, done: string): RunningAct
   const announce = use(AnnounceContext);
   return useMutation({
     mutationFn: run,
+    onMutate: unsteady,
     onSuccess: () => announce({ text: done }),
     onError(failure) {
       if (!failure.field) announce({ text: errorWords(failure), failed: true });
     },
-    onSettled: (_reply, failure) =>
-      failure?.field ? undefined : queryClient.invalidateQueries({ queryKey: LISTS }),
+    async onSettled(_reply, failure) {
+      if (failure?.field) return;
+      await queryClient.invalidateQueries({ queryKey: LISTS });
+      unsteady();
+    },
   });
 }

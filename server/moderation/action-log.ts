@@ -9,6 +9,7 @@ import { comments } from '../db/schema/comments';
 import { moderationLog } from '../db/schema/moderation';
 import type { Events } from '../events';
 import { pageOf } from '../http/paging';
+import { announceChanges } from '../live/changes';
 import { beforeId } from './id-paging';
 
 /** What an action says of itself, for the log. */
@@ -34,6 +35,7 @@ export async function perform(
     return { deed, held };
   });
   for (const emit of held) emit();
+  announceChanges(context.events, 'console:log');
   return deed;
 }
 
