@@ -6,6 +6,8 @@ export type ChangeName =
   | 'news'
   /** Published, rewritten, corrected, hidden or waiting. */
   | `item:${string}`
+  /** A report began or ceased to wait for its Korean. */
+  | 'waiting'
   | 'polls'
   | 'matches'
   | 'notices'

@@ -6,10 +6,12 @@ export const TRANSFER_STEPS = ['offer', 'personal_terms', 'medical', 'official']
 export const TRANSFER_STAGES = ['none', ...TRANSFER_STEPS] as const;
 export type TransferStage = (typeof TRANSFER_STAGES)[number];
 
-export const ITEM_STATUSES = ['pending', 'published', 'failed', 'hidden'] as const;
+/** A held item waits for a moderator to say whether it is league news. Only the console shows it. */
+export const ITEM_STATUSES = ['pending', 'published', 'failed', 'hidden', 'held'] as const;
 export type ItemStatus = (typeof ITEM_STATUSES)[number];
 
-export const ENGINES = ['writer', 'model'] as const;
+export const ENGINES = ['writer', 'model', 'moderator'] as const;
+export type Engine = (typeof ENGINES)[number];
 
 export const REACTION_KINDS = ['like', 'fire', 'doubt'] as const;
 export type ReactionKind = (typeof REACTION_KINDS)[number];
@@ -24,6 +26,10 @@ export const REPORT_STATES = ['open', 'upheld', 'dismissed'] as const;
 
 export const REPORT_REASONS = ['spam_ad', 'abuse', 'harassment_hate', 'sexual', 'other'] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
+
+/** What a reader finds wrong with an item's Korean. */
+export const TRANSLATION_FAULTS = ['meaning', 'name', 'number', 'awkward'] as const;
+export type TranslationFault = (typeof TRANSLATION_FAULTS)[number];
 
 export const PROVIDERS = ['kakao', 'apple', 'google'] as const;
 export type Provider = (typeof PROVIDERS)[number];
@@ -48,6 +54,11 @@ export const MODERATION_ACTIONS = [
   'item_corrected',
   'item_hidden',
   'item_restored',
+  'item_written',
+  'item_added',
+  'item_dismissed',
+  'item_released',
+  'translation_kept',
   'name_added',
   'moderator_added',
   'moderator_reset',
