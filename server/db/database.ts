@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 
 /** The database, or a transaction on it. */
@@ -23,6 +23,11 @@ export async function rowsOf<Row>(db: Database, query: SQL): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;
 }
 
+/** Unlike IN, one parameter carries any number of values. */
+export function among(column: SQLWrapper, values: (string | null)[]): SQL {
+  return sql`${column} = any(${sql.param(values)}::text[])`;
+}
+
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 3;
 
@@ -30,6 +35,11 @@ const DEADLOCK_RETRIES = 3;
 export function sqlState(error: unknown): string | undefined {
   if (!(error instanceof Error)) return undefined;
   return 'severity' in error && 'code' in error ? String(error.code) : sqlState(error.cause);
+}
+
+/** The database refused a value: bad data, a broken constraint, or a size past its limits. */
+export function isRefusedValue(error: unknown): boolean {
+  return /^(22|23|54)/.test(sqlState(error) ?? '');
 }
 
 /**

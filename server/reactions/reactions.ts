@@ -1,15 +1,16 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ReactionCounts } from '@/contract/schemas/news';
 import type { Reaction, ReactionWish } from '@/contract/schemas/reactions';
 import type { Context } from '../context';
-import { type Database, inTransaction } from '../db/database';
+import { batched } from '../db/batched';
+import { among, type Database, inTransaction, rowsOf } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { newsItems } from '../db/schema/news';
 import { reactions } from '../db/schema/reactions';
 import type { EventPayloads } from '../events';
-import { type RateLimit, spend } from '../http/rate-limit';
-import { found, Refusal } from '../http/refusal';
-import { changeCounts, type CountChange } from '../news/counts';
+import { type RateLimit, spendEach } from '../http/rate-limit';
+import { Refusal } from '../http/refusal';
+import { changeCountsOf, type Counts } from '../news/counts';
 import { isPublished, reactionCountsOf } from '../news/present';
 
 export const REACTION_RATE: RateLimit = {
@@ -19,58 +20,94 @@ export const REACTION_RATE: RateLimit = {
   refusal: 'rate_limited',
 };
 
-/** Holds off the account's deletion, which would take a new reaction away without its count. */
-async function holdAccount(tx: Database, userId: string): Promise<void> {
+type Wish = ReactionWish & { userId: string };
+type Moved = EventPayloads['reaction.counts'];
+
+/** Holds off the accounts' deletion, which would take a new reaction away without its count. */
+async function holdAccounts(tx: Database, userIds: string[]): Promise<string[]> {
   const held = await tx
     .select({ id: users.id })
     .from(users)
-    .where(eq(users.id, userId))
+    .where(among(users.id, userIds))
     .for('key share');
-  if (held.length === 0) throw new Refusal('sign_in_required');
+  return held.map(({ id }) => id);
 }
 
-async function publishedCounts(tx: Database, newsItemId: string): Promise<ReactionCounts> {
+async function publishedCounts(tx: Database, ids: string[]): Promise<Map<string, ReactionCounts>> {
   const { id, likeCount, fireCount, doubtCount } = newsItems;
-  const [row] = await tx
-    .select({ likeCount, fireCount, doubtCount })
+  const rows = await tx
+    .select({ id, likeCount, fireCount, doubtCount })
     .from(newsItems)
-    .where(and(isPublished, eq(id, newsItemId)));
-  return reactionCountsOf(found(row));
+    .where(and(isPublished, among(id, ids)));
+  return new Map(rows.map((row) => [row.id, reactionCountsOf(row)]));
 }
 
-/** Whether a row came or went. The primary key lets only one of two racing requests do so. */
-async function store(
-  tx: Database,
-  row: typeof reactions.$inferInsert,
-  active: boolean,
-): Promise<boolean> {
-  const same = and(
-    eq(reactions.userId, row.userId),
-    eq(reactions.newsItemId, row.newsItemId),
-    eq(reactions.kind, row.kind),
+/** The rows that came or went. The primary key lets only one of two racing requests do so. */
+function store(tx: Database, wishes: Wish[], now: Date): Promise<(Reaction & { by: number })[]> {
+  return rowsOf(
+    tx,
+    sql`with wishes as (
+        select * from jsonb_to_recordset(${JSON.stringify(wishes)}::text::jsonb)
+          as wish("userId" text, "newsItemId" text, kind text, active boolean)),
+      given as (
+        insert into reactions (user_id, news_item_id, kind, created_at)
+        select "userId", "newsItemId", kind, ${now.toISOString()} from wishes where active
+        on conflict do nothing returning news_item_id, kind),
+      taken as (
+        delete from reactions using wishes
+        where not active and (user_id, news_item_id, reactions.kind) = ("userId", "newsItemId", wishes.kind)
+        returning news_item_id, reactions.kind)
+      select news_item_id as "newsItemId", kind, 1 as by from given
+      union all select news_item_id, kind, -1 from taken`,
   );
-  const changed = active
-    ? await tx.insert(reactions).values(row).onConflictDoNothing().returning()
-    : await tx.delete(reactions).where(same).returning();
-  return changed.length > 0;
 }
 
-export async function setReaction(
-  { db, events, clock }: Context,
-  userId: string,
-  { newsItemId, kind, active }: ReactionWish,
-): Promise<ReactionCounts> {
-  await spend(db, REACTION_RATE, userId, clock());
-  const moved = await inTransaction(db, async (tx) => {
-    await holdAccount(tx, userId);
-    await publishedCounts(tx, newsItemId);
-    const changed = await store(tx, { userId, newsItemId, kind, createdAt: clock() }, active);
-    return changed ? changeCounts(tx, newsItemId, { [kind]: active ? 1 : -1 }) : null;
-  });
-  if (!moved) return publishedCounts(db, newsItemId);
-  events.emit('reaction.counts', { newsItemId, reactionCounts: moved });
-  return moved;
+function movesOf(counts: Map<string, Counts>): Moved[] {
+  return [...counts].map(([newsItemId, { like, fire, doubt }]) => ({
+    newsItemId,
+    reactionCounts: { like, fire, doubt },
+  }));
 }
+
+async function grantWishes(
+  { db, events, clock }: Context,
+  wishes: Wish[],
+): Promise<(ReactionCounts | Refusal)[]> {
+  const { moved, results } = await inTransaction(db, async (tx) => {
+    const held = await holdAccounts(
+      tx,
+      wishes.map(({ userId }) => userId),
+    );
+    const allowed = await spendEach(tx, REACTION_RATE, held, clock());
+    const counts = await publishedCounts(
+      tx,
+      wishes.map(({ newsItemId }) => newsItemId),
+    );
+    const granted = wishes.filter(
+      (wish) => allowed.has(wish.userId) && counts.has(wish.newsItemId),
+    );
+    const stored = await store(tx, granted, clock());
+    const moved = movesOf(
+      await changeCountsOf(
+        tx,
+        stored.map(({ newsItemId, kind, by }) => [newsItemId, { [kind]: by }]),
+      ),
+    );
+    for (const { newsItemId, reactionCounts } of moved) counts.set(newsItemId, reactionCounts);
+    const results = wishes.map(({ userId, newsItemId }) => {
+      if (!held.includes(userId)) return new Refusal('sign_in_required');
+      if (!allowed.has(userId)) return new Refusal(REACTION_RATE.refusal);
+      return counts.get(newsItemId) ?? new Refusal('not_found');
+    });
+    return { moved, results };
+  });
+  for (const move of moved) events.emit('reaction.counts', move);
+  return results;
+}
+
+export const setReaction = batched<Wish, ReactionCounts>(grantWishes, {
+  keyOf: ({ userId }) => userId,
+});
 
 export function ownReactions(db: Database, userId: string, ids: string[]): Promise<Reaction[]> {
   return db
@@ -83,20 +120,15 @@ export function ownReactions(db: Database, userId: string, ids: string[]): Promi
  * For the transaction that deletes an account, once it has locked the member's row. Emit each
  * result as `reaction.counts` after commit.
  */
-export async function removeMemberReactions(
-  tx: Database,
-  userId: string,
-): Promise<EventPayloads['reaction.counts'][]> {
-  const removed = await tx.delete(reactions).where(eq(reactions.userId, userId)).returning();
-  const changes = new Map<string, CountChange>();
-  for (const { newsItemId, kind } of removed) {
-    changes.set(newsItemId, { ...changes.get(newsItemId), [kind]: -1 });
-  }
-  const lowered = [];
-  // In one order for everyone, so that two deletions do not lock each other's items.
-  for (const newsItemId of [...changes.keys()].sort()) {
-    const reactionCounts = await changeCounts(tx, newsItemId, changes.get(newsItemId)!);
-    lowered.push({ newsItemId, reactionCounts });
-  }
-  return lowered;
+export async function removeMemberReactions(tx: Database, userId: string): Promise<Moved[]> {
+  const removed = await tx
+    .delete(reactions)
+    .where(eq(reactions.userId, userId))
+    .returning({ newsItemId: reactions.newsItemId, kind: reactions.kind });
+  return movesOf(
+    await changeCountsOf(
+      tx,
+      removed.map(({ newsItemId, kind }) => [newsItemId, { [kind]: -1 }]),
+    ),
+  );
 }

@@ -23,7 +23,7 @@ export function reactionRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       const { userId } = await requireActiveMember(context, request);
-      return { reactionCounts: await setReaction(context, userId, request.body) };
+      return { reactionCounts: await setReaction(context, { ...request.body, userId }) };
     },
   );
 
