@@ -74,7 +74,7 @@ test('a late report joins two stories under the older id, and hiding it parts th
     await tx.update(newsItems).set({ status: 'hidden' }).where(eq(newsItems.id, bridge.id));
     await regroupAround(tx, bridge.id);
   });
-  server.context.events.emit('news.changed', null);
+  server.context.events.emit('changed', ['news']);
   assert.deepEqual((await storyOf(early)).itemIds, [early.id]);
   assert.deepEqual((await storyOf(late)).itemIds, [late.id]);
 });

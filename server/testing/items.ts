@@ -4,6 +4,7 @@ import { inTransaction } from '../db/database';
 import { sourcePosts } from '../db/schema/ingest';
 import { newsItems, type NewsRow } from '../db/schema/news';
 import { cursorAt } from '../http/paging';
+import { announceChanges } from '../live/changes';
 import { newId } from '../ids';
 import { regroupAround } from '../issues/regroup';
 
@@ -49,7 +50,7 @@ export async function storeItem({ db, events, clock }: Context, fields: Partial<
     await tx.insert(newsItems).values(item);
     await regroupAround(tx, item.id);
   });
-  events.emit('news.changed', null);
+  announceChanges(events, `item:${item.id}`);
   if (item.status === 'published') {
     const { category, teamIds } = item;
     events.emit('news.arrived', {

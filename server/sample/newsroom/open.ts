@@ -11,6 +11,7 @@ import { perGlossary } from '@/server/ingest/glossary/per-glossary';
 import { rememberAll } from '@/server/ingest/publish/sentence-memory';
 import { localSite, readersSite } from './addresses';
 import { NEWSROOM_PATH, newsroomTable, readPosters, type SamplePoster } from './newsroom';
+import { announceChanges } from '@/server/live/changes';
 
 const POLL_EVERY_MS = 3000;
 const SOURCE_PREFIX = 'newsroom:';
@@ -59,7 +60,7 @@ async function relink({ db, events }: Context, site: string): Promise<void> {
       originalUrl: sql`${site}::text || substring(${originalUrl} from ${`.*${NEWSROOM_PATH}(/.*)`}::text)`,
     })
     .where(and(inArray(sourcePostId, samplePosts), not(like(originalUrl, `${site}/%`))));
-  events.emit('news.changed', null);
+  announceChanges(events, 'news');
 }
 
 /** Readies the sample newsroom, and gives its feeds and the context in which to collect them. */
