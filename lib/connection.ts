@@ -14,11 +14,12 @@ export const online = createSignal(true);
 
 /** Opens the socket, and keeps it, `online` and the queries in step with the device. */
 export function keepConnected(): () => void {
-  let hasNetwork = true;
+  /** Undefined until the device has said. */
+  let network: string | null | undefined;
   let recheck: ReturnType<typeof setInterval> | undefined;
 
   function update(): void {
-    online.set(hasNetwork && serverAnswers.get());
+    online.set(network !== null && serverAnswers.get());
     onlineManager.setOnline(online.get());
     clearInterval(recheck);
     if (online.get()) return;
@@ -29,7 +30,7 @@ export function keepConnected(): () => void {
   const follower = followChanges(queryClient);
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active' && hasNetwork) live.start();
+    if (state === 'active' && network !== null) live.start();
   });
   const stops = [
     serverAnswers.subscribe(() => {
@@ -42,11 +43,12 @@ export function keepConnected(): () => void {
       follower.missed();
     }),
     live.listen((message) => message.type === 'changed' && follower.changed(message.names)),
-    watchNetwork((connected) => {
-      hasNetwork = connected;
+    watchNetwork((next) => {
+      // A socket from the last network is dead, and would take a minute of silence to show it.
+      if (next === null || (network && next !== network)) live.stop();
+      network = next;
       update();
-      if (connected) live.start();
-      else live.stop();
+      if (network) live.start();
     }),
     () => appState.remove(),
     () => clearInterval(recheck),
