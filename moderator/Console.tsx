@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { Activity, type ReactNode } from 'react';
+import { Activity, type ReactNode, useEffect } from 'react';
 import type { Moderator } from '@/contract/schemas/moderation';
 import { Desk } from './Desk';
 import { API, call } from './lib/api';
+import { keepListsCurrent } from './lib/changes';
 import { SESSION } from './lib/queries';
 import { SignIn } from './SignIn';
 import { Announcements } from './ui/announcements';
@@ -14,6 +15,7 @@ export function Console(): ReactNode {
     queryFn: () => call<Moderator>('GET', `${API}/session`).catch(() => null),
     staleTime: Infinity,
   });
+  useEffect(() => (moderator ? keepListsCurrent() : undefined), [moderator]);
   return (
     <Announcements>
       {!moderator && !isPending && <SignIn />}

@@ -6,6 +6,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import type { ChangeName } from '@/contract/changes';
 import type { List } from '@/contract/schemas/common';
 import { call, type Failure } from './api';
 
@@ -34,16 +35,23 @@ export const queryClient = new QueryClient({
 
 export type PagedList<Item> = UseInfiniteQueryResult<InfiniteData<List<Item>>>;
 
+interface ListOptions {
+  /** Every list follows the moderators' actions. These are the other changes that it shows. */
+  follows?: ChangeName[];
+  refetchOnWindowFocus?: boolean;
+}
+
 /** The server reads an empty filter as none. */
 export function useList<Item>(
   url: string,
   filters: Record<string, string> = {},
-  { refetchOnWindowFocus = true } = {},
+  { follows = [], refetchOnWindowFocus = true }: ListOptions = {},
 ): PagedList<Item> {
   return useInfiniteQuery({
     queryKey: [...LISTS, url, filters],
     queryFn: ({ pageParam: cursor }) =>
       call<List<Item>>('GET', `${url}?${new URLSearchParams({ ...filters, cursor })}`),
+    meta: { follows: ['console:log', ...follows] },
     refetchOnWindowFocus,
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,

@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { Refusal, replyWithError } from '../http/refusal';
 import { FieldFault } from './fields';
+import { changeSocket } from './http/change-socket';
 import { communityRoutes } from './http/community-routes';
 import { editorialRoutes } from './http/editorial-routes';
 import { admitOnlyModerators } from './http/guard';
@@ -42,6 +43,7 @@ async function consoleApi(api: Api, context: Context): Promise<void> {
   signInRoute(api, context);
   await api.register(async (guarded: Api) => {
     admitOnlyModerators(guarded, context);
+    changeSocket(guarded, context);
     for (const addRoutes of [sessionRoutes, communityRoutes, editorialRoutes, pipelineRoutes]) {
       addRoutes(guarded, context);
     }
