@@ -13,6 +13,9 @@ declare module '@tanstack/react-query' {
 /** Each client picks its own wait in this range, so that a change is not met by all at once. */
 const WAIT_MS = { least: 100, most: 900 };
 
+export const spreadWait = (): number =>
+  WAIT_MS.least + Math.random() * (WAIT_MS.most - WAIT_MS.least);
+
 export interface ChangeFollower {
   changed: (names: ChangeName[]) => void;
   /** Messages may have been missed, so anything may have changed. */
@@ -36,18 +39,18 @@ export function followChanges(client: QueryClient): ChangeFollower {
 
   function schedule(): void {
     if (due.size === 0) return;
-    timer ??= setTimeout(readAgain, WAIT_MS.least + Math.random() * (WAIT_MS.most - WAIT_MS.least));
+    timer ??= setTimeout(readAgain, spreadWait());
   }
 
-  function mark(isChanged: (name: ChangeName) => boolean): void {
+  function mark(isChanged: (follows: ChangeName[]) => boolean): void {
     for (const query of client.getQueryCache().getAll()) {
-      if (query.meta?.follows?.some(isChanged)) due.add(query);
+      if (query.meta?.follows && isChanged(query.meta.follows)) due.add(query);
     }
     schedule();
   }
 
   return {
-    changed: (names) => mark((name) => names.includes(name)),
+    changed: (names) => mark((follows) => follows.some((name) => names.includes(name))),
     missed: () => mark(() => true),
   };
 }

@@ -38,6 +38,8 @@ export type ServerMessage =
   /** To every socket. One that hears nothing for two beats should reconnect. */
   | { type: 'heartbeat' }
   | { type: 'changed'; names: ChangeName[] }
+  /** To every socket: the items whose comments changed, each with its count, by id. */
+  | { type: 'comment.counts'; counts: Record<string, number> }
   | { type: 'reaction.counts'; newsItemId: string; reactionCounts: ReactionCounts }
   | ({ type: 'poll.tally' } & PollTally)
   | ({ type: 'score' } & MatchScore)

@@ -6,6 +6,7 @@ import type { Events } from '../events';
 import type { Api } from '../http/api';
 import { Broadcaster } from './broadcaster';
 import { audienceOf, EVERYONE } from './changes';
+import { relayCommentCounts } from './comment-counts';
 import { LiveSession, memberTopic } from './session';
 
 function relayEvents(events: Events, broadcaster: Broadcaster): void {
@@ -29,6 +30,7 @@ function relayEvents(events: Events, broadcaster: Broadcaster): void {
 export async function liveRoutes(api: Api, context: Context): Promise<void> {
   const broadcaster = new Broadcaster();
   relayEvents(context.events, broadcaster);
+  const stopCounting = relayCommentCounts(context, broadcaster);
 
   const dropAll = (): void => api.websocketServer.clients.forEach((client) => client.terminate());
   // Writing to a peer that has vanished is also how its connection is found out and freed.
@@ -42,6 +44,7 @@ export async function liveRoutes(api: Api, context: Context): Promise<void> {
     errorHandler: (_error, socket) => socket.terminate(),
     preClose: async () => {
       clearInterval(heartbeat);
+      stopCounting();
       dropAll();
     },
   });
