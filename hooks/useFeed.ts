@@ -6,9 +6,10 @@ import { failureText } from '@/lib/api/client';
 import { fetchNews } from '@/lib/api/news';
 import { queryClient } from '@/lib/api/queryClient';
 import { itemsOfPages, matchesFilter } from '@/lib/feed';
-import { noteCounts } from './stores/counts';
+import { noteItems } from './stores/itemCopies';
 import { saveFeedTop, useSavedContent } from './stores/savedContent';
 import { showToast } from './stores/toast';
+import { useTrueItems } from './useTrueItems';
 
 export const FEED_KEY = 'feed';
 export type FeedPages = InfiniteData<List<NewsItem>, string | undefined>;
@@ -30,7 +31,7 @@ const isUnfiltered = (filter: NewsFilter): boolean => !Object.values(filter).som
 
 async function fetchPage(filter: NewsFilter, cursor?: string): Promise<List<NewsItem>> {
   const page = await fetchNews(filter, cursor);
-  noteCounts(page.items);
+  noteItems(page.items);
   if (!cursor && isUnfiltered(filter)) saveFeedTop([page]);
   return page;
 }
@@ -79,10 +80,11 @@ export function useFeed({ team, category, poster }: NewsFilter): Feed {
 
   const pages = query.data?.pages;
   const saved = useSavedContent((content) => (pages ? undefined : content.items));
-  const items = useMemo(
+  const listed = useMemo(
     () => saved?.filter((item) => matchesFilter(item, filter)) ?? itemsOfPages(pages ?? []),
     [pages, saved, filter],
   );
+  const items = useTrueItems(listed);
   const moreFailed = query.isFetchNextPageError && !query.isFetching;
 
   return {

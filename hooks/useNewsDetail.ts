@@ -4,8 +4,10 @@ import type { ClusterDetail, NewsDetail, NewsItem } from '@/contract/schemas/new
 import { fetchNewsDetail } from '@/lib/api/news';
 import { queryClient } from '@/lib/api/queryClient';
 import { itemsOfPages } from '@/lib/feed';
+import { settleItems } from './rereadItems';
 import { noteCounts } from './stores/counts';
-import { forgetSavedItem, useSavedContent } from './stores/savedContent';
+import { copyOf } from './stores/itemCopies';
+import { useSavedContent } from './stores/savedContent';
 import { FEED_KEY, type FeedPages } from './useFeed';
 import { ISSUE_KEY } from './useIssues';
 import { useLoaded, type Loaded } from './useLoaded';
@@ -25,28 +27,20 @@ function copyFromLists(id: string): NewsItem | undefined {
   ].find((item) => item.id === id);
 }
 
-function dropFromLists(id: string): void {
-  forgetSavedItem(id);
-  queryClient.setQueriesData<FeedPages>({ queryKey: [FEED_KEY] }, (feed) => {
-    const pages = feed?.pages.map((page) => ({
-      ...page,
-      items: page.items.filter((item) => item.id !== id),
-    }));
-    return feed && pages && { ...feed, pages };
-  });
-  void queryClient.invalidateQueries({ queryKey: [ISSUE_KEY] });
-}
-
-async function fetchOrDrop(id: string): Promise<NewsDetail | null> {
+async function fetchAndNote(id: string): Promise<NewsDetail | null> {
   const detail = await fetchNewsDetail(id);
   if (detail) noteCounts([detail]);
-  else dropFromLists(id);
+  else settleItems([id], []);
   return detail;
 }
 
 /** One item, shown at once from any list that holds it. Null once it has been withdrawn. */
 export function useNewsDetail(id: string): Loaded<ReadableItem | null> {
-  const query = useQuery({ queryKey: ['newsDetail', id], queryFn: () => fetchOrDrop(id) });
-  const copy = useMemo(() => copyFromLists(id), [id]);
+  const query = useQuery({
+    queryKey: ['newsDetail', id],
+    queryFn: () => fetchAndNote(id),
+    meta: { follows: ['news'] },
+  });
+  const copy = useMemo(() => copyOf(id) ?? copyFromLists(id), [id]);
   return useLoaded<ReadableItem | null>(query, copy);
 }

@@ -1,7 +1,1 @@
-import { useOfflineUpkeep } from '@/hooks/useOfflineUpkeep';
-
-/** A component of its own, so that the work never redraws the navigator. */
-export function OfflineUpkeep(): null {
-  useOfflineUpkeep();
-  return null;
-}
+export { NewsUpkeep as OfflineUpkeep } from './NewsUpkeep';

@@ -19,7 +19,7 @@ export interface Tally extends Counts {
   changedAt: number;
 }
 
-const MOST_TALLIES = 300;
+const MOST_TALLIES = 500;
 /** A list may have been cached, or on its way, since before a change this recent. */
 const LIST_LAG_MS = 3000;
 
@@ -67,6 +67,13 @@ export function changeCommentCount(newsItemId: string, by: number): void {
   const tally = useTallies.getState().byId.get(newsItemId);
   if (!tally) return;
   const commentCount = Math.max(tally.commentCount + by, 0);
+  put([[newsItemId, { ...tally, commentCount, changedAt: Date.now() }]]);
+}
+
+/** The count as the server has just told it. An item that no list has noted has none to change. */
+export function setCommentCount(newsItemId: string, commentCount: number): void {
+  const tally = useTallies.getState().byId.get(newsItemId);
+  if (!tally || tally.commentCount === commentCount) return;
   put([[newsItemId, { ...tally, commentCount, changedAt: Date.now() }]]);
 }
 

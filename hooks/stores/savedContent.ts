@@ -46,9 +46,21 @@ export function saveFeedTop(pages: List<NewsItem>[]): void {
   useSavedContent.setState((saved) => ({ items: renewSavedFeed(saved.items, pages) }));
 }
 
-export function forgetSavedItem(id: string): void {
+export function isSaved(id: string): boolean {
+  const { items, issues } = useSavedContent.getState();
+  return items.some((item) => item.id === id) || issues.some(({ latest }) => latest.id === id);
+}
+
+/** Null is an item that is gone. An issue goes with the item that it shows. */
+export function correctSavedItems(answer: ReadonlyMap<string, NewsItem | null>): void {
+  if (![...answer.keys()].some(isSaved)) return;
+  const now = (item: NewsItem): NewsItem | null =>
+    answer.has(item.id) ? (answer.get(item.id) ?? null) : item;
   useSavedContent.setState(({ items, issues }) => ({
-    items: items.filter((item) => item.id !== id),
-    issues: issues.filter((issue) => issue.latest.id !== id),
+    items: items.flatMap((item) => now(item) ?? []),
+    issues: issues.flatMap((issue) => {
+      const latest = now(issue.latest);
+      return latest ? { ...issue, latest } : [];
+    }),
   }));
 }

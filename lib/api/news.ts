@@ -27,6 +27,11 @@ export async function countNewer(filter: NewsFilter, above?: string): Promise<nu
   return (await api.get<NewerCount>('/news/newer', { ...filter, above })).count;
 }
 
+/** Those of the items that lists still show. */
+export async function fetchItemsById(ids: string[]): Promise<NewsItem[]> {
+  return (await api.get<List<NewsItem>>('/news/copies', { ids: ids.join() })).items;
+}
+
 export function fetchNewsDetail(id: string): Promise<NewsDetail | null> {
   return findById('/news', id);
 }
