@@ -12,6 +12,7 @@ const STATUSES: Record<ItemStatus, string> = {
   published: '게시됨',
   pending: '대기',
   failed: '실패',
+  held: '보류',
   hidden: '숨김',
 };
 

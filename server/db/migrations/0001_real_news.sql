@@ -1,3 +1,12 @@
+CREATE TABLE "translation_reports" (
+	"item_id" text NOT NULL,
+	"reporter_id" text NOT NULL,
+	"reason" text NOT NULL,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "translation_reports_item_id_reporter_id_pk" PRIMARY KEY("item_id","reporter_id")
+);
+--> statement-breakpoint
 CREATE TABLE "model_state" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"obstacle" text,
@@ -20,6 +29,9 @@ ALTER TABLE "news_items" ADD COLUMN "via" jsonb;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "gossip" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "happening" jsonb;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "retagged" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "translation_reports" ADD CONSTRAINT "translation_reports_item_id_news_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "translation_reports" ADD CONSTRAINT "translation_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "translation_reports_reporter_id_index" ON "translation_reports" USING btree ("reporter_id");--> statement-breakpoint
 ALTER TABLE "model_jobs" ADD CONSTRAINT "model_jobs_item_id_news_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "jobs_untried" ON "model_jobs" USING btree ("lengthen","sort_at" DESC NULLS FIRST) WHERE not parked;--> statement-breakpoint
 CREATE INDEX "sentences_by_age" ON "sentences" USING btree ("remembered_at");--> statement-breakpoint
