@@ -22,6 +22,10 @@ export type CommentTarget = (typeof COMMENT_TARGETS)[number];
 export const COMMENT_STATUSES = ['visible', 'hidden_by_mod', 'deleted'] as const;
 export type CommentStatus = (typeof COMMENT_STATUSES)[number];
 
+/** What members write, report and have hidden. */
+export const POST_KINDS = ['comment', 'chat'] as const;
+export type PostKind = (typeof POST_KINDS)[number];
+
 export const REPORT_STATES = ['open', 'upheld', 'dismissed'] as const;
 
 export const REPORT_REASONS = ['spam_ad', 'abuse', 'harassment_hate', 'sexual', 'other'] as const;
@@ -42,6 +46,8 @@ export const MODERATION_ACTIONS = [
   'reports_dismissed',
   'comment_hidden',
   'comment_restored',
+  'chat_hidden',
+  'chat_restored',
   'member_suspended',
   'member_reinstated',
   'poll_written',

@@ -23,7 +23,8 @@ export type Subject = { matchId: string } | { pollId: string } | { newsItemId: s
 export type ClientMessage =
   | { type: 'auth'; token: string | null }
   | ({ type: 'subscribe' | 'unsubscribe' } & Subject)
-  | { type: 'chat.send'; matchId: string; body: string; ref?: string };
+  /** `ref` comes back in the answer. The same `draftId` again stores no second message. */
+  | { type: 'chat.send'; matchId: string; body: string; ref?: string; draftId?: string };
 
 export interface Arrival {
   id: string;

@@ -43,6 +43,7 @@ const settings = z.object({
     .optional(),
   SOURCES: existingPath.optional(),
   GLOSSARY_DIR: existingPath.optional(),
+  ABUSE_WORDS: existingPath.optional(),
   PAGES_DIR: existingPath.optional(),
 
   TRANSLATOR_MODEL: z.string().optional(),

@@ -9,7 +9,13 @@ const clientMessage = z.union([
   z.object({ type, matchId: id }),
   z.object({ type, pollId: id }),
   z.object({ type, newsItemId: id }),
-  z.object({ type: z.literal('chat.send'), matchId: id, body: z.string(), ref: id.optional() }),
+  z.object({
+    type: z.literal('chat.send'),
+    matchId: id,
+    body: z.string(),
+    ref: id.optional(),
+    draftId: id.optional(),
+  }),
 ]);
 
 /** Null for anything that is not a message of the protocol. */
