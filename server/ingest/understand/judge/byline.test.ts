@@ -85,3 +85,15 @@ test('co-authors are both credited, and an unlisted one keeps the Latin spelling
     { id: 'ada-neve', name: 'Ada Névé', nameKo: null },
   ]);
 });
+
+test("a desk's byline is one poster at each outlet, and a person is one at all of them", () => {
+  const idAt = (sourceName: string, author: string) =>
+    understood({ title: TITLE, sourceName, authors: [author] }).byline.authors[0]!.id;
+  for (const desk of ['Sport Desk', 'Staff and agencies', 'Editorial Team', 'Redaktion']) {
+    assert.notEqual(idAt('Touchline Post', desk), idAt('Corner Flag', desk));
+    assert.equal(idAt('Touchline Post', desk), idAt('Touchline Post', desk.toUpperCase()));
+  }
+  for (const person of ['Ana Reyes', 'David Ornstein']) {
+    assert.equal(idAt('Touchline Post', person), idAt('Corner Flag', person));
+  }
+});

@@ -20,6 +20,10 @@ const slugOf = (name: string): string =>
 const listed = ({ name, nameKo }: Named): Poster => ({ id: slugOf(name), name, nameKo });
 const unlisted = (name: string): Poster => ({ id: slugOf(name), name, nameKo: null });
 
+/** A desk, a team or one word. Any outlet may sign so, and no two of them are the same poster. */
+const HOUSE_BYLINE =
+  /^\S+$|\b(?:desk|staff|team|sports?|football|soccer|news(?:room|desk)?|editor(?:s|ial)?|reporters?|writers?|correspondents?|contributors?|agenc(?:y|ies)|wires?|media|guest|online|web)\b/i;
+
 const reportersByName = perGlossary((glossary) => {
   const spellings = (reporter: Reporter): string[] => [
     reporter.name,
@@ -68,7 +72,11 @@ function postersOf(
     const outlet = known ? listed(known) : posterFor(post.sourceName);
     const authors = new Map(post.authors.map(posterFor).map((author) => [author.id, author]));
     authors.delete(outlet.id);
-    return { authors: [...authors.values()], outlet };
+    const atOutlet = (author: Poster): Poster =>
+      !find(author.name) && HOUSE_BYLINE.test(author.name)
+        ? { ...author, id: `${outlet.id}-${author.id}` }
+        : author;
+    return { authors: [...authors.values()].map(atOutlet), outlet };
   }
   if (postingClub) return { authors: [], outlet: listed(postingClub) };
   const owner = [...post.authors, post.sourceName].map(find).find(Boolean);

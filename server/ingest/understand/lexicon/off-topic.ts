@@ -36,17 +36,30 @@ export const SECTIONS: [reason: string, segments: ReadonlySet<string>][] = [
   [SKIP.quiz, wordSet('quiz quizzes fantasy')],
 ];
 
-/** Looked for in the headline, or in the first sentence of a post that has none. */
+/** Where an order to the reader or a label stands: "Vote for…" is a poll, "Clubs vote for…" is news. */
+const OPENING = '(?<=^ |[:|?-] )';
+
+/**
+ * Looked for in the headline, or in the first sentence of a post that has none. A word that news
+ * also uses counts only where it labels the page: not in "police quiz X" or "X says on his podcast".
+ */
 export const FORMATS: [reason: string, phrases: RegExp][] = [
   [
     SKIP.quiz,
     phrases(`
-      quiz*; who am i; can you (name|guess); guess the; name the (line ups|players?); crossword
-      fpl; fantasy (football|premier league); gameweek; gw\\d+; super 6; have your say; vote (for|now)
+      quiz(zes)?(?! (PERSON|CLUB|.. (over|about|on) )); who am i; can you (name|guess); guess the; crossword
+      name the (line ups|players?); fpl; fantasy (football|premier league); gameweek; gw\\d+; super 6
+      have your say; ${OPENING}vote (for|now); vote for your
       (pick|choose|select) your; rate the players; who 's (been )?your; predictions; predictor
     `),
   ],
-  [SKIP.podcast, phrases('podcasts?; pod; football weekly; listen( to)? :; newsletter; q and a')],
+  [
+    SKIP.podcast,
+    phrases(`
+      (?<! (says|said|tells|told|reacts|reveals|admits|claims) (?:[^ :|]+ ){0,12})(podcasts?|pod|newsletter|q and a)
+      football weekly; listen( to)? :
+    `),
+  ],
   [
     SKIP.liveBlog,
     phrases(`
@@ -57,28 +70,31 @@ export const FORMATS: [reason: string, phrases: RegExp][] = [
   [
     SKIP.clip,
     phrases(
-      'highlights; watch :; in pictures; best (goals|skills|saves|moments); goals of the (week|month)',
+      `(?<!(PERSON|BOSS|report) )highlights; watch :; in pictures; best (goals|skills|saves|moments)
+      goals of the (week|month)`,
     ),
   ],
   [
     SKIP.listing,
     phrases(`
-      (how|where) to (watch|follow|listen|stream|buy); tv channel; what (time|channel); on tv
+      (how|where) to (watch|follow|listen|stream|buy); tv channel; what (time|channel); (is|are) .. on tv; on tv (today|tonight|this)
       free streams?; livestream*; today on REPORTER
     `),
   ],
   [
     SKIP.advert,
     phrases(`
-      betting (tips|odds|offers?|preview); (free|best) bets?; odds boost; acca; promo code; discount; giveaway; sign up (for|to|now)
-      subscribe; (shop|buy|order|book) now; on sale; win (a signed|tickets); sponsored
+      betting (tips|odds|offers?|preview); (free|best) bets?; odds boost; acca; (promo|discount) codes?; giveaway
+      ${OPENING}(sign up (for|to)|subscribe|sponsored); (shop|buy|order|book|sign up|subscribe) now
+      (tickets?|now|go|goes) on sale; on sale now; win (a signed|tickets); black friday; cyber monday
     `),
   ],
   [
     SKIP.diversion,
-    phrases(
-      'cartoon; david squires; \\| letters?; the knowledge; on this day; otd; happy birthday; throwback',
-    ),
+    phrases(`
+      cartoon; david squires; \\| (letters?|the knowledge); on this day; otd; happy birthday
+      ${OPENING}throwback
+    `),
   ],
 ];
 
@@ -87,6 +103,18 @@ export const VIDEO_SECTIONS = wordSet('video videos watch av');
 export const REPORTED_WORDS = phrases(`
   (?<!pundit )(PERSON|BOSS|captain) .. (says|feels|admits|believes|insists|confirms|defends|praises|hails|reveals|calls)
 `);
+
+/** A post that names goods and urges the reader to get them is an advert, whoever made it. */
+export const GOODS = phrases(`
+  kits?; shirts?; jerseys?; strip; boots; (training|retro|new|SCORE) (range|collection); merch*; scarf; scarves
+`);
+export const SALES_TALK = phrases(`
+  (available|out) (now|today); now available; available (online|in stores?|to (buy|order|pre order)|from .. (store|shop))
+  pre order; ${OPENING}(shop|buy|order|get|grab) (the|your|yours|it|online|now); (get|grab|order|secure) yours
+  (how|where) (to|you can) (buy|get); (in store|instore) and online; online and in store; on sale; free (delivery|shipping)
+  (fans|you) can .. (buy|order|save); discount*; half price; price (cut|drop); slashed; bargain; while stocks last
+`);
+export const PRICE_CUT = /\d ?(?:%|per cent) off\b/i;
 
 export const FANTASY = /FPL\b|Fantasy ?(?:Premier League|Football)/i;
 export const ADVERT_TAG = /#(?:ad|advert|sponsored)\b/i;
@@ -97,17 +125,6 @@ export const OTHER_SPORTS = phrases(`
   grand prix; formula (1|one); f1; darts; snooker; golf; tennis; boxing; heavyweight; ufc; netball
   racecourse; jockey; rhinos; six nations
 `);
-
-export const WOMEN = phrases(`
-  wsl2?; nwsl; uswnt; lioness; uwcl; women; womens; lionesses; ladies; feminin*; femeni*; frauen; lyonnes
-`);
-export const BOTH_TEAMS = phrases(
-  "men ('s )?(and|or) women; women ('s )?(and|or) men; men 's (team|side)",
-);
-export const FEMININE = phrases('she; her; herself');
-export const MASCULINE = phrases(
-  'he; his; him; himself; wife; girlfriend; partner; mother; daughter; woman',
-);
 
 export const YOUTH = phrases(`
   (u|under )(1[4-9]|2[013])s; CLUB (u|under )(1[4-9]|2[013]); youth (cup|league); premier league 2; pl2
