@@ -1,10 +1,11 @@
-import { DarkTheme, DefaultTheme, SplashScreen, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { AccountSheets } from '@/components/account/AccountSheets';
 import { DeviceServices } from '@/components/device/DeviceServices';
 import { AppProviders } from '@/components/shell/AppProviders';
-import { OfflineUpkeep } from '@/components/shell/OfflineUpkeep';
+import { NewsUpkeep } from '@/components/shell/NewsUpkeep';
+import { PageStack } from '@/components/shell/PageStack';
 import { prefetchHome } from '@/hooks/prefetchHome';
 import { usePaletteChoice } from '@/hooks/stores/palette';
 import { useSavedContent } from '@/hooks/stores/savedContent';
@@ -50,8 +51,8 @@ export default function RootLayout(): ReactElement | null {
     <ThemeProvider value={theme}>
       <AppProviders>
         <StatusBar style={night ? 'light' : 'dark'} />
-        <OfflineUpkeep />
-        <Stack screenOptions={{ headerShown: false }} />
+        <NewsUpkeep />
+        <PageStack />
         <AccountSheets />
         <DeviceServices />
       </AppProviders>
