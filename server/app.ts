@@ -14,6 +14,7 @@ import { accountRoutes } from './accounts/routes';
 import { chatRoutes } from './chat/routes';
 import { commentRoutes } from './comments/routes';
 import type { Context } from './context';
+import { translationReportRoutes } from './desk/translation-reports';
 import { deviceRoutes } from './devices/routes';
 import type { Api } from './http/api';
 import { metricsRoutes } from './http/metrics';
@@ -42,6 +43,7 @@ const FEATURES: ((api: Api, context: Context, cache: ReplyCache) => void | Promi
   metricsRoutes,
   teamRoutes,
   newsRoutes,
+  translationReportRoutes,
   imageRoutes,
   newsroomRoutes,
   issueRoutes,

@@ -87,6 +87,7 @@ export async function accessTable(server: TestServer, moderator) {
     'PUT /me': [posting, { body: { teamId: 'chelsea' } }],
     'POST /comments': [posting, { body: comment }],
     'POST /reports': [posting, { body: { commentId: upheld, reason: 'abuse' } }],
+    'POST /news/{id}/translation-reports': [[401, 204, 403, 401], { param: item, body: {} }],
     'POST /reactions': [posting, { body: { newsItemId: item, kind: 'like', active: true } }],
     'POST /polls/{id}/vote': [posting, { param: poll.id, body: { optionId: poll.options[0].id } }],
 
