@@ -114,9 +114,16 @@ export async function buildApi(context: Context): Promise<Api> {
 
   api.get(
     '/health',
-    { schema: { summary: 'Whether the database answers', response: { 200: serverInfo } } },
+    {
+      schema: {
+        summary: 'Whether the database answers and can write',
+        response: { 200: serverInfo },
+      },
+    },
     async () => {
       await db.execute(sql`select 1`);
+      const trouble = context.writeTrouble();
+      if (trouble) throw new Refusal('unavailable', trouble);
       return { status: 'ok' as const, mode: config.mode };
     },
   );

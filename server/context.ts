@@ -3,7 +3,7 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import { connect } from './db/connect';
 import { keptValue } from './db/constants';
-import type { Database } from './db/database';
+import type { Connection, Database } from './db/database';
 import { addedNames } from './db/schema/ingest';
 import { type Events, openEvents } from './events';
 import { loadGlossary, withPeople } from './ingest/glossary';
@@ -14,6 +14,7 @@ import { OperatorError } from './operator-error';
 export interface Context {
   config: Config;
   db: Database;
+  writeTrouble: Connection['writeTrouble'];
   events: Events;
   clock: Clock;
   log: Logger;
@@ -53,12 +54,12 @@ export async function openContext(
   log: Logger,
 ): Promise<Context & { close(): Promise<void> }> {
   const glossaryFiles = loadGlossary(config.settings.GLOSSARY_DIR);
-  const { db, relay, close } = await connect(config, log);
+  const { db, relay, writeTrouble, close } = await connect(config, log);
   try {
     await claimMode(db, config);
     const events = await openEvents(relay, log);
     const glossary = await followGlossary(glossaryFiles, db, events);
-    return { config, db, events, clock, log, glossary, close };
+    return { config, db, writeTrouble, events, clock, log, glossary, close };
   } catch (error) {
     await close();
     throw error;

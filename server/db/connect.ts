@@ -3,7 +3,7 @@ import type { Config } from '../config';
 import { messageOf, OperatorError } from '../operator-error';
 import type { Connection } from './database';
 
-/** Opens the configured database and brings its schema up to date. Only its driver is loaded. */
+/** Opens the configured database and brings its schema up to date. */
 export async function connect(
   { databaseUrl, dataDir }: Pick<Config, 'databaseUrl' | 'dataDir'>,
   log: Logger,

@@ -15,7 +15,9 @@ export interface Connection {
   db: Database;
   /** Null for the embedded database, which has one process. */
   relay: Relay | null;
-  close(): Promise<void>;
+  /** Why writes are failing or about to; null when all is well. */
+  writeTrouble: () => string | null;
+  close: () => Promise<void>;
 }
 
 /** The rows of a query that the builder cannot express. */

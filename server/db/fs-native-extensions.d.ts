@@ -1,4 +1,6 @@
 // Held at 1.4.5, which has no types: 1.6 crashes Node 20 as it loads.
 declare module 'fs-native-extensions' {
   export function tryLock(fd: number): boolean;
+  export function waitForLock(fd: number): Promise<void>;
+  export function unlock(fd: number): void;
 }

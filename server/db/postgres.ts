@@ -1,26 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { messageOf, OperatorError } from '../operator-error';
 import type { Connection, Relay } from './database';
-import { MIGRATIONS } from './migration-files';
+import { openPool } from './pool';
 
 const CHANNEL = 'football_news';
 const CONNECT_TIMEOUT_MS = 5000;
 const RELISTEN_MS = 500;
-
-async function migrateOneAtATime(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect();
-  try {
-    await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(drizzle({ client }), MIGRATIONS);
-  } finally {
-    // Ending the session frees its lock.
-    client.release(true);
-  }
-}
 
 /** One connection both listens and notifies, which keeps a process's payloads in order. */
 function createRelay(options: pg.ClientConfig, log: Logger): Relay & { close(): Promise<void> } {
@@ -70,23 +57,11 @@ export async function openPostgres(url: string, log: Logger): Promise<Connection
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
   };
-  const pool = new pg.Pool(options);
-  // Unheard, the error of a connection that breaks between queries would end the process.
-  pool.on('connect', (client) => client.on('error', () => undefined));
-  pool.on('error', (error) => log.warn(`A database connection broke: ${messageOf(error)}`));
-  try {
-    await migrateOneAtATime(pool);
-  } catch (error) {
-    await pool.end();
+  const pool = await openPool(options, (error) =>
+    log.warn(`A database connection broke: ${messageOf(error)}`),
+  ).catch((error: unknown) => {
     throw new OperatorError(`DATABASE_URL cannot be used: ${messageOf(error)}`);
-  }
+  });
   const relay = createRelay(options, log);
-  return {
-    db: drizzle({ client: pool, casing: 'snake_case' }),
-    relay,
-    async close() {
-      await relay.close();
-      await pool.end();
-    },
-  };
+  return { ...pool, relay, close: () => relay.close().finally(pool.close) };
 }
