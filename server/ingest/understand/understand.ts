@@ -7,7 +7,7 @@ import { happeningOf } from './events/to-happening';
 import { creditOf } from './judge/byline';
 import { gistOf } from './judge/gist';
 import { quoteOf } from './judge/quote';
-import { skipReasonOf } from './judge/relevance';
+import { relevanceOf } from './judge/relevance';
 import { saysHereWeGo } from './judge/stage';
 import { topicOf } from './judge/topic';
 import { readPost } from './read-post';
@@ -24,8 +24,7 @@ export function understand(post: CollectedPost, glossary: Glossary): Understandi
   return {
     reading,
     originalText: reading.cleanedText,
-    skipReason: skipReasonOf(gist, topic),
-    holdReason: null,
+    ...relevanceOf(gist, topic, glossary),
     ...creditOf(gist, glossary),
     clubIds,
     teamIds: clubIds.filter(isTeamId),
