@@ -42,6 +42,9 @@ export interface DealHappening {
     currency: Amount['currency'];
     bound: 'exact' | 'upTo' | 'about' | 'over' | 'initial';
   } | null;
+  /** For a bid or its answer: which bid it is, where the post counts them, and whether it is a new one. */
+  attempt: number | null;
+  improved: boolean;
   loan: boolean;
   hereWeGo: boolean;
   announced: boolean;

@@ -90,6 +90,8 @@ export function happeningOf(event: NewsEvent): Happening | null {
     to: partyOf(kind === 'contract' ? main.club : main.to),
     from: partyOf(main.from),
     fee: fee ? { amount: fee.amount.value, currency: fee.amount.currency, bound: fee.bound } : null,
+    attempt: ['첫', '두 번째', '세 번째'].indexOf(main.qualifierKo ?? '') + 1 || null,
+    improved: ['상향', '추가'].includes(main.qualifierKo ?? ''),
     loan: main.basis === 'loan',
     hereWeGo: !!main.hereWeGo,
     announced,
