@@ -1,23 +1,20 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import type { ClubRef } from '@/contract/schemas/common';
-import { serverUrl } from '@/lib/api/address';
+import { useServerImage } from '@/hooks/useServerImage';
+import { BADGE_SIZE, PlainShield, type ClubBadgeProps } from './PlainShield';
 
-export interface ClubBadgeProps {
-  club: Pick<ClubRef, 'nameKo' | 'badgeUrl'>;
-  size?: number;
-  /** Set it when the club's name is written beside the badge, so that it is not read twice. */
-  decorative?: boolean;
-}
-
-export function ClubBadge({ club, size = 24, decorative }: ClubBadgeProps): ReactElement {
+export function ClubBadge(props: ClubBadgeProps): ReactElement {
+  const { club, size = BADGE_SIZE, decorative } = props;
+  const { address, onError } = useServerImage(club.badgeUrl);
+  if (!address) return <PlainShield {...props} />;
   return (
     <Image
-      source={serverUrl(club.badgeUrl)}
-      recyclingKey={club.badgeUrl}
+      source={address}
+      recyclingKey={address}
       accessible={!decorative}
       accessibilityLabel={decorative ? '' : club.nameKo}
       contentFit="contain"
+      onError={onError}
       style={{ width: size, height: size }}
     />
   );

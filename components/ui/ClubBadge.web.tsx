@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
-import { serverUrl } from '@/lib/api/address';
-import type { ClubBadgeProps } from './ClubBadge';
+import { useServerImage } from '@/hooks/useServerImage';
+import { BADGE_SIZE, PlainShield, type ClubBadgeProps } from './PlainShield';
 
 /** A bare image: expo-image draws each one several times and measures it, and lists hold many. */
-export function ClubBadge({ club, size = 24, decorative }: ClubBadgeProps): ReactElement {
+export function ClubBadge(props: ClubBadgeProps): ReactElement {
+  const { club, size = BADGE_SIZE, decorative } = props;
+  const { address, onError } = useServerImage(club.badgeUrl);
+  if (!address) return <PlainShield {...props} />;
   return (
     <img
-      src={serverUrl(club.badgeUrl)}
+      src={address}
       alt={decorative ? '' : club.nameKo}
       width={size}
       height={size}
+      onError={onError}
       style={BADGE}
     />
   );
 }
 
 // Positioned, as every View is, or the Views before it would be painted over it.
-const BADGE = { position: 'relative', flexShrink: 0, objectFit: 'contain' } as const;
+const BADGE = { position: 'relative', flexShrink: 0 } as const;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { aNewsItem, CHELSEA } from '@/components/testing/news';
 import { PALETTES } from '@/constants/palettes';
-import { contrastRatio } from '@/lib/contrast';
+import { contrastRatio } from '@/contract/colors';
 import { countLines, fitWords } from './fit';
 import { lighten } from './lighten';
 import { lookOf } from './look';

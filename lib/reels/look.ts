@@ -1,5 +1,5 @@
 import { PALETTES, type Palette } from '@/constants/palettes';
-import { contrastRatio } from '@/lib/contrast';
+import { contrastRatio } from '@/contract/colors';
 
 /** How far down a card its wash has faded to the plain ground. */
 export const WASH_ENDS = 0.78;

@@ -1,47 +1,62 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import opentype from 'opentype.js';
+import { contrastRatio, mix, NEAR_BLACK, paintOf, WHITE } from '@/contract/colors';
 import type { Club } from '../ingest/glossary/entries';
+import { kitOf, PATTERNS, type Kit, type Pattern } from './kits';
+import { letter } from './lettering';
+
+export type DrawnClub = Pick<Club, 'id' | 'code' | 'color'>;
 
 const SHIELD = 'M8 4h84a4 4 0 0 1 4 4v52c0 25-19 41-46 52C23 101 4 85 4 60V8a4 4 0 0 1 4-4z';
-const LETTERS = { size: 46, mostWidth: 70, centreX: 50, centreY: 52 };
-const FONT_FILE = '@expo-google-fonts/barlow-condensed/700Bold/BarlowCondensed_700Bold.ttf';
+const LETTERS = { size: 42, mostWidth: 62, centreY: 53, capHeight: 0.7 };
+const PLATE = 'M0 33H100V73H0Z';
+/** These leave the middle of the shirt plain. On the others the letters need a plate. */
+const PLAIN_CHESTS: Pattern[] = ['collar', 'sleeves', 'shorts', 'band'];
+/** Enough for letters as large as these. */
+const LEGIBLE = 3;
+const SHADING = { pattern: 0.18, foot: 0.36 };
 
-let font: opentype.Font | undefined;
+const darkerOf = ({ body, trim }: Kit): string =>
+  contrastRatio(body, WHITE) > contrastRatio(trim, WHITE) ? body : trim;
 
-function displayFont(): opentype.Font {
-  const file = createRequire(import.meta.url).resolve(FONT_FILE);
-  return (font ??= opentype.parse(new Uint8Array(readFileSync(file)).buffer));
+function svg(content: string, attributes: string): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" ${attributes}>${content}</svg>`;
 }
 
-/** White letters, unless the shield is too light for such large ones to reach a contrast of 3. */
-function inkOn(color: string): string {
-  const [red, green, blue] = [1, 3, 5].map(
-    (at) => (parseInt(color.slice(at, at + 2), 16) / 255) ** 2.2,
+/** Our own shield for a club: its letters, on its kit's pattern and two colours. */
+export function drawBadge(club: DrawnClub, place: string = 'width="116" height="116"'): string {
+  const kit = kitOf(club);
+  const plate = PLAIN_CHESTS.includes(kit.pattern) ? null : darkerOf(kit);
+  const behind = plate ?? kit.body;
+  const inTrim = behind === WHITE && contrastRatio(kit.trim, WHITE) >= LEGIBLE;
+  const fit = LETTERS.mostWidth / letter(club.code, LETTERS.size, 'condensed').width;
+  const size = LETTERS.size * Math.min(fit, 1);
+  const { width, outline } = letter(club.code, size, 'condensed');
+  const code = outline(50 - width / 2, LETTERS.centreY + (size * LETTERS.capHeight) / 2);
+  return svg(
+    [
+      `<clipPath id="shield"><path d="${SHIELD}"/></clipPath>`,
+      // The keyline parts a shield from the night ground, and from a picture in its own colour.
+      `<path d="${SHIELD}" stroke="${WHITE}" stroke-width="8"/><path d="${SHIELD}" fill="${kit.body}"/>`,
+      `<g clip-path="url(#shield)"><path d="${PATTERNS[kit.pattern]}" fill="${kit.trim}"/>`,
+      plate ? `<path d="${PLATE}" fill="${plate}"/></g>` : '</g>',
+      `<path d="${SHIELD}" fill="none" stroke="${mix(darkerOf(kit), NEAR_BLACK, 0.3)}" stroke-width="4"/>`,
+      `<path d="${code}" fill="${inTrim ? kit.trim : paintOf(behind).ink}"/>`,
+    ].join(''),
+    `${place} viewBox="-8 0 116 116"`,
   );
-  const luminance = 0.2126 * red! + 0.7152 * green! + 0.0722 * blue!;
-  return 1.05 / (luminance + 0.05) >= 3 ? '#FFFFFF' : '#0B120E';
 }
 
-/** Our own shield for a club. The letters are outlines, since an SVG image can load no font. */
-export function drawBadge({ code, color }: Pick<Club, 'code' | 'color'>): string {
-  const face = displayFont();
-  const size =
-    LETTERS.size * Math.min(1, LETTERS.mostWidth / face.getAdvanceWidth(code, LETTERS.size));
-  const { x1, y1, x2, y2 } = face.getPath(code, 0, 0, size).getBoundingBox();
-  const letters = face.getPath(
-    code,
-    LETTERS.centreX - (x1 + x2) / 2,
-    LETTERS.centreY - (y1 + y2) / 2,
-    size,
+/** The kit's pattern as a shading, to be stretched over a picture in the club's colour. */
+export function drawCloth(club: DrawnClub, place: string = 'width="400" height="464"'): string {
+  const { shade } = paintOf(club.color);
+  const stop = (offset: number, opacity: number): string =>
+    `<stop offset="${offset}" stop-color="${shade}" stop-opacity="${opacity}"/>`;
+  return svg(
+    [
+      `<linearGradient id="fall" x2="0" y2="1">${stop(0, 0)}${stop(1, SHADING.foot)}</linearGradient>`,
+      `<linearGradient id="fade" gradientUnits="userSpaceOnUse" x2="0" y2="116">${stop(0, SHADING.pattern)}${stop(1, SHADING.pattern / 3)}</linearGradient>`,
+      '<path d="M0 0H100V116H0Z" fill="url(#fall)"/>',
+      `<path d="${PATTERNS[kitOf(club).pattern]}" fill="url(#fade)"/>`,
+    ].join(''),
+    `${place} viewBox="0 0 100 116" preserveAspectRatio="none"`,
   );
-  return [
-    '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 116" width="100" height="116">',
-    // The keyline keeps a dark shield visible on the night ground.
-    `<path d="${SHIELD}" fill="none" stroke="#FFF" stroke-opacity=".55" stroke-width="8"/>`,
-    `<path d="${SHIELD}" fill="${color}" stroke="${color}" stroke-width="5"/>`,
-    `<path d="${SHIELD}" fill="none" stroke="#000" stroke-opacity=".28" stroke-width="5"/>`,
-    `<path d="${letters.toPathData(1)}" fill="${inkOn(color)}"/>`,
-    '</svg>',
-  ].join('');
 }

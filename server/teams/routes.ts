@@ -5,7 +5,7 @@ import type { Api } from '../http/api';
 import { wholeList } from '../http/paging';
 import { found } from '../http/refusal';
 import { clubRef } from '../ingest/glossary';
-import { drawBadge } from './badge';
+import { drawBadge, drawCloth } from './badge';
 
 const API_FOOTBALL_IDS: Record<TeamId, string> = {
   liverpool: '40',
@@ -15,6 +15,15 @@ const API_FOOTBALL_IDS: Record<TeamId, string> = {
   chelsea: '49',
   'man-city': '50',
 };
+
+const DRAWINGS = [
+  { path: '/badges/:id.svg', summary: "Any club's drawn shield", draw: drawBadge },
+  {
+    path: '/kits/:id.svg',
+    summary: "The pattern of any club's kit, as a shading",
+    draw: drawCloth,
+  },
+];
 
 export function teamRoutes(api: Api, { glossary }: Context): void {
   api.get('/teams', { schema: { summary: 'The six clubs', response: { 200: listOf(team) } } }, () =>
@@ -27,15 +36,13 @@ export function teamRoutes(api: Api, { glossary }: Context): void {
     ),
   );
 
-  api.get(
-    '/badges/:id.svg',
-    { schema: { summary: "Any club's drawn shield", params: idParams } },
-    (request, reply) => {
-      const badge = drawBadge(found(glossary().clubsById.get(request.params.id)));
+  for (const { path, summary, draw } of DRAWINGS) {
+    api.get(path, { schema: { summary, params: idParams } }, (request, reply) => {
+      const drawing = draw(found(glossary().clubsById.get(request.params.id)));
       return reply
         .type('image/svg+xml')
         .header('cache-control', 'public, max-age=86400')
-        .send(badge);
-    },
-  );
+        .send(drawing);
+    });
+  }
 }
