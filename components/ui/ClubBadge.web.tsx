@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useServerImage } from '@/hooks/useServerImage';
-import { BADGE_SIZE, PlainShield, type ClubBadgeProps } from './PlainShield';
+import { BADGE_SIZE, ClubBadgeStandIn, type ClubBadgeProps } from './ClubBadgeStandIn';
 
 /** A bare image: expo-image draws each one several times and measures it, and lists hold many. */
 export function ClubBadge(props: ClubBadgeProps): ReactElement {
   const { club, size = BADGE_SIZE, decorative } = props;
   const { address, onError } = useServerImage(club.badgeUrl);
-  if (!address) return <PlainShield {...props} />;
+  if (!address) return <ClubBadgeStandIn {...props} />;
   return (
     <img
       src={address}
