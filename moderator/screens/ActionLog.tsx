@@ -11,6 +11,8 @@ const ACTIONS: Record<ModerationAction, string> = {
   reports_dismissed: '신고 기각',
   comment_hidden: '댓글 숨김',
   comment_restored: '댓글 복구',
+  chat_hidden: '채팅 숨김',
+  chat_restored: '채팅 복구',
   member_suspended: '회원 이용 정지',
   member_reinstated: '회원 정지 해제',
   poll_written: '투표 등록',
@@ -39,7 +41,7 @@ const UNITS: Partial<Record<ModerationAction, string>> = {
 };
 
 function particulars({ action, detail, nickname, commentBody }: LogEntry): string {
-  const concernsMember = /^(reports|comment|member)_/.test(action);
+  const concernsMember = /^(reports|comment|chat|member)_/.test(action);
   return [
     concernsMember && (nickname ?? '탈퇴한 사용자'),
     commentBody,

@@ -1,0 +1,13 @@
+import type { ChangeName } from './changes';
+import type { Subject } from './live';
+import type { Thread } from './schemas/comments';
+
+export function changeOfThread({ targetType, targetId }: Thread): ChangeName {
+  return `comments:${targetType}:${targetId}`;
+}
+
+/** What a socket subscribes to, to hear that the thread has changed. */
+export function subjectOfThread({ targetType, targetId }: Thread): Subject {
+  if (targetType === 'news') return { newsItemId: targetId };
+  return targetType === 'poll' ? { pollId: targetId } : { matchId: targetId };
+}
