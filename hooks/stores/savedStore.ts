@@ -9,8 +9,10 @@ export type SavedStore<State> = UseBoundStore<
 
 interface Saving<State> {
   name: string;
-  /** Raise it when a saved field changes shape. Other versions are discarded. */
+  /** Raise it when a saved field changes shape. A version with no upgrade is discarded. */
   version: number;
+  /** By earlier version, what brings its fields to today's shape. They are checked afterwards. */
+  upgrades?: Record<number, (saved: Record<string, unknown>) => Record<string, unknown>>;
   /** For a large store that changes in bursts: it is written after the burst, or on leaving. */
   lazy?: boolean;
   /** The fields to save, each with a check of what was read back. One that fails starts afresh. */
@@ -19,7 +21,7 @@ interface Saving<State> {
 
 /** A zustand store whose listed fields outlive the app. */
 export function createSavedStore<State extends object>(
-  { name, version, lazy, fields }: Saving<State>,
+  { name, version, upgrades, lazy, fields }: Saving<State>,
   initializer: StateCreator<State, [['zustand/persist', unknown]]>,
 ): SavedStore<State> {
   const names = Object.keys(fields) as (keyof State)[];
@@ -27,10 +29,14 @@ export function createSavedStore<State extends object>(
     Object.fromEntries(chosen.map((field) => [field, source[field]])) as Partial<State>;
 
   async function getItem(key: string): Promise<StorageValue<Partial<State>> | null> {
-    const saved = (await deviceStorage.read(key)) as StorageValue<Partial<State>> | null;
-    if (saved?.version !== version || !saved.state) return null;
-    const sound = names.filter((field) => fields[field]?.(saved.state[field]));
-    return { version, state: pick(saved.state, sound) };
+    const saved = (await deviceStorage.read(key)) as StorageValue<Record<string, unknown>> | null;
+    if (!saved?.state) return null;
+    const read =
+      saved.version === version ? saved.state : upgrades?.[saved.version!]?.(saved.state);
+    if (!read) return null;
+    const state = read as Partial<State>;
+    const sound = names.filter((field) => fields[field]?.(state[field]));
+    return { version, state: pick(state, sound) };
   }
 
   return create<State>()(

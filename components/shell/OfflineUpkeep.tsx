@@ -1,1 +1,0 @@
-export { NewsUpkeep as OfflineUpkeep } from './NewsUpkeep';
