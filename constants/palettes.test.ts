@@ -1,4 +1,4 @@
-import { contrastRatio } from '@/lib/contrast';
+import { contrastRatio } from '@/contract/colors';
 import { PALETTES, TONES } from './palettes';
 
 const GROUNDS = ['ground', 'card', 'sunken', 'actionTint', 'hotTint', 'dangerTint'] as const;
