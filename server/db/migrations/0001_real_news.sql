@@ -20,6 +20,8 @@ ALTER TABLE "model_jobs" ADD COLUMN "any_age" boolean DEFAULT false NOT NULL;-->
 ALTER TABLE "model_jobs" ADD COLUMN "tried_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "sentences" ADD COLUMN "remembered_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "source_posts" ADD COLUMN "via" jsonb;--> statement-breakpoint
+ALTER TABLE "clusters" ADD COLUMN "waiting_count" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "clusters" ADD COLUMN "newer_waiting" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "story_key" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "format" integer;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "hold_reason" text;--> statement-breakpoint
@@ -29,11 +31,13 @@ ALTER TABLE "news_items" ADD COLUMN "via" jsonb;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "gossip" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "happening" jsonb;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "retagged" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "news_items" ADD COLUMN "development_id" text;--> statement-breakpoint
 ALTER TABLE "translation_reports" ADD CONSTRAINT "translation_reports_item_id_news_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "translation_reports" ADD CONSTRAINT "translation_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "translation_reports_reporter_id_index" ON "translation_reports" USING btree ("reporter_id");--> statement-breakpoint
 ALTER TABLE "model_jobs" ADD CONSTRAINT "model_jobs_item_id_news_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "jobs_untried" ON "model_jobs" USING btree ("lengthen","sort_at" DESC NULLS FIRST) WHERE not parked;--> statement-breakpoint
 CREATE INDEX "sentences_by_age" ON "sentences" USING btree ("remembered_at");--> statement-breakpoint
+CREATE INDEX "news_by_development" ON "news_items" USING btree ("development_id");--> statement-breakpoint
 CREATE INDEX "news_by_post" ON "news_items" USING btree ("source_post_id");--> statement-breakpoint
 CREATE INDEX "news_to_bring_forward" ON "news_items" USING btree ("sort_at") WHERE format is null;

@@ -81,6 +81,8 @@ export const newsItems = pgTable(
     /** A moderator set the clubs, category or stage, so a new reading of the same post does not. */
     retagged: boolean().notNull().default(false),
     clusterId: text().references(() => clusters.id),
+    /** Null until it is first published. It outlives a hiding, so a restored item is not new. */
+    developmentId: text(),
 
     likeCount: counter(),
     fireCount: counter(),
@@ -92,6 +94,7 @@ export const newsItems = pgTable(
     index('news_by_category').on(table.category, table.status, table.sortAt, table.id),
     index('news_by_poster').using('gin', table.posterIds),
     index('news_by_cluster').on(table.clusterId),
+    index('news_by_development').on(table.developmentId),
     index('news_by_post').on(table.sourcePostId),
     index('news_to_bring_forward')
       .on(table.sortAt)
@@ -101,7 +104,7 @@ export const newsItems = pgTable(
 
 export type NewsRow = typeof newsItems.$inferSelect;
 
-/** Totals over a story's published items. */
+/** Totals over a story's published items. Its waiting reports add to `sourceCount`. */
 export const clusters = pgTable(
   'clusters',
   {
@@ -110,7 +113,10 @@ export const clusters = pgTable(
     latestAt: instant().notNull(),
     teamIds: text({ enum: TEAM_IDS }).array().notNull().default([]),
     sourceCount: counter(),
+    /** With none published, the cluster holds only waiting reports and is not shown. */
     itemCount: counter(),
+    waitingCount: counter(),
+    newerWaiting: boolean().notNull().default(false),
     commentCount: counter(),
     reactionCount: counter(),
     /**
