@@ -19,7 +19,14 @@ ALTER TABLE "model_jobs" DROP CONSTRAINT "model_jobs_item_id_source_posts_id_fk"
 ALTER TABLE "model_jobs" ADD COLUMN "any_age" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "model_jobs" ADD COLUMN "tried_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "sentences" ADD COLUMN "remembered_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "sightings" ADD COLUMN "posted_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "source_posts" ADD COLUMN "via" jsonb;--> statement-breakpoint
+ALTER TABLE "sources" ADD COLUMN "listing" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "sources" ADD COLUMN "interval_ms" integer DEFAULT 120000 NOT NULL;--> statement-breakpoint
+ALTER TABLE "sources" ADD COLUMN "added" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "sources" ADD COLUMN "paused" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "sources" ADD COLUMN "read_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "sources" ADD COLUMN "planned_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "clusters" ADD COLUMN "waiting_count" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "clusters" ADD COLUMN "newer_waiting" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "story_key" text DEFAULT '' NOT NULL;--> statement-breakpoint
@@ -38,6 +45,7 @@ CREATE INDEX "translation_reports_reporter_id_index" ON "translation_reports" US
 ALTER TABLE "model_jobs" ADD CONSTRAINT "model_jobs_item_id_news_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "jobs_untried" ON "model_jobs" USING btree ("lengthen","sort_at" DESC NULLS FIRST) WHERE not parked;--> statement-breakpoint
 CREATE INDEX "sentences_by_age" ON "sentences" USING btree ("remembered_at");--> statement-breakpoint
+CREATE INDEX "sightings_by_time" ON "sightings" USING btree ("source_id","posted_at");--> statement-breakpoint
 CREATE INDEX "news_by_development" ON "news_items" USING btree ("development_id");--> statement-breakpoint
 CREATE INDEX "news_by_post" ON "news_items" USING btree ("source_post_id");--> statement-breakpoint
 CREATE INDEX "news_to_bring_forward" ON "news_items" USING btree ("sort_at") WHERE format is null;

@@ -1,21 +1,31 @@
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import type { Listing } from '@/server/ingest/collect/parse/read-posts';
 import type { Via } from '@/server/ingest/post';
 import { counter, instant, primaryId } from '../columns';
 
-/** The listed sources, with the state of their polling. */
+/** The operator's listed sources and the console's added ones, with the state of their polling. */
 export const sources = pgTable('sources', {
   id: text().primaryKey(),
   name: text().notNull(),
   address: text().notNull(),
   imagesAllowed: boolean().notNull(),
   privateAllowed: boolean().notNull(),
+  listing: jsonb().$type<Omit<Listing, 'name'>>().notNull().default({}),
+  intervalMs: integer().notNull().default(120_000),
+  /** A moderator added it. The operator's list has no say over it. */
+  added: boolean().notNull().default(false),
+  paused: boolean().notNull().default(false),
   /** Where a permanent redirect led. */
   movedTo: text(),
   etag: text(),
   lastModified: text(),
+  /** When a whole document last came, with those two validators. */
+  readAt: instant(),
   /** Null once the source has answered 410 Gone. */
   nextPollAt: instant(),
   leaseUntil: instant(),
+  /** What the clock read when those two were set. If that lies ahead, the clock was wrong. */
+  plannedAt: instant(),
   polledAt: instant(),
   succeededAt: instant(),
   /** In a row. */
@@ -71,11 +81,15 @@ export const sightings = pgTable(
     details: text().notNull(),
     /** Null for a post that is not league news. */
     postId: text(),
+    /** As this feed last dated it. */
+    postedAt: instant(),
+    /** Brought forward daily for as long as the feed lists the post. */
     seenAt: instant().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.link, table.sourceId] }),
     index('sightings_by_guid').on(table.guid),
+    index('sightings_by_time').on(table.sourceId, table.postedAt),
     index('sightings_by_post').on(table.postId, table.seenAt),
   ],
 );
