@@ -4,16 +4,19 @@ import { bearerToken } from '../accounts/guards';
 import type { Context } from '../context';
 import type { Events } from '../events';
 import type { Api } from '../http/api';
+import type { ReplyCache } from '../http/reply-cache';
 import { Broadcaster } from './broadcaster';
 import { audienceOf, EVERYONE } from './changes';
 import { relayCommentCounts } from './comment-counts';
 import { LiveSession, memberTopic } from './session';
 
-function relayEvents(events: Events, broadcaster: Broadcaster): void {
-  events.on('news.arrived', (item) =>
-    broadcaster.send(EVERYONE, { type: 'new.items', count: 1, items: [item] }),
-  );
-  events.on('changed', (names) => {
+function relayEvents(events: Events, broadcaster: Broadcaster, cache: ReplyCache): void {
+  events.on('news.arrived', async (item) => {
+    await cache.caughtUp();
+    broadcaster.send(EVERYONE, { type: 'new.items', count: 1, items: [item] });
+  });
+  events.on('changed', async (names) => {
+    await cache.caughtUp();
     for (const name of names)
       broadcaster.send(audienceOf(name), { type: 'changed', names: [name] });
   });
@@ -27,9 +30,9 @@ function relayEvents(events: Events, broadcaster: Broadcaster): void {
   });
 }
 
-export async function liveRoutes(api: Api, context: Context): Promise<void> {
+export async function liveRoutes(api: Api, context: Context, cache: ReplyCache): Promise<void> {
   const broadcaster = new Broadcaster();
-  relayEvents(context.events, broadcaster);
+  relayEvents(context.events, broadcaster, cache);
   const stopCounting = relayCommentCounts(context, broadcaster);
 
   const dropAll = (): void => api.websocketServer.clients.forEach((client) => client.terminate());
