@@ -48,6 +48,8 @@ export const FIELD_FAULTS = {
   too_many_sentences: 'has more sentences than a summary may',
   option_repeated: 'repeats an earlier option',
   closes_before_opening: 'must come after the opening',
+  opens_in_the_past: 'is more than a day ago',
+  not_a_rate: 'must be a number from 500 to 5,000',
   closes_in_the_past: 'has already passed',
   not_latin: 'must be a name in Latin letters',
   not_hangul: 'must be a name in Hangul',

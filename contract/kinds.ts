@@ -35,6 +35,10 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 export const TRANSLATION_FAULTS = ['meaning', 'name', 'number', 'awkward'] as const;
 export type TranslationFault = (typeof TRANSLATION_FAULTS)[number];
 
+export const CURRENCIES = ['GBP', 'EUR', 'USD'] as const;
+export type Currency = (typeof CURRENCIES)[number];
+export const CURRENCIES_KO = { GBP: '파운드', EUR: '유로', USD: '달러' } as const;
+
 export const PROVIDERS = ['kakao', 'apple', 'google'] as const;
 export type Provider = (typeof PROVIDERS)[number];
 
@@ -52,6 +56,8 @@ export const MODERATION_ACTIONS = [
   'member_reinstated',
   'poll_written',
   'poll_removed',
+  'poll_closed',
+  'won_rate_set',
   'notice_posted',
   'notice_removed',
   'source_polled',

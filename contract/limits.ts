@@ -23,6 +23,9 @@ export const MATCH_NEWS_HOURS = 48;
 
 export const SAVED_FEED_ITEMS = 100;
 
+/** Won for one pound, euro or dollar. The range stops a slipped digit. */
+export const WON_RATE = { least: 500, most: 5000, keptDays: 30 } as const;
+
 export const LONGEST_SUSPENSION_DAYS = 3650;
 /** The most characters in each thing that a moderator types. */
 export const CONSOLE_LENGTHS = {

@@ -4,17 +4,15 @@ import type { Match } from '@/contract/schemas/matches';
 import type { NewsItem } from '@/contract/schemas/news';
 import { fetchMatch, fetchMatches, fetchMatchNews } from '@/lib/api/matches';
 import { queryClient } from '@/lib/api/queryClient';
-import { mayChangeSoon, withScore } from '@/lib/matches';
-import { noteCounts } from './stores/counts';
-import { useLiveMessage, useLiveOpened, useLiveStatus, useSubscription } from './useLive';
+import { withScore } from '@/lib/matches';
+import { noteItems } from './stores/itemCopies';
+import { useLiveMessage, useLiveStatus, useSubscription } from './useLive';
 import { useLoaded, type Loaded } from './useLoaded';
 import { useOnline } from './useOnline';
+import { useTrueItems } from './useTrueItems';
 
 const LIST_KEY = ['matches'];
 const matchKey = (id: string): string[] => ['match', id];
-/** The socket carries the score alone. Line-ups, statistics and a failing source come this way. */
-const LIST_REFRESH_MS = 60_000;
-const IN_PLAY_REFRESH_MS = 30_000;
 
 export function useMatches(): Loaded<Match[]> {
   const focused = useIsFocused();
@@ -22,9 +20,8 @@ export function useMatches(): Loaded<Match[]> {
     queryKey: LIST_KEY,
     queryFn: fetchMatches,
     subscribed: focused,
-    refetchInterval: LIST_REFRESH_MS,
+    meta: { follows: ['matches'] },
   });
-  useLiveOpened(() => void queryClient.invalidateQueries({ queryKey: LIST_KEY }));
   useLiveMessage('score', (score) => {
     queryClient.setQueryData<Match[]>(LIST_KEY, (list) => list?.map((m) => withScore(m, score)));
   });
@@ -36,18 +33,13 @@ export function useMatch(id: string): Loaded<Match | null> {
   const query = useQuery({
     queryKey,
     queryFn: () => fetchMatch(id),
-    refetchInterval: ({ state: { data } }) =>
-      data && mayChangeSoon(data, Date.now()) ? IN_PLAY_REFRESH_MS : LIST_REFRESH_MS,
+    meta: { follows: ['matches', `match:${id}`] },
   });
   const refetch = (): void => void queryClient.invalidateQueries({ queryKey });
 
   useSubscription(query.data ? { matchId: id } : null, refetch);
   useLiveMessage('score', (score) => {
-    const shown = query.data;
-    if (score.matchId !== id || !shown) return;
     queryClient.setQueryData<Match>(queryKey, (match) => match && withScore(match, score));
-    const telling = ['status', 'homeScore', 'awayScore'] as const;
-    if (telling.some((field) => shown[field] !== score[field])) refetch();
   });
   const listed = queryClient.getQueryData<Match[]>(LIST_KEY)?.find((match) => match.id === id);
   return useLoaded(query, query.error ? listed : undefined);
@@ -63,18 +55,24 @@ interface MatchNews extends Loaded<NewsItem[]> {
   loadMore: (() => void) | undefined;
 }
 
+const NO_ITEMS: NewsItem[] = [];
+const itemsOf = ({ pages }: { pages: { items: NewsItem[] }[] }): NewsItem[] =>
+  pages.flatMap((page) => page.items);
+
 export function useMatchNews(id: string): MatchNews {
   const query = useInfiniteQuery({
     queryKey: ['matchNews', id],
     async queryFn({ pageParam }) {
       const page = await fetchMatchNews(id, pageParam);
-      noteCounts(page.items);
+      noteItems(page.items);
       return page;
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: itemsOf,
+    meta: { follows: ['news'] },
   });
+  const items = useTrueItems(query.data ?? NO_ITEMS);
   const loadMore = query.hasNextPage ? () => void query.fetchNextPage() : undefined;
-  return { ...useLoaded(query), loadMore };
+  return { ...useLoaded(query), value: query.data && items, loadMore };
 }

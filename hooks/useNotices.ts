@@ -15,6 +15,7 @@ export function useNotices(): UseInfiniteQueryResult<Notice[]> {
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     staleTime: 0,
+    meta: { follows: ['notices'] },
   });
 }
 

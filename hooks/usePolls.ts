@@ -12,10 +12,10 @@ import { useNow } from './useNow';
 
 const LIST_KEY = 'polls';
 const POLL_KEY = 'poll';
-const NEW_POLL_CHECK_MS = 5 * 60_000;
+const ISSUE_KEY = 'issuePolls';
 
 async function fetchPage(cursor?: string): Promise<List<Poll>> {
-  const page = await fetchPolls(cursor);
+  const page = await fetchPolls({ cursor });
   if (!cursor)
     saving('poll')(page.items.find((one) => one.status === 'open') ?? page.items[0] ?? null);
   return page;
@@ -28,6 +28,7 @@ export function updatePoll(id: string, change: (poll: Poll) => Poll): void {
     { queryKey: [POLL_KEY, id] },
     (one) => one && change(one),
   );
+  queryClient.setQueriesData<Poll[]>({ queryKey: [ISSUE_KEY] }, (list) => list?.map(changed));
   queryClient.setQueriesData<InfiniteData<List<Poll>>>({ queryKey: [LIST_KEY] }, (list) => {
     const pages = list?.pages.map((page) => ({ ...page, items: page.items.map(changed) }));
     return list && pages && { ...list, pages };
@@ -35,12 +36,13 @@ export function updatePoll(id: string, change: (poll: Poll) => Poll): void {
 }
 
 export function refetchPolls(): void {
-  for (const key of [LIST_KEY, POLL_KEY]) void queryClient.invalidateQueries({ queryKey: [key] });
+  for (const key of [LIST_KEY, POLL_KEY, ISSUE_KEY])
+    void queryClient.invalidateQueries({ queryKey: [key] });
 }
 
 export interface LoadedPolls extends Loaded<Poll[]> {
-  /** The newest open poll. */
-  today: Poll | undefined;
+  /** Those that are open, the newest first. */
+  current: Poll[];
   loadMore: (() => void) | undefined;
 }
 
@@ -53,20 +55,30 @@ export function usePolls(): LoadedPolls {
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     staleTime: 0,
-    refetchInterval: NEW_POLL_CHECK_MS,
+    meta: { follows: ['polls'] },
   });
   const saved = useSavedContent((content) => content.poll);
   const loaded = useLoaded(query, saved ? [saved] : undefined);
   const now = useNow();
   return {
     ...loaded,
-    today: loaded.value?.find((poll) => isOpen(poll, now)),
+    current: loaded.value?.filter((poll) => isOpen(poll, now)) ?? [],
     loadMore: query.hasNextPage ? () => void query.fetchNextPage() : undefined,
   };
 }
 
 export function useTodaysPoll(): Poll | undefined {
-  return usePolls().today;
+  return usePolls().current[0];
+}
+
+export function useIssuePolls(cluster: string): Poll[] {
+  const { data = [] } = useQuery({
+    queryKey: [ISSUE_KEY, cluster, useMember()?.userId],
+    queryFn: async () => (await fetchPolls({ cluster })).items,
+    staleTime: 0,
+    meta: { follows: ['polls'] },
+  });
+  return data;
 }
 
 export function usePoll(id: string): Loaded<Poll | null> {
@@ -74,6 +86,7 @@ export function usePoll(id: string): Loaded<Poll | null> {
     queryKey: [POLL_KEY, id, useMember()?.userId],
     queryFn: () => fetchPoll(id),
     staleTime: 0,
+    meta: { follows: ['polls'] },
   });
   const listed = usePolls().value?.find((poll) => poll.id === id);
   return useLoaded(query, listed);

@@ -15,6 +15,7 @@ export function minuteLabel(minute: number, addedMinute: number | null): string 
 /** What a match's badge says. A live score that no socket keeps current reads as offline. */
 export function stateLabel(match: Match, offline: boolean): string {
   const { status, minute, addedMinute, pause } = match;
+  if (match.startingSoon) return MATCH_STATES.startingSoon;
   if (match.resultPending) return MATCH_STATES.resultPending;
   if (status !== 'live') return MATCH_STATES[status];
   if (offline) return COMMON.offline;

@@ -9,17 +9,10 @@ export function totalVotes({ options }: Pick<Poll, 'options'>): number {
   return options.reduce((sum, option) => sum + option.votes, 0);
 }
 
-/** Whole percentages that add up to 100: the points lost in rounding go to the largest remainders. */
+/** Each share is rounded alone, so equal votes show equal shares, though three ties make 99. */
 export function percentages(poll: Pick<Poll, 'options'>): number[] {
-  const total = totalVotes(poll);
-  if (total === 0) return poll.options.map(() => 0);
-  const shares = poll.options.map(({ votes }) => ({
-    whole: Math.floor((votes * 100) / total),
-    remainder: (votes * 100) % total,
-  }));
-  const lost = 100 - shares.reduce((sum, share) => sum + share.whole, 0);
-  const raised = [...shares].sort((a, b) => b.remainder - a.remainder).slice(0, lost);
-  return shares.map((share) => share.whole + Number(raised.includes(share)));
+  const total = Math.max(1, totalVotes(poll));
+  return poll.options.map(({ votes }) => Math.round((votes * 100) / total));
 }
 
 export function withTally(poll: Poll, tally: PollTally): Poll {

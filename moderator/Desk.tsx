@@ -9,6 +9,7 @@ import { Notices } from './screens/Notices';
 import { Polls } from './screens/Polls';
 import { Reports } from './screens/Reports';
 import { Sources } from './screens/Sources';
+import { WonRates } from './screens/WonRates';
 import { ActionButton } from './ui/ActionButton';
 
 const SCREENS = [
@@ -20,6 +21,7 @@ const SCREENS = [
   { hash: '#items', title: '뉴스', Body: Items },
   { hash: '#sources', title: '소스', Body: Sources },
   { hash: '#names', title: '이름 사전', Body: Names },
+  { hash: '#won', title: '환율', Body: WonRates },
   { hash: '#log', title: '기록', Body: ActionLog },
 ] as const;
 

@@ -32,6 +32,7 @@ import { pollRoutes } from './polls/routes';
 import { reactionRoutes } from './reactions/routes';
 import { newsroomRoutes } from './sample/newsroom/routes';
 import { teamRoutes } from './teams/routes';
+import { wonRoutes } from './won/routes';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -55,6 +56,7 @@ const FEATURES: ((api: Api, context: Context, cache: ReplyCache) => void | Promi
   chatRoutes,
   deviceRoutes,
   noticeRoutes,
+  wonRoutes,
   moderationRoutes,
   webRoutes,
 ];
@@ -87,8 +89,8 @@ async function describeApi(api: Api): Promise<void> {
 }
 
 export async function buildApi(context: Context): Promise<Api> {
-  const { config, db, events, log } = context;
-  const cache = new ReplyCache(events);
+  const { config, db, log } = context;
+  const cache = new ReplyCache(context);
   const proxies = config.settings.TRUSTED_PROXIES;
   const api = Fastify({
     loggerInstance: log as FastifyBaseLogger,

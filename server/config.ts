@@ -19,6 +19,8 @@ const commaList = z
   .string()
   .transform((list) => list.split(/[\s,]+/).filter(Boolean))
   .default([]);
+const OPENFOOTBALL =
+  'https://raw.githubusercontent.com/openfootball/football.json/master/{season}/en.1.json';
 const PORT_RULE = 'must be a number from 0 to 65535';
 
 const settings = z.object({
@@ -49,7 +51,11 @@ const settings = z.object({
   TRANSLATOR_MODEL: z.string().optional(),
   TRANSLATOR_URL: webAddress.refine((url) => url.endsWith('/v1'), 'must end in /v1').optional(),
 
-  FIXTURES_URL: webAddress.optional(),
+  FIXTURES_URL: z
+    .string()
+    .default(OPENFOOTBALL)
+    .transform((url) => (url.toLowerCase() === 'none' ? null : url))
+    .pipe(webAddress.nullable()),
   API_FOOTBALL_URL: webAddress.optional(),
   API_FOOTBALL_KEY: z.string().optional(),
 

@@ -12,6 +12,7 @@ import { startIngest } from './ingest/start';
 import type { Stop } from './jobs';
 import { startMatches } from './matches/start';
 import { messageOf, OperatorError } from './operator-error';
+import { startPollWatch } from './polls/start';
 import { startSamplePolls } from './sample/polls';
 
 /** `url` is where its process listens, if it does. */
@@ -22,6 +23,7 @@ const WORKERS: Worker[] = [
   startPush,
   startIngest,
   startMatches,
+  startPollWatch,
   startSamplePolls,
   startAccountUpkeep,
   startDatabaseUpkeep,

@@ -5,34 +5,25 @@ import { SectionHeading } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
 import { POLLS } from '@/constants/strings/polls';
-import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import type { LoadedPolls } from '@/hooks/usePolls';
 import { dotted } from '@/lib/byline';
-import { isOpen, totalVotes } from '@/lib/polls';
+import { totalVotes } from '@/lib/polls';
 import { koreanDay } from '@/lib/time';
-import { PollCard } from './PollCard';
+import { DiscussedPoll } from './DiscussedPoll';
 
-/** Today's poll to vote in, and the earlier ones below it. */
+/** The open polls to vote in, and the closed ones below them. */
 export function PollList({ polls }: { polls: LoadedPolls }): ReactElement {
-  const { value, today, error, refresh, loadMore } = polls;
-  const now = useNow();
+  const { value, current, error, refresh, loadMore } = polls;
   const open = useOpen('/poll/[id]');
   if (!value) return error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />;
-  const earlier = value.filter((poll) => poll !== today);
+  const earlier = value.filter((poll) => !current.includes(poll));
   return (
     <>
-      {today ? (
-        <PollCard poll={today}>
-          <Button
-            label={POLLS.discuss}
-            icon="comment-o"
-            kind="quiet"
-            compact
-            onPress={() => open(today.id)}
-          />
-        </PollCard>
-      ) : (
+      {current.map((poll) => (
+        <DiscussedPoll key={poll.id} poll={poll} />
+      ))}
+      {current.length === 0 && (
         <Card>
           <EmptyState icon="bar-chart" title={POLLS.noneToday} hint={POLLS.noneTodayHint} />
         </Card>
@@ -45,10 +36,7 @@ export function PollList({ polls }: { polls: LoadedPolls }): ReactElement {
               <ListRow
                 key={poll.id}
                 label={poll.question}
-                detail={dotted(
-                  isOpen(poll, now) ? POLLS.open : koreanDay(poll.opensAt),
-                  POLLS.votes(totalVotes(poll)),
-                )}
+                detail={dotted(koreanDay(poll.opensAt), POLLS.votes(totalVotes(poll)))}
                 divided={index > 0}
                 onPress={() => open(poll.id)}
               />

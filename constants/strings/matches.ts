@@ -24,6 +24,7 @@ export const MATCH_STATES = {
   live: 'LIVE',
   finished: '종료',
   postponed: '연기',
+  startingSoon: '곧 시작',
   resultPending: '결과 대기',
   half_time: '하프타임',
   stopped: '일시 중단',

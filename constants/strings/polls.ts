@@ -3,6 +3,7 @@ export const POLLS = {
   open: '진행 중',
   closed: '마감',
   past: '지난 투표',
+  ofIssue: '이 이슈의 투표',
   more: '더 보기',
   votes: (count: number): string => `${count.toLocaleString('ko-KR')}명 참여`,
   closesAt: (time: string): string => `${time} 마감`,

@@ -12,6 +12,7 @@ const progress = z.object({
   pause: z.enum(['half_time', 'stopped']).nullable().describe('Why a live clock is not running'),
   homeScore: z.int().nullable(),
   awayScore: z.int().nullable(),
+  startingSoon: z.boolean().describe('The kick-off is due, and no source has said that it is live'),
   resultPending: z.boolean().describe('The kick-off has passed, and no source says how it stands'),
   updatedAt: instant.describe('When a source last told of the match'),
   stale: z.boolean().describe('The source is failing, so this is the last known data'),

@@ -3,8 +3,8 @@ import type { Poll } from '@/contract/schemas/polls';
 import { api } from './client';
 import { findById } from './findById';
 
-export function fetchPolls(cursor?: string): Promise<List<Poll>> {
-  return api.get('/polls', { cursor });
+export function fetchPolls(query: { cursor?: string; cluster?: string }): Promise<List<Poll>> {
+  return api.get('/polls', query);
 }
 
 export function fetchPoll(id: string): Promise<Poll | null> {

@@ -1,4 +1,4 @@
-import { SUMMARY_MAX_SENTENCES } from '@/contract/limits';
+import { SUMMARY_MAX_SENTENCES, WON_RATE } from '@/contract/limits';
 import type { Failure, FailureCode } from './api';
 
 const WORDS: Partial<Record<FailureCode, string>> = {
@@ -15,6 +15,8 @@ const WORDS: Partial<Record<FailureCode, string>> = {
   too_many_sentences: `요약은 ${SUMMARY_MAX_SENTENCES}문장까지 쓸 수 있어요.`,
   option_repeated: '앞의 선택지와 같아요.',
   closes_before_opening: '마감은 시작보다 뒤여야 해요.',
+  opens_in_the_past: '하루 넘게 지난 시각이에요. 연도와 날짜를 확인해 주세요.',
+  not_a_rate: `${WON_RATE.least}에서 ${WON_RATE.most} 사이의 숫자로 적어 주세요.`,
   closes_in_the_past: '이미 지난 시각이에요.',
   not_latin: '기사에 나오는 대로 로마자로 적어 주세요.',
   not_hangul: '한글로 적어 주세요.',

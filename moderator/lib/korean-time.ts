@@ -1,6 +1,4 @@
-// Korea keeps no summer time, so one offset serves every date.
-const OFFSET = '+09:00';
-const OFFSET_MS = 9 * 3_600_000;
+import { KOREA_OFFSET_MS } from '@/contract/korea';
 
 const DATE_TIME = new Intl.DateTimeFormat('ko-KR', {
   timeZone: 'Asia/Seoul',
@@ -15,10 +13,11 @@ export function showTime(instant: string): string {
 
 /** The value of a datetime-local field that shows this moment on a Korean clock. */
 export function toTimeField(ms: number): string {
-  return new Date(ms + OFFSET_MS).toISOString().slice(0, 16);
+  return new Date(ms + KOREA_OFFSET_MS).toISOString().slice(0, 16);
 }
 
 /** Null while the field is incomplete, or its year is mistyped. */
 export function fromTimeField(value: string): string | null {
-  return /^2[01]\d\d-\d\d-\d\dT\d\d:\d\d$/.test(value) ? `${value}:00${OFFSET}` : null;
+  if (!/^2[01]\d\d-\d\d-\d\dT\d\d:\d\d$/.test(value)) return null;
+  return new Date(Date.parse(`${value}Z`) - KOREA_OFFSET_MS).toISOString();
 }

@@ -14,17 +14,18 @@ const STATUS_TAGS: Record<Poll['status'], ReactNode> = {
 };
 
 export function Polls(): ReactNode {
-  const list = useList<Poll>(`${API}/polls`);
+  const list = useList<Poll>(`${API}/polls`, {}, { follows: ['polls'] });
   return (
     <>
       <div className="card">
         <PollForm />
       </div>
       <Cards list={list} keyOf={({ id }) => id} empty="아직 투표가 없어요.">
-        {({ id, question, status, options, opensAt, closesAt }) => (
+        {({ id, question, status, options, opensAt, closesAt, clusterId }) => (
           <>
             <div className="row">
               {STATUS_TAGS[status]}
+              {clusterId && <span className="tag">이슈 투표</span>}
               <small>{`${showTime(opensAt)} ~ ${showTime(closesAt)}`}</small>
             </div>
             <h2>{question}</h2>
@@ -36,6 +37,17 @@ export function Polls(): ReactNode {
                 </li>
               ))}
             </ul>
+            {status === 'open' && (
+              <div className="row">
+                <ActionButton
+                  tone="danger"
+                  question="이 투표를 지금 마감할까요? 다시 열 수 없어요."
+                  run={() => call('POST', `${API}/polls/${id}/close`)}
+                  done="투표를 마감했어요.">
+                  지금 마감
+                </ActionButton>
+              </div>
+            )}
             {status === 'scheduled' && (
               <div className="row">
                 <ActionButton

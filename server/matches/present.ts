@@ -8,14 +8,19 @@ import { surnameOf } from '../ingest/glossary/people';
 import { isLive } from './rules';
 
 const LIVE_DATA_STALE_MS = 3 * millisecondsInMinute;
+/** Kick-offs run late, and a source is later still. */
+const LATE_START_MS = 20 * millisecondsInMinute;
 const REST_OF_DAY_MS = 12 * millisecondsInHour;
 const UNKNOWN_CLUB_COLOR = '#55645B';
 
-export function progressOf(row: MatchRow, now: Date, sourceFailing: boolean): MatchProgress {
+export type ProgressRow = Omit<MatchRow, 'lineups' | 'stats' | 'events'>;
+
+export function progressOf(row: ProgressRow, now: Date, sourceFailing: boolean): MatchProgress {
   const live = isLive(row, now);
   // A match that its source never ended keeps its last score, and waits for a result.
   const status = row.status === 'live' && !live ? 'scheduled' : row.status;
-  const startedBy = row.kickoffAt.getTime() + (row.kickoffDateOnly ? REST_OF_DAY_MS : 0);
+  const overdueMs = status === 'scheduled' ? now.getTime() - row.kickoffAt.getTime() : -1;
+  const resultPending = overdueMs > (row.kickoffDateOnly ? REST_OF_DAY_MS : LATE_START_MS);
   const unheardOf = now.getTime() - row.updatedAt.getTime() > LIVE_DATA_STALE_MS;
   return {
     status,
@@ -24,7 +29,8 @@ export function progressOf(row: MatchRow, now: Date, sourceFailing: boolean): Ma
     pause: live ? row.pause : null,
     homeScore: row.homeScore,
     awayScore: row.awayScore,
-    resultPending: status === 'scheduled' && now.getTime() > startedBy,
+    startingSoon: overdueMs >= 0 && !resultPending && !row.kickoffDateOnly,
+    resultPending,
     updatedAt: row.updatedAt.toISOString(),
     stale: status !== 'finished' && (sourceFailing || (row.status === 'live' && unheardOf)),
   };

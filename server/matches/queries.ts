@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import { and, arrayOverlaps, asc, between, desc, eq, gt, lte } from 'drizzle-orm';
+import { and, arrayOverlaps, asc, between, desc, eq, getTableColumns, gt, lte } from 'drizzle-orm';
 import { MATCH_NEWS_HOURS, PAGE_SIZE } from '@/contract/limits';
 import type { List } from '@/contract/schemas/common';
 import type { Match } from '@/contract/schemas/matches';
@@ -15,6 +15,8 @@ import { progressOf, toMatch } from './present';
 
 /** Three rounds. */
 export const LISTED_EACH_WAY = 30;
+
+const { lineups, stats, events, ...WITHOUT_DETAILS } = getTableColumns(matches);
 
 export async function requireMatch(db: Database, id: string): Promise<MatchRow> {
   const [row] = await db.select().from(matches).where(eq(matches.id, id));
@@ -38,7 +40,7 @@ export async function findMatch(context: Context, id: string): Promise<Match> {
 export async function listMatches(context: Context): Promise<Match[]> {
   const { kickoffAt, id } = matches;
   const now = context.clock();
-  const all = () => context.db.select().from(matches).limit(LISTED_EACH_WAY);
+  const all = () => context.db.select(WITHOUT_DETAILS).from(matches).limit(LISTED_EACH_WAY);
   const begun = await all().where(lte(kickoffAt, now)).orderBy(desc(kickoffAt), desc(id));
   const coming = await all().where(gt(kickoffAt, now)).orderBy(asc(kickoffAt), asc(id));
   const rows = [...begun.reverse(), ...coming];
@@ -46,6 +48,20 @@ export async function listMatches(context: Context): Promise<Match[]> {
     context,
     rows.map((row) => ({ ...row, lineups: [], stats: [], events: [] })),
   );
+}
+
+/** What time alone can change in the day's matches: a start that is due, or data that grows old. */
+export async function statesOverTime({ db, clock }: Context): Promise<unknown[]> {
+  const now = clock();
+  const rows = await db
+    .select(WITHOUT_DETAILS)
+    .from(matches)
+    .where(between(matches.kickoffAt, addHours(now, -24), now))
+    .orderBy(matches.id);
+  return rows.map((row) => {
+    const { status, startingSoon, resultPending, stale } = progressOf(row, now, false);
+    return [row.id, status, startingSoon, resultPending, stale];
+  });
 }
 
 export async function relatedNews(

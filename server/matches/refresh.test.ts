@@ -4,7 +4,7 @@ import { readConfig } from '../config';
 import { startTestServer } from '../testing/server';
 import { refreshFixtures } from './refresh';
 import { configuredSources } from './sources/configured';
-import { fixtureReply, startSource, withStatus } from './testing/source';
+import { fixtureReply, SILENCE, startSource, withStatus } from './testing/source';
 
 const [MINUTE, HOUR] = [60_000, 3_600_000];
 const ID = '2026_arsenal_wolves';
@@ -141,4 +141,42 @@ test('an abandoned match starts afresh on its new date', async (t) => {
 test('a key with no address names both settings', () => {
   const { settings } = readConfig('live', 'all', { API_FOOTBALL_KEY: 'made-up-key' });
   assert.throws(() => configuredSources(settings), /API_FOOTBALL_URL and API_FOOTBALL_KEY/);
+});
+
+test('fixtures come from openfootball unless FIXTURES_URL is none', () => {
+  const names = (given) =>
+    configuredSources(readConfig('live', 'all', given).settings).map(({ name }) => name);
+  assert.deepEqual([names({}), names({ FIXTURES_URL: 'None' })], [['openfootball'], []]);
+});
+
+test('calls go on after a clock that ran nine hours ahead is set back', async (t) => {
+  const { server, paid, match } = await start(t);
+  await paid(fixtureReply(30));
+  await paid(fixtureReply(30), 9 * HOUR);
+  server.advance(-9 * HOUR);
+  await paid(fixtureReply(31, { goals: { home: 8, away: 0 } }), MINUTE);
+  assert.equal((await match()).homeScore, 8);
+});
+
+test('a refused key and a rate limit keep the last data, and each is tried again in its time', async (t) => {
+  const { source, paid, match } = await start(t);
+  await paid(fixtureReply(30));
+  await paid({ message: 'Too many requests' }, MINUTE, 429);
+  assert.equal((await match()).stale, true);
+  await paid({ message: 'Forbidden' }, MINUTE, 403);
+  const calls = source.requests.length;
+  await paid(fixtureReply(60), 59 * MINUTE);
+  assert.equal(source.requests.length, calls);
+  await paid(fixtureReply(90), MINUTE);
+  assert.equal((await match()).stale, false);
+});
+
+test('a source that never answers times out, and the last data stays', async (t) => {
+  const { paid, match } = await start(t);
+  await paid(fixtureReply(30, TWO_ONE));
+  const timeout = AbortSignal.timeout;
+  t.mock.method(AbortSignal, 'timeout', () => timeout(50));
+  await paid(SILENCE, MINUTE);
+  const { homeScore, stale } = await match();
+  assert.deepEqual([homeScore, stale], [2, true]);
 });

@@ -2,9 +2,10 @@ import { addDays } from 'date-fns/addDays';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { and, between, desc, eq, isNotNull, lte, ne, or } from 'drizzle-orm';
+import { and, between, desc, eq, gt, isNotNull, lte, ne, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import { fixtureCalls, matches } from '../db/schema/matches';
+import { announceChanges } from '../live/changes';
 import { messageOf } from '../operator-error';
 import { type FixtureSource, type MatchReport, SourceRefusal } from './sources/source';
 import { storeReports } from './store';
@@ -25,23 +26,31 @@ interface Call {
 }
 
 /** Moves the call's due time on in one statement, so that one process of many wins each turn. */
-async function claim({ db, clock }: Context, { name, source, retryMs }: Call): Promise<boolean> {
+async function claim(
+  { db, clock }: Context,
+  { name, source, everyMs, retryMs }: Call,
+): Promise<boolean> {
   const now = clock();
   const dueAt = addMilliseconds(now, retryMs);
+  const longestMs = Math.max(everyMs, REFUSED_RETRY_MS) + retryMs;
   const won = await db
     .insert(fixtureCalls)
     .values({ name, source, dueAt })
     .onConflictDoUpdate({
       target: fixtureCalls.name,
       set: { dueAt },
-      setWhere: lte(fixtureCalls.dueAt, now),
+      // No wait is this long, so a clock that has since been set back dated it.
+      setWhere: or(
+        lte(fixtureCalls.dueAt, now),
+        gt(fixtureCalls.dueAt, addMilliseconds(now, longestMs)),
+      ),
     })
     .returning();
   return won.length > 0;
 }
 
 async function makeIfDue(context: Context, call: Call, stopping: AbortSignal): Promise<void> {
-  const { db, clock, log } = context;
+  const { db, clock, events, log } = context;
   if (!(await claim(context, call))) return;
   const thisCall = eq(fixtureCalls.name, call.name);
   const startedAt = clock();
@@ -50,8 +59,14 @@ async function makeIfDue(context: Context, call: Call, stopping: AbortSignal): P
       .update(fixtureCalls)
       .set({ dueAt: addMilliseconds(startedAt, ms) })
       .where(thisCall);
-  const markFailing = (failing: boolean) =>
-    db.update(fixtureCalls).set({ failing }).where(eq(fixtureCalls.source, call.source));
+  const markFailing = async (failing: boolean): Promise<void> => {
+    const turned = await db
+      .update(fixtureCalls)
+      .set({ failing })
+      .where(and(eq(fixtureCalls.source, call.source), ne(fixtureCalls.failing, failing)))
+      .returning();
+    if (turned.length > 0) announceChanges(events, 'matches');
+  };
 
   try {
     const reports = await call.make();

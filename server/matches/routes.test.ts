@@ -40,3 +40,18 @@ test('a match that does not exist is a 404', async () => {
     assert.equal((await server.guest.get(`/matches/none${path}`)).status, 404);
   }
 });
+
+test('a match whose kick-off has passed is about to start, and only later lacks a result', async () => {
+  const { id } = await storeMatch(server.context, { home: 'Everton', played: -1 });
+  const states = [];
+  for (const minutes of [0, 2, 20]) {
+    server.advance(minutes * 60_000);
+    const { startingSoon, resultPending } = (await server.guest.get(`/matches/${id}`)).body;
+    states.push([startingSoon, resultPending]);
+  }
+  assert.deepEqual(states, [
+    [false, false],
+    [true, false],
+    [false, true],
+  ]);
+});

@@ -18,7 +18,8 @@ export function matchRoutes(api: Api, context: Context, cache: ReplyCache): void
         response: { 200: listOf(match) },
       },
     },
-    async () => wholeList(await listMatches(context)),
+    (request, reply) =>
+      cache.answer(request, reply, () => listMatches(context).then(wholeList), ['matches']),
   );
 
   api.get(
@@ -30,7 +31,10 @@ export function matchRoutes(api: Api, context: Context, cache: ReplyCache): void
         response: { 200: match },
       },
     },
-    (request) => findMatch(context, request.params.id),
+    (request, reply) => {
+      const { id } = request.params;
+      return cache.answer(request, reply, () => findMatch(context, id), ['matches', `match:${id}`]);
+    },
   );
 
   api.get(

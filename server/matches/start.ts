@@ -1,7 +1,9 @@
 import { removeOldChat } from '../chat/history';
 import type { Context } from '../context';
 import { repeat, type Stop, stopAll } from '../jobs';
+import { watchOverTime } from '../live/watch';
 import { sampleFixtures } from '../sample/matches';
+import { statesOverTime } from './queries';
 import { refreshFixtures } from './refresh';
 import { configuredSources } from './sources/configured';
 
@@ -16,8 +18,9 @@ export async function startMatches(context: Context): Promise<Stop> {
   if (sample) await refreshFixtures(context, sample, new AbortController().signal);
 
   const sources = sample ? [sample] : configuredSources(config.settings);
-  if (sources.length === 0) log.info('LIVE is empty: set FIXTURES_URL or API_FOOTBALL_URL');
+  if (sources.length === 0) log.info('LIVE is empty, since FIXTURES_URL is none');
   return stopAll(
+    watchOverTime(context, 'matches', () => statesOverTime(context)),
     repeat(log, 'Removing old chat', CHAT_SWEEP_MS, () => removeOldChat(context)),
     ...sources.map((source) =>
       repeat(log, `Reading ${source.name}`, LOOK_EVERY_MS, (stopping) =>

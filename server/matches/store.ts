@@ -4,6 +4,7 @@ import { inTransaction } from '../db/database';
 import { matches, type MatchRow } from '../db/schema/matches';
 import { findClub, foldName } from '../ingest/glossary';
 import type { Glossary } from '../ingest/glossary/entries';
+import { announceChanges } from '../live/changes';
 import { progressOf } from './present';
 import { isNews, stateAfter } from './rules';
 import type { MatchReport } from './sources/source';
@@ -63,6 +64,13 @@ export async function storeReports(
     return rows.map((row) => ({ row, previous: before.get(row.id) }));
   });
 
+  // A live match's minute and score reach the list in `score`, without a read of the whole list.
+  const movesOn = ({ row, previous }: (typeof changes)[number]): boolean =>
+    row.status === 'live' && previous?.status === 'live';
+  const named = changes.flatMap((change) =>
+    movesOn(change) ? [`match:${change.row.id}` as const] : ['matches' as const],
+  );
+  announceChanges(events, ...named);
   for (const { row, previous } of changes) {
     if (row.status === 'live' || (previous && previous.status !== row.status)) {
       events.emit('score', { matchId: row.id, ...progressOf(row, now, false) });

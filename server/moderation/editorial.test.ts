@@ -30,6 +30,7 @@ test('a poll that breaks a rule is refused with the field at fault', async () =>
       'closes_in_the_past',
       'closesAt',
     ],
+    [{ opensAt: '2026-01-06T13:00:00+09:00' }, 'opens_in_the_past', 'opensAt'],
     [{ options: ['하나'] }, 'bad_request'],
     [{ options: [...'가나다라마'] }, 'bad_request'],
     [{ opensAt: '2027-01-06T13:00:00' }, 'bad_request'],
@@ -73,4 +74,41 @@ test('a notice reaches readers with its line breaks, until it is removed', async
   assert.equal((await moderator.delete(`/notices/${id}`)).status, 404);
   const [{ action, detail }] = (await moderator.get('/log')).body.items;
   assert.deepEqual([action, detail], ['notice_removed', '점검 안내']);
+});
+
+test('an open poll can be closed at once, and only once', async () => {
+  const { id } = (await moderator.post('/polls', POLL)).body;
+  assert.equal((await moderator.post(`/polls/${id}/close`)).status, 204);
+  assert.equal((await server.guest.get(`/polls/${id}`)).body.status, 'closed');
+  assert.equal((await moderator.post(`/polls/${id}/close`)).status, 409);
+});
+
+test('a poll that is started from an issue follows it into a merged one', async () => {
+  const report = async (clubIds) => {
+    const { id } = await server.storeItem({ people: ['Ade Marsh'], clubIds });
+    return (await server.guest.get(`/news/${id}`)).body.clusterId;
+  };
+  const pollsOf = async (cluster) =>
+    (await server.guest.get(`/polls?cluster=${cluster}`)).body.items.map(({ id }) => id);
+  const [older, newer] = [await report(['arsenal']), await report(['fulham'])];
+  const { id } = (await moderator.post('/polls', { ...POLL, clusterId: newer })).body;
+  assert.deepEqual([await pollsOf(older), await pollsOf(newer)], [[], [id]]);
+
+  assert.deepEqual(await pollsOf(await report(['arsenal', 'fulham'])), [id]);
+  assert.equal((await moderator.post('/polls', { ...POLL, clusterId: 'none' })).status, 404);
+});
+
+test('a rate in won is read as typed, and lapses after 30 days', async () => {
+  const rates = async () =>
+    (await server.guest.get('/won-rates')).body.items.map(({ currency, won }) => [currency, won]);
+  for (const won of ['', '185', '18500', '1.850,5', '천팔백']) {
+    const { body } = await moderator.put('/won-rates', { currency: 'GBP', won });
+    assert.deepEqual([body.code, body.field], ['not_a_rate', 'won'], won);
+  }
+  assert.deepEqual(await rates(), []);
+  await moderator.put('/won-rates', { currency: 'GBP', won: ' 1,850.5원' });
+  server.advance(30 * 24 * 3_600_000);
+  assert.deepEqual(await rates(), [['GBP', 1850.5]]);
+  server.advance(1000);
+  assert.deepEqual(await rates(), []);
 });

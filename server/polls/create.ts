@@ -8,6 +8,8 @@ export interface NewPoll {
   options: { label: string; votes?: number }[];
   opensAt: Date;
   closesAt: Date;
+  clusterId?: string;
+  newsItemId?: string;
 }
 
 /** Returns the poll's id. A poll that already has that id is left as it is. */

@@ -1,9 +1,9 @@
-import { idParams, listOf, pageQuery } from '@/contract/schemas/common';
-import { poll, voteRequest } from '@/contract/schemas/polls';
+import { idParams, listOf } from '@/contract/schemas/common';
+import { poll, pollsQuery, voteRequest } from '@/contract/schemas/polls';
 import { optionalViewer, requireActiveMember } from '../accounts/guards';
 import type { Context } from '../context';
 import { type Api, MEMBERS_ONLY } from '../http/api';
-import { findPolls, hasOpened, openedPoll } from './queries';
+import { openedPoll, openedPolls } from './queries';
 import { castVote } from './votes';
 
 export function pollRoutes(api: Api, context: Context): void {
@@ -12,18 +12,13 @@ export function pollRoutes(api: Api, context: Context): void {
     {
       schema: {
         summary: 'Open and closed polls, newest first',
-        querystring: pageQuery,
+        querystring: pollsQuery,
         response: { 200: listOf(poll) },
       },
     },
     async (request) => {
       const viewer = await optionalViewer(context, request);
-      return findPolls(
-        context,
-        hasOpened(context.clock()),
-        viewer?.userId ?? null,
-        request.query.cursor,
-      );
+      return openedPolls(context, request.query, viewer?.userId ?? null);
     },
   );
 

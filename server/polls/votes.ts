@@ -1,5 +1,6 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Poll } from '@/contract/schemas/polls';
+import { holdAccount } from '../accounts/profiles';
 import type { Context } from '../context';
 import { type Database, inTransaction } from '../db/database';
 import { pollOptions, votes } from '../db/schema/polls';
@@ -34,6 +35,7 @@ export async function castVote(
     throw new Refusal('bad_request', 'optionId is not an option of this poll');
   }
   await inTransaction(context.db, async (tx) => {
+    await holdAccount(tx, userId);
     const counted = await tx
       .insert(votes)
       .values({ userId, pollId, optionId, createdAt: context.clock() })

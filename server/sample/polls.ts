@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { millisecondsInDay } from 'date-fns/constants';
+import { KOREA_OFFSET_MS } from '@/contract/korea';
 import type { Context } from '../context';
 import { repeat, type Stop, stopAll } from '../jobs';
 import { packagePath } from '../paths';
 import { createPoll } from '../polls/create';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const KOREAN_OFFSET_MS = 9 * 60 * 60 * 1000;
 const PAST_DAYS = 3;
 const EVERY_MS = 60_000;
 
@@ -22,16 +22,16 @@ export async function startSamplePolls({ config, db, clock, log }: Context): Pro
     await readFile(packagePath('data', 'sample', 'polls.json'), 'utf8'),
   );
   return repeat(log, 'Sample polls', EVERY_MS, async () => {
-    const today = Math.floor((clock().getTime() + KOREAN_OFFSET_MS) / DAY_MS);
+    const today = Math.floor((clock().getTime() + KOREA_OFFSET_MS) / millisecondsInDay);
     for (let day = today; day >= today - PAST_DAYS; day -= 1) {
       const { question, options } = samples[day % samples.length]!;
-      const opens = day * DAY_MS - KOREAN_OFFSET_MS;
+      const opens = day * millisecondsInDay - KOREA_OFFSET_MS;
       await createPoll(db, {
         id: `sample-${day}`,
         question,
         options: Object.entries(options).map(([label, votes]) => ({ label, votes })),
         opensAt: new Date(opens),
-        closesAt: new Date(opens + DAY_MS),
+        closesAt: new Date(opens + millisecondsInDay),
       });
     }
   });

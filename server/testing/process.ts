@@ -4,6 +4,9 @@ import type { Environment } from '../config';
 import { packagePath } from '../paths';
 import { httpClient } from './client';
 
+/** A free port, and nothing fetched from outside. */
+export const SELF_CONTAINED = { PORT: '0', TRANSLATOR_MODEL: 'none', FIXTURES_URL: 'none' };
+
 const BUILT_COMMAND = [process.execPath, packagePath('dist', 'football-news.js')];
 
 /** Runs `football-news` as an operator would, with no model and on a free port. */
@@ -12,7 +15,7 @@ export function runCommand(
   settings: Environment,
   [program, ...first] = BUILT_COMMAND,
 ) {
-  const env = { PATH: process.env.PATH, PORT: '0', TRANSLATOR_MODEL: 'none', ...settings };
+  const env = { PATH: process.env.PATH, ...SELF_CONTAINED, ...settings };
   const child = spawn(program!, [...first, ...args], { env: env as NodeJS.ProcessEnv });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));

@@ -8,6 +8,7 @@ import { startServer, type Worker } from '../server';
 import { httpClient, openSocket } from './client';
 import { createTestDatabase } from './database';
 import { storeItem } from './items';
+import { SELF_CONTAINED } from './process';
 
 interface Options {
   mode?: Mode;
@@ -26,7 +27,7 @@ export async function startTestServer({
   frozenAt,
 }: Options = {}) {
   const database = await createTestDatabase();
-  const environment = { PORT: '0', TRANSLATOR_MODEL: 'none', ...database.settings, ...settings };
+  const environment = { ...SELF_CONTAINED, ...database.settings, ...settings };
   const logLines: string[] = [];
   const log = createLog('info', {
     write(line) {

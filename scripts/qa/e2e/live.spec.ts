@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 import { sendChat } from '@/server/chat/send';
+import { refreshFixtures } from '@/server/matches/refresh';
+import { apiFootball } from '@/server/matches/sources/api-football';
+import { scriptedMatch } from '@/server/sample/match-script';
 import { startMatches } from '@/server/matches/start';
 import { storeMatch } from '@/server/matches/testing/matches';
 import { expect, expectAccessible, openTab, test } from './support';
@@ -72,6 +75,25 @@ test.describe('at a fixed time', () => {
     await page.getByRole('radio', { name: '지난 경기' }).click();
     await expect(page.getByRole('heading', { name: '1월 9일 토요일' })).toBeVisible();
     await expect(page.getByRole('button', { name: /리즈.*21:30 종료/ })).toBeVisible();
+  });
+
+  test('statistics and the timeline follow a match whose score stays', async ({ page, server }) => {
+    const match = await storeMatch(server.context);
+    const goals = { home: 0, away: 0 };
+    const side = (id: number, value: number) => ({
+      team: { id },
+      statistics: [{ type: 'Total Shots', value }],
+    });
+    const booking = { time: { elapsed: 33 }, team: { id: 1 }, type: 'Card', detail: 'Yellow Card' };
+    await match.playTo(31, { goals });
+    await page.goto(`match/${match.id}`);
+    await expect(page.getByText('0 : 0')).toBeVisible();
+    await match.playTo(33, { goals, events: [{ ...booking, player: { name: 'B. Saka' } }] });
+    await expect(page.getByText('부카요 사카')).toBeVisible();
+
+    await segment(page, '기록');
+    await match.playTo(35, { goals, statistics: [side(1, 41), side(2, 3)] });
+    await expect(page.getByRole('img', { name: /^슈팅: 아스날 41/ })).toBeVisible();
   });
 
   test('acceptance 10: a second message within 3 s is refused, and chat closes with the match', async ({
@@ -192,4 +214,21 @@ test('a busy chat keeps its newest message in view, unless the reader scrolls ba
   await match.playTo(40, { goals: { home: 5, away: 0 } });
   await expect(page.getByText('5 : 0')).toBeVisible();
   await expect(stream(page).getByText('응원 21번')).toBeInViewport();
+});
+
+test('an outage of the fixture source shows as it begins and ends', async ({ page, server }) => {
+  const kickoffAt = new Date();
+  const fixture = { id: 1, season: 2026, homeName: 'Arsenal', awayName: 'Chelsea', kickoffAt };
+  const answer = async () => ({ response: [scriptedMatch(fixture, 5, true)] });
+  const refresh = (call) => {
+    server.advance(61_000);
+    return refreshFixtures(server.context, apiFootball(call), new AbortController().signal);
+  };
+  await refresh(answer);
+  await page.goto('live');
+  await expect(page.getByRole('button', { name: /아스날.*LIVE/ })).toBeVisible();
+  await refresh(() => Promise.reject(new Error('HTTP 500')));
+  await expect(page.getByRole('status')).toContainText('기준');
+  await refresh(answer);
+  await expect(page.getByRole('status')).toBeHidden();
 });

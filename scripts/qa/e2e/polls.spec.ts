@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { startPollWatch } from '@/server/polls/start';
 import { storePoll } from '@/server/testing/polls';
 import { expect, expectAccessible, test } from './support';
 import { signInAs, signUp } from './support/members';
@@ -65,7 +66,7 @@ test('a guest watches the bars move, then signs in and votes', async ({ page, se
   await page.goto(`poll/${pollId}`);
   await expect(result(page, '아스날 0%')).toBeVisible();
   for (const option of [0, 1, 2]) await voteAs(await server.member(), pollId, option);
-  for (const share of ['아스날 34%', '리버풀 33%', '맨시티 33%']) {
+  for (const share of ['아스날 33%', '리버풀 33%', '맨시티 33%']) {
     await expect(result(page, share)).toBeVisible();
   }
 
@@ -107,4 +108,21 @@ test("today's poll is on top, and is there without the server", async ({ page, s
   await expect(page.getByRole('status')).toContainText('저장된 내용');
   await page.getByRole('radio', { name: '아스날' }).click();
   await expect(page.getByRole('button', { name: '투표하기', exact: true })).toBeDisabled();
+});
+
+test.describe('as time passes', () => {
+  test.use({ serverOptions: { workers: [startPollWatch] } });
+
+  test('a scheduled poll opens on an open screen, beside the one that is still open', async ({
+    page,
+    server,
+  }) => {
+    await storePoll(server.context);
+    await storePoll(server.context, { question: '다음 경질은 누구?', opensAt: minutesAgo(-10) });
+    await page.goto('polls');
+    await expect(page.getByRole('article')).toHaveCount(1);
+    server.advance(11 * 60_000);
+    await expect(page.getByRole('article')).toHaveText([/다음 경질은 누구/, /올 시즌 우승 팀은/]);
+    await expect(page.getByText('지난 투표')).toBeHidden();
+  });
 });

@@ -13,6 +13,12 @@ CREATE TABLE "model_state" (
 	"since" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "won_rates" (
+	"currency" text PRIMARY KEY NOT NULL,
+	"won" double precision NOT NULL,
+	"set_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "news_items" DROP CONSTRAINT "news_items_sourcePostId_unique";--> statement-breakpoint
 ALTER TABLE "model_jobs" DROP CONSTRAINT "model_jobs_item_id_source_posts_id_fk";
 --> statement-breakpoint
@@ -39,6 +45,8 @@ ALTER TABLE "news_items" ADD COLUMN "gossip" boolean DEFAULT false NOT NULL;--> 
 ALTER TABLE "news_items" ADD COLUMN "happening" jsonb;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "retagged" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "development_id" text;--> statement-breakpoint
+ALTER TABLE "polls" ADD COLUMN "cluster_id" text;--> statement-breakpoint
+ALTER TABLE "polls" ADD COLUMN "news_item_id" text;--> statement-breakpoint
 ALTER TABLE "translation_reports" ADD CONSTRAINT "translation_reports_item_id_news_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "translation_reports" ADD CONSTRAINT "translation_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "translation_reports_reporter_id_index" ON "translation_reports" USING btree ("reporter_id");--> statement-breakpoint

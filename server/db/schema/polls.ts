@@ -9,6 +9,9 @@ export const polls = pgTable(
     question: text().notNull(),
     opensAt: instant().notNull(),
     closesAt: instant().notNull(),
+    /** The issue that it was started from, and an item by which to follow that through a merger. */
+    clusterId: text(),
+    newsItemId: text(),
   },
   (table) => [index().on(table.opensAt, table.id)],
 );

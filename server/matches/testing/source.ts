@@ -15,12 +15,16 @@ export const withStatus = (short: string, date = KICKOFF) => ({
   fixture: { id: 77, date, status: { short, elapsed: 60 } },
 });
 
+/** As a reply, it leaves the call unanswered. */
+export const SILENCE = Symbol('silence');
+
 /** A fixture source on loopback. It answers every call with `reply`, and keeps the requests. */
 export async function startSource() {
   const source = { url: '', status: 200, reply: {} as unknown, requests: [], stop: () => {} };
   const server = createServer((request, response) => {
     source.requests.push(request);
     const { status, reply } = source;
+    if (reply === SILENCE) return;
     response.writeHead(status).end(typeof reply === 'string' ? reply : JSON.stringify(reply));
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');

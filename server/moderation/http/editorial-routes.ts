@@ -1,12 +1,14 @@
 import { idParams, listOf, pageQuery } from '@/contract/schemas/common';
-import { created, noticeDraft, pollDraft } from '@/contract/schemas/moderation';
-import { poll } from '@/contract/schemas/polls';
+import { created, noticeDraft } from '@/contract/schemas/moderation';
+import { poll, pollDraft } from '@/contract/schemas/polls';
+import { wonRateDraft } from '@/contract/schemas/won';
 import type { Context } from '@/server/context';
 import type { Api } from '@/server/http/api';
 import { findPolls } from '@/server/polls/queries';
 import { perform } from '../action-log';
 import { postNotice, removeNotice } from '../notices';
-import { removePoll, writePoll } from '../polls';
+import { closePoll, removePoll, writePoll } from '../polls';
+import { setWonRate } from '../won';
 import { act, moderatorOf } from './guard';
 
 export function editorialRoutes(api: Api, context: Context): void {
@@ -19,7 +21,7 @@ export function editorialRoutes(api: Api, context: Context): void {
         response: { 200: listOf(poll) },
       },
     },
-    ({ query }) => findPolls(context, undefined, null, query.cursor),
+    ({ query }) => findPolls(context, undefined, query.cursor),
   );
 
   api.post(
@@ -35,6 +37,18 @@ export function editorialRoutes(api: Api, context: Context): void {
     '/polls/:id',
     { schema: { summary: 'Removes a poll that has not opened', params: idParams } },
     ({ params }, reply) => act(context, reply, removePoll(params.id)),
+  );
+
+  api.post(
+    '/polls/:id/close',
+    { schema: { summary: 'Closes an open poll now', params: idParams } },
+    ({ params }, reply) => act(context, reply, closePoll(params.id)),
+  );
+
+  api.put(
+    '/won-rates',
+    { schema: { summary: "Sets a currency's rate in won", body: wonRateDraft } },
+    ({ body }, reply) => act(context, reply, setWonRate(body)),
   );
 
   api.post(
