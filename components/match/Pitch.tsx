@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { RADIUS } from '@/constants/metrics';
 import { PITCH } from '@/constants/pitch';
 import type { LineupPlayer } from '@/contract/schemas/matches';
-import { contrastRatio } from '@/lib/contrast';
+import { contrastRatio } from '@/contract/colors';
 
 // The drawing is in metres, a little shorter than a real pitch so that it fits a phone.
 const [WIDTH, LENGTH] = [72, 96];

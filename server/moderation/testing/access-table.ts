@@ -53,6 +53,7 @@ export async function accessTable(server: TestServer, moderator) {
     'GET /health': [anyone()],
     'GET /teams': [anyone()],
     'GET /badges/{id}.svg': [anyone(), { param: 'arsenal' }],
+    'GET /kits/{id}.svg': [anyone(), { param: 'arsenal' }],
     'GET /news': [anyone()],
     'GET /news/newer': [anyone()],
     'GET /news/{id}': [anyone(), { param: item }],
