@@ -51,6 +51,10 @@ export const FIELD_FAULTS = {
   opens_in_the_past: 'is more than a day ago',
   not_a_rate: 'must be a number from 500 to 5,000',
   closes_in_the_past: 'has already passed',
+  not_a_link: 'must be an http or https address',
+  link_taken: 'is the link of an item that is already here',
+  not_past: 'must be a time that has passed, in this century',
+  unknown_club: 'names a club that the glossary lacks',
   not_latin: 'must be a name in Latin letters',
   not_hangul: 'must be a name in Hangul',
 } as const;

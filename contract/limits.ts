@@ -35,4 +35,8 @@ export const CONSOLE_LENGTHS = {
   notice: 4000,
   detail: 1000,
   name: 60,
+  link: 2000,
+  headline: 300,
+  post: 2000,
 } as const;
+export const MOST_ITEM_CLUBS = 20;

@@ -18,6 +18,10 @@ const WORDS: Partial<Record<FailureCode, string>> = {
   opens_in_the_past: '하루 넘게 지난 시각이에요. 연도와 날짜를 확인해 주세요.',
   not_a_rate: `${WON_RATE.least}에서 ${WON_RATE.most} 사이의 숫자로 적어 주세요.`,
   closes_in_the_past: '이미 지난 시각이에요.',
+  not_a_link: 'http:// 또는 https://로 시작하는 주소를 넣어 주세요.',
+  link_taken: '이 링크의 뉴스가 이미 있어요. 제목으로 찾아보세요.',
+  not_past: '원문이 올라온 시각을 적어 주세요. 미래 시각은 쓸 수 없어요.',
+  unknown_club: '사전에 없는 구단이 있어요. 빼고 다시 저장해 주세요.',
   not_latin: '기사에 나오는 대로 로마자로 적어 주세요.',
   not_hangul: '한글로 적어 주세요.',
 };
