@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Clock } from './clock';
+import { type AbuseCheck, loadAbuseCheck } from './comments/abuse';
 import type { Config } from './config';
 import { connect } from './db/connect';
 import { keptValue } from './db/constants';
@@ -20,6 +21,7 @@ export interface Context {
   log: Logger;
   /** The glossary's files, with the names that moderators have added so far. */
   glossary(): Glossary;
+  isAbusive: AbuseCheck;
 }
 
 async function claimMode(db: Database, { mode, databaseUrl, dataDir }: Config): Promise<void> {
@@ -54,12 +56,13 @@ export async function openContext(
   log: Logger,
 ): Promise<Context & { close(): Promise<void> }> {
   const glossaryFiles = loadGlossary(config.settings.GLOSSARY_DIR);
+  const isAbusive = loadAbuseCheck(config.settings.ABUSE_WORDS);
   const { db, relay, writeTrouble, close } = await connect(config, log);
   try {
     await claimMode(db, config);
     const events = await openEvents(relay, log);
     const glossary = await followGlossary(glossaryFiles, db, events);
-    return { config, db, writeTrouble, events, clock, log, glossary, close };
+    return { config, db, writeTrouble, events, clock, log, glossary, isAbusive, close };
   } catch (error) {
     await close();
     throw error;
