@@ -1,13 +1,14 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, between, eq, inArray, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, lt, ne, sql } from 'drizzle-orm';
 import type { PushMessage } from '@/contract/schemas/push';
 import { isTeamId, type TeamId } from '@/contract/teams';
 import type { Context } from '../context';
-import { type Database, inTransaction } from '../db/database';
+import { among, type Database, inTransaction } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { announcements, deviceTokens } from '../db/schema/devices';
 import { matches } from '../db/schema/matches';
-import { newsItems } from '../db/schema/news';
+import { newsItems, type NewsRow } from '../db/schema/news';
+import { type DevelopmentRow, developments } from '../db/schema/stories';
 import { clubsOf } from '../matches/present';
 import { isPublished } from '../news/present';
 
@@ -48,29 +49,52 @@ async function tellFans(
   }
 }
 
-/** Tells a team's fans of an item, unless they have heard of its story at the same stage. */
+/**
+ * An event is worth a notification unless readers already had a later step when it came. An item
+ * with no event is worth one only if it opens its issue.
+ */
+async function isWorthTelling(db: Database, item: NewsRow, told: DevelopmentRow): Promise<boolean> {
+  if (told.late) return false;
+  const standingLead = db
+    .select({ id: developments.leadItemId })
+    .from(developments)
+    .where(and(eq(developments.id, told.standsAs), ne(developments.id, told.id)));
+  const { id, clusterId, publishedAt, sortAt } = newsItems;
+  const cameFirst =
+    told.step === null
+      ? and(
+          among(clusterId, [item.clusterId]),
+          sql`(${publishedAt}, ${sortAt}, ${id}) < (${item.publishedAt}, ${item.sortAt}, ${item.id})`,
+        )
+      : and(inArray(id, standingLead), lt(publishedAt, item.publishedAt!));
+  const before = await db
+    .select({ id })
+    .from(newsItems)
+    .where(and(isPublished, cameFirst))
+    .limit(1);
+  return before.length === 0;
+}
+
+/** Tells a team's fans of an item, unless they have heard of its development. */
 export async function announceNews(context: Context, itemId: string): Promise<void> {
   const { db, clock } = context;
-  const [item] = await db
-    .select()
+  const [found] = await db
+    .select({ item: newsItems, development: developments })
     .from(newsItems)
+    .innerJoin(developments, eq(developments.id, newsItems.developmentId))
     .where(and(isPublished, eq(newsItems.id, itemId)));
-  if (!item) return;
+  if (!found || found.item.teamIds.length === 0) return;
+  const { item, development } = found;
+  if (!(await isWorthTelling(db, item, development))) return;
 
   const untold = await inTransaction(db, async (tx) => {
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext('announcements'))`);
-    // The record names items rather than their story, because stories merge and change their id.
-    const story = tx
-      .select({ id: newsItems.clusterId })
-      .from(newsItems)
-      .where(eq(newsItems.id, itemId));
+    // The record names items, since two developments can merge and one of them lose its id.
     const told = await tx
       .select({ teamId: announcements.teamId })
       .from(announcements)
       .innerJoin(newsItems, eq(newsItems.id, announcements.subject))
-      .where(
-        and(inArray(newsItems.clusterId, story), eq(newsItems.transferStage, item.transferStage)),
-      );
+      .where(eq(newsItems.developmentId, development.id));
     const teamIds = item.teamIds.filter((id) => !told.some(({ teamId }) => teamId === id));
     return claim(tx, itemId, teamIds, clock());
   });

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { sessions } from '../db/schema/accounts';
 import { deviceTokens } from '../db/schema/devices';
 import { storeMatch } from '../matches/testing/matches';
+import { deal, PERSON } from '../stories/testing/happenings';
 import { startTestServer } from '../testing/server';
 import { announceKickoffs, announceNews } from './announce';
 import { startPush } from './start';
@@ -47,21 +48,21 @@ test("my team's news reaches the member's open socket", async (t) => {
   assert.equal(body, `[Touchline Post] ${item.summaryKo}`);
 });
 
-test('a story is told once at each stage, to each team, whichever worker hears of it', async (t) => {
+test('a development is told once, to each team, whichever worker hears of it', async (t) => {
   const { server, context, pushed, fan } = await start(t);
   const [arsenal, chelsea] = [await fan('arsenal'), await fan('chelsea')];
   await fan('arsenal', { myTeamNews: false, matchStart: true });
   await fan('liverpool');
-  async function report(transferStage, clubIds = ['arsenal']) {
+  async function report(step, clubIds = ['arsenal']) {
     server.advance(60_000);
-    const fields = { category: 'transfer', people: ['Theo Marrow'], transferStage, clubIds };
+    const fields = { people: [PERSON], happening: deal(step), clubIds };
     const { id } = await server.storeItem(fields);
     await Promise.all([announceNews(context, id), announceNews(context, id)]);
     return id;
   }
-  const offer = await report('offer');
-  await report('offer');
-  const rival = await report('offer', ['arsenal', 'chelsea']);
+  const offer = await report('bid');
+  await report('bid');
+  const rival = await report('bid', ['arsenal', 'chelsea']);
   const medical = await report('medical');
   assert.deepEqual(pushed, [
     [offer, [arsenal.userId]],

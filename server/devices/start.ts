@@ -7,13 +7,13 @@ import { announceKickoffs, announceNews } from './announce';
 
 const KICKOFF_CHECK_MS = 15_000;
 const SWEEP_MS = 6 * 3_600_000;
-/** Longer than a transfer window, so that a long saga is still told once at each stage. */
+/** Longer than outlets go on retelling a development. */
 const REMEMBERED_DAYS = 120;
 
 export async function startPush(context: Context): Promise<Stop> {
   const { db, events, clock, log } = context;
   let announcing: Promise<void> = Promise.resolve();
-  // In turn, so that of two reports of one story the first to arrive is the one that is told.
+  // In turn, so that of two reports of one development the first to arrive is the one that is told.
   const stopListening = events.on('news.arrived', ({ id }) => {
     announcing = announcing
       .then(() => announceNews(context, id))

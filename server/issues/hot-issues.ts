@@ -1,49 +1,64 @@
-import { and, arrayContains, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, gt, type SQL } from 'drizzle-orm';
 import type { ClusterDetail, IssueCluster } from '@/contract/schemas/news';
 import type { TeamId } from '@/contract/teams';
 import type { Context } from '../context';
+import { among } from '../db/database';
 import { clusters, newsItems } from '../db/schema/news';
 import { found } from '../http/refusal';
-import { MOST_STORY_ITEMS } from '../news/detail';
-import { findNews } from '../news/present';
+import { indexBy } from '../ingest/glossary/per-glossary';
+import { findNews, newsById } from '../news/present';
 import { mergeSummaries } from './merge-summaries';
+import { decidingOf, MOST_STORY_ITEMS, type Placed, placeItems, storySoFar } from './story-so-far';
 
 const HALF_LIFE_MS = 12 * 60 * 60 * 1000;
+
+/** The deciding development's lead, but an issue that has its own report of it shows that. */
+function decidingItemOf(newestFirst: Placed[]): string | undefined {
+  const deciding = decidingOf(newestFirst);
+  if (!deciding) return newestFirst[0]?.id;
+  const own = newestFirst.filter(({ developmentId }) => developmentId === deciding.id);
+  const hasLead = own.length === 0 || own.some(({ id }) => id === deciding.leadItemId);
+  return hasLead ? deciding.leadItemId : own.at(-1)!.id;
+}
 
 async function findClusters(
   context: Context,
   condition: SQL | undefined,
   limit: number,
 ): Promise<IssueCluster[]> {
-  const rows = await context.db
-    .select({
-      cluster: clusters,
-      itemIds: sql<string[]>`array(
-        select id from news_items where cluster_id = clusters.id order by sort_at desc, id desc)`,
-    })
+  const { db, clock } = context;
+  const rows = await db
+    .select()
     .from(clusters)
-    .where(condition)
+    .where(and(gt(clusters.itemCount, 0), condition))
     .orderBy(desc(clusters.heat))
     .limit(limit);
-  const latestIds = rows.map(({ cluster }) => cluster.latestItemId);
-  const latestItems = await findNews(context, inArray(newsItems.id, latestIds), limit);
-  const halvings = context.clock().getTime() / HALF_LIFE_MS;
+  const placed = await placeItems(
+    db,
+    among(
+      newsItems.clusterId,
+      rows.map(({ id }) => id),
+    ),
+  );
+  const members = indexBy(placed, ({ clusterId }) => [clusterId!]);
+  const decidingIds = rows.map(({ id }) => decidingItemOf(members.get(id) ?? []) ?? '');
+  const shown = await newsById(context, [...decidingIds, ...rows.map((row) => row.latestItemId)]);
+  const halvings = clock().getTime() / HALF_LIFE_MS;
 
-  return rows.flatMap(({ cluster: { id, heat, sourceCount, teamIds, latestItemId }, itemIds }) => {
-    const latest = latestItems.find((item) => item.id === latestItemId);
-    if (!latest) return [];
-    const score = 2 ** (heat - halvings);
-    return {
-      id,
-      titleKo: latest.titleKo,
-      itemIds,
-      sourceCount,
-      latestAt: latest.postedAt,
-      score,
-      teamIds,
-      latest,
-    };
-  });
+  return rows.flatMap(
+    ({ id, heat, sourceCount, teamIds, waitingCount, newerWaiting, latestItemId }, at) => {
+      const [item, latest] = [shown.get(decidingIds[at]!), shown.get(latestItemId)];
+      if (!item || !latest) return [];
+      return {
+        ...{ id, sourceCount, teamIds, waitingCount, newerWaiting, latest },
+        titleKo: item.titleKo,
+        itemIds: members.get(id)!.map((member) => member.id),
+        latestAt: latest.postedAt,
+        score: 2 ** (heat - halvings),
+        deciding: { item, sourceCount: item.development.sourceCount },
+      };
+    },
+  );
 }
 
 export function hotIssues(
@@ -53,8 +68,15 @@ export function hotIssues(
   return findClusters(context, and(team && arrayContains(clusters.teamIds, [team])), limit);
 }
 
+export async function findIssue(context: Context, id: string): Promise<IssueCluster | undefined> {
+  const [issue] = await findClusters(context, eq(clusters.id, id), 1);
+  return issue;
+}
+
 export async function clusterDetailOf(context: Context, id: string): Promise<ClusterDetail> {
-  const [cluster] = await findClusters(context, eq(clusters.id, id), 1);
+  const issue = found(await findIssue(context, id));
   const items = await findNews(context, eq(newsItems.clusterId, id), MOST_STORY_ITEMS);
-  return { ...found(cluster), summaryKo: mergeSummaries(items), items };
+  const story = await storySoFar(context, id, null);
+  const summaryKo = mergeSummaries(issue.deciding.item, items, story.developments);
+  return { ...issue, summaryKo, items, ...story };
 }

@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { eq } from 'drizzle-orm';
 import { clusterDetail } from '@/contract/schemas/news';
-import { inTransaction } from '../db/database';
-import { newsItems } from '../db/schema/news';
 import { changeCounts } from '../news/counts';
+import { deal } from '../stories/testing/happenings';
 import { startTestServer, type TestServer } from '../testing/server';
-import { regroupAround } from './regroup';
 
 const NOW = Date.parse('2027-01-06T12:00:00Z');
 const hoursAgo = (hours) => new Date(NOW - hours * 3_600_000);
@@ -27,37 +24,36 @@ const storyOf = async (item) =>
   (await server.guest.get(`/clusters/${(await read(item)).clusterId}`)).body;
 
 test('reports of one person and club are one story, which counts each source once', async () => {
-  const first = await report('Ade Marsh', 30, { transferStage: 'offer', summaryKo: '제안했다.' });
-  await report('Ade Marsh', 20, {
-    sourceName: 'Harbour Mail',
-    transferStage: 'offer',
-    summaryKo: '다시 제안했다.',
+  const [bid, medical] = [{ happening: deal('bid') }, { happening: deal('medical') }];
+  const first = await report('Ade Marsh', 30, { ...bid, summaryKo: '제안했다.' });
+  await report('Ade Marsh', 20, { ...bid, sourceName: 'Harbour Mail' });
+  const lead = await report('Ade Marsh', 10, {
+    ...{ ...medical, sourceName: 'North Stand' },
+    ...{ titleKo: '메디컬', summaryKo: '메디컬을 받는다.' },
   });
-  await report('Ade Marsh', 10, { sourceName: 'North Stand', transferStage: 'medical' });
-  const last = await report('Ade Marsh', 5, {
-    transferStage: 'medical',
-    titleKo: '메디컬',
-    summaryKo: '메디컬을 받는다.',
-  });
+  const last = await report('Ade Marsh', 5, medical);
   await report('Ade Marsh', 1, { clubIds: ['chelsea'] });
   await report('Ade Marsh', 1, { roundUp: true });
 
-  const story = clusterDetail.parse(await storyOf(first));
+  const story = clusterDetail.strict().parse(await storyOf(first));
   assert.deepEqual([story.sourceCount, story.itemIds.length, story.titleKo], [3, 4, '메디컬']);
-  assert.equal(story.summaryKo, '메디컬을 받는다.\n앞선 보도: 다시 제안했다.');
+  assert.deepEqual([story.deciding.sourceCount, story.latest.id], [2, last.id]);
+  assert.equal(story.summaryKo, '메디컬을 받는다.\n앞선 보도: 제안했다.');
   assert.deepEqual(
-    (await read(last)).story.map((step) => [step.transferStage, step.first]),
+    (await read(last)).developments.map(({ label, deciding, reports }) => [
+      label,
+      deciding,
+      reports.map((each) => each.first),
+    ]),
     [
-      ['medical', false],
-      ['medical', false],
-      ['offer', false],
-      ['offer', true],
+      ['메디컬', true, [true, false]],
+      ['제안', false, [true, false]],
     ],
   );
   const reels = (await server.guest.get('/reels')).body.items;
   assert.deepEqual(
     reels.filter(({ clusterId }) => clusterId === story.id).map(({ id }) => id),
-    [last.id],
+    [lead.id],
   );
 });
 
@@ -70,11 +66,7 @@ test('a late report joins two stories under the older id, and hiding it parts th
   const bridge = await report('Bo Lindqvist', 70);
   assert.deepEqual([(await storyOf(late)).id, (await read(late)).itemCount], [earlyStory, 3]);
 
-  await inTransaction(server.context.db, async (tx) => {
-    await tx.update(newsItems).set({ status: 'hidden' }).where(eq(newsItems.id, bridge.id));
-    await regroupAround(tx, bridge.id);
-  });
-  server.context.events.emit('changed', ['news']);
+  await server.changeItem(bridge.id, { status: 'hidden' });
   assert.deepEqual((await storyOf(early)).itemIds, [early.id]);
   assert.deepEqual((await storyOf(late)).itemIds, [late.id]);
 });
@@ -85,9 +77,11 @@ test('reports published at the same moment still make one story', async () => {
 });
 
 test('nobody is called first when a date with no time leaves the order open', async () => {
-  await report('Dani Roca', 12, { postedDateOnly: true });
-  const timed = await report('Dani Roca', 3, { sourceName: 'Harbour Mail' });
-  assert.ok((await read(timed)).story.every((step) => !step.first));
+  const happening = deal('bid', { person: 'Dani Roca' });
+  await report('Dani Roca', 12, { happening, postedDateOnly: true });
+  const timed = await report('Dani Roca', 3, { happening, sourceName: 'Harbour Mail' });
+  const { sourceCount, firstItemId } = (await read(timed)).development;
+  assert.deepEqual([sourceCount, firstItemId], [2, null]);
 });
 
 test('the score weighs sources, comments and reactions, and halves every 12 hours', async () => {

@@ -1,20 +1,20 @@
-import type { NewsItem } from '@/contract/schemas/news';
+import type { Development, NewsItem } from '@/contract/schemas/news';
 
-type Report = Pick<NewsItem, 'summaryKo' | 'transferStage' | 'category'>;
-
-const MOST_STEPS = 3;
-
-const sameStep = (a: Report, b: Report): boolean =>
-  a.category === b.category && a.transferStage === b.transferStage;
+const MOST_OTHER_STEPS = 2;
 
 /**
- * A story read once: where it stands, then the newest report of each earlier step. Reports of one
- * step repeat each other, and may disagree on a fee, so only the newest of them speaks.
+ * A story read once: where it stands, then its latest other events. Reports of one development
+ * repeat each other, and may disagree on a fee, so only its lead speaks.
  */
-export function mergeSummaries(newestFirst: Report[]): string {
-  return newestFirst
-    .filter((report, index) => newestFirst.findIndex((other) => sameStep(other, report)) === index)
-    .slice(0, MOST_STEPS)
-    .map(({ summaryKo }, index) => (index === 0 ? summaryKo : `앞선 보도: ${summaryKo}`))
-    .join('\n');
+export function mergeSummaries(
+  deciding: NewsItem,
+  items: NewsItem[],
+  newestFirst: Development[],
+): string {
+  const decidingAt = newestFirst.findIndex(({ id }) => id === deciding.developmentId);
+  const others = newestFirst.flatMap(({ step, late, lead }, at) => {
+    const told = step && !late && at !== decidingAt && items.find(({ id }) => id === lead.id);
+    return told ? `${at < decidingAt ? '이어진' : '앞선'} 보도: ${told.summaryKo}` : [];
+  });
+  return [deciding.summaryKo, ...others.slice(0, MOST_OTHER_STEPS)].join('\n');
 }

@@ -1,5 +1,5 @@
-import { and, arrayOverlaps, between, inArray, or, sql } from 'drizzle-orm';
-import type { Database } from '../db/database';
+import { and, arrayOverlaps, asc, between, or, sql } from 'drizzle-orm';
+import { among, type Database } from '../db/database';
 import { clusters, newsItems, type NewsRow } from '../db/schema/news';
 import { newId } from '../ids';
 import {
@@ -7,7 +7,7 @@ import {
   STORY_WINDOW_MS,
   type StoryCandidate,
 } from '../ingest/stories/group-stories';
-import { isPublished } from '../news/present';
+import { rethread } from '../stories/rethread';
 
 const { id, status, people, clubIds, roundUp, sortAt, clusterId, teamIds, sourceKey } = newsItems;
 const CANDIDATE = { id, people, clubIds, roundUp, at: sortAt, clusterId };
@@ -19,13 +19,21 @@ const MEMBER = {
   commentCount: newsItems.commentCount,
   reactionCount: sql<number>`${newsItems.likeCount} + ${newsItems.fireCount} + ${newsItems.doubtCount}`,
 };
+/** Published, or waiting for its Korean. */
+const REPORTED = ['published', 'pending'];
+/** Of a story that changed, open screens are told of this many reports. */
+const MOST_RECOUNTED = 10;
 
 type Candidate = StoryCandidate & Pick<NewsRow, 'clusterId'>;
 type Member = Candidate &
   Pick<NewsRow, 'status' | 'teamIds' | 'sourceKey' | 'commentCount'> & { reactionCount: number };
 
+const isShown = (item: Member): boolean => item.status === 'published';
 const canJoin = (item: Member): boolean =>
-  item.status === 'published' && !item.roundUp && item.people.length > 0 && item.clubIds.length > 0;
+  REPORTED.includes(item.status) &&
+  !item.roundUp &&
+  item.people.length > 0 &&
+  item.clubIds.length > 0;
 
 /** The stretches of time within a story's reach of any of the items. */
 function windowsAround(items: Candidate[]): [Date, Date][] {
@@ -50,7 +58,7 @@ async function clustersAround(tx: Database, items: Candidate[]): Promise<string[
           .from(newsItems)
           .where(
             and(
-              isPublished,
+              among(status, REPORTED),
               or(...windowsAround(seeking).map(([from, to]) => between(sortAt, from, to))),
               arrayOverlaps(clubIds, [...new Set(seeking.flatMap((item) => item.clubIds))]),
             ),
@@ -63,20 +71,24 @@ async function clustersAround(tx: Database, items: Candidate[]): Promise<string[
 }
 
 function totalsOf(oldestFirst: Member[]) {
-  const latest = oldestFirst.at(-1)!;
+  const shown = oldestFirst.filter(isShown);
+  const latest = shown.at(-1) ?? oldestFirst.at(-1)!;
   return {
     latestItemId: latest.id,
     latestAt: latest.at,
-    teamIds: [...new Set(oldestFirst.flatMap((item) => item.teamIds))],
+    teamIds: [...new Set(shown.flatMap((item) => item.teamIds))],
     sourceCount: new Set(oldestFirst.map((item) => item.sourceKey)).size,
-    itemCount: oldestFirst.length,
-    commentCount: oldestFirst.reduce((sum, item) => sum + item.commentCount, 0),
-    reactionCount: oldestFirst.reduce((sum, item) => sum + item.reactionCount, 0),
+    itemCount: shown.length,
+    waitingCount: oldestFirst.length - shown.length,
+    newerWaiting: oldestFirst.at(-1)!.at > latest.at,
+    commentCount: shown.reduce((sum, item) => sum + item.commentCount, 0),
+    reactionCount: shown.reduce((sum, item) => sum + item.reactionCount, 0),
   };
 }
 
-/** Takes each story's members by its id. */
-async function saveClusters(tx: Database, stories: Map<string, Member[]>): Promise<void> {
+/** Takes each story's members by its id, and returns those that came from elsewhere. */
+async function saveClusters(tx: Database, stories: Map<string, Member[]>): Promise<string[]> {
+  if (stories.size === 0) return [];
   await tx
     .insert(clusters)
     .values([...stories].map(([storyId, story]) => ({ id: storyId, ...totalsOf(story) })))
@@ -88,6 +100,8 @@ async function saveClusters(tx: Database, stories: Map<string, Member[]>): Promi
         teamIds: sql`excluded.team_ids`,
         sourceCount: sql`excluded.source_count`,
         itemCount: sql`excluded.item_count`,
+        waitingCount: sql`excluded.waiting_count`,
+        newerWaiting: sql`excluded.newer_waiting`,
         commentCount: sql`excluded.comment_count`,
         reactionCount: sql`excluded.reaction_count`,
       },
@@ -95,27 +109,30 @@ async function saveClusters(tx: Database, stories: Map<string, Member[]>): Promi
   const moves = [...stories].flatMap(([storyId, story]) =>
     story.flatMap((item) => (item.clusterId === storyId ? [] : [[item.id, storyId] as const])),
   );
-  if (moves.length === 0) return;
+  if (moves.length === 0) return [];
   const destinations = Object.fromEntries(moves);
   await tx
     .update(newsItems)
     .set({ clusterId: sql`${JSON.stringify(destinations)}::text::jsonb ->> ${id}` })
-    .where(inArray(id, Object.keys(destinations)));
+    .where(among(id, Object.keys(destinations)));
+  return Object.keys(destinations);
 }
 
 /**
- * Brings the stories around items up to date, in the transaction that published, rewrote or hid
- * them. An item may join a cluster, merge two, or split one by leaving.
+ * Brings the clusters, threads and lists around items up to date, in the transaction that stored,
+ * rewrote or hid them. An item may join a cluster, merge two, or split one by leaving.
+ * Returns the other items whose cards may now read differently.
  */
-export async function regroupAround(tx: Database, ...itemIds: string[]): Promise<void> {
+export async function regroupAround(tx: Database, ...itemIds: string[]): Promise<string[]> {
   // Two workers with reports of one story must not each start a cluster.
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext('clusters'))`);
-  const items = await tx.select(CANDIDATE).from(newsItems).where(inArray(id, itemIds));
+  const items = await tx.select(CANDIDATE).from(newsItems).where(among(id, itemIds));
   const around = await clustersAround(tx, items);
   const members: Member[] = await tx
     .select(MEMBER)
     .from(newsItems)
-    .where(or(inArray(id, itemIds), inArray(clusterId, around)))
+    .where(or(among(id, itemIds), among(clusterId, around)))
+    .orderBy(asc(id))
     .for('no key update');
   const byId = new Map(members.map((member) => [member.id, member]));
 
@@ -123,7 +140,7 @@ export async function regroupAround(tx: Database, ...itemIds: string[]): Promise
   const stories = new Map<string, Member[]>();
   for (const group of groupStories(members.filter(canJoin))) {
     const story = group.map((memberId) => byId.get(memberId)!);
-    // A story keeps its oldest id, so that links to it and readers' "seen" marks still hold.
+    // A story keeps its oldest id, so that links to it still hold.
     const [kept] = story
       .flatMap((each) => each.clusterId ?? [])
       .filter((each) => unclaimed.has(each))
@@ -131,11 +148,19 @@ export async function regroupAround(tx: Database, ...itemIds: string[]): Promise
     if (kept) unclaimed.delete(kept);
     stories.set(kept ?? newId(), story);
   }
-  if (stories.size > 0) await saveClusters(tx, stories);
+  const moved = await saveClusters(tx, stories);
   const leaving = members
     .filter((each) => each.clusterId !== null && !canJoin(each))
     .map((each) => each.id);
   if (leaving.length > 0)
-    await tx.update(newsItems).set({ clusterId: null }).where(inArray(id, leaving));
-  if (unclaimed.size > 0) await tx.delete(clusters).where(inArray(clusters.id, [...unclaimed]));
+    await tx.update(newsItems).set({ clusterId: null }).where(among(id, leaving));
+  if (unclaimed.size > 0) await tx.delete(clusters).where(among(clusters.id, [...unclaimed]));
+
+  const rethreaded = await rethread(tx, [...itemIds, ...moved]);
+  const recounted = [...stories.values()].flatMap((story) =>
+    story.filter(isShown).slice(-MOST_RECOUNTED),
+  );
+  const others = new Set([...rethreaded, ...recounted.map((each) => each.id)]);
+  for (const itemId of itemIds) others.delete(itemId);
+  return [...others];
 }

@@ -56,10 +56,8 @@ test('team, category and poster filters combine', async () => {
     ids(await server.guest.get('/news?poster=harbour-mail')),
     expected((item) => item.sourceName === 'Harbour Mail'),
   );
-  assert.deepEqual((await server.guest.get('/news?team=liverpool')).body, {
-    items: [],
-    nextCursor: null,
-  });
+  const { items, nextCursor } = (await server.guest.get('/news?team=liverpool')).body;
+  assert.deepEqual([items, nextCursor], [[], null]);
 });
 
 test('an empty query value means no filter', async () => {
@@ -77,18 +75,52 @@ test('a malformed cursor or an unknown team is refused, with the cause', async (
   assert.match(team.body.message, /team/);
 });
 
-test('only what would appear above the top item counts as newer, under the filter', async () => {
-  const [top] = (await server.guest.get('/news')).body.items;
-  const newer = async (query) =>
-    (await server.guest.get(`/news/newer?above=${top.position}${query}`)).body.count;
-  assert.equal(await newer(''), 0);
-  await server.storeItem({ clubIds: ['tottenham'] });
-  await server.storeItem({ clubIds: ['tottenham'], postedAt: minutesAgo(8 * 30 * 24 * 60) });
-  await server.storeItem({ clubIds: ['man-city'] });
+test('what was announced since the list was loaded is counted, wherever it is placed', async () => {
+  const { mark, items } = (await server.guest.get('/news')).body;
+  const newer = async (query) => (await server.guest.get(`/news/newer?since=${mark}${query}`)).body;
+  assert.deepEqual(await newer(''), { count: 0, items: [] });
+  const postedAt = new Date(Date.parse(items[0].postedAt) - 20_000);
+  const below = await server.storeItem({ clubIds: ['tottenham'], postedAt });
+  const above = await server.storeItem({ clubIds: ['man-city'] });
+  await server.storeItem({ clubIds: ['man-city'], status: 'pending' });
+  assert.deepEqual(ids({ body: await newer('') }), [above.id, below.id]);
   assert.deepEqual(
-    [await newer(''), await newer('&team=tottenham'), await newer('&team=chelsea')],
-    [2, 1, 0],
+    [(await newer('&team=tottenham')).count, (await newer('&team=chelsea')).count],
+    [1, 0],
   );
+  await server.changeItem(above.id, { status: 'hidden' });
+  assert.equal((await newer('')).count, 1);
+  const reloaded = (await server.guest.get('/news')).body.mark;
+  assert.equal((await server.guest.get(`/news/newer?since=${reloaded}`)).body.count, 0);
+  assert.match((await server.guest.get('/news/newer?since=now')).body.message, /mark/);
+});
+
+test('changed items are read by id, once for a crowd, and one that is gone is left out', async (t) => {
+  const via = { platform: 'telegram', channel: 'wire', url: 'https://t.example/wire/1' } as const;
+  const kept = await server.storeItem({
+    via,
+    gossip: true,
+    people: ['Martin Ødegaard', 'Ade Marsh'],
+  });
+  const hidden = await server.storeItem();
+  await server.changeItem(kept.id, { titleKo: '고친 제목', correctedAt: minutesAgo(0) });
+  await server.changeItem(hidden.id, { status: 'hidden' });
+
+  const reads = t.mock.method(server.context.db, 'select');
+  const address = `/news/copies?ids=${kept.id},${hidden.id}`;
+  const replies = await Promise.all(Array.from({ length: 20 }, () => server.guest.get(address)));
+  assert.ok(reads.mock.callCount() < 5);
+  const [copy, ...others] = replies[0].body.items;
+  assert.deepEqual(
+    [copy.titleKo, copy.correctedAt, copy.via, copy.gossip, others],
+    ['고친 제목', minutesAgo(0).toISOString(), via, true, []],
+  );
+  assert.deepEqual(copy.people, [
+    { id: 'martin-odegaard', name: 'Martin Ødegaard', nameKo: '마르틴 외데고르' },
+    { id: 'ade-marsh', name: 'Ade Marsh', nameKo: null },
+  ]);
+  const tooMany = await server.guest.get(`/news/copies?ids=${'a,'.repeat(50)}a`);
+  assert.deepEqual([tooMany.status, /1 to 50/.test(tooMany.body.message)], [400, true]);
 });
 
 test('an unknown time stays unknown, and the item is placed by its fetch time', async () => {
@@ -98,8 +130,8 @@ test('an unknown time stays unknown, and the item is placed by its fetch time', 
   assert.deepEqual([top.id, top.postedAt], [id, null]);
 });
 
-test('pending, failed and hidden items are never shown', async () => {
-  for (const status of ['pending', 'failed', 'hidden'] as const) {
+test('an item that was never published, or is hidden, has no page and is in no feed', async () => {
+  for (const status of ['pending', 'failed', 'held', 'hidden'] as const) {
     const { id } = await server.storeItem({ status });
     assert.equal((await server.guest.get(`/news/${id}`)).status, 404);
     assert.ok(!ids(await server.guest.get('/news')).includes(id));

@@ -1,24 +1,36 @@
 import { idParams, listOf } from '@/contract/schemas/common';
 import {
+  copiesQuery,
   newerCount,
   newerQuery,
   newsDetail,
   newsItem,
+  newsPage,
   newsQuery,
-  reelsQuery,
+  waitingPage,
+  waitingQuery,
 } from '@/contract/schemas/news';
+import { reel, reelsQuery } from '@/contract/schemas/stories';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { wholeList } from '../http/paging';
 import type { ReplyCache } from '../http/reply-cache';
+import { reelsPage } from '../stories/reels';
 import { newsDetailOf } from './detail';
-import { countNewer, feedPage, reelsPage } from './feed';
+import { announcedSince, feedPage } from './feed';
+import { newsById } from './present';
+import { waitingPageOf } from './waiting';
 
 export function newsRoutes(api: Api, context: Context, cache: ReplyCache): void {
-  const page = { 200: listOf(newsItem) };
-
   api.get(
     '/news',
-    { schema: { summary: 'The feed, newest first', querystring: newsQuery, response: page } },
+    {
+      schema: {
+        summary: 'The feed, newest first',
+        querystring: newsQuery,
+        response: { 200: newsPage },
+      },
+    },
     (request, reply) => cache.answer(request, reply, () => feedPage(context, request.query)),
   );
 
@@ -26,15 +38,44 @@ export function newsRoutes(api: Api, context: Context, cache: ReplyCache): void 
     '/news/newer',
     {
       schema: {
-        summary: 'How many items would appear above a place in the feed',
+        summary: 'What has been announced since a page of the feed was read',
         querystring: newerQuery,
         response: { 200: newerCount },
       },
     },
+    (request, reply) => cache.answer(request, reply, () => announcedSince(context, request.query)),
+  );
+
+  api.get(
+    '/news/waiting',
+    {
+      schema: {
+        summary: 'Reports that have no Korean yet, newest first',
+        querystring: waitingQuery,
+        response: { 200: waitingPage },
+      },
+    },
     (request, reply) =>
-      cache.answer(request, reply, async () => ({
-        count: await countNewer(context, request.query),
-      })),
+      cache.answer(request, reply, () => waitingPageOf(context, request.query), [
+        'news',
+        'waiting',
+      ]),
+  );
+
+  api.get(
+    '/news/copies',
+    {
+      schema: {
+        summary: 'Items by id, as they are now. One that is left out is in no list any more',
+        querystring: copiesQuery,
+        response: { 200: listOf(newsItem) },
+      },
+    },
+    (request, reply) =>
+      cache.answer(request, reply, async () => {
+        const items = await newsById(context, request.query.ids.split(','));
+        return wholeList([...items.values()]);
+      }),
   );
 
   api.get(
@@ -52,7 +93,13 @@ export function newsRoutes(api: Api, context: Context, cache: ReplyCache): void 
 
   api.get(
     '/reels',
-    { schema: { summary: "Each story's newest item", querystring: reelsQuery, response: page } },
+    {
+      schema: {
+        summary: "Each issue as its deciding development's lead, the latest to move first",
+        querystring: reelsQuery,
+        response: { 200: listOf(reel) },
+      },
+    },
     (request, reply) => cache.answer(request, reply, () => reelsPage(context, request.query)),
   );
 }

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { isTeamId } from '@/contract/teams';
 import type { Context } from '../context';
 import { inTransaction } from '../db/database';
@@ -7,8 +8,13 @@ import { cursorAt } from '../http/paging';
 import { announceChanges } from '../live/changes';
 import { newId } from '../ids';
 import { regroupAround } from '../issues/regroup';
+import { numberArrivals } from '../news/arrivals';
 
-/** Stores and announces a published item, for tests of what comes after the pipeline. */
+function announceItems(events: Context['events'], ids: string[]): void {
+  announceChanges(events, 'waiting', ...ids.map((id) => `item:${id}` as const));
+}
+
+/** Stores and announces an item, published unless `fields` say otherwise, for tests of what comes after the pipeline. */
 export async function storeItem({ db, events, clock }: Context, fields: Partial<NewsRow> = {}) {
   const id = newId();
   const { sourceName = 'Touchline Post', clubIds = ['arsenal'], postedAt = clock() } = fields;
@@ -23,10 +29,11 @@ export async function storeItem({ db, events, clock }: Context, fields: Partial<
     sourcePostId: id,
     status: 'published' as const,
     sortAt: postedAt ?? clock(),
-    publishedAt: clock(),
+    publishedAt: (fields.status ?? 'published') === 'published' ? clock() : null,
     titleKo: '아스날, 새 훈련장 공사 시작',
     summaryKo: '아스날이 새 훈련장 공사를 시작했다.',
     detailKo: fields.summaryKo ?? '아스날이 새 훈련장 공사를 시작했다.',
+    originalTitle: 'Arsenal begin work on a new training ground',
     originalSentences: ['Arsenal have begun work on a new training ground.'],
     sourceName,
     sourceKey: outlet.id,
@@ -41,16 +48,17 @@ export async function storeItem({ db, events, clock }: Context, fields: Partial<
     people: [],
     ...fields,
   };
-  await inTransaction(db, async (tx) => {
+  const others = await inTransaction(db, async (tx) => {
     const { originalUrl, originalSentences } = item;
     await tx.insert(sourcePosts).values({
       ...{ id, sourceName, originalUrl, postedAt },
       ...{ originalText: originalSentences.join(' '), language: 'en', fetchedAt: clock() },
     });
     await tx.insert(newsItems).values(item);
-    await regroupAround(tx, item.id);
+    if (item.status === 'published') await numberArrivals(tx, [item.id]);
+    return regroupAround(tx, item.id);
   });
-  announceChanges(events, `item:${item.id}`);
+  announceItems(events, [item.id, ...others]);
   if (item.status === 'published') {
     const { category, teamIds } = item;
     events.emit('news.arrived', {
@@ -61,4 +69,13 @@ export async function storeItem({ db, events, clock }: Context, fields: Partial<
     });
   }
   return item;
+}
+
+/** Edits, hides or restores a stored item, as the pipeline would. */
+export async function changeItem({ db, events }: Context, id: string, set: Partial<NewsRow>) {
+  const others = await inTransaction(db, async (tx) => {
+    await tx.update(newsItems).set(set).where(eq(newsItems.id, id));
+    return regroupAround(tx, id);
+  });
+  announceItems(events, [id, ...others]);
 }

@@ -13,6 +13,43 @@ CREATE TABLE "model_state" (
 	"since" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "arrivals" (
+	"number" integer PRIMARY KEY NOT NULL,
+	"item_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "developments" (
+	"id" text PRIMARY KEY NOT NULL,
+	"lead_item_id" text NOT NULL,
+	"issue_id" text NOT NULL,
+	"subject" text,
+	"thread_id" text,
+	"step" text,
+	"facts" jsonb,
+	"turn" integer DEFAULT 0 NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"weight" integer DEFAULT 0 NOT NULL,
+	"stands_as" text NOT NULL,
+	"late" boolean NOT NULL,
+	"ends_lane" boolean NOT NULL,
+	"lapses_at" timestamp (3) with time zone,
+	"source_count" integer DEFAULT 0 NOT NULL,
+	"first_item_id" text,
+	"team_ids" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "list_sizes" (
+	"list" text PRIMARY KEY NOT NULL,
+	"size" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"list" text NOT NULL,
+	"sort_at" timestamp (3) with time zone NOT NULL,
+	"item_id" text NOT NULL,
+	CONSTRAINT "listings_list_sort_at_item_id_pk" PRIMARY KEY("list","sort_at","item_id")
+);
+--> statement-breakpoint
 CREATE TABLE "won_rates" (
 	"currency" text PRIMARY KEY NOT NULL,
 	"won" double precision NOT NULL,
@@ -50,6 +87,11 @@ ALTER TABLE "polls" ADD COLUMN "news_item_id" text;--> statement-breakpoint
 ALTER TABLE "translation_reports" ADD CONSTRAINT "translation_reports_item_id_news_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "translation_reports" ADD CONSTRAINT "translation_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "translation_reports_reporter_id_index" ON "translation_reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "developments_by_subject" ON "developments" USING btree ("subject") WHERE subject is not null;--> statement-breakpoint
+CREATE INDEX "developments_by_thread" ON "developments" USING btree ("thread_id","turn") WHERE thread_id is not null;--> statement-breakpoint
+CREATE INDEX "developments_by_issue" ON "developments" USING btree ("issue_id","at","id");--> statement-breakpoint
+CREATE INDEX "developments_by_time" ON "developments" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "listings_by_item" ON "listings" USING btree ("item_id");--> statement-breakpoint
 ALTER TABLE "model_jobs" ADD CONSTRAINT "model_jobs_item_id_news_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "jobs_untried" ON "model_jobs" USING btree ("lengthen","sort_at" DESC NULLS FIRST) WHERE not parked;--> statement-breakpoint
 CREATE INDEX "sentences_by_age" ON "sentences" USING btree ("remembered_at");--> statement-breakpoint
