@@ -1,6 +1,7 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { TIME } from '@/constants/strings/time';
+import { KOREA_OFFSET_MS } from '@/contract/korea';
 
 type Moment = string | number | Date;
 
@@ -9,8 +10,6 @@ export interface Posted {
   postedDateOnly: boolean;
 }
 
-// Korea keeps no summer time, so a fixed shift is exact and needs no Intl data on the phone.
-const KOREA_OFFSET_MS = 9 * 3_600_000;
 const RELATIVE_DAYS = 7;
 
 /** A date whose UTC fields read as the wall clock in Korea. */
@@ -36,6 +35,11 @@ export function koreanDayKey(moment: Moment): string {
 /** `06:42` */
 export function koreanClock(moment: Moment): string {
   return inKorea(moment).toISOString().slice(11, 16);
+}
+
+/** `1월 6일` */
+export function koreanDate(moment: Moment): string {
+  return monthDay(inKorea(moment));
 }
 
 /** `1월 6일 수요일` */
