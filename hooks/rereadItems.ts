@@ -1,5 +1,5 @@
 import { spreadWait } from '@/contract/follow-changes';
-import { ITEMS_BY_ID } from '@/contract/limits';
+import { MOST_COPIES } from '@/contract/steps';
 import type { NewsItem } from '@/contract/schemas/news';
 import { fetchItemsById } from '@/lib/api/news';
 import { isShown, noteReread } from './stores/itemCopies';
@@ -17,7 +17,7 @@ const dueIds = (): string[] => [...doubted].filter((id) => isShown(id) || isSave
 
 async function readDue(): Promise<void> {
   // In one order, so that apps which hold the same items share the server's cached reply.
-  const ids = dueIds().sort().slice(0, ITEMS_BY_ID);
+  const ids = dueIds().sort().slice(0, MOST_COPIES);
   for (const id of ids) doubted.delete(id);
   let wait = 0;
   try {

@@ -1,9 +1,9 @@
 import { useInfiniteQuery, useMutation, type InfiniteData } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
-import type { List } from '@/contract/schemas/common';
-import type { NewsFilter, NewsItem } from '@/contract/schemas/news';
+import { useMemo, useRef, useState } from 'react';
+import type { NewerCount, NewsFilter, NewsItem, NewsPage } from '@/contract/schemas/news';
 import { failureText } from '@/lib/api/client';
-import { fetchNews } from '@/lib/api/news';
+import { fetchNews, fetchNewsTop } from '@/lib/api/news';
+import { pagingOf, type Paging } from '@/lib/api/paging';
 import { queryClient } from '@/lib/api/queryClient';
 import { itemsOfPages, matchesFilter } from '@/lib/feed';
 import { noteItems } from './stores/itemCopies';
@@ -12,50 +12,80 @@ import { showToast } from './stores/toast';
 import { useTrueItems } from './useTrueItems';
 
 export const FEED_KEY = 'feed';
-export type FeedPages = InfiniteData<List<NewsItem>, string | undefined>;
 
-export interface Feed {
+/** The first page also says which refresh brought it, so that the two reach the screen together. */
+type FeedPage = NewsPage & { round?: number; arrivals?: string[] };
+export type FeedPages = InfiniteData<FeedPage, string | undefined>;
+export type Arrivals = NewerCount['items'];
+
+export interface Feed extends Paging {
   items: NewsItem[];
-  /** Where `items` came from. The saved copy stands in until the server answers. */
-  origin: 'server' | 'saved';
-  /** Why the first page has not come. */
-  error: Error | null;
-  more: 'available' | 'failed' | 'none';
-  loadMore: () => void;
-  refreshing: boolean;
-  /** Starts again from the newest item. A failure is shown, and leaves the list as it was. */
-  refresh: (onFresh?: () => void) => void;
+  /** What had been announced when the list was loaded. */
+  mark: string | undefined;
+  /** How many times the list has been refreshed. */
+  round: number;
+  /** The items that the latest refresh was asked to show. */
+  arrivals: ReadonlySet<string>;
+  /** Refreshes, and loads as far down as the first of these. */
+  showArrivals: (arrivals: Arrivals) => void;
+  noteScroll: (offset: number) => void;
 }
+
+/** Scrolled this far, the reader has a place in the list to lose. */
+const READING_OFFSET = 100;
 
 const isUnfiltered = (filter: NewsFilter): boolean => !Object.values(filter).some(Boolean);
 
-async function fetchPage(filter: NewsFilter, cursor?: string): Promise<List<NewsItem>> {
-  const page = await fetchNews(filter, cursor);
-  noteItems(page.items);
-  if (!cursor && isUnfiltered(filter)) saveFeedTop([page]);
-  return page;
+async function fetchTop(filter: NewsFilter, through?: string): Promise<NewsPage[]> {
+  const pages = await fetchNewsTop(filter, (last) => !through || last.position <= through);
+  noteItems(itemsOfPages(pages));
+  if (isUnfiltered(filter)) saveFeedTop(pages);
+  return pages;
 }
 
-let earlyPage: Promise<List<NewsItem>> | undefined;
+let earlyTop: Promise<NewsPage[]> | undefined;
 
 /** For an app that opens on the feed: its first page travels while the app draws itself. */
 export function prefetchFeed(): void {
-  earlyPage = fetchPage({});
+  earlyTop = fetchTop({});
   // The feed reports a failure, when it takes the page.
-  earlyPage.catch(() => undefined);
+  earlyTop.catch(() => undefined);
 }
 
-function takeEarlyPage(filter: NewsFilter): typeof earlyPage {
-  const page = earlyPage;
-  earlyPage = undefined;
-  return isUnfiltered(filter) ? page : undefined;
+async function fetchPage(filter: NewsFilter, cursor: string | undefined): Promise<NewsPage> {
+  if (cursor) {
+    const page = await fetchNews(filter, cursor);
+    noteItems(page.items);
+    return page;
+  }
+  const early = isUnfiltered(filter) ? earlyTop : undefined;
+  earlyTop = undefined;
+  return (await (early ?? fetchTop(filter)))[0]!;
 }
 
-export function useFeed({ team, category, poster }: NewsFilter): Feed {
-  const filter = useMemo(() => ({ team, category, poster }), [team, category, poster]);
+/** The saved feed as a first page, as it was when the filter was chosen. */
+function savedPage(filter: NewsFilter): Omit<NewsPage, 'mark'> & { mark: string | null } {
+  const { items, mark } = useSavedContent.getState();
+  const nextCursor = items.at(-1)?.position ?? null;
+  return { items: items.filter((item) => matchesFilter(item, filter)), nextCursor, mark };
+}
+
+export function useFeed({ team, category, poster, record, person }: NewsFilter): Feed {
+  const filter = useMemo(
+    () => ({ team, category, poster, record, person }),
+    [team, category, poster, record, person],
+  );
+  const saved = useMemo(() => savedPage(filter), [filter]);
+  const beingRead = useRef<typeof saved>(undefined);
+
   const query = useInfiniteQuery({
     queryKey: [FEED_KEY, filter],
-    queryFn: ({ pageParam }) => takeEarlyPage(filter) ?? fetchPage(filter, pageParam),
+    async queryFn({ pageParam }): Promise<FeedPage> {
+      const page = await fetchPage(filter, pageParam);
+      // A reader who is into the saved copy goes on in it, and the pill offers what is new.
+      const keepsPlace = !pageParam && beingRead.current === saved && saved.items.length > 0;
+      return keepsPlace ? { ...saved, mark: saved.mark ?? page.mark } : page;
+    },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     // The list never moves under the reader: only a refresh or a change of filter replaces it.
@@ -64,44 +94,46 @@ export function useFeed({ team, category, poster }: NewsFilter): Feed {
     refetchOnReconnect: ({ state }) => !state.data,
     refetchOnWindowFocus: ({ state }) => !state.data,
   });
+  const pages = query.data?.pages;
+  const first = pages?.[0];
 
   // A mutation's `isPending` comes a tick after the pull, and a phone's spinner would restart.
   const [refreshing, setRefreshing] = useState(false);
   const renewal = useMutation({
-    mutationFn: async (refreshed: NewsFilter) => {
+    async mutationFn({ refreshed, wanted }: { refreshed: NewsFilter; wanted: Arrivals }) {
       const queryKey = [FEED_KEY, refreshed];
-      const page = await fetchPage(refreshed);
+      const [top, ...rest] = await fetchTop(refreshed, wanted[0]?.position);
       // A later page that is still on its way would bring the old list back with it.
       await queryClient.cancelQueries({ queryKey, exact: true });
-      queryClient.setQueryData<FeedPages>(queryKey, { pages: [page], pageParams: [undefined] });
+      queryClient.setQueryData<FeedPages>(queryKey, (last) => {
+        const round = (last?.pages[0]?.round ?? 0) + 1;
+        const fresh = [{ ...top!, round, arrivals: wanted.map(({ id }) => id) }, ...rest];
+        const pageParams = fresh.map((_, index) => fresh[index - 1]?.nextCursor ?? undefined);
+        return { pages: fresh, pageParams };
+      });
     },
     onError: (error) => showToast(failureText(error)),
+    onSettled: () => setRefreshing(false),
   });
 
-  const pages = query.data?.pages;
-  const saved = useSavedContent((content) => (pages ? undefined : content.items));
-  const listed = useMemo(
-    () => saved?.filter((item) => matchesFilter(item, filter)) ?? itemsOfPages(pages ?? []),
-    [pages, saved, filter],
-  );
-  const items = useTrueItems(listed);
-  const moreFailed = query.isFetchNextPageError && !query.isFetching;
+  function showArrivals(wanted: Arrivals): void {
+    setRefreshing(true);
+    renewal.mutate({ refreshed: filter, wanted });
+  }
 
+  const listed = useMemo(() => itemsOfPages(pages ?? [saved]), [pages, saved]);
+  const arrived = first?.arrivals;
   return {
-    items,
-    origin: pages ? 'server' : 'saved',
-    error: pages ? null : query.error,
-    more: moreFailed ? 'failed' : query.hasNextPage ? 'available' : 'none',
-    loadMore() {
-      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
-    },
+    ...pagingOf(query),
+    items: useTrueItems(listed),
+    mark: first?.mark,
+    round: first?.round ?? 0,
+    arrivals: useMemo(() => new Set(arrived), [arrived]),
     refreshing,
-    refresh(onFresh) {
-      setRefreshing(true);
-      renewal.mutate(filter, {
-        onSuccess: () => onFresh?.(),
-        onSettled: () => setRefreshing(false),
-      });
+    refresh: () => showArrivals([]),
+    showArrivals,
+    noteScroll(offset) {
+      beingRead.current = offset > READING_OFFSET ? saved : undefined;
     },
   };
 }

@@ -5,13 +5,12 @@ import type { ClusterDetail, IssueCluster } from '@/contract/schemas/news';
 import type { TeamId } from '@/contract/teams';
 import { fetchIssue, fetchIssues } from '@/lib/api/news';
 import { queryClient } from '@/lib/api/queryClient';
-import { noteCounts } from './stores/counts';
+import { noteItems } from './stores/itemCopies';
 import { saving, useSavedContent } from './stores/savedContent';
 import { useLoaded, type Loaded } from './useLoaded';
 
 export const ISSUE_KEY = 'issue';
 const RANKING_KEY = 'issues';
-const RERANK_MS = 60_000;
 
 export function rankingQuery(team?: TeamId): UseQueryOptions<IssueCluster[]> {
   return {
@@ -20,7 +19,7 @@ export function rankingQuery(team?: TeamId): UseQueryOptions<IssueCluster[]> {
       const issues = await fetchIssues(ALL_ISSUES, team);
       return team ? issues : saving('issues')(issues);
     },
-    refetchInterval: RERANK_MS,
+    meta: { follows: ['news', 'waiting'] },
   };
 }
 
@@ -40,9 +39,10 @@ function pieceTogether(id: string): ClusterDetail | undefined {
   const known = [...rankings.flatMap(([, issues]) => issues ?? []), ...saved.issues];
   const issue = known.find((one) => one.id === id);
   if (!issue) return undefined;
-  const { latest, itemIds } = issue;
-  const earlier = saved.items.filter((item) => item.id !== latest.id && itemIds.includes(item.id));
-  return { ...issue, summaryKo: latest.summaryKo, items: [latest, ...earlier] };
+  const { latest, deciding, itemIds } = issue;
+  const held = [latest, deciding.item, ...saved.items];
+  const items = itemIds.flatMap((itemId) => held.find((item) => item.id === itemId) ?? []);
+  return { ...issue, summaryKo: deciding.item.summaryKo, items, developments: [], waiting: [] };
 }
 
 export function useIssue(id: string): Loaded<ClusterDetail | null> {
@@ -50,9 +50,10 @@ export function useIssue(id: string): Loaded<ClusterDetail | null> {
     queryKey: [ISSUE_KEY, id],
     queryFn: async () => {
       const issue = await fetchIssue(id);
-      noteCounts(issue?.items ?? []);
+      noteItems(issue?.items ?? []);
       return issue;
     },
+    meta: { follows: ['news', 'waiting'] },
   });
   return useLoaded(
     query,

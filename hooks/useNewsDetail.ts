@@ -23,14 +23,14 @@ function copyFromLists(id: string): NewsItem | undefined {
     ...feeds.flatMap(([, feed]) => itemsOfPages(feed?.pages ?? [])),
     ...issues.flatMap(([, issue]) => issue?.items ?? []),
     ...saved.items,
-    ...saved.issues.map((issue) => issue.latest),
+    ...saved.issues.flatMap(({ deciding, latest }) => [deciding.item, latest]),
   ].find((item) => item.id === id);
 }
 
 async function fetchAndNote(id: string): Promise<NewsDetail | null> {
   const detail = await fetchNewsDetail(id);
   if (detail) noteCounts([detail]);
-  else settleItems([id], []);
+  if (!detail || detail.rewriting) settleItems([id], []);
   return detail;
 }
 
@@ -39,7 +39,7 @@ export function useNewsDetail(id: string): Loaded<ReadableItem | null> {
   const query = useQuery({
     queryKey: ['newsDetail', id],
     queryFn: () => fetchAndNote(id),
-    meta: { follows: ['news'] },
+    meta: { follows: ['news', 'waiting'] },
   });
   const copy = useMemo(() => copyOf(id) ?? copyFromLists(id), [id]);
   return useLoaded<ReadableItem | null>(query, copy);

@@ -1,9 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { PAGE_SIZE, SAVED_FEED_ITEMS } from '@/contract/limits';
-import type { List } from '@/contract/schemas/common';
-import type { NewsItem } from '@/contract/schemas/news';
-import { fetchNews } from '@/lib/api/news';
+import { fetchNewsTop } from '@/lib/api/news';
 import { keepPageForOffline } from '@/lib/device/offlinePage';
 import { itemsOfPages } from '@/lib/feed';
 import { doubtItems } from './rereadItems';
@@ -23,13 +20,7 @@ const ITEM = 'item:';
  */
 async function catchUp(): Promise<null> {
   const held = new Set(heldIds());
-  const pages: List<NewsItem>[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await fetchNews({}, cursor);
-    pages.push(page);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor && pages.length < SAVED_FEED_ITEMS / PAGE_SIZE);
+  const pages = await fetchNewsTop({});
   saveFeedTop(pages);
   const top = itemsOfPages(pages);
   noteItems(top);

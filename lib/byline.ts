@@ -1,8 +1,8 @@
-import { CATEGORY_NAMES, NEWS, STAGE_NAMES } from '@/constants/strings/news';
+import { CATEGORY_NAMES, ISSUES, NEWS, STAGE_NAMES } from '@/constants/strings/news';
 import type { TransferStage } from '@/contract/kinds';
-import type { NewsItem, Poster } from '@/contract/schemas/news';
+import type { IssueCluster, NewsItem, Poster } from '@/contract/schemas/news';
 
-export type Credited = Pick<NewsItem, 'byline' | 'sourceName'>;
+export type Credited = Pick<NewsItem, 'byline' | 'sourceName' | 'via'>;
 
 export function posterName(poster: Poster): string {
   return poster.nameKo ?? poster.name;
@@ -27,9 +27,11 @@ export interface Credit {
   outlet: string | null;
   /** `데이비드 온스테인 인용` */
   cited: string | null;
+  /** `텔레그램 채널 경유` */
+  via: string | null;
 }
 
-export function creditOf({ byline, sourceName }: Credited): Credit {
+export function creditOf({ byline, sourceName, via }: Credited): Credit {
   const [author, ...coAuthors] = byline.authors;
   const poster = author ?? byline.outlet;
   const name = poster ? posterName(poster) : sourceName;
@@ -38,6 +40,7 @@ export function creditOf({ byline, sourceName }: Credited): Credit {
     name: coAuthors.length > 0 ? NEWS.andOthers(name, coAuthors.length) : name,
     outlet: author && byline.outlet ? posterName(byline.outlet) : null,
     cited: byline.cited && NEWS.cited(posterName(byline.cited)),
+    via: via && NEWS.viaTelegram,
   };
 }
 
@@ -51,10 +54,19 @@ export function stageName(stage: TransferStage, announced: boolean): string {
   return stage === 'official' && !announced ? NEWS.completed : STAGE_NAMES[stage];
 }
 
-type Staged = Pick<NewsItem, 'transferStage' | 'hereWeGo' | 'announced'>;
+type Staged = Pick<NewsItem, 'transferStage' | 'hereWeGo' | 'announced'> &
+  Partial<Pick<NewsItem, 'development'>>;
 
-/** An agreed fee is still the stage `offer`, but 제안 beside HERE WE GO would read as a mistake. */
-export function stageLabel({ transferStage, hereWeGo, announced }: Staged): string | null {
+/** The step that an item reports, or else its stage. HERE WE GO has a mark of its own. */
+export function stageLabel({
+  transferStage,
+  hereWeGo,
+  announced,
+  development,
+}: Staged): string | null {
+  if (development?.label)
+    return hereWeGo && development.step === 'here_we_go' ? null : development.label;
+  // An agreed fee is still the stage `offer`, but 제안 beside HERE WE GO would read as a mistake.
   const silent = transferStage === 'none' || (hereWeGo && transferStage === 'offer');
   return silent ? null : stageName(transferStage, announced);
 }
@@ -62,7 +74,14 @@ export function stageLabel({ transferStage, hereWeGo, announced }: Staged): stri
 /** `이적 · 메디컬` */
 export function kindLabel(item: Staged & Pick<NewsItem, 'category'>): string {
   const stage = stageLabel(item);
-  return stage === NEWS.completed ? stage : dotted(CATEGORY_NAMES[item.category], stage);
+  const kind = CATEGORY_NAMES[item.category];
+  return stage?.startsWith(kind) ? stage : dotted(kind, stage);
+}
+
+/** Where an issue stands. When only some of its sources say so, it says how many. */
+export function standingLabel({ deciding, sourceCount }: IssueCluster): string | null {
+  const step = deciding.item.development.label ?? stageLabel(deciding.item);
+  return deciding.sourceCount < sourceCount ? ISSUES.toldBy(step, deciding.sourceCount) : step;
 }
 
 /** `이적 · 첼시` */

@@ -12,13 +12,19 @@ export function findPoster({ byline }: NewsItem, id: string): Poster | undefined
   return [...byline.authors, byline.outlet].find((poster) => poster?.id === id) ?? undefined;
 }
 
-/** The server's filter, for the saved copy. */
+/** The server's filter, for the saved copy. Only the server knows what a record counts. */
 export function matchesFilter(item: NewsItem, filter: NewsFilter): boolean {
-  return matchesTags(item, filter) && (!filter.poster || Boolean(findPoster(item, filter.poster)));
+  const { poster, person, record } = filter;
+  return (
+    !record &&
+    matchesTags(item, filter) &&
+    (!poster || Boolean(findPoster(item, poster))) &&
+    (!person || item.people.some(({ id }) => id === person))
+  );
 }
 
 /** An item whose time was corrected between two pages comes twice, and is kept once. */
-export function itemsOfPages(pages: List<NewsItem>[]): NewsItem[] {
+export function itemsOfPages<Item extends { id: string }>(pages: List<Item>[]): Item[] {
   return [...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()];
 }
 
@@ -32,4 +38,22 @@ export function renewSavedFeed(saved: NewsItem[], top: List<NewsItem>[]): NewsIt
   const ids = new Set(fresh.map((item) => item.id));
   const older = floor ? saved.filter((item) => item.position < floor && !ids.has(item.id)) : [];
   return [...fresh, ...older].slice(0, SAVED_FEED_ITEMS);
+}
+
+export interface FeedRow {
+  key: string;
+  item: NewsItem;
+  repeats: NewsItem[];
+}
+
+/** A row for each development, where its newest report stands, so that a later page moves none. */
+export function foldRepeats(items: NewsItem[]): FeedRow[] {
+  const rows = new Map<string, FeedRow>();
+  for (const item of items) {
+    const key = item.developmentId;
+    const row = rows.get(key);
+    if (row) row.repeats.push(item);
+    else rows.set(key, { key, item, repeats: [] });
+  }
+  return [...rows.values()];
 }

@@ -2,7 +2,7 @@ import { arrayOf, isCount, isInstant, isText, objectWith, orNull } from './shape
 
 // Each lists the fields without which a screen could not draw the saved copy.
 
-const isPoster = objectWith({ id: isText, name: isText, nameKo: orNull(isText) });
+const isNamed = objectWith({ id: isText, name: isText, nameKo: orNull(isText) });
 
 export const isClub = objectWith({ id: isText, shortKo: isText, color: isText, badgeUrl: isText });
 
@@ -18,10 +18,14 @@ export const isNewsItem = objectWith({
   clubs: arrayOf(isClub),
   sourceName: isText,
   byline: objectWith({
-    authors: arrayOf(isPoster),
-    outlet: orNull(isPoster),
-    cited: orNull(isPoster),
+    authors: arrayOf(isNamed),
+    outlet: orNull(isNamed),
+    cited: orNull(isNamed),
   }),
+  people: arrayOf(isNamed),
+  developmentId: isText,
+  development: objectWith({ sourceCount: isCount }),
+  correctedAt: orNull(isInstant),
   postedAt: orNull(isInstant),
   originalUrl: isText,
   reactionCounts: objectWith({ like: isCount, fire: isCount, doubt: isCount }),
@@ -35,6 +39,8 @@ export const isIssue = objectWith({
   sourceCount: isCount,
   latestAt: orNull(isInstant),
   latest: isNewsItem,
+  deciding: objectWith({ item: isNewsItem, sourceCount: isCount }),
+  waitingCount: isCount,
 });
 
 export const isPoll = objectWith({

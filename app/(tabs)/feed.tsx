@@ -1,29 +1,32 @@
-import { useScrollToTop } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { CategoryChips } from '@/components/news/CategoryChips';
 import { EmptyFeed } from '@/components/news/EmptyFeed';
-import { FeedList, type FeedListHandle } from '@/components/news/FeedList';
+import { FeedList } from '@/components/news/FeedList';
 import { NewItemsPill } from '@/components/news/NewItemsPill';
 import { TeamChips } from '@/components/news/TeamChips';
+import { WaitingLink } from '@/components/news/WaitingLink';
 import { RefreshButton } from '@/components/shell/RefreshButton';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { TABS } from '@/constants/strings/common';
-import type { NewsFilter } from '@/contract/schemas/news';
+import type { Category } from '@/contract/kinds';
+import { useTeamChip } from '@/hooks/stores/teamChip';
+import { useArrivals } from '@/hooks/useArrivals';
 import { useFeed } from '@/hooks/useFeed';
-import { useNewerCount } from '@/hooks/useNewerCount';
 import { useNow } from '@/hooks/useNow';
 import { koreanDay } from '@/lib/time';
 
 export default function FeedTab(): ReactElement {
-  const [filter, setFilter] = useState<NewsFilter>({});
+  const [team, setTeam] = useTeamChip();
+  const [category, setCategory] = useState<Category>();
+  const filter = { team, category };
   const feed = useFeed(filter);
-  const newer = useNewerCount(filter, feed);
-  const list = useRef<FeedListHandle>(null);
-  useScrollToTop(list);
+  const arrivals = useArrivals(filter, feed);
 
-  function showNewest(): void {
-    feed.refresh(() => list.current?.scrollToTop({ animated: false }));
+  function clearFilter(): void {
+    setTeam(undefined);
+    setCategory(undefined);
   }
 
   return (
@@ -32,24 +35,31 @@ export default function FeedTab(): ReactElement {
         accent={koreanDay(useNow())}
         title={TABS.feed}
         trailing={
-          newer > 0 ? (
-            <NewItemsPill count={newer} busy={feed.refreshing} onPress={showNewest} />
+          arrivals.length > 0 ? (
+            <NewItemsPill
+              count={arrivals.length}
+              busy={feed.refreshing}
+              onPress={() => feed.showArrivals(arrivals)}
+            />
           ) : (
-            <RefreshButton refreshing={feed.refreshing} onRefresh={showNewest} />
+            <RefreshButton refreshing={feed.refreshing} onRefresh={feed.refresh} />
           )
         }
       />
-      <TeamChips value={filter.team} onChange={(team) => setFilter({ ...filter, team })} />
-      <CategoryChips
-        value={filter.category}
-        onChange={(category) => setFilter({ ...filter, category })}
-      />
+      <TeamChips value={team} onChange={setTeam} />
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <CategoryChips value={category} onChange={setCategory} />
+        </View>
+        <WaitingLink team={team} />
+      </View>
       <FeedList
-        key={`${filter.team}/${filter.category}`}
-        ref={list}
+        key={`${team}/${category}`}
         feed={feed}
-        empty={<EmptyFeed filter={filter} onClear={() => setFilter({})} />}
+        empty={<EmptyFeed filter={filter} onClear={clearFilter} />}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, fill: { flex: 1 } });

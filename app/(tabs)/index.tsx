@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { IssueRanking } from '@/components/issues/IssueRanking';
 import { TeamChips } from '@/components/news/TeamChips';
 import { RefreshButton } from '@/components/shell/RefreshButton';
@@ -8,14 +8,14 @@ import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ISSUES } from '@/constants/strings/news';
 import { HOME_ISSUES } from '@/contract/limits';
-import type { TeamId } from '@/contract/teams';
+import { useTeamChip } from '@/hooks/stores/teamChip';
 import { useIssues } from '@/hooks/useIssues';
 import { useNow } from '@/hooks/useNow';
 import { koreanDay } from '@/lib/time';
 
 export default function HomeTab(): ReactElement {
   const router = useRouter();
-  const [team, setTeam] = useState<TeamId>();
+  const [team, setTeam] = useTeamChip();
   const issues = useIssues(team);
   const openAll = (): void => router.navigate({ pathname: '/issues', params: team && { team } });
   return (

@@ -2,13 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { CommentThread } from '@/components/comments/CommentThread';
 import type { ComposerHandle } from '@/components/comments/Composer';
+import { ItemStory } from '@/components/news/ItemStory';
 import { NewsArticle } from '@/components/news/NewsArticle';
-import { StorySoFar } from '@/components/news/StorySoFar';
+import { ShareButton } from '@/components/news/ShareButton';
 import { ReactionBar } from '@/components/reactions/ReactionBar';
 import { DetailPage } from '@/components/shell/DetailPage';
-import { IconButton } from '@/components/ui/IconButton';
 import { DETAIL } from '@/constants/strings/news';
-import { shareItem } from '@/hooks/shareItem';
 import { useNewsDetail } from '@/hooks/useNewsDetail';
 
 export default function NewsPage(): ReactElement {
@@ -21,16 +20,12 @@ export default function NewsPage(): ReactElement {
       key={id}
       subject={news}
       gone={{ title: DETAIL.withdrawn, hint: DETAIL.withdrawnHint }}
-      trailing={
-        shown && (
-          <IconButton icon="share-alt" label={DETAIL.share} onPress={() => shareItem(shown)} />
-        )
-      }>
+      trailing={shown && !shown.rewriting && <ShareButton item={shown} />}>
       {(item) => (
         <>
           <NewsArticle item={item} />
-          <StorySoFar item={item} />
           <ReactionBar item={item} onComments={() => composer.current?.startWriting()} />
+          <ItemStory item={item} />
           <CommentThread ref={composer} targetType="news" targetId={item.id} />
         </>
       )}

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
 import { SPACE } from '@/constants/metrics';
-import { NEWS } from '@/constants/strings/news';
+import { ISSUES, NEWS } from '@/constants/strings/news';
 import type { IssueCluster } from '@/contract/schemas/news';
 import { useNow } from '@/hooks/useNow';
-import { dotted, stageLabel } from '@/lib/byline';
+import { dotted, standingLabel } from '@/lib/byline';
 import { postedAgo } from '@/lib/time';
 
 interface Props {
@@ -15,7 +15,11 @@ interface Props {
   children?: ReactNode;
 }
 
-/** How many sources tell the story, how far it has come, and its newest time. */
+export function NewerWaiting(): ReactElement {
+  return <Tag label={ISSUES.newerWaiting} tone="outline" icon="hourglass-half" />;
+}
+
+/** How many sources tell the story, where it stands and on whose word, and its newest time. */
 export function IssueFacts({ issue, children }: Props): ReactElement {
   const { latest, latestAt, sourceCount } = issue;
   const postedDateOnly = latest.postedDateOnly && latest.postedAt === latestAt;
@@ -23,14 +27,21 @@ export function IssueFacts({ issue, children }: Props): ReactElement {
   return (
     <View style={styles.facts}>
       <Tag label={NEWS.sources(sourceCount)} tone={sourceCount > 1 ? 'hot' : 'secondary'} />
-      {children}
       <AppText variant="caption" tone="secondary">
-        {dotted(stageLabel(latest), time)}
+        {dotted(standingLabel(issue), time)}
       </AppText>
+      {children}
+      {issue.newerWaiting && <NewerWaiting />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
+  },
 });

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { NewsMarks } from '@/components/news/NewsMarks';
 import { AppText } from '@/components/ui/AppText';
 import { ClubBadge } from '@/components/ui/ClubBadge';
-import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/metrics';
-import { NEWS } from '@/constants/strings/news';
 import type { IssueCluster } from '@/contract/schemas/news';
 import { isTeamId } from '@/contract/teams';
 import { useOpen } from '@/hooks/useOpen';
@@ -23,7 +22,7 @@ interface Props {
 export function IssueRow({ issue, rank, divided }: Props): ReactElement {
   const styles = useStyles();
   const open = useOpen('/clusters/[id]');
-  const { clubs, engine } = issue.latest;
+  const { clubs, engine, gossip } = issue.deciding.item;
   const club = clubs.find(({ id }) => isTeamId(id)) ?? clubs[0];
   return (
     <View role="article" style={divided && styles.divided}>
@@ -38,7 +37,7 @@ export function IssueRow({ issue, rank, divided }: Props): ReactElement {
         <View style={styles.words}>
           <AppText variant="strong">{issue.titleKo}</AppText>
           <IssueFacts issue={issue}>
-            {engine === 'model' && <Tag label={NEWS.machineTranslated} />}
+            <NewsMarks item={{ engine, gossip }} />
           </IssueFacts>
         </View>
         {club && <ClubBadge club={club} size={32} />}

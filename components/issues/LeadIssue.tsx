@@ -14,13 +14,14 @@ import { NEWS } from '@/constants/strings/news';
 import type { IssueCluster } from '@/contract/schemas/news';
 import { useOpen } from '@/hooks/useOpen';
 import { themedStyles, usePalette } from '@/hooks/usePalette';
+import { NewerWaiting } from './IssueFacts';
 
-/** The top issue, with the byline of its newest report. */
+/** The top issue, told by the report of its deciding development. */
 export function LeadIssue({ issue }: { issue: IssueCluster }): ReactElement {
   const styles = useStyles();
   const { hotTint, card } = usePalette();
   const open = useOpen('/clusters/[id]');
-  const { latest } = issue;
+  const { item, sourceCount } = issue.deciding;
   return (
     <Card role="article" flush style={styles.card}>
       <LinearGradient
@@ -36,18 +37,19 @@ export function LeadIssue({ issue }: { issue: IssueCluster }): ReactElement {
           </AppText>
           <View style={styles.tags}>
             <Tag label={NEWS.sources(issue.sourceCount)} tone="hot" icon="fire" />
-            <NewsMarks item={latest} />
+            <NewsMarks item={item} />
+            {issue.newerWaiting && <NewerWaiting />}
           </View>
-          <ClubBadges clubs={latest.clubs} size={40} />
+          <ClubBadges clubs={item.clubs} size={40} />
         </View>
         <AppText variant="title">{issue.titleKo}</AppText>
         <AppText tone="secondary" style={styles.summary}>
-          {latest.summaryKo}
+          {item.summaryKo}
         </AppText>
-        <StageTrack stage={latest.transferStage} announced={latest.announced} />
+        <StageTrack stage={item.transferStage} announced={item.announced} />
       </Touchable>
       <View style={styles.byline}>
-        <Byline item={latest} />
+        <Byline item={item} otherSources={sourceCount - 1} />
       </View>
     </Card>
   );

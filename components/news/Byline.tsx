@@ -20,7 +20,7 @@ interface Props {
 /** Who posted it, when, and the link to the original. A tap on the name lists their items. */
 export function Byline({ item, otherSources = 0 }: Props): ReactElement {
   const openPoster = useOpen('/poster/[id]');
-  const { poster, name, outlet, cited } = creditOf(item);
+  const { poster, name, outlet, cited, via } = creditOf(item);
   const time = postedAgo(item, useNow());
   const facts = dotted(otherSources > 0 && NEWS.otherSources(otherSources), time);
 
@@ -51,9 +51,9 @@ export function Byline({ item, otherSources = 0 }: Props): ReactElement {
         </Touchable>
         <OriginalLink item={item} />
       </View>
-      {cited && (
+      {(cited || via) && (
         <AppText variant="tag" tone="secondary" style={styles.cited}>
-          {cited}
+          {dotted(cited, via)}
         </AppText>
       )}
     </View>

@@ -10,7 +10,7 @@ interface Props {
 
 export function CategoryChips({ value, onChange }: Props): ReactElement {
   return (
-    <ChipRow label={FEED.categoryFilter}>
+    <ChipRow quiet label={FEED.categoryFilter}>
       {[undefined, ...CATEGORIES].map((category) => (
         <Chip
           key={category ?? 'all'}

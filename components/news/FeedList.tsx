@@ -1,83 +1,51 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SampleNote } from '@/components/shell/SampleNote';
-import { SavedBanner } from '@/components/shell/SavedBanner';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { PullToRefresh } from '@/components/ui/PullToRefresh';
-import { ErrorState, LoadingState } from '@/components/ui/States';
-import { SPACE } from '@/constants/metrics';
-import { COMMON } from '@/constants/strings/common';
-import { FEED } from '@/constants/strings/news';
-import type { NewsItem } from '@/contract/schemas/news';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
+import { PagedList } from '@/components/shell/PagedList';
 import type { Feed } from '@/hooks/useFeed';
-import { CardSkeletons } from './CardSkeletons';
-import { NewsCard } from './NewsCard';
-
-export type FeedListHandle = FlashListRef<NewsItem>;
+import { foldRepeats, type FeedRow } from '@/lib/feed';
+import { FoldedCard } from './FoldedCard';
 
 interface Props {
   feed: Feed;
   /** Shown when the server has nothing under this filter. */
   empty: ReactElement;
-  ref?: Ref<FeedListHandle>;
+  /** Scrolls with the list, above its first card. */
+  header?: ReactElement;
 }
 
-// New items come only with a refresh, which should show them, not hold the old ones in place.
-const FOLLOW_THE_TOP = { disabled: true };
+/** This many rows are in view at the top of the smallest phone. */
+const ROWS_AT_TOP = 2;
 
-const keyOf = (item: NewsItem): string => item.id;
+export function FeedList({ feed, empty, header }: Props): ReactElement {
+  const { items, round, arrivals } = feed;
+  const rows = useMemo(() => foldRepeats(items), [items]);
+  const list = useRef<FlashListRef<FeedRow>>(null);
+  useScrollToTop(list);
 
-const renderCard: ListRenderItem<NewsItem> = ({ item }) => (
-  <View style={styles.cell}>
-    <NewsCard item={item} />
-  </View>
-);
+  const showNewest = useEffectEvent(() => {
+    const index = rows.findIndex(({ item, repeats }) =>
+      [item, ...repeats].some(({ id }) => arrivals.has(id)),
+    );
+    if (index < ROWS_AT_TOP) list.current?.scrollToTop({ animated: false });
+    else void list.current?.scrollToIndex({ index, animated: false });
+  });
+  useEffect(() => {
+    if (round > 0) showNewest();
+  }, [round]);
 
-function ListEnd({ feed }: { feed: Feed }): ReactElement {
-  const saved = feed.origin === 'saved';
-  if (feed.more === 'available' || (saved && !feed.error)) return <LoadingState />;
-  const failed = feed.more === 'failed';
   return (
-    <View style={styles.end}>
-      <AppText variant="caption" tone="secondary" centered>
-        {failed ? FEED.moreFailed : saved ? FEED.savedEnd : FEED.end}
-      </AppText>
-      {failed && <Button label={COMMON.retry} kind="secondary" compact onPress={feed.loadMore} />}
-    </View>
+    <PagedList
+      ref={list}
+      testID="feed"
+      rows={rows}
+      // After a refresh no row is the one that was in view, so the list does not hold on to it.
+      keyOf={({ key }) => `${round}/${key}`}
+      renderRow={(row) => <FoldedCard row={row} arrivals={arrivals} />}
+      paging={feed}
+      empty={empty}
+      onScroll={({ nativeEvent }) => feed.noteScroll(nativeEvent.contentOffset.y)}
+      {...(header && { ListHeaderComponent: header })}
+    />
   );
 }
-
-export function FeedList({ feed, empty, ref }: Props): ReactElement {
-  const { items, origin, error, refreshing, refresh } = feed;
-  const waiting = error ? <ErrorState error={error} onRetry={refresh} /> : <CardSkeletons />;
-  return (
-    <>
-      {items.length > 0 && <SavedBanner failed={error !== null} />}
-      <FlashList
-        ref={ref}
-        testID="feed"
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={renderCard}
-        maintainVisibleContentPosition={FOLLOW_THE_TOP}
-        onEndReached={feed.loadMore}
-        onEndReachedThreshold={1.5}
-        refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={() => refresh()} />}
-        ListHeaderComponent={SampleNote}
-        ListEmptyComponent={
-          <View style={styles.cell}>{origin === 'server' ? empty : waiting}</View>
-        }
-        ListFooterComponent={items.length > 0 ? <ListEnd feed={feed} /> : null}
-        contentContainerStyle={styles.content}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg },
-  cell: { paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
-  end: { alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.xl },
-});

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { Tag } from '@/components/ui/Tag';
 import { SPACE } from '@/constants/metrics';
+import { WAITING } from '@/constants/strings/news';
 import type { NewsItem } from '@/contract/schemas/news';
 import { topicLabel } from '@/lib/byline';
 import { ClubBadges } from './ClubBadges';
@@ -14,8 +16,13 @@ interface Props {
   children?: ReactNode;
 }
 
+/** On a phone this narrow, the largest title would push the summary out of view. */
+const NARROW = 360;
+
 /** The top of an item's page, or an issue's. */
 export function NewsHeading({ title, item, children }: Props): ReactElement {
+  const narrow = useWindowDimensions().width < NARROW;
+  const variant = item.rewriting ? 'heading' : narrow ? 'title' : 'display';
   return (
     <View style={styles.heading}>
       <View style={styles.topic}>
@@ -23,9 +30,9 @@ export function NewsHeading({ title, item, children }: Props): ReactElement {
         <AppText variant="accent" tone="action">
           {topicLabel(item)}
         </AppText>
-        <NewsMarks item={item} />
+        {item.rewriting ? <Tag label={WAITING.mark} /> : <NewsMarks item={item} />}
       </View>
-      <AppText role="heading" aria-level={1} variant="display" selectable>
+      <AppText role="heading" aria-level={1} variant={variant} english={item.rewriting} selectable>
         {title}
       </AppText>
       {children}
@@ -34,6 +41,6 @@ export function NewsHeading({ title, item, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACE.sm },
+  heading: { gap: SPACE.xs + 2 },
   topic: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
 });

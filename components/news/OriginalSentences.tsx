@@ -1,29 +1,40 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
-import { SIZE, SPACE } from '@/constants/metrics';
+import { TextButton } from '@/components/ui/TextButton';
+import { SPACE } from '@/constants/metrics';
 import { DETAIL } from '@/constants/strings/news';
 import { themedStyles } from '@/hooks/usePalette';
 
+interface Props {
+  sentences: string[];
+  /** At the other end of the toggle's line. */
+  trailing: ReactNode;
+}
+
 /** The sentences that the Korean came from, so that a reader can check it. */
-export function OriginalSentences({ sentences }: { sentences: string[] }): ReactElement | null {
+export function OriginalSentences({ sentences, trailing }: Props): ReactElement {
   const styles = useStyles();
   const [shown, setShown] = useState(false);
-  if (sentences.length === 0) return null;
   return (
     <View>
-      <Touchable aria-expanded={shown} onPress={() => setShown(!shown)} style={styles.toggle}>
-        <AppText variant="accent" tone="action">
-          {shown ? DETAIL.hideSentences : DETAIL.showSentences}
-        </AppText>
-        <Icon name={shown ? 'angle-up' : 'angle-down'} tone="action" />
-      </Touchable>
+      <View style={styles.line}>
+        <View>
+          {sentences.length > 0 && (
+            <TextButton
+              label={shown ? DETAIL.hideSentences : DETAIL.showSentences}
+              icon={shown ? 'angle-up' : 'angle-down'}
+              aria-expanded={shown}
+              onPress={() => setShown(!shown)}
+            />
+          )}
+        </View>
+        {trailing}
+      </View>
       {shown && (
         <View style={styles.quote}>
           {sentences.map((sentence, index) => (
-            <AppText key={index} selectable>
+            <AppText key={index} english selectable>
               {sentence}
             </AppText>
           ))}
@@ -34,13 +45,7 @@ export function OriginalSentences({ sentences }: { sentences: string[] }): React
 }
 
 const useStyles = themedStyles((palette) => ({
-  toggle: {
-    minHeight: SIZE.touch,
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.xs,
-  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   quote: {
     gap: SPACE.sm,
     marginBottom: SPACE.md,

@@ -1,92 +1,106 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
+import { TextButton } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
 import { DETAIL, NEWS } from '@/constants/strings/news';
-import type { StoryStep } from '@/contract/schemas/news';
-import type { ReadableItem } from '@/hooks/useNewsDetail';
+import type { Development } from '@/contract/schemas/news';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { themedStyles } from '@/hooks/usePalette';
-import { creditOf, dotted, stageLabel } from '@/lib/byline';
+import { creditOf, dotted } from '@/lib/byline';
 import { postedAgo } from '@/lib/time';
 
-/** A long story shows its newest reports, the one being read, and the one that broke it. */
+/** A long story shows its newest developments, the deciding one, and the one being read. */
 const NEWEST_SHOWN = 4;
 
 interface StepProps {
-  step: StoryStep;
+  development: Development;
   current: boolean;
   last: boolean;
 }
 
-function Step({ step, current, last }: StepProps): ReactElement {
+function Step({ development, current, last }: StepProps): ReactElement {
+  const { label, suitor, fact, lead, reports, sourceCount, deciding, late } = development;
   const styles = useStyles();
   const open = useOpen('/news/[id]');
-  const { name } = creditOf(step);
-  const time = postedAgo(step, useNow());
+  const first = reports.find((report) => report.first);
+  const { name } = creditOf(first ?? lead);
+  const time = postedAgo(first ?? lead, useNow());
   const Row = current ? View : Touchable;
   return (
-    <Row {...(!current && { onPress: () => open(step.id) })} style={styles.step}>
+    <Row {...(!current && { onPress: () => open(lead.id) })} style={styles.step}>
       <View style={styles.rail}>
-        <View style={[styles.dot, current && styles.currentDot]} />
+        <View style={[styles.dot, deciding && styles.decidingDot]} />
         {!last && <View style={styles.line} />}
       </View>
       <View style={[styles.words, !last && styles.spaced]}>
         <View style={styles.top}>
-          <AppText variant="label" tone={current ? 'action' : 'ink'}>
-            {dotted(stageLabel(step), name)}
+          <AppText variant="label" tone={deciding ? 'action' : 'ink'} style={styles.shrinks}>
+            {label ? dotted(label, suitor?.name, fact) : lead.titleKo}
           </AppText>
-          <AppText variant="small" tone="secondary">
-            {time}
-          </AppText>
-          {step.first && <Tag label={DETAIL.firstReport} tone="action" />}
-          {step.hereWeGo && <Tag label={NEWS.hereWeGo} tone="hot" />}
+          {deciding && label && <Tag label={DETAIL.standing} tone="action" />}
+          {late && <Tag label={DETAIL.late} tone="outline" />}
+          {lead.gossip && <Tag label={NEWS.gossip} tone="outline" />}
+          {current && <Tag label={DETAIL.thisReport} />}
         </View>
-        <AppText variant="caption" tone="secondary" numberOfLines={2}>
-          {current ? DETAIL.thisReport : step.titleKo}
+        {label && !current && (
+          <AppText variant="caption" numberOfLines={2}>
+            {lead.titleKo}
+          </AppText>
+        )}
+        <AppText variant="small" tone="secondary">
+          {dotted(
+            first ? DETAIL.firstBy(name) : name,
+            sourceCount > 1 && NEWS.otherSources(sourceCount - 1),
+            time,
+          )}
         </AppText>
       </View>
     </Row>
   );
 }
 
-/** Each report of the same story with its stage, poster and time, newest first. */
-export function StorySoFar({ item }: { item: ReadableItem }): ReactElement | null {
+interface Props {
+  developments: Development[];
+  /** The development of the item being read. */
+  currentId?: string;
+}
+
+/** What has happened in a story, newest first, each with who told it first. */
+export function StorySoFar({ developments, currentId }: Props): ReactElement | null {
   const styles = useStyles();
-  const openIssue = useOpen('/clusters/[id]');
-  const { story = [], clusterId } = item;
-  if (story.length < 2) return null;
-  const shown = story.filter(
-    (step, index) => index < NEWEST_SHOWN || step.first || step.id === item.id,
+  const [whole, setWhole] = useState(false);
+  if (developments.length < 2) return null;
+  const shown = developments.filter(
+    ({ id, deciding }, index) => whole || index < NEWEST_SHOWN || deciding || id === currentId,
   );
+  const left = developments.length - shown.length;
   return (
-    <Card role="region" aria-label={DETAIL.story} style={styles.card}>
+    <Card role="region" aria-label={DETAIL.story} style={[styles.card, left > 0 && styles.cut]}>
       <AppText role="heading" aria-level={2} variant="accent" tone="action">
         {DETAIL.story}
       </AppText>
       <View>
-        {shown.map((step) => (
+        {shown.map((development) => (
           <Step
-            key={step.id}
-            step={step}
-            current={step.id === item.id}
-            last={step === shown.at(-1)}
+            key={development.id}
+            development={development}
+            current={development.id === currentId}
+            last={development === shown.at(-1)}
           />
         ))}
+        {left > 0 && (
+          <TextButton
+            label={DETAIL.moreSteps(left)}
+            icon="angle-down"
+            onPress={() => setWhole(true)}
+          />
+        )}
       </View>
-      {clusterId && shown.length < story.length && (
-        <Button
-          label={DETAIL.wholeStory(item.itemCount)}
-          kind="secondary"
-          compact
-          onPress={() => openIssue(clusterId)}
-        />
-      )}
     </Card>
   );
 }
@@ -97,12 +111,14 @@ const DOT_DROP = 6;
 
 const useStyles = themedStyles((palette) => ({
   card: { gap: SPACE.md },
+  cut: { paddingBottom: SPACE.xs },
   step: { minHeight: SIZE.touch, flexDirection: 'row', gap: SPACE.md },
   rail: { alignItems: 'center', top: DOT_DROP },
   dot: { width: DOT, height: DOT, borderRadius: RADIUS.pill, backgroundColor: palette.track },
-  currentDot: { backgroundColor: palette.action },
+  decidingDot: { backgroundColor: palette.action },
   line: { flex: 1, width: 2, backgroundColor: palette.border },
   words: { flex: 1 },
+  shrinks: { flexShrink: 1 },
   spaced: { paddingBottom: SPACE.md },
   top: {
     minHeight: DOT + 2 * DOT_DROP,

@@ -12,17 +12,20 @@ const SIDE_BY_SIDE_WIDTH = 300;
 
 interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   icon: IconName;
+  /** Written under the icon, before the count. */
+  name?: string;
   /** Without one the pill is round. A zero is left out. */
   count?: number;
   /** The colour of a chosen pill. */
   lit?: 'action' | 'hot' | 'secondary';
 }
 
-export function PillButton({ icon, count, lit, ...touchable }: Props): ReactElement {
+export function PillButton({ icon, name, count, lit, ...touchable }: Props): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const stacked = width / fontScale < SIDE_BY_SIDE_WIDTH;
+  const stacked = Boolean(name) || width / fontScale < SIDE_BY_SIDE_WIDTH;
   const tone = lit && lit !== 'secondary' ? lit : 'ink';
+  const words = [name, count && shortCount(count)].filter(Boolean).join(' ');
   return (
     <Touchable
       {...touchable}
@@ -30,12 +33,17 @@ export function PillButton({ icon, count, lit, ...touchable }: Props): ReactElem
         styles.pill,
         count === undefined && !stacked ? styles.round : styles.wide,
         stacked && styles.stacked,
+        Boolean(name) && styles.named,
         lit && styles[lit],
       ]}>
       <Icon name={icon} tone={tone} />
-      {Boolean(count) && (
-        <AppText variant={stacked ? 'tag' : 'label'} tone={tone} numberOfLines={1}>
-          {shortCount(count ?? 0)}
+      {words !== '' && (
+        <AppText
+          variant={stacked ? 'tag' : 'label'}
+          tone={tone}
+          centered
+          numberOfLines={name ? 2 : 1}>
+          {words}
         </AppText>
       )}
     </Touchable>
@@ -57,6 +65,7 @@ const useStyles = themedStyles((palette) => ({
   round: { width: SIZE.touch },
   wide: { flex: 1 },
   stacked: { flexDirection: 'column', borderRadius: RADIUS.card },
+  named: { gap: SPACE.xs, paddingVertical: SPACE.sm },
   action: { backgroundColor: palette.actionTint, borderColor: palette.action },
   hot: { backgroundColor: palette.hotTint, borderColor: palette.hotBorder },
   secondary: { backgroundColor: palette.sunken, borderColor: palette.secondary },

@@ -3,11 +3,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/metrics';
 import { REACTION_NAMES, REACTIONS, SHARE } from '@/constants/strings/reactions';
 import { REACTION_KINDS } from '@/contract/kinds';
-import { shareItem } from '@/hooks/shareItem';
 import { isChosen, shownCount, useTally, type Counted } from '@/hooks/stores/counts';
 import { useOnline } from '@/hooks/useOnline';
 import { useFollowedCounts, useReact } from '@/hooks/useReactions';
-import type { Shareable } from '@/lib/shareText';
 import { shortCount } from '@/lib/shortCount';
 import { PillButton } from './PillButton';
 
@@ -21,9 +19,9 @@ const LOOKS = {
 const CHOSEN = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 interface BarProps {
-  item: Counted & Shareable;
+  item: Counted;
   onComments: () => void;
-  /** In place of sharing the title and link. */
+  /** A screen with a share button of its own gives none, and the room goes to the buttons' names. */
   onShare?: () => void;
 }
 
@@ -44,6 +42,7 @@ export function ReactionButtons({ item, onComments, onShare }: BarProps): ReactE
             {...{ [CHOSEN]: chosen }}
             icon={chosen ? look.chosenIcon : look.icon}
             lit={chosen ? look.lit : undefined}
+            name={onShare ? undefined : REACTION_NAMES[kind]}
             count={count}
             disabled={!online}
             onPress={() => react(item, kind, !chosen)}
@@ -53,20 +52,17 @@ export function ReactionButtons({ item, onComments, onShare }: BarProps): ReactE
       <PillButton
         aria-label={REACTIONS.counted(REACTIONS.comments, shortCount(tally.commentCount))}
         icon="comment-o"
+        name={onShare ? undefined : REACTIONS.comments}
         count={tally.commentCount}
         disabled={!online}
         onPress={onComments}
       />
-      <PillButton
-        aria-label={SHARE.share}
-        icon="share-alt"
-        onPress={onShare ?? (() => void shareItem(item))}
-      />
+      {onShare && <PillButton aria-label={SHARE.share} icon="share-alt" onPress={onShare} />}
     </View>
   );
 }
 
-/** Like, fire, doubt, comments and share, with counts that follow other readers'. */
+/** Like, fire, doubt and comments, with counts that follow other readers'. */
 export function ReactionBar(props: BarProps): ReactElement {
   useFollowedCounts(props.item);
   return <ReactionButtons {...props} />;

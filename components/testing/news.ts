@@ -13,9 +13,10 @@ export const ARSENAL = team('arsenal', '아스날', '#DB0007');
 export const CHELSEA = team('chelsea', '첼시', '#034694');
 
 export function aNewsItem(changes: Partial<NewsItem> = {}): NewsItem {
+  const { id = 'item-1' } = changes;
   const postedAt = new Date(Date.now() - 12.5 * 60_000).toISOString();
   return {
-    id: 'item-1',
+    id,
     sourcePostId: 'post-1',
     titleKo: '첼시, 홍길동 영입 합의',
     summaryKo: '첼시가 홍길동 영입에 합의했다.',
@@ -26,6 +27,8 @@ export function aNewsItem(changes: Partial<NewsItem> = {}): NewsItem {
     transferStage: 'medical',
     announced: false,
     hereWeGo: false,
+    gossip: false,
+    people: [],
     teamIds: ['chelsea'],
     clubIds: ['chelsea'],
     clubs: [CHELSEA],
@@ -41,12 +44,20 @@ export function aNewsItem(changes: Partial<NewsItem> = {}): NewsItem {
     postedAt,
     postedDateOnly: false,
     originalUrl: 'https://www.touchline.example/news/1',
+    via: null,
     paywalled: false,
+    developmentId: `development-${id}`,
+    development: {
+      ...{ matter: null, step: null, label: null, track: null },
+      ...{ sourceCount: 1, leadItemId: id, firstItemId: null },
+    },
     clusterId: null,
     sourceCount: 1,
     itemCount: 1,
     position: postedAt,
     publishedAt: postedAt,
+    correctedAt: null,
+    rewriting: false,
     reactionCounts: { like: 0, fire: 0, doubt: 0 },
     commentCount: 0,
     status: 'published',

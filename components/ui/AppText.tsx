@@ -9,10 +9,13 @@ export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
   centered?: boolean;
+  /** A post's own words, which a screen reader should not speak as Korean. */
+  english?: boolean;
 }
 
 export const LARGEST_TEXT_SCALE = 1.8;
 
+const IN_ENGLISH = Platform.OS === 'web' ? { lang: 'en' } : { accessibilityLanguage: 'en' };
 const UNBROKEN_HERE_WE_GO = NEWS.hereWeGo.replaceAll(' ', '\u00A0');
 
 /** All text in the app. Korean breaks between words, never inside one. */
@@ -20,6 +23,7 @@ export function AppText({
   variant = 'body',
   tone = 'ink',
   centered,
+  english,
   style,
   children,
   ...text
@@ -29,6 +33,7 @@ export function AppText({
     <Text
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      {...(english && IN_ENGLISH)}
       {...text}
       style={[
         styles.wholeWords,

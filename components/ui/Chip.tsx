@@ -33,12 +33,19 @@ export function Chip({ label, selected, icon, quiet, style, ...rest }: ChipProps
   );
 }
 
+interface RowProps {
+  label: string;
+  /** Of quiet chips, which have no edges to keep apart. */
+  quiet?: boolean;
+  children: ReactNode;
+}
+
 /** Chips that scroll sideways, from edge to edge of the column. */
-export function ChipRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+export function ChipRow({ label, quiet, children }: RowProps): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-      <View role="radiogroup" aria-label={label} style={styles.row}>
+      <View role="radiogroup" aria-label={label} style={[styles.row, quiet && styles.close]}>
         {children}
       </View>
     </ScrollView>
@@ -48,6 +55,7 @@ export function ChipRow({ label, children }: { label: string; children: ReactNod
 const useStyles = themedStyles((palette) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', gap: SPACE.xs + 2, paddingHorizontal: SPACE.lg },
+  close: { gap: 0 },
   target: { minHeight: SIZE.touch, minWidth: SIZE.touch, justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
@@ -64,6 +72,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.border,
   },
   loudChosen: { backgroundColor: palette.ink, borderColor: palette.ink },
-  quiet: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs + 1 },
+  quiet: { paddingHorizontal: SPACE.sm + 2, paddingVertical: SPACE.xs + 1 },
   quietChosen: { backgroundColor: palette.actionTint },
 }));

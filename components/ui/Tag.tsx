@@ -7,17 +7,19 @@ import { Icon, type IconName } from './Icon';
 
 interface Props {
   label: string;
-  tone?: 'secondary' | 'action' | 'hot' | 'danger';
+  /** `outline` is a caveat, quieter than the facts beside it. */
+  tone?: 'outline' | 'secondary' | 'action' | 'hot' | 'danger';
   icon?: IconName;
 }
 
 /** A small fact that cannot be tapped. */
 export function Tag({ label, tone = 'secondary', icon }: Props): ReactElement {
   const styles = useStyles();
+  const ink = tone === 'outline' ? 'secondary' : tone;
   return (
     <View style={[styles.tag, styles[tone]]}>
-      {icon && <Icon name={icon} size="small" tone={tone} />}
-      <AppText variant="tag" tone={tone} numberOfLines={1}>
+      {icon && <Icon name={icon} size="small" tone={ink} />}
+      <AppText variant="tag" tone={ink} numberOfLines={1}>
         {label}
       </AppText>
     </View>
@@ -33,6 +35,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 3,
     borderRadius: RADIUS.pill,
   },
+  outline: { paddingVertical: 2, borderWidth: 1, borderColor: palette.track },
   secondary: { backgroundColor: palette.sunken },
   action: { backgroundColor: palette.actionTint },
   hot: { backgroundColor: palette.hotTint },

@@ -6,6 +6,9 @@ import {
   MARA,
   minutesAgo,
   OWEN,
+  reporting,
+  restingTop,
+  SAGA,
   scrollFeedTo,
   storeNumbered,
   storeTransfer,
@@ -26,7 +29,7 @@ test('acceptance 1: a guest reads an item and opens its original', async ({
   await expect(page).toHaveURL(`news/${item.id}`);
   const article = page.getByRole('article');
   await expect(article).toContainText(item.summaryKo);
-  await expect(article).toContainText('마라 퀼 Mara Quill');
+  await expect(article).toContainText('마라 퀼Mara Quill');
   await expect(article).toContainText('터치라인 포스트');
   await expect(article).toContainText(/\d\d:\d\d 게시 \(한국 시간\) · 12분 전/);
 
@@ -74,13 +77,16 @@ test('a card leads with poster, time and link, and marks what a reader should kn
     paywalled: true,
     hereWeGo: true,
     engine: 'model',
+    gossip: true,
+    correctedAt: minutesAgo(1),
+    via: { platform: 'telegram', channel: 'relay', url: 'https://relay.example/1' },
   });
   await server.storeItem({ postedAt: null, sortAt: minutesAgo(30) });
   await server.storeItem({ postedAt: new Date('2024-03-09T00:00:00Z'), postedDateOnly: true });
   await page.goto('feed');
 
   await expect(cards(page)).toHaveText([
-    /터치라인 포스트.*12분\s전.*유료.*touchline\.example.*마라 퀼 인용.*홍길동.*이적 · 메디컬.*HERE WE GO.*기계 번역/,
+    /터치라인 포스트.*12분\s전.*유료.*마라 퀼 인용 · 텔레그램 채널 경유.*홍길동.*이적 · 메디컬.*HERE WE GO.*가십.*수정됨.*기계 번역/,
     /게시\s시각\s미상/,
     /2024년\s3월\s9일/,
   ]);
@@ -123,40 +129,90 @@ test('the feed pages by twenty to its end', async ({ page, server }) => {
   await expect(page.getByText('소식을 끝까지 봤어요')).toBeVisible();
 });
 
-test('the pill counts only what would appear above the top item, under the filter', async ({
+test('the pill counts what came since, under the filter, wherever its time places it', async ({
   page,
   server,
 }) => {
-  await storeNumbered(server, 12);
+  await storeNumbered(server, 30);
   await page.goto('feed');
   await chip(page, '아스날').click();
   await scrollFeedTo(page, '소식 12번');
 
-  await server.storeItem({ titleKo: '늦게 수집된 옛 소식', postedAt: minutesAgo(600) });
   await server.storeItem({ titleKo: '리버풀 소식', clubIds: ['liverpool'] });
-  await server.storeItem({ titleKo: '새 소식 하나' });
-  await expect(page.getByRole('button', { name: '새 소식 1개' })).toBeVisible();
-  await server.storeItem({ titleKo: '새 소식 둘' });
+  await server.storeItem({ titleKo: '맨 위보다 20초 이른 소식', postedAt: minutesAgo(11.5) });
   await expect(page.getByText('소식 12번')).toBeVisible();
-
-  await page.getByRole('button', { name: '새 소식 2개' }).click();
-  await expect(page.getByText('새 소식 둘')).toBeInViewport();
+  await page.getByRole('button', { name: '새 소식 1개' }).click();
+  await expect(page.getByText('소식 1번')).toBeInViewport();
+  await expect(cards(page).filter({ hasText: 'NEW' })).toHaveText([/20초 이른 소식/]);
+  await expect(page.getByText('맨 위보다 20초 이른 소식')).toBeInViewport();
   await expect(page.getByRole('button', { name: /새 소식 \d/ })).toBeHidden();
+
+  await server.storeItem({ titleKo: '둘째 쪽에 놓일 소식', postedAt: minutesAgo(35.8) });
+  await page.getByRole('button', { name: '새 소식 1개' }).click();
+  await expect(page.getByText('둘째 쪽에 놓일 소식')).toBeInViewport();
+  await page.getByRole('button', { name: '새로고침' }).click();
+  await expect(page.getByText('소식 1번')).toBeInViewport();
 });
 
-test('what arrived while the connection was down is counted when it returns', async ({
+test('going back from card 58 finds it in its place, and nothing loads meanwhile', async ({
   page,
-  context,
+  server,
+}) => {
+  await storeNumbered(server, 125);
+  const cursors = new Set();
+  page.on('request', (request) => cursors.add(new URL(request.url()).searchParams.get('cursor')));
+  await page.goto('feed');
+  await scrollFeedTo(page, '소식 58번');
+  await page.getByText('소식 58번').scrollIntoViewIfNeeded();
+  const top = await restingTop(page, '소식 58번');
+  await page.getByText('소식 58번').click();
+  await expect(page.getByRole('button', { name: '원문 문장 보기' })).toBeVisible();
+  await page.getByRole('button', { name: '뒤로' }).click();
+
+  await expect(page).toHaveURL('feed');
+  expect(await restingTop(page, '소식 58번')).toBe(top);
+  // The saved copy takes five pages, whatever the reader does.
+  expect(cursors.size).toBeLessThanOrEqual(5);
+});
+
+test('repeats of one development fold into a row that opens to each poster, time and link', async ({
+  page,
+  server,
+}) => {
+  const report = reporting(server);
+  const first = await report('Touchline Post', 50.2, SAGA.bid);
+  await report('Harbour Sport', 40.2, SAGA.bid.replace('make', 'submit'));
+  await report('Northern Whistle', 30.2, SAGA.bid.replace('make', 'table'));
+  await report('Harbour Sport', 5, SAGA.rejected);
+  await page.goto('feed');
+  await expect(cards(page)).toHaveText([/거절/, /Northern Whistle.*같은 소식 2건 더/]);
+
+  await page.getByRole('button', { name: '같은 소식 2건 더' }).click();
+  const repeats = cards(page).getByRole('listitem');
+  await expect(repeats).toHaveText([
+    /Harbour Sport.*40분\s전/,
+    /Touchline Post.*50분\s전.*첫 보도/,
+  ]);
+  await expect(repeats.last().getByRole('link')).toHaveAttribute('href', first.originalUrl);
+  await expectAccessible(page);
+  await repeats.last().getByRole('button', { name: first.titleKo }).click();
+  await expect(page).toHaveURL(`news/${first.id}`);
+});
+
+test("a guest's club chip holds on Home and Feed, and after a restart", async ({
+  page,
   server,
 }) => {
   await storeTransfer(server);
-  await page.goto('feed');
-  await expect(cards(page)).toHaveCount(1);
-  await context.setOffline(true);
-  await expect(page.getByRole('status')).toBeVisible();
   await server.storeItem();
-  await context.setOffline(false);
-  await expect(page.getByRole('button', { name: '새 소식 1개' })).toBeVisible();
+  await page.goto('');
+  await chip(page, '첼시').click();
+  await page.goto('feed');
+  await expect(chip(page, '첼시')).toBeChecked();
+  await expect(cards(page)).toHaveText([/홍길동/]);
+  await chip(page, '전체').click();
+  await page.reload();
+  await expect(cards(page)).toHaveCount(2);
 });
 
 test('a failed first load offers a retry, and a failed refresh keeps the list', async ({

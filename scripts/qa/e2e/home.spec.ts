@@ -1,13 +1,23 @@
 import { startPipeline } from '@/server/ingest/start';
 import { rss, startPublisher } from '@/server/ingest/testing/publisher';
 import { eventually } from '@/server/testing/client';
+import { storePoll } from '@/server/testing/polls';
 import { expect, expectAccessible, test } from './support';
-import { cards, chip, minutesAgo, OWEN, storeNumbered, storeTransfer } from './support/news';
+import {
+  cards,
+  chip,
+  minutesAgo,
+  OWEN,
+  reporting,
+  SAGA,
+  storeNumbered,
+  storeTransfer,
+} from './support/news';
 
 const REPORTS = [
-  ['Touchline Post', 60, 'Arsenal make £30m bid for Brentford midfielder Oscar Brimwell'],
-  ['Harbour Sport', 30, 'Brentford reject £30m bid from Arsenal for Oscar Brimwell'],
-  ['Northern Whistle', 1, 'Arsenal agree £40m deal to sign Brentford midfielder Oscar Brimwell'],
+  ['Touchline Post', 60, SAGA.bid],
+  ['Harbour Sport', 30, SAGA.rejected],
+  ['Northern Whistle', 1, SAGA.agreed],
 ] as const;
 
 test('acceptance 5: three sources on one story make one card with a count of 3', async ({
@@ -75,4 +85,28 @@ test("an issue lists each report's poster and time, and opens one", async ({ pag
   await expectAccessible(page);
   await page.getByRole('button', { name: earlier.titleKo }).click();
   await expect(page).toHaveURL(`news/${earlier.id}`);
+});
+
+test('an issue shows what decides it and how many say so, and can be shared', async ({
+  page,
+  server,
+}) => {
+  const report = reporting(server);
+  const signing = await report('Touchline Post', 40, SAGA.signed);
+  await report('Harbour Sport', 30, SAGA.signed.replace('sign', 'complete signing of'));
+  await report('Northern Whistle', 10, SAGA.rival);
+  const { clusterId } = (await server.guest.get(`/news/${signing.id}`)).body;
+  await storePoll(server.context, { clusterId, question: '4,000만 파운드, 적정가일까?' });
+  await page.goto('');
+  await expect(cards(page)).toHaveText([/출처 3곳.*아스날.*영입.*Touchline Post.*외 1곳/]);
+  await expect(cards(page)).not.toContainText('관심');
+
+  await page.getByRole('button', { name: signing.titleKo }).click();
+  await expect(page.getByRole('main')).toContainText(/출처 3곳.*2곳 보도/);
+  await expect(page.getByRole('region', { name: '이 이슈의 흐름' })).toContainText(
+    /관심 · 토트넘.*늦은 보도.*아스날.*현재 상황/,
+  );
+  await expect(page.getByText('4,000만 파운드, 적정가일까?')).toBeVisible();
+  await page.getByRole('button', { name: '공유' }).click();
+  await expect(page.getByRole('dialog')).toContainText(new URL(page.url()).pathname);
 });

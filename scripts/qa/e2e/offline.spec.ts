@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { expect, openTab, test } from './support';
-import { cards, chip, scrollFeedTo, storeNumbered, storeTransfer } from './support/news';
+import {
+  cards,
+  chip,
+  minutesAgo,
+  restingTop,
+  scrollFeedTo,
+  storeNumbered,
+  storeTransfer,
+} from './support/news';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -43,6 +51,7 @@ test('with a network and no server, the last hundred items and the issues are th
   server,
 }) => {
   await storeNumbered(server, 103);
+  await server.storeItem({ people: ['Player 2'], postedAt: minutesAgo(200) });
   await page.goto('');
   await keptForOffline(page, 100);
 
@@ -51,7 +60,9 @@ test('with a network and no server, the last hundred items and the issues are th
   await page.reload();
   await expect(banner(page)).toBeVisible();
   await page.getByRole('button', { name: '소식 2번' }).click();
-  await expect(page.getByRole('heading', { name: '보도 1건' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '보도 2건' })).toBeVisible();
+  await expect(cards(page)).toHaveCount(1);
+  await expect(page.getByText(/나머지 보도 1건은 저장되지 않아/)).toBeVisible();
   await page.getByRole('button', { name: '뒤로' }).click();
 
   await openTab(page, '피드');
@@ -59,6 +70,35 @@ test('with a network and no server, the last hundred items and the issues are th
   await scrollFeedTo(page, '소식 100번');
   await expect(page.getByText('저장된 소식은 여기까지예요')).toBeVisible();
   await expect(page.getByText('소식 101번')).toHaveCount(0);
+});
+
+test('deep in the saved feed, a reconnect keeps the place and offers what is new', async ({
+  page,
+  context,
+  server,
+}) => {
+  await storeNumbered(server, 103);
+  await server.storeItem({
+    titleKo: '첼시 소식',
+    clubIds: ['chelsea'],
+    postedAt: minutesAgo(60.9),
+  });
+  await page.goto('feed');
+  await keptForOffline(page, 100);
+  await context.setOffline(true);
+  await page.reload();
+  await scrollFeedTo(page, '첼시 소식');
+  const badge = cards(page).filter({ hasText: '첼시 소식' }).getByRole('img', { name: '첼시' });
+  await expect(badge).toHaveAttribute('data-testid', 'plain-shield');
+  await page.getByText('첼시 소식').scrollIntoViewIfNeeded();
+  await restingTop(page, '첼시 소식');
+
+  await server.storeItem({ titleKo: '그사이 들어온 소식' });
+  await context.setOffline(false);
+  await expect(page.getByRole('button', { name: '새 소식 1개' })).toBeVisible();
+  await expect(page.getByText('첼시 소식')).toBeInViewport();
+  await expect(badge).toHaveJSProperty('complete', true);
+  await scrollFeedTo(page, '소식 103번');
 });
 
 test('the offline cache holds no reply of the API, and the page always comes from the server', async ({

@@ -1,4 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Browser, type Page } from '@playwright/test';
+import { pushPosts } from '@/server/ingest/testing/push-posts';
+import { newModerator } from '@/server/moderation/testing/moderator';
 import type { TestServer } from '@/server/testing/server';
 
 export const minutesAgo = (minutes: number) => new Date(Date.now() - minutes * 60_000);
@@ -51,4 +53,59 @@ export async function scrollFeedTo(page: Page, text: string) {
     await page.mouse.wheel(0, 600);
     await expect(page.getByText(text, { exact: true })).toBeVisible({ timeout: 50 });
   }).toPass({ intervals: [0], timeout: 40_000 });
+}
+
+/** Gives a function that takes a post about one player through the real pipeline. */
+export function reporting(server: TestServer) {
+  return async (sourceName: string, minutes: number, title: string, more = {}) => {
+    const post = { sourceName, title, postedAt: minutesAgo(minutes), ...more };
+    return (await pushPosts(server.context, [post], sourceName))[0];
+  };
+}
+
+export const SAGA = {
+  bid: 'Arsenal make £30m bid for Brentford midfielder Oscar Brimwell',
+  rejected: 'Brentford reject £30m bid from Arsenal for Oscar Brimwell',
+  agreed: 'Arsenal agree £40m deal to sign Brentford midfielder Oscar Brimwell',
+  signed: 'Arsenal sign Oscar Brimwell from Brentford for £40m',
+  rival: 'Tottenham interested in Brentford midfielder Oscar Brimwell',
+  /** The writer cannot tell this one, so it waits. */
+  feature: 'Why Arsenal see Oscar Brimwell as the missing piece of their midfield',
+};
+
+/** A moderator's hand on the news, through the console's API. */
+export async function newsDesk(server: TestServer) {
+  const moderator = await newModerator(server);
+  const expectDone = ({ status }) => expect(status).toBeLessThan(300);
+  return {
+    moderator,
+    correct: (id: string, titleKo: string) =>
+      moderator
+        .put(`/items/${id}`, { titleKo, summaryKo: `${titleKo}했다.`, moreKo: '' })
+        .then(expectDone),
+    hide: (id: string) => moderator.post(`/items/${id}/hide`).then(expectDone),
+    restore: (id: string) => moderator.post(`/items/${id}/restore`).then(expectDone),
+  };
+}
+
+/** Another person, on a device of their own. */
+export async function secondPage(browser: Browser, server: TestServer) {
+  const context = await browser.newContext({ baseURL: `${server.url}/app/` });
+  return context.newPage();
+}
+
+export const savedTitles = (page: Page) =>
+  page.evaluate(() =>
+    (JSON.parse(localStorage.content ?? '{}').state?.items ?? []).map((item) => item.titleKo),
+  );
+
+/** Where the text is on the screen, once scrolling has come to rest. */
+export async function restingTop(page: Page, text: string) {
+  let last;
+  await expect(async () => {
+    const before = last;
+    last = (await page.getByText(text, { exact: true }).boundingBox())?.y;
+    expect(last).toBe(before ?? NaN);
+  }).toPass({ intervals: [200] });
+  return last as number;
 }
