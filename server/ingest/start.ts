@@ -2,8 +2,10 @@ import type { Context } from '../context';
 import { type Stop, stopAll } from '../jobs';
 import { packagePath } from '../paths';
 import { openNewsroom } from '../sample/newsroom/open';
+import { startBringingForward } from './bring-forward';
 import { startCollector } from './collect/collector';
 import { readSourceList, type Source } from './collect/source-list';
+import { recordModelState } from './publish/model-state';
 import { startModelWorker } from './publish/model-worker';
 import { storedMemory } from './publish/sentence-memory';
 import { releaseDeadLeases, startIngestUpkeep } from './upkeep';
@@ -13,8 +15,10 @@ import { createTranslator } from './write/model';
 export async function startPipeline(context: Context, sources: Source[]): Promise<Stop> {
   const { config, db, log, clock } = context;
   await releaseDeadLeases(context);
+  await recordModelState(context, 'untried');
   const translator = createTranslator(config.translator, { memory: storedMemory(db), log, clock });
   return stopAll(
+    await startBringingForward(context),
     await startCollector(context, sources),
     startModelWorker(context, translator),
     startIngestUpkeep(context),

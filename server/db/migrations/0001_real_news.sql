@@ -9,6 +9,7 @@ CREATE TABLE "translation_reports" (
 --> statement-breakpoint
 CREATE TABLE "model_state" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"state" text NOT NULL,
 	"obstacle" text,
 	"since" timestamp (3) with time zone NOT NULL
 );
@@ -63,6 +64,7 @@ ALTER TABLE "model_jobs" ADD COLUMN "any_age" boolean DEFAULT false NOT NULL;-->
 ALTER TABLE "model_jobs" ADD COLUMN "tried_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "sentences" ADD COLUMN "remembered_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "sightings" ADD COLUMN "posted_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "source_posts" ADD COLUMN "superseded" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "source_posts" ADD COLUMN "via" jsonb;--> statement-breakpoint
 ALTER TABLE "sources" ADD COLUMN "listing" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "sources" ADD COLUMN "interval_ms" integer DEFAULT 120000 NOT NULL;--> statement-breakpoint

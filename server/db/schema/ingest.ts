@@ -52,6 +52,8 @@ export const sourcePosts = pgTable(
     originalUrl: text().notNull(),
     title: text(),
     originalText: text().notNull(),
+    /** Its sentences that give a figure which an edit has corrected elsewhere in it. */
+    superseded: text().array().notNull().default([]),
     language: text().notNull(),
     imageUrl: text(),
     via: jsonb().$type<Via>(),

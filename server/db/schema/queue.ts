@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { MODEL_STATES } from '@/contract/schemas/desk';
 import type { KoreanCopy } from '@/server/ingest/write/copy';
 import { instant } from '../columns';
 import { newsItems } from './news';
@@ -38,8 +39,9 @@ export type ModelJob = typeof modelJobs.$inferSelect;
 /** What the workers last learned of the model, for the other processes. It has at most one row. */
 export const modelState = pgTable('model_state', {
   only: boolean().primaryKey().default(true),
-  /** Why it cannot be asked. Null while it answers. */
+  state: text({ enum: MODEL_STATES }).notNull(),
+  /** Why it cannot be asked. */
   obstacle: text(),
-  /** When it began or ceased to answer. */
+  /** When it entered this state. */
   since: instant().notNull(),
 });

@@ -2,47 +2,60 @@ import type { NewsRow } from '@/server/db/schema/news';
 import type { Reading } from '../understand/reading';
 import type { Understanding } from '../understand/understanding';
 
-/** After this many refused translations an item is failed. */
-export const MAX_ATTEMPTS = 3;
+const HEADLINE_LENGTH = 200;
 
-export type ItemFacts = Pick<
+type Credit = Pick<
   NewsRow,
-  | Extract<keyof NewsRow, keyof Understanding>
   | 'sourceName'
+  | 'sourceKey'
   | 'authorHandle'
+  | 'byline'
   | 'posterIds'
-  | 'postedAt'
-  | 'postedDateOnly'
   | 'originalUrl'
-  | 'originalTitle'
+  | 'paywalled'
   | 'via'
 >;
-
-const HEADLINE_LENGTH = 200;
+type PostFacts = Credit & Pick<NewsRow, 'originalTitle' | 'storyKey' | 'gossip' | 'holdReason'>;
+export type ItemFacts = PostFacts &
+  Pick<NewsRow, Extract<keyof NewsRow, keyof Understanding> | 'postedAt' | 'postedDateOnly'>;
 
 /** A post with no headline gives its first sentence, cut between words. */
 function headlineOf({ sentences, cleanedText }: Reading): string {
-  const headline = sentences.filter(({ role }) => role === 'headline').map(({ text }) => text);
-  const whole = headline.join(' ') || (sentences[0]?.text ?? cleanedText);
-  if (whole.length <= HEADLINE_LENGTH) return whole;
-  return `${whole.slice(0, HEADLINE_LENGTH).replace(/\s+\S*$/, '')}…`;
+  const whole = [...(sentences[0]?.text ?? cleanedText)];
+  if (whole.length <= HEADLINE_LENGTH) return whole.join('');
+  const opening = whole.slice(0, HEADLINE_LENGTH).join('');
+  return `${opening.replace(/\s+\S*$/, '')}…`;
 }
 
-/** All that an item shows besides its Korean. */
-export function itemFacts(understanding: Understanding): ItemFacts {
-  const { byline, sourceKey, paywalled, category, transferStage, hereWeGo } = understanding;
-  const { announced, teamIds, clubIds, people, roundUp } = understanding;
-  const { storyKey, gossip, holdReason, happening, reading } = understanding;
-  const { sourceName, authors, postedAt, postedDateOnly, originalUrl } = understanding.reading.post;
+/** Who posted it, and where. */
+export function creditFacts({ byline, sourceKey, paywalled, reading }: Understanding): Credit {
+  const { sourceName, authors, originalUrl, via = null } = reading.post;
   const posters = byline.outlet ? [...byline.authors, byline.outlet] : byline.authors;
   return {
     sourceName: posters.find(({ id }) => id === sourceKey)?.name ?? sourceName,
     authorHandle: authors.join(', ') || null,
-    originalTitle: headlineOf(reading),
-    via: reading.post.via ?? null,
-    ...{ storyKey, gossip, holdReason, happening },
     posterIds: posters.map(({ id }) => id),
-    ...{ byline, sourceKey, paywalled, postedAt, postedDateOnly, originalUrl },
-    ...{ category, transferStage, announced, hereWeGo, teamIds, clubIds, people, roundUp },
+    ...{ byline, sourceKey, paywalled, originalUrl, via },
   };
 }
+
+/** What no moderator's correction changes. */
+export function postFacts(understanding: Understanding): PostFacts {
+  const { storyKey, gossip, holdReason, reading } = understanding;
+  const originalTitle = headlineOf(reading);
+  return { ...creditFacts(understanding), originalTitle, storyKey, gossip, holdReason };
+}
+
+/** All that an item shows besides its Korean. */
+export function itemFacts(understanding: Understanding): ItemFacts {
+  const { category, transferStage, announced, hereWeGo, happening } = understanding;
+  const { teamIds, clubIds, people, roundUp } = understanding;
+  const { postedAt, postedDateOnly } = understanding.reading.post;
+  return {
+    ...postFacts(understanding),
+    ...{ category, transferStage, announced, hereWeGo, happening },
+    ...{ teamIds, clubIds, people, roundUp, postedAt, postedDateOnly },
+  };
+}
+
+export { MAX_WRITE_ATTEMPTS as MAX_ATTEMPTS } from '@/contract/limits';

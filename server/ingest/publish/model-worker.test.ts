@@ -4,9 +4,9 @@ import { eq } from 'drizzle-orm';
 import { sentences } from '@/server/db/schema/ingest';
 import { newsItems } from '@/server/db/schema/news';
 import { modelJobs } from '@/server/db/schema/queue';
+import { retryItem } from '@/server/desk/item-actions';
 import { eventually } from '@/server/testing/client';
 import { startTestServer } from '@/server/testing/server';
-import { retryItems } from '../oversight';
 import { pushPosts } from '../testing/push-posts';
 import { createTranslator } from '../write/model';
 import { startChatServer } from '../write/model/testing/chat-server';
@@ -79,7 +79,7 @@ test('a wrong fee fails after three attempts, and a retry gives three more', asy
   assert.match(failed.statusReason, /Check failed/);
   assert.equal((await server.guest.get(`/news/${failed.id}`)).status, 404);
   reply = GROUND_KO;
-  assert.equal(await retryItems(context, failed.id), 1);
+  await retryItem(failed.id)(context);
   await reaches(failed, ({ status }) => status === 'published');
 });
 
@@ -163,8 +163,8 @@ test('the translation of a post that was edited meanwhile is thrown away', async
 
 test("a killed worker's item is taken over by one of two others", async (t) => {
   const item = await push({ title: GROUND });
-  assert.equal((await claimJob(context, true)).itemId, item.id);
-  assert.equal(await claimJob(context, true), null);
+  assert.equal((await claimJob(context, 'any')).itemId, item.id);
+  assert.equal(await claimJob(context, 'any'), null);
   const models = [await work(t, korean), await work(t, korean)];
   server.advance(LEASE_MS);
   await reaches(item, ({ status }) => status === 'published');

@@ -2,14 +2,17 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '@/server/context';
 import { sourcePosts } from '@/server/db/schema/ingest';
 import { newsItems } from '@/server/db/schema/news';
-import { type ModelJob, modelJobs } from '@/server/db/schema/queue';
+import type { ModelJob } from '@/server/db/schema/queue';
 import { repeat, type Stop } from '@/server/jobs';
-import { understand } from '../understand/understand';
+import type { Understanding } from '../understand/understanding';
 import type { Translation, Translator } from '../write/translator';
 import { changeNews } from './change';
-import { fromStored } from './draft';
-import { claimJob, LEASE_MS, renewLease, stillHeld } from './queue';
-import { isOverruled, settleJob } from './settle-job';
+import { readStored } from './draft';
+import { recordModelState } from './model-state';
+import { leaveToDesk, place } from './place';
+import { claimJob, isTooOld, LEASE_MS, renewLease } from './queue';
+import { pairStories } from './revise';
+import { excuseAttempts, isOverruled, releaseJob, settleJob } from './settle-job';
 
 const TICK_MS = 200;
 /** How often the queue is looked at unprompted, for jobs whose worker has died. */
@@ -20,41 +23,63 @@ const LONGEST_PAUSE_MS = 60_000;
 const FIRST_FETCHES_MS = 4000;
 const REPORT_EVERY_MS = 10 * 60_000;
 
-/** Null when there was nothing to ask of the model. */
-async function runJob(
+async function ask(
   context: Context,
   translator: Translator,
   job: ModelJob,
-): Promise<Translation | null> {
-  const { db, log } = context;
-  const [stored] = await db
-    .select({ item: newsItems, post: sourcePosts })
-    .from(newsItems)
-    .innerJoin(sourcePosts, eq(sourcePosts.id, newsItems.sourcePostId))
-    .where(eq(newsItems.id, job.itemId));
-  if (!stored || isOverruled(job, stored.item)) {
-    await db.delete(modelJobs).where(stillHeld(job));
-    return null;
-  }
-  const glossary = context.glossary();
-  const understanding = understand(fromStored(stored.post), glossary);
-  const task = { understanding, glossary, attempt: stored.item.attempts };
+  { understanding, attempt }: { understanding: Understanding; attempt: number },
+): Promise<Translation> {
+  const { log, clock } = context;
+  const { itemId } = job;
+  const memoryOnly = isTooOld(job, clock());
+  const task = { understanding, glossary: context.glossary(), attempt, itemId, memoryOnly };
   const renewing = setInterval(
     () => renewLease(context, job).catch((err: unknown) => log.warn({ err }, 'A lease ran out')),
     LEASE_MS / 3,
   );
   try {
-    const asking = job.lengthen ? translator.lengthen(task, job.shown) : translator.translate(task);
+    return await (job.lengthen ? translator.lengthen(task, job.shown) : translator.translate(task));
+  } catch (err) {
     // A post that breaks the translator's own code spends its attempts, or it would return for ever.
-    const result = await asking.catch((err: unknown): Translation => {
-      log.error({ err, itemId: job.itemId }, 'The translator failed');
-      return { outcome: 'refused', reason: 'The translator failed; see the log' };
-    });
-    await changeNews(context, (change) => settleJob(change, job, understanding, result));
-    return result;
+    log.error({ err, itemId }, 'The translator failed');
+    return { outcome: 'refused', reason: 'The translator failed; see the log' };
   } finally {
     clearInterval(renewing);
   }
+}
+
+/** Null when the job says nothing of the model's state. */
+async function runJob(
+  context: Context,
+  translator: Translator,
+  job: ModelJob,
+): Promise<Translation | null> {
+  const [stored] = await context.db
+    .select({ item: newsItems, post: sourcePosts })
+    .from(newsItems)
+    .innerJoin(sourcePosts, eq(sourcePosts.id, newsItems.sourcePostId))
+    .where(eq(newsItems.id, job.itemId));
+  if (!stored) return null;
+  const { item, post } = stored;
+  const story = pairStories([item], readStored(context, post).stories).get(item.id);
+
+  // A name added to the glossary since may have let the writer read the post.
+  if (!story || (story.copy && !job.lengthen) || isOverruled(job, item)) {
+    await changeNews(context, async (change) => {
+      const locked = await releaseJob(change, job, { parked: false });
+      if (locked) await (story ? place(change, locked, story) : leaveToDesk(change, locked));
+    });
+    return null;
+  }
+  const { understanding } = story;
+  const result = await ask(context, translator, job, { understanding, attempt: item.attempts });
+  await changeNews(context, async (change) => {
+    await settleJob(change, job, understanding, result);
+    if (result.outcome === 'unavailable' && result.excused) {
+      await excuseAttempts(change, result.excused);
+    }
+  });
+  return isTooOld(job, context.clock()) ? null : result;
 }
 
 /** Says how many items wait and why: when the cause is new, and then every ten minutes. */
@@ -80,6 +105,7 @@ export function startModelWorker(context: Context, translator: Translator): Stop
   let lookAt = 0;
   let pausedUntil = 0;
   let pauseMs = FIRST_PAUSE_MS;
+  let isAway = false;
   let obstacle: string | null = null;
   const stopListening = events.on('news.queued', () => (lookAt = 0));
 
@@ -90,17 +116,22 @@ export function startModelWorker(context: Context, translator: Translator): Stop
     lookAt = clock().getTime() + LOOK_EVERY_MS;
     const isPaused = (): boolean => clock().getTime() < pausedUntil;
     while (!stopping.aborted) {
-      const job = await claimJob(context, !isPaused());
+      const job = await claimJob(context, !isAway ? 'any' : isPaused() ? 'untried' : 'probe');
       if (!job) break;
       const result = await runJob(context, translator, job);
       if (result?.outcome === 'unavailable') {
-        if (!job.lengthen) obstacle = result.reason;
+        isAway = true;
         if (!isPaused()) {
           pausedUntil = clock().getTime() + pauseMs;
           pauseMs = Math.min(pauseMs * 2, LONGEST_PAUSE_MS);
         }
-      } else if (result && job.parked) {
-        [obstacle, pauseMs] = [null, FIRST_PAUSE_MS];
+        // A detail never starts the model's download, so its waiting is no fault.
+        if (job.lengthen) continue;
+        obstacle = result.reason;
+        await recordModelState(context, 'unavailable', obstacle);
+      } else if (result && (job.parked || !isAway)) {
+        [isAway, obstacle, pauseMs] = [false, null, FIRST_PAUSE_MS];
+        await recordModelState(context, 'working');
       }
     }
     if (obstacle && !stopping.aborted && clock().getTime() >= reportFrom) await report(obstacle);

@@ -1,14 +1,41 @@
-import { inArray } from 'drizzle-orm';
+import { desc, inArray } from 'drizzle-orm';
 import { CONSOLE_LENGTHS } from '@/contract/limits';
-import type { NameDraft } from '@/contract/schemas/moderation';
-import { addedNames } from '../db/schema/ingest';
-import { foldName } from '../ingest/glossary/fold-name';
+import type { ClubChoice, NameDraft, UnknownName } from '@/contract/schemas/desk';
+import type { Context } from '../context';
+import { addedNames, unknownNames } from '../db/schema/ingest';
+import { findPerson, foldName } from '../ingest/glossary';
 import { surnameOf } from '../ingest/glossary/people';
-import type { Action } from './action-log';
-import { FieldFault, optionalLine, requiredLine } from './fields';
+import type { Action } from '../moderation/action-log';
+import { FieldFault, optionalLine, requiredLine } from '../moderation/fields';
 
 const LATIN_NAME = /^\p{Script=Latin}[\p{Script=Latin}\p{M} .'’-]+$/u;
 const HANGUL_NAME = /^[가-힣][가-힣 ·-]*$/;
+const MOST_NAMES = 200;
+
+/** In Korean order. */
+export function clubChoices({ glossary }: Context): ClubChoice[] {
+  const { clubs } = glossary();
+  const season = Math.max(...clubs.flatMap(({ leagueSeasons }) => leagueSeasons));
+  return clubs
+    .map(({ id, nameKo, leagueSeasons }) => ({
+      id,
+      nameKo,
+      inLeague: leagueSeasons.includes(season),
+    }))
+    .sort((a, b) => a.nameKo.localeCompare(b.nameKo, 'ko'));
+}
+
+/** Subjects of recent news that the glossary still lacks, the latest first. */
+export async function namesToAdd({ db, glossary }: Context): Promise<UnknownName[]> {
+  const seen = await db
+    .select()
+    .from(unknownNames)
+    .orderBy(desc(unknownNames.seenAt), desc(unknownNames.postCount))
+    .limit(MOST_NAMES);
+  return seen
+    .filter(({ name }) => !findPerson(glossary(), name))
+    .map((name) => ({ ...name, seenAt: name.seenAt.toISOString() }));
+}
 
 /** Adding a name again corrects its Korean. */
 export function addName(draft: NameDraft): Action {
