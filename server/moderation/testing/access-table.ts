@@ -55,7 +55,9 @@ export async function accessTable(server: TestServer, moderator) {
     'GET /badges/{id}.svg': [anyone(), { param: 'arsenal' }],
     'GET /kits/{id}.svg': [anyone(), { param: 'arsenal' }],
     'GET /news': [anyone()],
-    'GET /news/newer': [anyone()],
+    'GET /news/newer': [anyone(), { query: 'since=0' }],
+    'GET /news/waiting': [anyone()],
+    'GET /news/copies': [anyone(), { query: `ids=${item}` }],
     'GET /news/{id}': [anyone(), { param: item }],
     'GET /reels': [anyone()],
     // The item has no picture.
