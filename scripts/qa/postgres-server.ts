@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { type AddressInfo, createServer } from 'node:net';
 import { delimiter, join } from 'node:path';
 import { scratchFolder } from '@/server/testing/database';
 
@@ -13,7 +13,7 @@ function programsFolder() {
   const debian = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS) : [];
   const folder = [
     ...debian.map((version) => join(DEBIAN_VERSIONS, version, 'bin')),
-    ...process.env.PATH.split(delimiter),
+    ...(process.env.PATH ?? '').split(delimiter),
   ].find((candidate) => existsSync(join(candidate, 'initdb')));
   if (!folder) throw new Error("These tests need PostgreSQL's initdb and pg_ctl on PATH.");
   return folder;
@@ -22,7 +22,7 @@ function programsFolder() {
 async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
-  const { port } = probe.address();
+  const { port } = probe.address() as AddressInfo;
   await once(probe.close(), 'close');
   return port;
 }
@@ -31,7 +31,7 @@ async function freePort() {
 export async function startPostgres() {
   const [programs, folder, port] = [programsFolder(), scratchFolder(), await freePort()];
   if (NOBODY) chownSync(folder, NOBODY.uid, NOBODY.gid);
-  const run = (program, ...args) =>
+  const run = (program: string, ...args: string[]) =>
     execFileSync(join(programs, program), ['-D', join(folder, 'data'), ...args], {
       ...NOBODY,
       cwd: folder,

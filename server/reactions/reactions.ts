@@ -11,7 +11,7 @@ import type { EventPayloads } from '../events';
 import { type RateLimit, spendEach } from '../http/rate-limit';
 import { Refusal } from '../http/refusal';
 import { changeCountsOf, type Counts } from '../news/counts';
-import { isPublished, reactionCountsOf } from '../news/present';
+import { hasPage, reactionCountsOf } from '../news/present';
 
 export const REACTION_RATE: RateLimit = {
   action: 'react',
@@ -33,12 +33,12 @@ async function holdAccounts(tx: Database, userIds: string[]): Promise<string[]> 
   return held.map(({ id }) => id);
 }
 
-async function publishedCounts(tx: Database, ids: string[]): Promise<Map<string, ReactionCounts>> {
+async function countsOf(tx: Database, ids: string[]): Promise<Map<string, ReactionCounts>> {
   const { id, likeCount, fireCount, doubtCount } = newsItems;
   const rows = await tx
     .select({ id, likeCount, fireCount, doubtCount })
     .from(newsItems)
-    .where(and(isPublished, among(id, ids)));
+    .where(and(hasPage, among(id, ids)));
   return new Map(rows.map((row) => [row.id, reactionCountsOf(row)]));
 }
 
@@ -79,7 +79,7 @@ async function grantWishes(
       wishes.map(({ userId }) => userId),
     );
     const allowed = await spendEach(tx, REACTION_RATE, held, clock());
-    const counts = await publishedCounts(
+    const counts = await countsOf(
       tx,
       wishes.map(({ newsItemId }) => newsItemId),
     );
