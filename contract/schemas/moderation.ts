@@ -6,7 +6,7 @@ import {
   MODERATION_ACTIONS,
   REPORT_REASONS,
 } from '../kinds';
-import { LONGEST_SUSPENSION_DAYS, POLL_OPTIONS } from '../limits';
+import { LONGEST_SUSPENSION_DAYS } from '../limits';
 import { id, instant, pageQuery } from './common';
 
 const searchText = z.string().max(200).optional();
@@ -60,19 +60,6 @@ export const commentsQuery = pageQuery.extend({
   authorId: id.optional(),
 });
 export type CommentsQuery = z.infer<typeof commentsQuery>;
-
-/** A cursor holds a time from 1970 to 2286. */
-const plannedTime = z.iso
-  .datetime({ offset: true })
-  .refine((time) => /^2[01]/.test(time), 'must be in the years 2000 to 2199');
-
-export const pollDraft = z.object({
-  question: z.string(),
-  options: z.array(z.string()).min(POLL_OPTIONS.min).max(POLL_OPTIONS.max),
-  opensAt: plannedTime,
-  closesAt: plannedTime,
-});
-export type PollDraft = z.infer<typeof pollDraft>;
 
 export const noticeDraft = z.object({ title: z.string(), body: z.string() });
 export type NoticeDraft = z.infer<typeof noticeDraft>;

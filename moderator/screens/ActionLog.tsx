@@ -16,6 +16,8 @@ const ACTIONS: Record<ModerationAction, string> = {
   member_suspended: '회원 이용 정지',
   member_reinstated: '회원 정지 해제',
   poll_written: '투표 등록',
+  poll_closed: '투표 마감',
+  won_rate_set: '환율 입력',
   poll_removed: '투표 삭제',
   notice_posted: '공지 게시',
   notice_removed: '공지 삭제',
