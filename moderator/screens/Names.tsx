@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import type { NameDraft, UnknownName } from '@/contract/schemas/moderation';
+import type { NameDraft, UnknownName } from '@/contract/schemas/desk';
 import { API, call } from '../lib/api';
 import { showTime } from '../lib/korean-time';
 import { useList } from '../lib/queries';
@@ -10,7 +10,7 @@ import { useDraft } from '../ui/useDraft';
 const BLANK: NameDraft = { name: '', nameKo: '', shortKo: '' };
 
 export function Names(): ReactNode {
-  const list = useList<UnknownName>(`${API}/names/unknown`);
+  const list = useList<UnknownName>(`${API}/names/unknown`, {}, { follows: ['console:names'] });
   const { values, setValues, field } = useDraft(BLANK);
   const formCard = useRef<HTMLDivElement>(null);
   const add = () => call('POST', `${API}/names`, values).then(() => setValues(BLANK));

@@ -7,7 +7,7 @@ import { takeIn } from '../publish/take-in';
 
 /**
  * Takes posts through the real pipeline, as one fetch of a feed. It needs no worker: what the
- * writer can write is published on return. Gives each post's item, or undefined if it has none.
+ * writer can write is published on return. Gives each post's first item, or undefined if it has none.
  */
 export async function pushPosts(
   context: Context,
@@ -21,7 +21,10 @@ export async function pushPosts(
     ...post,
   }));
   await takeIn(context, { sourceId, backlog: false }, whole);
-  const itemAt = async ({ originalUrl }) =>
-    (await context.db.select().from(newsItems).where(eq(newsItems.originalUrl, originalUrl)))[0];
-  return Promise.all(whole.map(itemAt));
+  return Promise.all(whole.map(async (post) => (await itemsAt(context, post.originalUrl))[0]));
+}
+
+/** A post's items, the first that was stored first. */
+export function itemsAt({ db }: Context, link: string) {
+  return db.select().from(newsItems).where(eq(newsItems.originalUrl, link)).orderBy(newsItems.id);
 }
