@@ -1,14 +1,12 @@
-import { and, desc, eq, gte, like, ne } from 'drizzle-orm';
+import { and, desc, eq, gte, like, not } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '@/server/context';
-import { sightings, sourcePosts } from '@/server/db/schema/ingest';
-import { newsItems } from '@/server/db/schema/news';
+import { sightings, type SourceRow, sourcePosts } from '@/server/db/schema/ingest';
 import { messageOf } from '@/server/operator-error';
 import type { CollectedPost } from '../post';
 import { changeNews } from '../publish/change';
-import { lockItem, withdraw } from '../publish/revise';
+import { withdrawPost } from '../publish/place';
 import type { Fetched } from './fetcher';
-import type { Source } from './source-list';
 
 const WATCH_FOR_MS = 3 * 24 * 60 * 60 * 1000;
 /** getPosts takes no more. */
@@ -20,7 +18,7 @@ const postsReply = z.object({ posts: z.array(z.object({ uri: z.string() })) });
 type Get = (address: string) => Promise<Fetched>;
 
 /** getPosts leaves out the posts that no longer exist. */
-async function goneAmong(uris: string[], source: Source, get: Get): Promise<string[]> {
+async function goneAmong(uris: string[], source: SourceRow, get: Get): Promise<string[]> {
   const address = new URL(source.address);
   if (uris.length === 0 || address.pathname !== AUTHOR_FEED_PATH) return [];
   const query = new URLSearchParams(uris.map((uri): [string, string] => ['uris', uri]));
@@ -36,7 +34,7 @@ async function goneAmong(uris: string[], source: Source, get: Get): Promise<stri
  */
 export async function withdrawDeleted(
   context: Context,
-  source: Source,
+  source: SourceRow,
   page: CollectedPost[],
   get: Get,
 ): Promise<void> {
@@ -46,13 +44,12 @@ export async function withdrawDeleted(
   const stored = await context.db
     .select({ id: sourcePosts.id, uri: sourcePosts.guid, postedAt: sourcePosts.postedAt })
     .from(sourcePosts)
-    .innerJoin(newsItems, eq(newsItems.id, sourcePosts.id))
     .where(
       and(
         eq(sourcePosts.sourceId, source.id),
         gte(sourcePosts.postedAt, new Date(since)),
         like(sourcePosts.guid, 'at://%'),
-        ne(newsItems.status, 'hidden'),
+        not(sourcePosts.withdrawn),
       ),
     )
     .orderBy(desc(sourcePosts.postedAt));
@@ -69,8 +66,7 @@ export async function withdrawDeleted(
 
   await changeNews(context, async (change) => {
     for (const { id } of deleted) {
-      if ((await lockItem(change, id)).item.status === 'hidden') continue;
-      await withdraw(change, id, 'The original post was deleted');
+      await withdrawPost(change, id, 'The original post was deleted');
       // Should the post show up again, it then counts as changed, and its item returns.
       await change.tx.update(sightings).set({ details: '' }).where(eq(sightings.postId, id));
     }

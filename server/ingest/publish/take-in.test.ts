@@ -3,10 +3,10 @@ import { after, test } from 'node:test';
 import { eq, like } from 'drizzle-orm';
 import { addedNames } from '@/server/db/schema/ingest';
 import { newsItems } from '@/server/db/schema/news';
+import { namesToAdd } from '@/server/desk/names';
 import { eventually } from '@/server/testing/client';
 import { startTestServer } from '@/server/testing/server';
 import { findPerson } from '../glossary';
-import { namesToAdd } from '../oversight';
 import { pushPosts } from '../testing/push-posts';
 
 const HOUR = 3_600_000;

@@ -7,11 +7,19 @@ const REPOST = 'app.bsky.feed.defs#reasonRepost';
 /** The account asks not to be shown to people who are not signed in to Bluesky. */
 const MEMBERS_ONLY = '!no-unauthenticated';
 
+/** An animation is attached as a link card too. */
+const ANIMATION = /^https:\/\/[^/]*\b(?:tenor|giphy|klipy)\.com\//;
+
 const facet = z.object({
   index: z.object({ byteStart: z.int().min(0), byteEnd: z.int().min(0) }),
   features: z.array(z.object({ $type: z.string() })),
 });
-const pictures = z.object({ images: z.array(z.object({ fullsize: z.string() })).optional() });
+const attachment = z.object({
+  images: z.array(z.object({ fullsize: z.string() })).optional(),
+  external: z
+    .object({ uri: z.string(), title: z.string(), description: z.string().default('') })
+    .optional(),
+});
 
 const feedItem = z.object({
   reason: z.object({ $type: z.string() }).optional(),
@@ -30,7 +38,7 @@ const feedItem = z.object({
       facets: z.array(facet).catch([]),
       reply: z.unknown().optional(),
     }),
-    embed: pictures.extend({ media: pictures.optional() }).catch({}),
+    embed: attachment.extend({ media: attachment.optional() }).catch({}),
   }),
 });
 
@@ -52,12 +60,14 @@ function entryOf({ uri, author, record, embed, indexedAt }: Post, site: string):
   const profile = author.handle === 'handle.invalid' ? did : author.handle;
   // createdAt is whatever the poster's app said, so it cannot be later than Bluesky's own stamp.
   const isPostdated = Date.parse(record.createdAt ?? '') > Date.parse(indexedAt ?? '');
+  const card = embed.external ?? embed.media?.external;
   return {
     link: `${site}/profile/${profile}/post/${key}`,
     guid: uri,
     bodies: [plain(withoutLinks(record))],
     authors: [author.handle],
     isAccount: true,
+    card: card && !ANIMATION.test(card.uri) ? { ...card, link: card.uri } : undefined,
     dates: isPostdated ? [indexedAt] : [record.createdAt, indexedAt],
     imageUrl: (embed.images ?? embed.media?.images)?.[0]?.fullsize,
     language: record.langs?.[0],

@@ -105,7 +105,8 @@ test('a link loses its tracking and keeps what names the article', () => {
 test('a link that is not http or https is never kept', () => {
   const links = ['javascript:alert(1)', 'file:///tmp/a', 'data:text/html,a', 'ftp://a.example/a'];
   const body = Buffer.from(rss(links.map((link) => ({ title: 'News', link }))));
-  assert.deepEqual(readPosts({ body }, {}, NOW), { posts: [], unlinked: 4 });
+  const { posts, unlinked } = readPosts({ body }, {}, NOW);
+  assert.deepEqual([posts, unlinked], [[], 4]);
 });
 
 test('the spellings of one link share a key, and other articles do not', () => {

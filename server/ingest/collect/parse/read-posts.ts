@@ -1,16 +1,19 @@
 import { decodeBuffer } from 'encoding-sniffer';
 import { DetectError } from 'feedsmith';
 import type { CollectedPost } from '@/server/ingest/post';
-import { handleIn, isSecondHand } from './accounts';
+import { handleIn, isSecondHand, ownerOf } from './accounts';
 import { authorNames } from './authors';
 import { blueskyEntries } from './bluesky';
 import { postingTime } from './dates';
-import { type Entry, plain } from './entry';
+import { type Entry, type Feed, plain } from './entry';
 import { jsonLinesEntries } from './json-lines';
 import { canonicalLink, linkKeyOf, webLink } from './links';
+import { type LinkedEntry, withoutNotices } from './notices';
 import { siteOf } from './sites';
-import { syndicationEntries } from './syndication';
+import { syndicatedFeed } from './syndication';
+import { TELEGRAM_PAGE, telegramFeed } from './telegram';
 import { oneLine, opening, plainText } from './text';
+import { wordsOf } from './words';
 
 /** The pipeline reads only the first few sentences, and no more of an article is kept. */
 const MAX_TEXT_LENGTH = 1500;
@@ -18,7 +21,7 @@ const MAX_TITLE_LENGTH = 300;
 const MAX_NAME_LENGTH = 100;
 const MAX_GUID_LENGTH = 500;
 const ONE_DOCUMENT = /^\s*\{(?:\s*"(?:feed|version|items)"|[\r\n])/;
-const EXCERPT_END = /(?:…|\.{3})\]?(?:\n|$)/;
+const WEB_PAGE = /^<(?:!doctype html|html|div|section|main)/i;
 
 export interface FeedDocument {
   body: Buffer;
@@ -39,8 +42,9 @@ export interface Listing {
 export interface ReadPosts {
   /** Each distinct post once. */
   posts: CollectedPost[];
-  /** How many entries were dropped for want of an http or https link. */
+  /** How many entries were dropped for want of a link, and what that link must be. */
   unlinked: number;
+  wantedLink: string;
 }
 
 /** Null for JSON Lines, which is several documents. */
@@ -53,49 +57,63 @@ function wholeJson(text: string): unknown {
   }
 }
 
-function entriesOf({ body, charset, url }: FeedDocument, { postSite }: Listing): Entry[] {
+function decoded({ body, charset }: FeedDocument): string {
+  // The declaration of a charset counts only at the very start, where many sites print a blank line.
+  const blank = /^[\t\n\r ]*(?=<\?xml)/.exec(body.toString('latin1', 0, 1024))?.[0] ?? '';
   const encodings = { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8' };
-  const text = decodeBuffer(body, encodings);
+  return decodeBuffer(body.subarray(blank.length), encodings);
+}
+
+function feedOf(document: FeedDocument, { name, postSite }: Listing): Feed {
+  const text = decoded(document);
   const start = text.trimStart();
   if (!start) throw new Error('it is empty');
-  if (/^<(?:!doctype html|html)/i.test(start)) throw new Error('it is a web page, not a feed');
+  if (WEB_PAGE.test(start)) {
+    if (TELEGRAM_PAGE.test(start)) return telegramFeed(start, name);
+    throw new Error('it is a web page, not a feed');
+  }
   try {
-    if (!start.startsWith('{')) return syndicationEntries(start, url);
+    if (!start.startsWith('{')) return syndicatedFeed(start, document.url);
     const json = wholeJson(text) as Record<string, unknown> | null;
-    if (Array.isArray(json?.feed)) return blueskyEntries(json.feed, postSite);
-    return json?.items || json?.version ? syndicationEntries(json, url) : jsonLinesEntries(text);
+    if (Array.isArray(json?.feed)) return { entries: blueskyEntries(json.feed, postSite) };
+    if (json?.items || json?.version) return syndicatedFeed(json, document.url);
+    return { entries: jsonLinesEntries(text), creditsEach: true };
   } catch (error) {
     if (!(error instanceof DetectError)) throw error;
     throw new Error('it is not RSS, Atom, JSON Feed, a Bluesky author feed or JSON Lines');
   }
 }
 
-function bodyOf({ bodies }: Entry, isAccount: boolean): string {
-  const texts = bodies.map((body) => plainText(body, isAccount)).filter(Boolean);
-  return texts.find((text) => !EXCERPT_END.test(text)) ?? texts.at(-1) ?? '';
+const nameIn = (text: string | undefined): string =>
+  opening(oneLine(plainText(plain(text))), MAX_NAME_LENGTH);
+
+/** BBC counts an article's versions after a #. A live page's entry has its anchor there. */
+function guidOf(entry: Entry, link: URL): string | null {
+  const guid = plainText(plain(entry.guid)).replace(/#\d+$/, (mark) =>
+    mark === link.hash ? mark : '',
+  );
+  return guid && guid.length <= MAX_GUID_LENGTH ? guid : null;
 }
 
-function toPost(entry: Entry, link: URL, listing: Listing, now: Date): CollectedPost | null {
+function toPost({ entry, link }: LinkedEntry, listing: Listing, now: Date): CollectedPost | null {
   const handle = handleIn(link);
   const onTimeline = handle !== undefined || entry.isAccount === true;
-  const body = bodyOf(entry, onTimeline);
-  const title = oneLine(plainText(entry.title));
-  if ((!body && !title) || (onTimeline && isSecondHand(entry, body))) return null;
-  const publisher =
-    oneLine(plainText(plain(entry.publisher))) || (handle ?? siteOf(link).hosts[0]!);
-  const guid = plainText(plain(entry.guid)).replace(/#\d+$/, '');
+  const { title, text } = wordsOf(entry, onTimeline);
+  if ((!title && !text) || (onTimeline && isSecondHand(entry, text))) return null;
+  const origin = onTimeline ? '' : nameIn(entry.origin);
+  const site = siteOf(link);
   return {
-    sourceName: listing.name ?? opening(publisher, MAX_NAME_LENGTH),
-    sourceKind: onTimeline ? 'account' : (listing.kind ?? 'outlet'),
+    sourceName: origin || listing.name || nameIn(entry.publisher) || handle || site.hosts[0]!,
+    sourceKind: onTimeline ? 'account' : origin ? 'outlet' : (listing.kind ?? 'outlet'),
     authors: handle && !entry.isAccount ? [handle] : authorNames(entry.authors),
-    guid: guid && guid.length <= MAX_GUID_LENGTH ? guid : null,
+    guid: guidOf(entry, link),
     originalUrl: link.href,
-    ...postingTime(entry.dates, now, listing.timeZone ?? siteOf(link).timeZone),
-    // A bridge makes a title out of the start of the post.
-    title: onTimeline || !title ? null : opening(title, MAX_TITLE_LENGTH),
-    text: opening(onTimeline ? body || title : body, MAX_TEXT_LENGTH),
+    ...postingTime(entry.dates, now, listing.timeZone ?? site.timeZone),
+    title: title ? opening(title, MAX_TITLE_LENGTH) : null,
+    text: opening(text, MAX_TEXT_LENGTH),
     language: /^[a-z]{2,3}\b/i.exec(entry.language ?? '')?.[0].toLowerCase() ?? 'en',
     imageUrl: webLink(entry.imageUrl)?.href ?? null,
+    ...(entry.via && { via: entry.via }),
   };
 }
 
@@ -114,21 +132,33 @@ function distinct(posts: CollectedPost[]): CollectedPost[] {
   );
 }
 
-/** A bridge can merge timelines, and then the feed's name is no one poster's. */
-function creditEachAccount(posts: CollectedPost[]): CollectedPost[] {
-  const handles = posts.map(({ originalUrl }) => handleIn(new URL(originalUrl)));
-  const owners = new Set(handles.flatMap((handle) => handle?.toLowerCase() ?? []));
-  if (owners.size < 2) return posts;
-  return posts.map((post, at) => ({ ...post, sourceName: handles[at] ?? post.sourceName }));
+/**
+ * A feed's name is given only to its owner's posts. Another's post on a timeline is dropped, and in
+ * a feed that has no owner each account is credited with its own.
+ */
+function postsOf(feed: Feed, linked: LinkedEntry[], listing: Listing, now: Date): CollectedPost[] {
+  const handles = linked.map(({ link }) => (feed.creditsEach ? undefined : handleIn(link)));
+  const owner = ownerOf(feed, handles, listing.name);
+  return linked.flatMap((each, at) => {
+    const handle = handles[at];
+    if (!handle || handle.toLowerCase() === owner) return toPost(each, listing, now) ?? [];
+    return owner ? [] : (toPost(each, { ...listing, name: handle }, now) ?? []);
+  });
 }
 
 /** Reads a feed in any of the formats. A document that is none throws, naming the cause. */
 export function readPosts(document: FeedDocument, listing: Listing, now: Date): ReadPosts {
-  const entries = entriesOf(document, listing);
-  const linked = entries.flatMap((entry) => {
+  const feed = feedOf(document, listing);
+  const linked = feed.entries.flatMap((entry) => {
     const link = canonicalLink(entry.link);
     return link ? { entry, link } : [];
   });
-  const posts = linked.flatMap(({ entry, link }) => toPost(entry, link, listing, now) ?? []);
-  return { posts: creditEachAccount(distinct(posts)), unlinked: entries.length - linked.length };
+  const posts = postsOf(feed, withoutNotices(linked, feed, document.url), listing, now);
+  return {
+    posts: distinct(posts),
+    unlinked: feed.entries.length - linked.length,
+    wantedLink: feed.linksOnlyTo
+      ? `a link to a post on X by ${feed.linksOnlyTo}`
+      : 'an http or https link',
+  };
 }

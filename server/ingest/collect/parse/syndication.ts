@@ -1,6 +1,7 @@
 import { type AnyFeed, type AtomFeed, type MediaNs, parseFeed, type RssFeed } from 'feedsmith';
-import { type Entry, html, type Markup, plain } from './entry';
+import { type Entry, type Feed, html, type Markup, plain } from './entry';
 import { resolveLink, webLink } from './links';
+import { isSameSite } from './sites';
 
 type FeedOf<Format> = Extract<AnyFeed<string>, { format: Format }>['feed'];
 type Picture = { url?: string; width?: number; type?: string; medium?: string };
@@ -29,8 +30,22 @@ const atomText = (text: AtomFeed.Content | undefined): Markup => ({
   isHtml: /html/.test(text?.type ?? ''),
 });
 
-function rssEntries(feed: RssFeed.Feed<string>, address: string | undefined): Entry[] {
-  return (feed.items ?? []).map((item) => {
+const selfLink = (links: AtomFeed.Link<string>[] = []): string | undefined =>
+  links.find(({ rel }) => rel === 'self')?.href;
+
+/** An outlet also uses `<source>` to name its own feed or section, which credits no one else. */
+function originOf(
+  name: string | undefined,
+  link: string | undefined,
+  page: string | undefined,
+): string | undefined {
+  const [from, own] = [webLink(link), webLink(page)];
+  if (from && own && isSameSite(from, own)) return undefined;
+  return name || from?.hostname;
+}
+
+function rssFeed(feed: RssFeed.Feed<string>, address: string | undefined): Feed {
+  const entries = (feed.items ?? []).map((item): Entry => {
     const bases = [address, feed.link, feed.xml?.base, item.xml?.base];
     const permalink = item.guid?.isPermaLink === false ? null : webLink(item.guid?.value);
     const link = item.feedburner?.origLink ?? item.link ?? pageLink(item.atom?.links);
@@ -45,14 +60,16 @@ function rssEntries(feed: RssFeed.Feed<string>, address: string | undefined): En
       imageUrl: resolveLink(widestImage(item.media, item.enclosures), bases),
       language: feed.language ?? feed.dc?.languages?.[0],
       publisher: feed.title,
+      origin: originOf(item.source?.title, item.source?.url, feed.link ?? address),
     };
   });
+  return { entries, title: feed.title, page: feed.link, self: selfLink(feed.atom?.links) };
 }
 
-function atomEntries(feed: FeedOf<'atom'>, address: string | undefined): Entry[] {
-  const self = feed.links?.find(({ rel }) => rel === 'self')?.href;
-  return (feed.entries ?? []).map((entry) => {
-    const bases = [address, self, feed.xml?.base ?? pageLink(feed.links), entry.xml?.base];
+function atomFeed(feed: FeedOf<'atom'>, address: string | undefined): Feed {
+  const [self, page] = [selfLink(feed.links), pageLink(feed.links)];
+  const entries = (feed.entries ?? []).map((entry): Entry => {
+    const bases = [address, self, feed.xml?.base ?? page, entry.xml?.base];
     const people = entry.authors ?? entry.source?.authors ?? feed.authors ?? [];
     const enclosures = (entry.links ?? []).flatMap(({ rel, href, type }) =>
       rel === 'enclosure' ? { url: href, type } : [],
@@ -72,13 +89,15 @@ function atomEntries(feed: FeedOf<'atom'>, address: string | undefined): Entry[]
       imageUrl: resolveLink(widestImage(entry.media, enclosures), bases),
       language: entry.xml?.lang ?? feed.xml?.lang,
       publisher: feed.title?.value,
+      origin: originOf(entry.source?.title?.value, entry.source?.links?.[0]?.href, page ?? address),
     };
   });
+  return { entries, title: feed.title?.value, page, self };
 }
 
-function jsonEntries(feed: FeedOf<'json'>, address: string | undefined): Entry[] {
+function jsonFeed(feed: FeedOf<'json'>, address: string | undefined): Feed {
   const bases = [address, feed.home_page_url];
-  return (feed.items ?? []).map((item) => ({
+  const entries = (feed.items ?? []).map((item): Entry => ({
     link: resolveLink(item.url ?? webLink(item.id)?.href ?? item.external_url, bases),
     guid: item.id,
     title: plain(item.title),
@@ -89,13 +108,14 @@ function jsonEntries(feed: FeedOf<'json'>, address: string | undefined): Entry[]
     language: item.language ?? feed.language,
     publisher: feed.title,
   }));
+  return { entries, title: feed.title, page: feed.home_page_url, self: feed.feed_url };
 }
 
-/** The entries of RSS, Atom or JSON Feed. `address` is where the document was fetched from. */
-export function syndicationEntries(document: unknown, address: string | undefined): Entry[] {
+/** Reads RSS, Atom or JSON Feed. `address` is where the document was fetched from. */
+export function syndicatedFeed(document: unknown, address: string | undefined): Feed {
   const { format, feed } = parseFeed(document);
-  if (format === 'json') return jsonEntries(feed, address);
+  if (format === 'json') return jsonFeed(feed, address);
   // The parser accepts a document that stops short, and half a sentence can say the opposite.
   if (!CLOSING_TAG.test(String(document))) throw new Error('it is cut off before its closing tag');
-  return format === 'atom' ? atomEntries(feed, address) : rssEntries(feed, address);
+  return format === 'atom' ? atomFeed(feed, address) : rssFeed(feed, address);
 }

@@ -8,8 +8,16 @@ const BLOCKS = new Set(
   'p div br hr li ul ol tr table h1 h2 h3 h4 h5 h6 blockquote section article pre dd dt'.split(' '),
 );
 const NOT_PROSE = new Set(
-  'script style noscript template head iframe svg figure figcaption video audio aside'.split(' '),
+  'script style noscript template head iframe svg figure figcaption caption video audio aside'.split(
+    ' ',
+  ),
 );
+/** Classes of a picture's caption or credit, and of somebody else's embedded post. */
+const NOT_OWN_CLASS =
+  /(?:^|\s)(?!has-|no-|with-)\S*(?:caption(?:-text|-dd)?|(?:image|photo|media)[-_]+credit|rsshub-quote|twitter-tweet|instagram-media|(?:bluesky|tiktok)-embed)(?:\s|$)/i;
+/** A bridge opens a quoted post, a link preview, a poll or a notice so. An author's quotation is plain. */
+const BRIDGES_BLOCK =
+  /^(?:\s|<p>)*(?:<(?:a|img)\b|<b>\s*<a\b|<b>[^<]*<\/b>:?\s*(?:<br|<\/p>)|Please open Telegram|[^<]*<br[^]*?href="https:\/\/t\.me\/\w+\/\d+"[^>]*>[^<]*<\/a><\/blockquote>)/i;
 /** Publishers leave markup in fields that are meant to be plain. */
 const TAG = /<\/[a-z]\w*>|<br ?\/?>/i;
 /** Marks a break between blocks while the markup's own line ends are still in the text. */
@@ -17,17 +25,28 @@ const BREAK = '\u2029';
 /** Control characters, and halves of a surrogate pair, which PostgreSQL cannot store. */
 const UNSTORABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/gu;
 
+/** After "Arteta on Saka:", the block is his words, and must not read as the reporter's own. */
+function withQuotation(before: string, block: string): string {
+  const [introduction, words] = [before.trimEnd(), block.replace(/\s+/g, ' ').trim()];
+  if (!introduction.endsWith(':') || !words) return before + block;
+  return `${introduction} ${/^["“]/.test(words) ? words : `“${words}”`}`;
+}
+
 function stripMarkup(markup: string, isAccountPost: boolean): string {
   let text = '';
   let hiddenDepth = 0;
-  const isQuoted = (tag: string, className = ''): boolean =>
-    /rsshub-quote|twitter-tweet/.test(className) || (isAccountPost && tag === 'blockquote');
+  let quotation: number | null = null;
+  const isAccountsQuote = (tag: string): boolean => isAccountPost && tag === 'blockquote';
+  const isForeign = (tag: string, className = ''): boolean =>
+    NOT_PROSE.has(tag) ||
+    NOT_OWN_CLASS.test(className.slice(0, 300)) ||
+    (isAccountsQuote(tag) && BRIDGES_BLOCK.test(markup.substr(parser.endIndex + 1, 1000)));
   const parser = new Parser({
     onopentag(tag, attributes) {
       // Bridges put quoted posts and link cards below a rule, which then hides all that follows.
       if (tag === 'hr' && isAccountPost) hiddenDepth = Infinity;
-      if (hiddenDepth > 0 || NOT_PROSE.has(tag) || isQuoted(tag, attributes.class))
-        hiddenDepth += 1;
+      if (hiddenDepth > 0 || isForeign(tag, attributes.class)) hiddenDepth += 1;
+      else if (isAccountsQuote(tag)) quotation ??= text.length;
       if (BLOCKS.has(tag)) text += BREAK;
     },
     ontext(words) {
@@ -35,6 +54,10 @@ function stripMarkup(markup: string, isAccountPost: boolean): string {
     },
     onclosetag(tag) {
       if (hiddenDepth > 0) hiddenDepth -= 1;
+      else if (isAccountsQuote(tag) && quotation !== null) {
+        text = withQuotation(text.slice(0, quotation), text.slice(quotation));
+        quotation = null;
+      }
       if (BLOCKS.has(tag)) text += BREAK;
       else if (tag === 'td' || tag === 'th') text += ' ';
     },
@@ -73,3 +96,10 @@ export function opening(text: string, maxLength: number): string {
 }
 
 export const oneLine = (text: string): string => text.replaceAll('\n', ' ');
+
+/** "David Ornstein" and "David_Ornstein" are the same letters. */
+export const lettersOf = (name: string): string =>
+  name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');

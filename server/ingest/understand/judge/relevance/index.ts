@@ -27,6 +27,3 @@ export function relevanceOf(gist: Gist, topic: Topic, glossary: Glossary): Relev
   const isDoubtful = skipReason === null && game.of === 'either';
   return { skipReason, holdReason: isDoubtful ? `${game.person} may play women's football` : null };
 }
-
-export const skipReasonOf = (gist: Gist, topic: Topic): string | null =>
-  formatReason(gist, topic, gist.reading.post.originalUrl) ?? subjectReason(gist, topic);
