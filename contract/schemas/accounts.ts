@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PROVIDERS } from '../kinds';
+import { POST_KINDS, PROVIDERS } from '../kinds';
 import { id, instant, teamId } from './common';
 
 export const provider = z.enum(PROVIDERS);
@@ -25,7 +25,15 @@ export type ProfileChange = z.infer<typeof profileChange>;
 
 export const nicknameVerdict = z.object({
   available: z.boolean(),
-  code: z.enum(['nickname_invalid', 'nickname_taken', 'personal_data']).nullable(),
+  code: z
+    .enum([
+      'nickname_invalid',
+      'nickname_taken',
+      'nickname_reserved',
+      'personal_data',
+      'abusive_text',
+    ])
+    .nullable(),
 });
 export type NicknameVerdict = z.infer<typeof nicknameVerdict>;
 
@@ -60,3 +68,14 @@ export const accountDeletion = z.object({
     ),
 });
 export type AccountDeletion = z.infer<typeof accountDeletion>;
+
+export const memberAlert = z
+  .object({
+    id,
+    cause: z
+      .enum(['reported', 'hidden', 'suspended'])
+      .describe('`reported` is hidden pending review'),
+    post: z.object({ kind: z.enum(POST_KINDS), body: z.string() }).nullable(),
+  })
+  .meta({ id: 'MemberAlert' });
+export type MemberAlert = z.infer<typeof memberAlert>;

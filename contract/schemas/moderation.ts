@@ -4,6 +4,7 @@ import {
   COMMENT_TARGETS,
   ITEM_STATUSES,
   MODERATION_ACTIONS,
+  POST_KINDS,
   REPORT_REASONS,
 } from '../kinds';
 import { LONGEST_SUSPENSION_DAYS } from '../limits';
@@ -38,12 +39,16 @@ export const suspension = z.object({ days: z.int().min(1).max(LONGEST_SUSPENSION
 export const commentCase = z
   .object({
     id,
+    kind: z.enum(POST_KINDS),
     targetType: z.enum(COMMENT_TARGETS),
     targetId: id,
     body: z.string(),
     status: z.enum(COMMENT_STATUSES),
     createdAt: instant,
-    author: memberRecord,
+    author: memberRecord.nullable().describe('Null for chat whose author has left'),
+    inReview: z
+      .boolean()
+      .describe('It has open reports, or is hidden by reports that left with their accounts'),
     openReports: z.array(
       z.object({
         reason: z.enum(REPORT_REASONS),
@@ -56,6 +61,7 @@ export const commentCase = z
 export type CommentCase = z.infer<typeof commentCase>;
 
 export const commentsQuery = pageQuery.extend({
+  kind: z.enum(POST_KINDS).optional(),
   status: z.enum(['visible', 'hidden_by_mod']).optional(),
   authorId: id.optional(),
 });
@@ -125,6 +131,9 @@ export const logEntry = z.object({
   action: z.enum(MODERATION_ACTIONS),
   detail: z.string().nullable().describe('A title, a name, or a number of days or items'),
   nickname: z.string().nullable().describe('Of the member concerned, while the account exists'),
-  commentBody: z.string().nullable().describe('Of the comment concerned, while it exists'),
+  commentBody: z
+    .string()
+    .nullable()
+    .describe('Of the comment or chat message concerned, while it exists'),
 });
 export type LogEntry = z.infer<typeof logEntry>;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { CommentTarget, ReportReason } from '@/contract/kinds';
+import type { CommentTarget, PostKind, ReportReason } from '@/contract/kinds';
 import type { CommentCase } from '@/contract/schemas/moderation';
 import { API, call } from '../lib/api';
 import { showTime } from '../lib/korean-time';
@@ -14,34 +14,40 @@ const REASONS: Record<ReportReason, string> = {
   other: '기타',
 };
 const TARGETS: Record<CommentTarget, string> = { news: '뉴스', poll: '투표', match: '경기' };
+const KINDS: Record<PostKind, { path: string; name: string }> = {
+  comment: { path: 'comments', name: '댓글' },
+  chat: { path: 'chat', name: '채팅' },
+};
 
-function Verdicts({ id, status, openReports }: CommentCase): ReactNode {
+function Verdicts({ id, kind, status, inReview }: CommentCase): ReactNode {
+  const { path, name } = KINDS[kind];
   const button = (verb: string, label: string, done: string, tone?: 'main'): ReactNode => (
     <ActionButton
       key={verb}
       tone={tone}
-      run={() => call('POST', `${API}/comments/${id}/${verb}`)}
+      run={() => call('POST', `${API}/${path}/${id}/${verb}`)}
       done={done}>
       {label}
     </ActionButton>
   );
-  if (openReports.length > 0) {
+  if (inReview) {
     return [
-      button('uphold', '신고 인정', '신고를 인정하고 댓글을 숨겼어요.', 'main'),
+      button('uphold', '신고 인정', `신고를 인정하고 ${name}을 숨겼어요.`, 'main'),
       button('dismiss', '신고 기각', '신고를 기각했어요.'),
     ];
   }
   return status === 'visible'
-    ? button('hide', '숨기기', '댓글을 숨겼어요.')
-    : button('restore', '복구', '댓글을 복구했어요.');
+    ? button('hide', '숨기기', `${name}을 숨겼어요.`)
+    : button('restore', '복구', `${name}을 복구했어요.`);
 }
 
 export function CommentCard({ comment }: { comment: CommentCase }): ReactNode {
-  const { author, status, targetType, targetId, openReports } = comment;
+  const { kind, author, status, targetType, targetId, inReview, openReports } = comment;
   return (
     <>
       <div className="row">
-        <MemberName member={author} />
+        {author ? <MemberName member={author} /> : <h2>탈퇴한 사용자</h2>}
+        <span className="tag">{KINDS[kind].name}</span>
         {status === 'hidden_by_mod' && <span className="tag hot">숨김</span>}
         {status === 'deleted' && <span className="tag">작성자가 삭제함</span>}
         <small>{showTime(comment.createdAt)}</small>
@@ -50,6 +56,9 @@ export function CommentCard({ comment }: { comment: CommentCase }): ReactNode {
         </a>
       </div>
       <p className="typed">{comment.body}</p>
+      {inReview && openReports.length === 0 && (
+        <p className="inset">신고로 숨겨진 글이에요. 신고한 회원은 모두 탈퇴했어요.</p>
+      )}
       {openReports.length > 0 && (
         <ul className="inset" aria-label="신고 사유">
           {openReports.map(({ reason, count, notes }) => (
@@ -68,7 +77,7 @@ export function CommentCard({ comment }: { comment: CommentCase }): ReactNode {
         <div className="row">
           <Verdicts {...comment} />
         </div>
-        <Sanction member={author} />
+        {author && <Sanction member={author} />}
       </div>
     </>
   );

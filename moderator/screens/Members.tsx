@@ -5,7 +5,7 @@ import { showTime } from '../lib/korean-time';
 import { useList } from '../lib/queries';
 import { Cards } from '../ui/Cards';
 import { Chips, Search } from '../ui/filters';
-import { Comments } from './Comments';
+import { Posts } from './Comments';
 import { MemberName, Sanction } from './Sanction';
 
 const STATUSES = { '': '전체', suspended: '정지 중' };
@@ -29,7 +29,7 @@ function MemberList({ onOpen }: { onOpen: (member: MemberRecord) => void }): Rea
             </div>
             <div className="row">
               <button type="button" onClick={() => onOpen(member)}>
-                댓글 보기
+                쓴 글 보기
               </button>
               <Sanction member={member} />
             </div>
@@ -51,13 +51,13 @@ export function Members(): ReactNode {
         <>
           <div className="row spread">
             <h2>
-              <bdi>{opened.nickname}</bdi>님의 댓글
+              <bdi>{opened.nickname}</bdi>님의 댓글과 채팅
             </h2>
             <button type="button" onClick={() => setOpened(null)}>
               회원 목록으로
             </button>
           </div>
-          <Comments authorId={opened.userId} />
+          <Posts authorId={opened.userId} />
         </>
       )}
     </>

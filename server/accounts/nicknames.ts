@@ -1,6 +1,8 @@
 import { NICKNAME_LENGTH } from '@/contract/limits';
+import type { NicknameVerdict } from '@/contract/schemas/accounts';
 import { visibleLength } from '@/contract/text';
-import { holdsPhoneNumber } from '../comments/phone-numbers';
+import type { AbuseCheck } from '../comments/abuse';
+import { wordingFault } from '../comments/text-check';
 
 const MOST_CODE_UNITS = 200;
 /** A joiner or a variation selector is part of the picture inside an emoji, and invisible elsewhere. */
@@ -28,29 +30,17 @@ export function nicknameKey(nickname: string): string {
     .normalize('NFKC');
 }
 
-/** Names that would pass for the staff's, or for the mark on a deleted member's chat. */
-const RESERVED = new Set(
-  [
-    '운영자',
-    '운영진',
-    '운영팀',
-    '관리자',
-    '풋볼 브리핑',
-    '탈퇴한 사용자',
-    'deleted user',
-    'admin',
-  ].map(nicknameKey),
-);
+/** Words that pass for the staff's, or for the mark on a deleted member's chat, whatever is added. */
+const RESERVED =
+  /운영[자진팀]|관리[자팀]|고객센터|풋볼브리핑|탈퇴한(?:사용자|회원)|deleteduser|moderator|(?<!b)admin/;
 
 /** What is wrong with a tidied nickname, whoever else may hold it. */
-export function nicknameFault(
-  nickname: string,
-): 'nickname_invalid' | 'nickname_taken' | 'personal_data' | null {
+export function nicknameFault(nickname: string, isAbusive: AbuseCheck): NicknameVerdict['code'] {
   if (nickname.length > MOST_CODE_UNITS) return 'nickname_invalid';
   const length = visibleLength(nickname);
   const letters = nickname.replace(EMOJI, 'x');
   const fits = length >= NICKNAME_LENGTH.min && length <= NICKNAME_LENGTH.max;
   if (!fits || letters.search(INVISIBLE) >= 0 || !WORDS.test(letters)) return 'nickname_invalid';
-  if (holdsPhoneNumber(nickname)) return 'personal_data';
-  return RESERVED.has(nicknameKey(nickname)) ? 'nickname_taken' : null;
+  if (RESERVED.test(nicknameKey(nickname).replace(/\P{L}/gu, ''))) return 'nickname_reserved';
+  return wordingFault(nickname, isAbusive);
 }

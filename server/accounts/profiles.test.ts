@@ -7,7 +7,7 @@ import { nicknameFault, nicknameKey, tidyNickname } from './nicknames';
 import { setSuspension } from './sanctions';
 
 const SEEDED = { seed: 11, numRuns: 500 };
-const faultOf = (typed) => nicknameFault(tidyNickname(typed));
+const faultOf = (typed) => nicknameFault(tidyNickname(typed), server.context.isAbusive);
 const letter = fc.constantFrom(...'손흥민값ㅋabzXYZéØßΣ7_', '⚽', '👨‍👩‍👧‍👦', '❤️');
 const letters = (minLength, maxLength) => fc.array(letter, { minLength, maxLength });
 
@@ -67,7 +67,7 @@ test('no text at all makes the nickname rules throw', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (typed) => {
       const nickname = tidyNickname(typed);
-      if (nicknameFault(nickname) === null) assert.notEqual(nicknameKey(nickname), '');
+      if (faultOf(nickname) === null) assert.notEqual(nicknameKey(nickname), '');
     }),
     SEEDED,
   );
@@ -99,6 +99,13 @@ test('an edit changes only what it names', async () => {
   assert.equal((await check(server.guest, '바꿀사람')).available, true);
 });
 
+test('a nickname that would be refused today does not stop a change of team', async () => {
+  const fan = await server.member('운영자7');
+  assert.equal((await fan.put('/me', { teamId: 'chelsea' })).body.teamId, 'chelsea');
+  assert.equal((await fan.put('/me', { nickname: '운영자7', teamId: null })).body.teamId, null);
+  assert.equal((await fan.put('/me', {})).status, 200);
+});
+
 test('the check and the save agree on each refusal', async () => {
   const owner = await server.member('Kop끝');
   const fan = await newcomer('second');
@@ -109,7 +116,12 @@ test('the check and the save agree on each refusal', async () => {
     ['\u3164\u3164', 400, 'nickname_invalid'],
     ['01023456789', 400, 'personal_data'],
     ['ＫＯＰ끝'.normalize('NFD'), 409, 'nickname_taken'],
-    ['운영 자', 409, 'nickname_taken'],
+    ['씨발놈', 400, 'abusive_text'],
+    ...['운영 자', '운영자1', '[공식]운영팀', '관.리.자', 'ＡＤＭＩＮ_7'].map((name) => [
+      name,
+      409,
+      'nickname_reserved',
+    ]),
   ];
   for (const [nickname, status, code] of refusals) {
     assert.deepEqual(await check(fan, nickname), { available: false, code });
@@ -117,6 +129,7 @@ test('the check and the save agree on each refusal', async () => {
     assert.deepEqual([saved.status, saved.body.code], [status, code]);
   }
   assert.deepEqual(await check(owner, 'KOP끝'), { available: true, code: null });
+  assert.equal((await check(fan, 'badminton')).available, true);
   assert.equal((await owner.put('/me', { nickname: 'KOP끝' })).body.nickname, 'KOP끝');
 });
 

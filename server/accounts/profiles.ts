@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import type { NicknameVerdict, Profile, ProfileChange } from '@/contract/schemas/accounts';
 import type { Context } from '../context';
-import { type Database, sqlState } from '../db/database';
+import { among, type Database, sqlState } from '../db/database';
 import { type UserRow, users } from '../db/schema/accounts';
 import { Refusal } from '../http/refusal';
+import { announceChanges } from '../live/changes';
 import { nicknameFault, nicknameKey, tidyNickname } from './nicknames';
 import { isSuspended } from './sanctions';
 import type { Viewer } from './sessions';
@@ -28,10 +29,19 @@ function stillThere(user: UserRow | undefined): UserRow {
   return user;
 }
 
-/** The caller's row. Inside a transaction, it also holds off the account's deletion until the end. */
-export async function holdAccount(db: Database, userId: string): Promise<UserRow> {
-  const [user] = await db.select().from(users).where(eq(users.id, userId)).for('key share');
-  return stillThere(user);
+/**
+ * Begin with it any transaction that writes a row of a member's. It holds off the accounts' deletion
+ * until the end, and gives the ids of those that are still there.
+ */
+export async function holdAccounts(tx: Database, userIds: string[]): Promise<string[]> {
+  const { id } = users;
+  const held = await tx.select({ id }).from(users).where(among(id, userIds)).for('key share');
+  return held.map((user) => user.id);
+}
+
+/** As `holdAccounts`, for the caller alone. */
+export async function holdAccount(tx: Database, userId: string): Promise<void> {
+  if ((await holdAccounts(tx, [userId])).length === 0) throw new Refusal('sign_in_required');
 }
 
 export async function readProfile({ db, clock }: Context, userId: string): Promise<Profile> {
@@ -41,12 +51,12 @@ export async function readProfile({ db, clock }: Context, userId: string): Promi
 
 /** A member's own nickname is available to them. */
 export async function judgeNickname(
-  { db }: Context,
+  { db, isAbusive }: Context,
   typed: string,
   viewer: Viewer | null,
 ): Promise<NicknameVerdict> {
   const nickname = tidyNickname(typed);
-  const fault = nicknameFault(nickname);
+  const fault = nicknameFault(nickname, isAbusive);
   if (fault) return { available: false, code: fault };
   const [holder] = await db
     .select({ id: users.id })
@@ -56,22 +66,38 @@ export async function judgeNickname(
   return { available, code: available ? null : 'nickname_taken' };
 }
 
-export async function changeProfile(
-  { db, clock }: Context,
+/** Empty unless the nickname changes: one that was allowed when it was chosen may be kept. */
+function renaming(
+  { isAbusive }: Context,
   viewer: Viewer,
-  change: ProfileChange,
+  typed: string | undefined,
+): Partial<UserRow> {
+  if (typed === undefined && viewer.nickname !== null) return {};
+  const nickname = tidyNickname(typed ?? '');
+  if (nickname === viewer.nickname) return {};
+  const fault = nicknameFault(nickname, isAbusive);
+  if (fault) throw new Refusal(fault);
+  return { nickname, nicknameKey: nicknameKey(nickname) };
+}
+
+export async function changeProfile(
+  context: Context,
+  viewer: Viewer,
+  { nickname, teamId }: ProfileChange,
 ): Promise<Profile> {
+  const { db, events, clock } = context;
   // Someone who returns under a held suspension still needs a first nickname.
   if (viewer.suspended && viewer.nickname !== null) throw new Refusal('suspended');
-  const nickname = tidyNickname(change.nickname ?? viewer.nickname ?? '');
-  const fault = nicknameFault(nickname);
-  if (fault) throw new Refusal(fault);
   try {
     const [user] = await db
       .update(users)
-      .set({ nickname, nicknameKey: nicknameKey(nickname), teamId: change.teamId })
+      .set({
+        ...renaming(context, viewer, nickname),
+        teamId: teamId === undefined ? users.teamId : teamId,
+      })
       .where(eq(users.id, viewer.userId))
       .returning();
+    announceChanges(events, `member:${viewer.userId}`);
     return presentProfile(stillThere(user), clock());
   } catch (error) {
     throw sqlState(error) === UNIQUE_VIOLATION ? new Refusal('nickname_taken') : error;

@@ -6,7 +6,10 @@ import { heldSanctions, type UserRow, users } from '../db/schema/accounts';
 import { found } from '../http/refusal';
 import type { Identity } from './identity';
 
-export function isSuspended({ suspendedUntil }: UserRow, now: Date): boolean {
+export function isSuspended(
+  { suspendedUntil }: Pick<UserRow, 'suspendedUntil'>,
+  now: Date,
+): boolean {
   return suspendedUntil !== null && suspendedUntil > now;
 }
 

@@ -40,7 +40,9 @@ async function prove(context: Context, verify: TokenVerifier, proof: SocialProof
   }
 }
 
-function findOrCreate({ db, clock }: Context, proven: Proven): Promise<UserRow> {
+/** The session opens in the transaction that locks the row, so a deletion comes before or after. */
+function admit(context: Context, proven: Proven): Promise<{ user: UserRow; token: string }> {
+  const { db, clock } = context;
   return inTransaction(db, async (tx) => {
     // First, so that a deletion under way has left its sanction and its unlink by the next step.
     const [user] = await tx
@@ -52,7 +54,8 @@ function findOrCreate({ db, clock }: Context, proven: Proven): Promise<UserRow> 
       })
       .returning();
     await cancelUnlink(tx, proven);
-    return takeHeldSanction(tx, user!);
+    const token = await openSession({ ...context, db: tx }, user!.id);
+    return { user: await takeHeldSanction(tx, user!), token };
   });
 }
 
@@ -65,9 +68,9 @@ export async function signIn(
     context.log.info(`A ${proof.provider} sign-in was refused: ${messageOf(error)}`);
     throw new Refusal('sign_in_failed');
   });
-  const user = await findOrCreate(context, proven);
+  const { user, token } = await admit(context, proven);
   return {
-    token: await openSession(context, user.id),
+    token,
     needsOnboarding: user.nickname === null,
     profile: presentProfile(user, context.clock()),
   };

@@ -4,5 +4,8 @@ import { chatMessages } from '../db/schema/chat';
 
 /** Leaves a member's messages in place with no author, which reads as "deleted user". */
 export async function anonymiseChat(tx: Database, userId: string): Promise<void> {
-  await tx.update(chatMessages).set({ authorId: null }).where(eq(chatMessages.authorId, userId));
+  await tx
+    .update(chatMessages)
+    .set({ authorId: null, draftId: null })
+    .where(eq(chatMessages.authorId, userId));
 }

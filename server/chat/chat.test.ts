@@ -14,9 +14,9 @@ const { context } = server;
 after(() => server.stop());
 
 /** Sends on a connection of its own, and gives `sent` or the refusal's code. */
-async function say(member, match, body) {
+async function say(member, match, body, draftId?) {
   const socket = await server.socket(member?.token);
-  socket.send({ type: 'chat.send', matchId: match.id, body, ref: 'mine' });
+  socket.send({ type: 'chat.send', matchId: match.id, body, ref: 'mine', draftId });
   const reply = await eventually(() => socket.heard.find(({ ref }) => ref === 'mine'));
   socket.close();
   return reply.code ?? 'sent';
@@ -46,6 +46,17 @@ test('a member has one message per 3 seconds, across connections and matches', a
   assert.equal(await say(member, first, '이제'), 'sent');
 });
 
+test('a draft sent again is stored and heard once', async () => {
+  const [match, member] = [await storeMatch(context), await server.member()];
+  const heard = [];
+  const stopHearing = context.events.on('chat.message', ({ body }) => heard.push(body));
+  assert.equal(await say(member, match, '골', 'draft-1'), 'sent');
+  assert.equal(await say(member, match, '골', 'draft-1'), 'sent');
+  assert.equal(await say(member, match, '또', 'draft-2'), 'chat_rate');
+  stopHearing();
+  assert.deepEqual([heard, (await history(match)).length], [['골'], 1]);
+});
+
 test('guests, suspended members and bad text are refused, and cost no wait', async () => {
   const [match, member] = [await storeMatch(context), await server.member()];
   const suspended = await server.member();
@@ -58,6 +69,7 @@ test('guests, suspended members and bad text are refused, and cost no wait', asy
   assert.equal(await say(member, match, '  '), 'body_empty');
   assert.equal(await say(member, match, '가'.repeat(201)), 'body_too_long');
   assert.equal(await say(member, match, '010-1234-5678로 연락'), 'personal_data');
+  assert.equal(await say(member, match, '심판 병신'), 'abusive_text');
   assert.equal(await say(member, { id: 'none' }, '안녕'), 'not_found');
   assert.equal(await say(member, match, '👨‍👩‍👧‍👦'.repeat(200)), 'sent');
 });

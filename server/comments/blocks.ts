@@ -1,7 +1,8 @@
 import { and, type Column, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { Block } from '@/contract/schemas/comments';
 import type { Context } from '../context';
-import { type Database, inTransaction } from '../db/database';
+import { batched } from '../db/batched';
+import { among, type Database, inTransaction } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { blocks } from '../db/schema/comments';
 import { found, Refusal } from '../http/refusal';
@@ -15,6 +16,22 @@ export function notBlockedBy(readerId: string | undefined, authorId: Column): SQ
   const blocked = and(eq(blocks.blockerId, readerId), eq(blocks.blockedId, authorId));
   return sql`not exists (select from ${blocks} where ${blocked})`;
 }
+
+/** Which of these authors the reader has blocked. */
+export const blockedAmong = batched<{ readerId: string; authorIds: string[] }, string[]>(
+  async ({ db }, pages) => {
+    const { blockerId, blockedId } = blocks;
+    const readerIds = pages.map(({ readerId }) => readerId);
+    const authorIds = [...new Set(pages.flatMap((page) => page.authorIds))];
+    const rows = await db
+      .select({ blockerId, blockedId })
+      .from(blocks)
+      .where(and(among(blockerId, readerIds), among(blockedId, authorIds)));
+    return readerIds.map((id) =>
+      rows.filter((row) => row.blockerId === id).map((row) => row.blockedId),
+    );
+  },
+);
 
 export async function listBlocks(db: Database, blockerId: string, only?: string): Promise<Block[]> {
   const rows = await db

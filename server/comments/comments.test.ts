@@ -10,7 +10,7 @@ import { storeMatch } from '../matches/testing/matches';
 import { storePoll } from '../testing/polls';
 import { startTestServer } from '../testing/server';
 import { MOST_BLOCKS } from './blocks';
-import { setCommentStatus } from './status';
+import { lockPost, setPostStatus } from './posts';
 import { threadPageQuery } from './threads';
 
 let server, db;
@@ -64,7 +64,7 @@ test('a target that is missing or not shown has no thread', async () => {
   const unseen = [
     { targetType: 'match', targetId: (await newsThread()).targetId },
     await newsThread({ status: 'hidden' }),
-    await newsThread({ status: 'pending' }),
+    await newsThread({ status: 'pending', publishedAt: null }),
     { targetType: 'poll', targetId: await storePoll(server.context, { opensAt }) },
   ];
   for (const thread of unseen) {
@@ -78,9 +78,14 @@ test('a target that is missing or not shown has no thread', async () => {
 test('ten racing comments a minute get through, and refused ones use none of the ten', async () => {
   const [fan, thread] = [await server.member(), await newsThread()];
   const refused = await Promise.all(
-    [' ', '가'.repeat(501), '010-2345-6789'].map((body) => post(fan, thread, body)),
+    [' ', '가'.repeat(501), '010-2345-6789', '심판 개새끼'].map((body) => post(fan, thread, body)),
   );
-  assert.deepEqual(codes(refused), ['body_empty', 'body_too_long', 'personal_data']);
+  assert.deepEqual(codes(refused), [
+    'abusive_text',
+    'body_empty',
+    'body_too_long',
+    'personal_data',
+  ]);
 
   const replies = await times(14, () => post(fan, thread));
   assert.deepEqual(codes(replies), [...Array(4).fill('comment_rate'), ...Array(10).fill('ok')]);
@@ -89,6 +94,62 @@ test('ten racing comments a minute get through, and refused ones use none of the
   assert.equal((await post(fan, thread)).status, 429);
   server.advance(1001);
   assert.equal((await post(fan, thread)).status, 200);
+});
+
+test('a comment sent again is the same comment, and uses none of the ten', async () => {
+  const [fan, other, thread] = [await server.member(), await server.member(), await newsThread()];
+  const send = (member, ref) => post(member, { ...thread, ref });
+  const copies = await times(12, () => send(fan, 'first'));
+  assert.equal(new Set(copies.map(({ body }) => body.id)).size, 1);
+  assert.notEqual((await send(other, 'first')).body.id, copies[0].body.id);
+
+  const more = await times(10, (n) => send(fan, `more ${n}`));
+  assert.deepEqual(codes(more), ['comment_rate', ...Array(9).fill('ok')]);
+  assert.deepEqual((await send(fan, 'first')).body, copies[0].body);
+  assert.deepEqual([(await bodies(fan, thread)).length, await countOf(thread)], [11, 11]);
+});
+
+test("in a crowd's comments, one that is refused spoils no other", async () => {
+  const [thread, rewriting] = [await newsThread(), await newsThread({ status: 'pending' })];
+  const places = [thread, rewriting, { targetType: 'poll', targetId: 'none' }];
+  const fans = await times(30, () => server.member());
+  const replies = await Promise.all(fans.map((fan, n) => post(fan, places[n % 3], fan.nickname)));
+  assert.deepEqual(
+    replies.map(({ body }) => body.code ?? body.body),
+    fans.map(({ nickname }, n) => (n % 3 === 2 ? 'not_found' : nickname)),
+  );
+  assert.deepEqual([await countOf(thread), await countOf(rewriting)], [10, 10]);
+});
+
+test("a thread's readers hear of each change, and a crowd of them costs one read", async (t) => {
+  const { author, thread, comment } = await aComment();
+  const shared = { ...thread, shared: 'true' };
+  const socket = await server.socket();
+  t.after(socket.close);
+  await socket.subscribe({ newsItemId: thread.targetId });
+  const readers = await times(5, () => server.member());
+  await readers[0].put('/blocks', { blockedId: author.userId });
+
+  async function expectChangeTo(count) {
+    const name = `comments:news:${thread.targetId}`;
+    while (!(await socket.next('changed')).names.includes(name));
+    const { items, commentCount } = (await read(readers[0], shared)).body;
+    assert.deepEqual([items.length, commentCount], [count, count]);
+  }
+  const second = (await post(author, thread)).body;
+  await expectChangeTo(2);
+  await post(author, thread);
+  const selects = t.mock.method(db, 'select');
+  await times(200, (n) => read(readers[n % 5], shared));
+  assert.ok(selects.mock.callCount() < 20, `${selects.mock.callCount()} reads`);
+  await expectChangeTo(3);
+
+  await author.delete(`/comments/${second.id}`);
+  await expectChangeTo(2);
+  for (const reader of readers) await report(reader, comment);
+  await expectChangeTo(1);
+  await author.delete('/me');
+  await expectChangeTo(0);
 });
 
 test('pages hold each comment once, newest first, while new ones arrive', async () => {
@@ -179,7 +240,9 @@ test('the count follows every change of status, and a deleted comment stays dele
     'deleted',
     'visible',
   ]) {
-    await inTransaction(db, (tx) => setCommentStatus(tx, comment.id, status));
+    await inTransaction(db, async (tx) =>
+      setPostStatus(tx, await lockPost(tx, { kind: 'comment', id: comment.id }), status),
+    );
     counts.push(await countOf(thread));
   }
   assert.deepEqual(counts, [0, 0, 1, 1, 0, 0]);
@@ -240,11 +303,7 @@ test('a page deep in a long thread reads a page of rows from the index, and sort
     select 'c' || n, 'news', ${thread.targetId}, ${author.userId}, '골', to_timestamp(n)
     from generate_series(1, 5000) n`);
   await db.execute(sql`analyze`);
-  const query = threadPageQuery(
-    db,
-    { ...thread, cursor: cursorAt(new Date(2_500_000), 'c2500') },
-    author.userId,
-  );
+  const query = threadPageQuery(db, { ...thread, cursor: cursorAt(new Date(2_500_000), 'c2500') });
   const lines = await rowsOf(db, sql`explain analyze ${query.getSQL()}`);
   const plan = lines.map((line) => line['QUERY PLAN']).join('\n');
   assert.match(plan, /Index Scan Backward using comments_thread .*actual .* rows=21\b/);

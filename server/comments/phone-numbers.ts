@@ -30,13 +30,41 @@ const EVERYDAY_FIGURES = standingAlone(
     String.raw`\d\d?[-./]\d\d?[-./](?:19|20)\d\d`, // a date, year last
     String.raw`[2-5](?:-[0-6]){2,4}`, // a formation
     String.raw`[1-9]\d{0,2}(?:,\d{3})+`, // an amount
+    String.raw`\d\d(?:,? \d\d){2,}`, // years or shirt numbers in a row
   ].join('|'),
 );
+
+const FOUR_FIGURES = standingAlone(String.raw`(\d{4})(?: ?[-~] ?|,? )(\d{4})`);
+const CURRENCY = /[£€$₩] ?$/;
+const UNIT = /^ ?(?:[만억원분명점위]|파운드|유로|달러|시즌|경기|[km]\b)/;
+
+/** 1516 is the season 2015-16. */
+function isShortSeason(digits: string): boolean {
+  return (Number(digits.slice(0, 2)) + 1) % 100 === Number(digits.slice(2));
+}
+
+/** Seasons and ranges in four figures have the shape of a number without its prefix. */
+function withoutFourFigures(text: string): string {
+  return text.replace(FOUR_FIGURES, (found, from: string, to: string, at: number) => {
+    if (isShortSeason(from) && isShortSeason(to)) return 'x';
+    if (!/[-~]/.test(found) || to <= from || from.startsWith('0')) return found;
+    const isRound = from.endsWith('0') && to.endsWith('0');
+    const hasUnit = CURRENCY.test(text.slice(0, at)) || UNIT.test(text.slice(at + found.length));
+    return isRound || hasUnit ? 'x' : found;
+  });
+}
 
 const KOREAN_NUMBER = String.raw`(?:1[016789]|(?:2|3[1-3]|4[1-4]|5[1-5]|6[1-4]|[78]0|50\d)(?=[1-9]))\d{7,8}`;
 /** With every separator taken out: Korean numbers, at home or from abroad, and British mobiles. */
 const DIALLED = new RegExp(`^(?:0${KOREAN_NUMBER}|(?:00)?820?1[016789]\\d{7,8}|07\\d{9})$`);
 const LONGEST_NUMBER = 15;
+
+/** No figure in football opens as these do, so what follows is a number whatever it resembles. */
+const OPENED_BY_PREFIX = [
+  // 0102 is also a season.
+  /(?<!\d[-,.:/]?)0 *1 *0(?!2[-~, ]+0203)(?:[^\p{L}\d]{0,5}\d){8}(?![-.:/]?\d)/u,
+  standingAlone(String.raw`(?:02|0[13-7]\d|\+?82[-. ]10)\)?[-. ]\d{4}[-. /]\d{4}`),
+];
 
 /** Numbers that only their punctuation gives away. */
 const PUNCTUATED = [
@@ -68,6 +96,9 @@ function toPlainText(text: string): string {
     .replace(/[\p{Pd}−]/gu, '-');
 }
 
+const inFigures = (text: string): string =>
+  text.replace(PIECE, (piece) => DIGIT_OF.get(piece) ?? piece);
+
 /** Each stretch of digit groups that no word interrupts. */
 function digitRuns(text: string): string[][] {
   const runs: string[][] = [[]];
@@ -88,10 +119,13 @@ function canBeDialled(groups: string[]): boolean {
   });
 }
 
+const hasShape = (text: string, shapes: RegExp[]): boolean =>
+  shapes.some((shape) => text.search(shape) >= 0);
+
 /** Finds a phone-like number in any spacing or width, and in digits spelled out in Korean. */
 export function holdsPhoneNumber(text: string): boolean {
-  const plain = toPlainText(text).replace(EVERYDAY_FIGURES, 'x');
-  return (
-    PUNCTUATED.some((shape) => plain.search(shape) >= 0) || digitRuns(plain).some(canBeDialled)
-  );
+  const plain = toPlainText(text);
+  if (hasShape(inFigures(plain), OPENED_BY_PREFIX)) return true;
+  const rest = withoutFourFigures(plain).replace(EVERYDAY_FIGURES, 'x');
+  return hasShape(rest, PUNCTUATED) || digitRuns(rest).some(canBeDialled);
 }

@@ -6,7 +6,9 @@ import { inTransaction } from '../db/database';
 import { reports } from '../db/schema/comments';
 import { type RateLimit, spend } from '../http/rate-limit';
 import { Refusal } from '../http/refusal';
-import { countOpenReports, lockComment, setCommentStatus } from './status';
+import { announceChanges } from '../live/changes';
+import { about, lockPost, type PostRef } from './posts';
+import { countOpenReports, ruleOn } from './review';
 import { tidyText } from './text-check';
 
 const REPORTING: RateLimit = {
@@ -17,27 +19,31 @@ const REPORTING: RateLimit = {
 };
 
 export async function fileReport(
-  { db, clock }: Context,
+  { db, events, clock }: Context,
   reporterId: string,
-  { commentId, reason, note: typed }: NewReport,
+  { commentId, chatMessageId, reason, note: typed }: NewReport,
 ): Promise<Report> {
   const note = tidyText(typed ?? '', REPORT_NOTE_MAX_LENGTH) || null;
-  return inTransaction(db, async (tx) => {
+  const which: PostRef = commentId
+    ? { kind: 'comment', id: commentId }
+    : { kind: 'chat', id: chatMessageId! };
+  const { report, changes } = await inTransaction(db, async (tx) => {
     await holdAccount(tx, reporterId);
     // The lock lets each of several racing reports count those before it.
-    const comment = await lockComment(tx, commentId);
-    if (comment.status === 'deleted') throw new Refusal('not_found');
-    if (comment.authorId === reporterId) throw new Refusal('cannot_report_self');
+    const post = await lockPost(tx, which);
+    if (post.status === 'deleted') throw new Refusal('not_found');
+    if (post.authorId === reporterId) throw new Refusal('cannot_report_self');
     const [report] = await tx
       .insert(reports)
-      .values({ commentId, reporterId, reason, note, createdAt: clock() })
+      .values({ ...about(post), reporterId, reason, note, createdAt: clock() })
       .onConflictDoNothing()
       .returning();
     if (!report) throw new Refusal('already_reported');
     await spend(tx, REPORTING, reporterId, report.createdAt);
-    if ((await countOpenReports(tx, commentId)) >= REPORTS_TO_HIDE) {
-      await setCommentStatus(tx, commentId, 'hidden_by_mod');
-    }
-    return { ...report, createdAt: report.createdAt.toISOString() };
+    const hides =
+      post.status === 'visible' && (await countOpenReports(tx, post)) >= REPORTS_TO_HIDE;
+    return { report, changes: hides ? await ruleOn(tx, post, 'reported') : [] };
   });
+  announceChanges(events, 'console:reports', ...changes);
+  return { ...report, createdAt: report.createdAt.toISOString() };
 }

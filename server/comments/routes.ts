@@ -1,14 +1,25 @@
 import { z } from 'zod';
-import { block, comment, newComment, newReport, report, thread } from '@/contract/schemas/comments';
+import { changeOfThread } from '@/contract/threads';
+import {
+  block,
+  comment,
+  newComment,
+  newReport,
+  report,
+  thread,
+  threadPage,
+} from '@/contract/schemas/comments';
 import { cursor, id, idParams, listOf } from '@/contract/schemas/common';
 import { optionalViewer, requireActiveMember, requireViewer } from '../accounts/guards';
 import type { Context } from '../context';
 import { type Api, MEMBERS_ONLY } from '../http/api';
 import { wholeList } from '../http/paging';
+import type { ReplyCache } from '../http/reply-cache';
 import { addBlock, listBlocks, removeBlock } from './blocks';
+import { postComment } from './posting';
+import { deleteOwnComment } from './removal';
 import { fileReport } from './reports';
-import { deleteOwnComment } from './status';
-import { postComment, readThread } from './threads';
+import { readThread, readThreadAs } from './threads';
 
 /** Blocking is not posting, so a suspended member may do it. */
 function blockRoutes(api: Api, context: Context): void {
@@ -56,19 +67,31 @@ function blockRoutes(api: Api, context: Context): void {
   );
 }
 
-export function commentRoutes(api: Api, context: Context): void {
+export function commentRoutes(api: Api, context: Context, cache: ReplyCache): void {
   api.get(
     '/comments',
     {
       schema: {
         summary: "A thread's visible comments, newest first, without the caller's blocked authors",
-        querystring: thread.extend({ cursor: cursor.optional() }),
-        response: { 200: listOf(comment) },
+        querystring: thread.extend({
+          cursor: cursor.optional(),
+          shared: z
+            .literal('true')
+            .optional()
+            .describe('The cached page that all readers share, to which no blocks apply'),
+        }),
+        response: { 200: threadPage },
       },
     },
-    async (request) => {
+    async (request, reply) => {
+      const { shared, ...page } = request.query;
+      if (shared) {
+        return cache.answer(request, reply, () => readThread(context, page), [
+          changeOfThread(page),
+        ]);
+      }
       const reader = await optionalViewer(context, request);
-      return readThread(context, request.query, reader?.userId);
+      return reader ? readThreadAs(context, reader.userId, page) : readThread(context, page);
     },
   );
 
@@ -83,8 +106,7 @@ export function commentRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      const { userId } = await requireActiveMember(context, request);
-      return postComment(context, userId, request.body);
+      return postComment(context, await requireActiveMember(context, request), request.body);
     },
   );
 
@@ -108,7 +130,7 @@ export function commentRoutes(api: Api, context: Context): void {
     '/reports',
     {
       schema: {
-        summary: 'Reports a comment, once. The fifth open report hides it',
+        summary: 'Reports a comment or a chat message, once. The fifth open report hides it',
         security: MEMBERS_ONLY,
         body: newReport,
         response: { 200: report },

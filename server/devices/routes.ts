@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { deviceRegistration, deviceToken } from '@/contract/schemas/push';
 import { bearerToken, requireViewer } from '../accounts/guards';
-import { hashToken } from '../accounts/sessions';
+import { hashToken, holdSession } from '../accounts/sessions';
 import type { Context } from '../context';
 import { inTransaction } from '../db/database';
 import { deviceTokens } from '../db/schema/devices';
@@ -24,6 +24,7 @@ export function deviceRoutes(api: Api, context: Context): void {
       const sessionHash = hashToken(bearerToken(request)!);
       const row = { token, userId, sessionHash, platform, ...optIn };
       await inTransaction(context.db, async (tx) => {
+        await holdSession(tx, userId, sessionHash);
         await tx.delete(deviceTokens).where(eq(deviceTokens.sessionHash, sessionHash));
         await tx
           .insert(deviceTokens)

@@ -2,9 +2,11 @@ import { desc, eq } from 'drizzle-orm';
 import { PAGE_SIZE } from '@/contract/limits';
 import type { List } from '@/contract/schemas/common';
 import type { LogEntry } from '@/contract/schemas/moderation';
+import { POST_BODY } from '../comments/posts';
 import type { Context } from '../context';
 import { inTransaction } from '../db/database';
 import { users } from '../db/schema/accounts';
+import { chatMessages } from '../db/schema/chat';
 import { comments } from '../db/schema/comments';
 import { moderationLog } from '../db/schema/moderation';
 import type { Events } from '../events';
@@ -44,11 +46,12 @@ export async function readLog({ db }: Context, cursor?: string): Promise<List<Lo
   const rows = await db
     .select({
       ...{ id, at, moderator, action, detail },
-      ...{ nickname: users.nickname, commentBody: comments.body },
+      ...{ nickname: users.nickname, commentBody: POST_BODY },
     })
     .from(moderationLog)
     .leftJoin(users, eq(users.id, moderationLog.memberId))
     .leftJoin(comments, eq(comments.id, moderationLog.commentId))
+    .leftJoin(chatMessages, eq(chatMessages.id, moderationLog.chatMessageId))
     .where(beforeId(id, cursor))
     .orderBy(desc(id))
     .limit(PAGE_SIZE + 1);

@@ -138,7 +138,7 @@ test('an action that cannot be logged does not happen, and tells nobody', async 
     return { ...(await suspend(author.userId, 7)(context)), commentId: 'no-such-comment' };
   };
   await assert.rejects(perform(server.context, 'minji', unloggable));
-  assert.deepEqual([(await post()).status, told], [200, 0]);
+  assert.deepEqual([told, (await post()).status], [0, 200]);
 });
 
 test('members are found by any part of the nickname, taken literally, a page at a time', async () => {

@@ -1,81 +1,71 @@
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
+import type { ChangeName } from '@/contract/changes';
 import type { ModerationAction } from '@/contract/kinds';
-import { lockComment, setCommentStatus } from '../comments/status';
+import { about, isAbout, lockPost, type Post, type PostRef } from '../comments/posts';
+import { eraseIfDeleted, isOpen, ruleOn, wasHiddenByReports } from '../comments/review';
 import type { Database } from '../db/database';
-import { type CommentRow, comments, reports } from '../db/schema/comments';
-import { moderationLog } from '../db/schema/moderation';
+import { reports } from '../db/schema/comments';
 import { Refusal } from '../http/refusal';
+import { announceChanges } from '../live/changes';
 import type { Action } from './action-log';
 
-function onComment(
-  commentId: string,
+function onPost(
+  which: PostRef,
   action: ModerationAction,
-  work: (tx: Database, comment: CommentRow) => Promise<unknown>,
+  work: (tx: Database, post: Post) => Promise<ChangeName[]>,
 ): Action {
-  return async ({ db }) => {
-    const comment = await lockComment(db, commentId);
-    await work(db, comment);
-    return { action, commentId, memberId: comment.authorId };
+  return async ({ db, events }) => {
+    const post = await lockPost(db, which);
+    announceChanges(events, ...(await work(db, post)));
+    return { action, ...about(post), memberId: post.authorId };
   };
 }
 
 /** Returns whether any report was open. */
 async function closeReports(
   tx: Database,
-  comment: CommentRow,
+  post: Post,
   state: 'upheld' | 'dismissed',
 ): Promise<boolean> {
   const closed = await tx
     .update(reports)
     .set({ state })
-    .where(and(eq(reports.commentId, comment.id), eq(reports.state, 'open')))
+    .where(and(isAbout(reports, post), isOpen))
     .returning({ id: reports.id });
-  // The words of a comment that its author deleted were kept only for this review.
-  if (comment.status === 'deleted') {
-    await tx.update(comments).set({ body: '' }).where(eq(comments.id, comment.id));
-  }
+  if (post.status === 'deleted') await eraseIfDeleted(tx, post.id);
   return closed.length > 0;
 }
 
-/** Five reports and a moderator give a comment the same status, so the log tells which it was. */
-async function isHiddenByDecision(tx: Database, commentId: string): Promise<boolean> {
-  const { action, id } = moderationLog;
-  const [latest] = await tx
-    .select({ action })
-    .from(moderationLog)
-    .where(and(eq(moderationLog.commentId, commentId), ne(action, 'reports_dismissed')))
-    .orderBy(desc(id))
-    .limit(1);
-  return latest !== undefined && latest.action !== 'comment_restored';
-}
-
-export function upholdReports(commentId: string): Action {
-  return onComment(commentId, 'reports_upheld', async (tx, comment) => {
-    if (!(await closeReports(tx, comment, 'upheld'))) throw new Refusal('conflict');
-    await setCommentStatus(tx, commentId, 'hidden_by_mod');
+export function upholdReports(which: PostRef): Action {
+  return onPost(which, 'reports_upheld', async (tx, post) => {
+    const wasInReview =
+      (await closeReports(tx, post, 'upheld')) || (await wasHiddenByReports(tx, post));
+    if (!wasInReview) throw new Refusal('conflict');
+    return ruleOn(tx, post, 'hidden');
   });
 }
 
-export function dismissReports(commentId: string): Action {
-  return onComment(commentId, 'reports_dismissed', async (tx, comment) => {
-    if (!(await closeReports(tx, comment, 'dismissed'))) throw new Refusal('conflict');
-    if (await isHiddenByDecision(tx, commentId)) return;
-    await setCommentStatus(tx, commentId, 'visible');
+export function dismissReports(which: PostRef): Action {
+  return onPost(which, 'reports_dismissed', async (tx, post) => {
+    const wasReported = await closeReports(tx, post, 'dismissed');
+    if (await wasHiddenByReports(tx, post)) return ruleOn(tx, post, null);
+    if (!wasReported) throw new Refusal('conflict');
+    return [];
   });
 }
 
-export function hideComment(commentId: string): Action {
-  return onComment(commentId, 'comment_hidden', async (tx, comment) => {
-    if (comment.status === 'deleted') throw new Refusal('conflict');
-    await setCommentStatus(tx, commentId, 'hidden_by_mod');
+export function hidePost(which: PostRef): Action {
+  return onPost(which, `${which.kind}_hidden`, async (tx, post) => {
+    if (post.status === 'deleted') throw new Refusal('conflict');
+    return ruleOn(tx, post, 'hidden');
   });
 }
 
 /** Its open reports are dismissed, or one more would hide it again. */
-export function restoreComment(commentId: string): Action {
-  return onComment(commentId, 'comment_restored', async (tx, comment) => {
-    if (comment.status !== 'hidden_by_mod') throw new Refusal('conflict');
-    await closeReports(tx, comment, 'dismissed');
-    await setCommentStatus(tx, commentId, 'visible');
+export function restorePost(which: PostRef): Action {
+  return onPost(which, `${which.kind}_restored`, async (tx, post) => {
+    if (post.status !== 'hidden_by_mod') throw new Refusal('conflict');
+    await closeReports(tx, post, 'dismissed');
+    return ruleOn(tx, post, null);
   });
 }

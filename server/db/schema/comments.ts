@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, primaryKey, text, unique } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, unique, uniqueIndex } from 'drizzle-orm/pg-core';
 import { COMMENT_STATUSES, COMMENT_TARGETS, REPORT_REASONS, REPORT_STATES } from '@/contract/kinds';
 import { instant, primaryId } from '../columns';
 import { memberId } from './accounts';
+import { chatMessages } from './chat';
 
 export const comments = pgTable(
   'comments',
@@ -13,25 +14,35 @@ export const comments = pgTable(
     authorId: memberId(),
     body: text().notNull(),
     status: text({ enum: COMMENT_STATUSES }).notNull().default('visible'),
+    /** The sender's name for it, by which a second sending is known. */
+    ref: text(),
     createdAt: instant().notNull(),
   },
   (table) => [
     index('comments_thread')
       .on(table.targetType, table.targetId, table.createdAt, table.id)
       .where(sql`status = 'visible'`),
-    index('comments_by_author').on(table.authorId),
+    uniqueIndex('comments_by_author_and_ref').on(table.authorId, table.ref),
+    index('comments_hidden')
+      .on(table.id)
+      .where(sql`status = 'hidden_by_mod'`),
   ],
 );
 
 export type CommentRow = typeof comments.$inferSelect;
 
+/** The columns of a row that is about a comment or a chat message. At most one is set. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- inferred, as in columns.ts
+export const aboutPost = (onDelete: 'cascade' | 'set null') => ({
+  commentId: text().references(() => comments.id, { onDelete }),
+  chatMessageId: text().references(() => chatMessages.id, { onDelete }),
+});
+
 export const reports = pgTable(
   'reports',
   {
     id: primaryId(),
-    commentId: text()
-      .notNull()
-      .references(() => comments.id, { onDelete: 'cascade' }),
+    ...aboutPost('cascade'),
     reporterId: memberId(),
     reason: text({ enum: REPORT_REASONS }).notNull(),
     note: text(),
@@ -40,6 +51,7 @@ export const reports = pgTable(
   },
   (table) => [
     unique().on(table.commentId, table.reporterId),
+    unique().on(table.chatMessageId, table.reporterId),
     index('reports_by_reporter').on(table.reporterId),
     index('reports_by_state').on(table.state, table.createdAt, table.id),
   ],

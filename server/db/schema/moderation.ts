@@ -1,8 +1,9 @@
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import { MODERATION_ACTIONS } from '@/contract/kinds';
+import type { MemberAlert } from '@/contract/schemas/accounts';
 import { instant, primaryId } from '../columns';
-import { users } from './accounts';
-import { comments } from './comments';
+import { memberId, users } from './accounts';
+import { aboutPost } from './comments';
 
 export const moderators = pgTable('moderators', {
   name: text().primaryKey(),
@@ -17,7 +18,7 @@ export const moderatorSessions = pgTable('moderator_sessions', {
   expiresAt: instant().notNull(),
 });
 
-/** A member and a comment are referred to and never copied, so that neither outlives its account. */
+/** A member and a post are referred to and never copied, so that neither outlives its account. */
 export const moderationLog = pgTable(
   'moderation_log',
   {
@@ -27,10 +28,30 @@ export const moderationLog = pgTable(
     moderator: text(),
     action: text({ enum: MODERATION_ACTIONS }).notNull(),
     memberId: text().references(() => users.id, { onDelete: 'set null' }),
-    commentId: text().references(() => comments.id, { onDelete: 'set null' }),
+    ...aboutPost('set null'),
     /** The poll, notice, source or news item. */
     subjectId: text(),
     detail: text(),
   },
-  (table) => [index().on(table.memberId), index().on(table.commentId)],
+  (table) => [
+    index().on(table.memberId),
+    index().on(table.commentId),
+    index().on(table.chatMessageId),
+  ],
+);
+
+/** What a member has yet to read about a hidden post or a suspension. */
+export const memberAlerts = pgTable(
+  'member_alerts',
+  {
+    id: primaryId(),
+    userId: memberId(),
+    cause: text().$type<MemberAlert['cause']>().notNull(),
+    ...aboutPost('cascade'),
+  },
+  (table) => [
+    index().on(table.userId),
+    index().on(table.commentId),
+    index().on(table.chatMessageId),
+  ],
 );

@@ -10,16 +10,20 @@ import {
 import type { Context } from '@/server/context';
 import type { Api } from '@/server/http/api';
 import { readLog } from '../action-log';
-import { findComments, reportedComments } from '../comment-cases';
 import { findMembers, reinstate, suspend } from '../members';
-import { dismissReports, hideComment, restoreComment, upholdReports } from '../verdicts';
+import { findPosts, postsInReview } from '../post-cases';
+import { dismissReports, hidePost, restorePost, upholdReports } from '../verdicts';
 import { act } from './guard';
 
 const VERDICTS = [
-  ['uphold', upholdReports, "Upholds a comment's open reports, and hides it"],
-  ['dismiss', dismissReports, "Dismisses a comment's open reports, and shows it if they hid it"],
-  ['hide', hideComment, 'Hides a comment'],
-  ['restore', restoreComment, 'Shows a hidden comment again, and dismisses its open reports'],
+  ['uphold', upholdReports, 'Upholds its open reports, and hides it'],
+  ['dismiss', dismissReports, 'Dismisses its open reports, and shows it if they hid it'],
+  ['hide', hidePost, 'Hides it'],
+  ['restore', restorePost, 'Shows it again, and dismisses its open reports'],
+] as const;
+const PLACES = [
+  ['comments', 'comment', 'A comment'],
+  ['chat', 'chat', 'A chat message'],
 ] as const;
 
 export function communityRoutes(api: Api, context: Context): void {
@@ -27,32 +31,34 @@ export function communityRoutes(api: Api, context: Context): void {
     '/reports',
     {
       schema: {
-        summary: 'Comments with open reports, newest first',
+        summary: 'Comments and chat messages that wait for a verdict, newest first',
         querystring: pageQuery,
         response: { 200: listOf(commentCase) },
       },
     },
-    ({ query }) => reportedComments(context, query.cursor),
+    ({ query }) => postsInReview(context, query.cursor),
   );
 
   api.get(
     '/comments',
     {
       schema: {
-        summary: 'Visible and hidden comments, newest first',
+        summary: 'Visible and hidden comments and chat messages, newest first',
         querystring: commentsQuery,
         response: { 200: listOf(commentCase) },
       },
     },
-    ({ query }) => findComments(context, query),
+    ({ query }) => findPosts(context, query),
   );
 
-  for (const [verb, verdict, summary] of VERDICTS) {
-    api.post(
-      `/comments/:id/${verb}`,
-      { schema: { summary, params: idParams } },
-      ({ params }, reply) => act(context, reply, verdict(params.id)),
-    );
+  for (const [path, kind, what] of PLACES) {
+    for (const [verb, verdict, does] of VERDICTS) {
+      api.post(
+        `/${path}/:id/${verb}`,
+        { schema: { summary: `${what}. ${does}`, params: idParams } },
+        ({ params }, reply) => act(context, reply, verdict({ kind, id: params.id })),
+      );
+    }
   }
 
   api.get(
