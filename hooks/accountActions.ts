@@ -1,35 +1,86 @@
+import { DELETION } from '@/constants/strings/account';
 import type { AccountDeletion, ProfileChange, SocialProof } from '@/contract/schemas/accounts';
-import { sendDeletion, sendProfile, sendProof, sendSignOut } from '@/lib/api/accounts';
+import {
+  fetchProfile,
+  sendDeletion,
+  sendProfile,
+  sendProof,
+  sendSignOut,
+} from '@/lib/api/accounts';
+import { failureCode } from '@/lib/api/client';
 import { queryClient } from '@/lib/api/queryClient';
 import { revokeOnDevice } from '@/lib/device/socialSignIn';
 import { useBlockList } from './stores/blockList';
-import { useDrafts } from './stores/drafts';
+import { forgetDrafts } from './stores/drafts';
+import { forgetPushChoices } from './stores/pushSettings';
+import { useSavedContent } from './stores/savedContent';
 import { setSession, useSession } from './stores/session';
-import { closeGate } from './stores/signInGate';
+import { closeGate, openGate, useSignInGate } from './stores/signInGate';
+import { showToast } from './stores/toast';
 import { refetchPosts } from './useBlocks';
 
 export const PROFILE_KEY = 'profile';
+
+/** While a deletion is on its way, or its reply was lost, a refused token may mean that it worked. */
+const deletion = { isUnderway: false, unansweredFor: null as string | null };
 
 export function refetchProfile(): void {
   void queryClient.invalidateQueries({ queryKey: [PROFILE_KEY] });
 }
 
-/** Drafts stay: whoever was thrown out by a 401 is about to sign in again. */
-export function endSession(): void {
-  setSession(null, null);
+/** What only the member's own screens show. The server gives it back at their next sign-in. */
+function forgetCopies(): void {
   useBlockList.setState({ blocked: [] });
+  useSavedContent.setState(({ poll }) => ({ poll: poll && { ...poll, myOptionId: null } }));
+}
+
+/** What only this device holds. */
+function forgetBelongings(): void {
+  forgetDrafts();
+  forgetPushChoices();
+}
+
+function endSession(lapsedUserId: string | null): void {
+  setSession(null, null);
+  useSession.setState({ lapsedUserId });
+  forgetCopies();
   refetchPosts();
 }
 
+function askToSignInAgain(): void {
+  endSession(useSession.getState().profile?.userId ?? null);
+  if (!useSignInGate.getState().open) openGate();
+}
+
 function leaveDevice(): void {
-  endSession();
-  useDrafts.setState({ texts: {} });
+  endSession(null);
+  forgetBelongings();
   // A call that was under way may have met the revoked token.
   closeGate();
 }
 
+function leaveForGood(): void {
+  const provider = useSession.getState().profile?.provider;
+  leaveDevice();
+  if (provider) void revokeOnDevice(provider);
+  // Tallies and counts have dropped everywhere.
+  void queryClient.invalidateQueries();
+}
+
+export function onTokenRefused(refused: string | null): void {
+  // A slow reply about an earlier session must not end this one.
+  if (refused === null || refused !== useSession.getState().token || deletion.isUnderway) return;
+  if (refused !== deletion.unansweredFor) return askToSignInAgain();
+  leaveForGood();
+  showToast(DELETION.done);
+}
+
 export async function signIn(proof: SocialProof): Promise<void> {
   const { token, profile } = await sendProof(proof);
+  if (profile.userId !== useSession.getState().lapsedUserId) {
+    forgetCopies();
+    forgetBelongings();
+  }
   setSession(token, profile);
   refetchPosts();
 }
@@ -47,12 +98,27 @@ export async function signOut(): Promise<void> {
   leaveDevice();
 }
 
+/** Whether a deletion that failed with `error`, or an earlier one that got no reply, has worked. */
+async function isDeletedAnyway(error: unknown): Promise<boolean> {
+  const { token } = useSession.getState();
+  if (failureCode(error) !== 'offline') {
+    return failureCode(error) === 'sign_in_required' && deletion.unansweredFor === token;
+  }
+  deletion.unansweredFor = token;
+  return (await fetchProfile().catch(failureCode)) === 'sign_in_required';
+}
+
 export async function deleteAccount(): Promise<AccountDeletion> {
-  const provider = useSession.getState().profile?.provider;
-  const deletion = await sendDeletion();
-  leaveDevice();
-  if (provider) void revokeOnDevice(provider);
-  // Tallies and counts have dropped everywhere.
-  void queryClient.invalidateQueries();
-  return deletion;
+  deletion.isUnderway = true;
+  try {
+    const outcome = await sendDeletion().catch(async (error: unknown) => {
+      if (await isDeletedAnyway(error)) return { unlinkByHand: false };
+      if (failureCode(error) === 'sign_in_required') askToSignInAgain();
+      throw error;
+    });
+    leaveForGood();
+    return outcome;
+  } finally {
+    deletion.isUnderway = false;
+  }
 }

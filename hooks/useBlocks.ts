@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { BLOCKS } from '@/constants/strings/comments';
 import type { Block } from '@/contract/schemas/comments';
-import { failureText } from '@/lib/api/client';
+import { failureCode, failureText } from '@/lib/api/client';
 import { fetchBlocks, sendBlock, sendUnblock } from '@/lib/api/comments';
 import { queryClient } from '@/lib/api/queryClient';
 import { setBlocked, useBlockList, type BlockedUser } from './stores/blockList';
@@ -53,6 +53,8 @@ export async function changeBlock(user: BlockedUser, isBlocked: boolean): Promis
     showToast(isBlocked ? BLOCKS.blocked(user.nickname) : BLOCKS.unblocked(user.nickname));
     refetchPosts();
   } catch (error) {
+    // A session that has ended took its list with it.
+    if (failureCode(error) === 'sign_in_required') return;
     setBlocked(user, !isBlocked);
     showToast(failureText(error));
   }

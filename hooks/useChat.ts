@@ -1,7 +1,8 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { ChatMessage } from '@/contract/schemas/chat';
 import type { List } from '@/contract/schemas/common';
+import { fetchHiddenChat } from '@/lib/api/comments';
 import { fetchChat } from '@/lib/api/matches';
 import { mergeChat } from '@/lib/chat';
 import { useMember } from './stores/session';
@@ -63,14 +64,21 @@ export function useChat(matchId: string): Chat {
     if (heard.length > MOST_HEARD && !query.isFetching) void query.refetch();
   });
 
-  const messages = useMemo(
-    () =>
-      mergeChat(
-        heard.filter(({ at }) => at >= askedAt).map(({ message }) => message),
-        pages?.flatMap((page) => page.items) ?? [],
-      ),
-    [heard, askedAt, pages],
-  );
+  // One short list that every listener shares, where reading the history again would cost each a query.
+  const { data: hiddenIds } = useQuery({
+    queryKey: ['hiddenChat', matchId],
+    queryFn: () => fetchHiddenChat(matchId),
+    staleTime: 0,
+    meta: { follows: [`chat:${matchId}`] },
+  });
+
+  const messages = useMemo(() => {
+    const hidden = new Set(hiddenIds);
+    return mergeChat(
+      heard.filter(({ at }) => at >= askedAt).map(({ message }) => message),
+      pages?.flatMap((page) => page.items) ?? [],
+    ).filter(({ id }) => !hidden.has(id));
+  }, [heard, askedAt, pages, hiddenIds]);
   return {
     messages: useUnblocked(messages),
     loading: query.isLoading,

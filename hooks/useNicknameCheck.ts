@@ -5,13 +5,14 @@ import { ERRORS } from '@/constants/strings/errors';
 import { NICKNAME_LENGTH } from '@/contract/limits';
 import { visibleLength } from '@/contract/text';
 import { checkNickname } from '@/lib/api/accounts';
-import { failureText } from '@/lib/api/client';
 
 const TYPING_PAUSE_MS = 250;
 
 interface NicknameCheck {
   /** The server has passed exactly this text. */
   available: boolean;
+  /** The server could not be asked. */
+  failed: boolean;
   error: string | null;
   recheck: () => void;
 }
@@ -37,11 +38,12 @@ export function useNicknameCheck(nickname: string, current: string | null): Nick
   function fault(): string | null {
     if (!settled) return null;
     if (!fits) return PROFILE.nicknameLength;
-    if (error) return failureText(error);
+    if (error) return PROFILE.nicknameUnchecked;
     return data?.code ? ERRORS[data.code] : null;
   }
   return {
     available: nickname === current || data?.available === true,
+    failed: settled && fits && error !== null,
     error: fault(),
     recheck: () => void refetch(),
   };

@@ -2,28 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { fetchProfile } from '@/lib/api/accounts';
 import { setCredentials } from '@/lib/api/client';
-import { endSession, PROFILE_KEY, refetchProfile } from './accountActions';
+import { onTokenRefused, PROFILE_KEY, refetchProfile } from './accountActions';
 import { useBlockList } from './stores/blockList';
 import { useDrafts } from './stores/drafts';
 import { restoreSession, useSession } from './stores/session';
-import { openGate, useSignInGate } from './stores/signInGate';
 import { useBlockSync } from './useBlocks';
 import { useLiveMessage } from './useLive';
-
-const REINSTATEMENT_CHECK_MS = 60_000;
-
-function onUnauthorized(refused: string | null): void {
-  // A slow reply about an earlier session must not end this one.
-  if (refused === null || refused !== useSession.getState().token) return;
-  endSession();
-  if (!useSignInGate.getState().open) openGate();
-}
+import { useNow } from './useNow';
 
 /** Reads back the session, drafts and blocks, and wires the API client. Draw nothing until it is true. */
 export function useSessionRestored(): boolean {
   const [restored, setRestored] = useState(false);
   useEffect(() => {
-    setCredentials({ token: () => useSession.getState().token, onUnauthorized });
+    setCredentials({ token: () => useSession.getState().token, onUnauthorized: onTokenRefused });
     const stores = [useDrafts, useBlockList].map((store) => store.persist.rehydrate());
     void Promise.all([restoreSession(), ...stores]).then(() => setRestored(true));
   }, []);
@@ -33,7 +24,7 @@ export function useSessionRestored(): boolean {
 /** Keeps the saved profile and block list in step with the server's. */
 export function useSessionUpkeep(): void {
   const token = useSession((session) => session.token);
-  const suspended = useSession(({ profile }) => profile?.status === 'suspended');
+  const userId = useSession(({ profile }) => profile?.userId);
   useQuery({
     queryKey: [PROFILE_KEY, token],
     enabled: token !== null,
@@ -42,8 +33,16 @@ export function useSessionUpkeep(): void {
       if (!signal.aborted) useSession.setState({ profile });
       return profile;
     },
-    refetchInterval: suspended && REINSTATEMENT_CHECK_MS,
+    meta: { follows: [`member:${userId}`] },
   });
+
+  // Nobody announces the end of a term.
+  const until = useSession(({ profile }) => profile?.suspendedUntil);
+  const now = useNow();
+  useEffect(() => {
+    if (until && Date.parse(until) <= now) refetchProfile();
+  }, [until, now]);
+
   useBlockSync();
   useLiveMessage('error', ({ code }) => {
     if (code === 'sign_in_required') refetchProfile();

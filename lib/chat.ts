@@ -6,10 +6,11 @@ const CONFIRM_MS = 10_000;
 let sent = 0;
 
 /** Resolves once the server has stored the message, and rejects with an `ApiError` otherwise. */
-export function sendChatMessage(matchId: string, body: string): Promise<void> {
+export function sendChatMessage(matchId: string, body: string, draftId: string): Promise<void> {
   const ref = `chat-${++sent}`;
   return new Promise((resolve, reject) => {
-    if (!live.send({ type: 'chat.send', matchId, body, ref })) throw new ApiError('offline');
+    if (!live.send({ type: 'chat.send', matchId, body, ref, draftId }))
+      throw new ApiError('offline');
     const timer = setTimeout(() => settle(new ApiError('offline')), CONFIRM_MS);
     const stopListening = live.listen((message) => {
       if (!('ref' in message) || message.ref !== ref) return;

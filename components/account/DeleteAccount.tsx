@@ -9,7 +9,7 @@ import { DELETION } from '@/constants/strings/account';
 import { deleteAccount } from '@/hooks/accountActions';
 import type { Member } from '@/hooks/stores/session';
 import { showToast } from '@/hooks/stores/toast';
-import { failureText } from '@/lib/api/client';
+import { failureCode, failureText } from '@/lib/api/client';
 
 function Question({ member, onCancel }: { member: Member; onCancel: () => void }): ReactElement {
   const router = useRouter();
@@ -21,6 +21,7 @@ function Question({ member, onCancel }: { member: Member; onCancel: () => void }
       router.dismissTo('/my');
     },
   });
+  const { error } = deletion;
   return (
     <ConfirmDialog
       visible
@@ -38,7 +39,9 @@ function Question({ member, onCancel }: { member: Member; onCancel: () => void }
         autoCorrect={false}
         autoComplete="off"
         onChangeText={setTyped}
-        error={deletion.error && failureText(deletion.error)}
+        error={
+          error && (failureCode(error) === 'offline' ? DELETION.unconfirmed : failureText(error))
+        }
       />
     </ConfirmDialog>
   );

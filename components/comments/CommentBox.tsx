@@ -19,7 +19,7 @@ export function CommentBox({ thread, onPosted, ref }: Props): ReactElement {
       words={COMMENTS.composer}
       mostCharacters={COMMENT_MAX_LENGTH}
       multiline
-      onSend={(body) => postComment(thread, body).then(onPosted)}
+      onSend={(body, sameAs) => postComment(thread, body, sameAs).then(onPosted)}
     />
   );
 }

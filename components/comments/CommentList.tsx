@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -6,29 +6,24 @@ import { LoadingState } from '@/components/ui/States';
 import { SPACE } from '@/constants/metrics';
 import { COMMENTS } from '@/constants/strings/comments';
 import { COMMON } from '@/constants/strings/common';
-import type { Comment, Thread } from '@/contract/schemas/comments';
+import type { Thread } from '@/contract/schemas/comments';
 import { useMember } from '@/hooks/stores/session';
 import { useComments } from '@/hooks/useComments';
 import { failureText } from '@/lib/api/client';
-import { CommentActions } from './CommentActions';
 import { CommentRow } from './CommentRow';
+import { usePostMenu } from './PostActions';
 
 export function CommentList({ thread }: { thread: Thread }): ReactElement {
-  const { comments, error, retry, loadMore, loadingMore } = useComments(thread);
+  const { comments, hasAny, error, retry, loadMore, loadingMore } = useComments(thread);
   const userId = useMember()?.userId;
-  /** `opening` rises each time, so that each opening of the menu starts afresh. */
-  const [menu, setMenu] = useState<{ comment: Comment; opening: number }>();
-  const openMenu = useCallback(
-    (comment: Comment) => setMenu((last) => ({ comment, opening: (last?.opening ?? 0) + 1 })),
-    [],
-  );
+  const { openMenu, menu } = usePostMenu();
 
   return (
     <View>
       {!comments && !error && <LoadingState />}
       {comments?.length === 0 && !loadMore && (
         <AppText tone="secondary" centered style={styles.note}>
-          {COMMENTS.empty}
+          {hasAny ? COMMENTS.onlyBlocked : COMMENTS.empty}
         </AppText>
       )}
       {comments && comments.length > 0 && (
@@ -60,7 +55,7 @@ export function CommentList({ thread }: { thread: Thread }): ReactElement {
       {loadMore && !error && (
         <Button label={COMMENTS.more} kind="quiet" compact busy={loadingMore} onPress={loadMore} />
       )}
-      {menu && <CommentActions key={menu.opening} comment={menu.comment} />}
+      {menu}
     </View>
   );
 }

@@ -4,10 +4,11 @@ import { MemberBadge } from '@/components/account/MemberBadge';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACE } from '@/constants/metrics';
-import { COMMENTS } from '@/constants/strings/comments';
+import { COMMENTS, POSTS } from '@/constants/strings/comments';
 import type { Comment } from '@/contract/schemas/comments';
 import { useNow } from '@/hooks/useNow';
 import { timeAgo } from '@/lib/time';
+import { FoldedText } from './FoldedText';
 
 interface Props {
   comment: Comment;
@@ -35,12 +36,12 @@ export const CommentRow = memo(function CommentRow({ comment, mine, onMenu }: Pr
               {mine ? `${COMMENTS.mine} · ${age}` : age}
             </AppText>
           </View>
-          <AppText>{comment.body}</AppText>
+          <FoldedText>{comment.body}</FoldedText>
         </View>
       </Pressable>
       <IconButton
         icon="ellipsis-v"
-        label={COMMENTS.menuFor(comment.nickname)}
+        label={POSTS.menuFor('comment', comment.nickname)}
         tone="secondary"
         onPress={() => onMenu(comment)}
       />

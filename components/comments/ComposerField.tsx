@@ -6,7 +6,7 @@ import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
 import { COMPOSER } from '@/constants/strings/comments';
 import { visibleLength } from '@/contract/text';
 import { refetchProfile } from '@/hooks/accountActions';
-import { draftAt, keepDraft } from '@/hooks/stores/drafts';
+import { draftAt, keepDraft, sendOnce } from '@/hooks/stores/drafts';
 import { themedStyles } from '@/hooks/usePalette';
 import { failureCode, failureText } from '@/lib/api/client';
 
@@ -23,7 +23,7 @@ export interface ComposerFieldProps {
   /** Disables the box, and says why. */
   closedBecause?: string;
   /** If it rejects with an `ApiError`, the text stays and the reason is shown. */
-  onSend: (body: string) => Promise<unknown>;
+  onSend: (body: string, ref: string) => Promise<unknown>;
   ref?: Ref<TextFieldHandle>;
 }
 
@@ -64,7 +64,7 @@ export function ComposerField(props: ComposerFieldProps): ReactElement {
     setBusy(true);
     setRefusal(undefined);
     try {
-      await onSend(body);
+      await sendOnce(draftKey, body, onSend);
       // Only now: a box cleared while a syllable is being composed gets that syllable back.
       removeSent(sent);
     } catch (error) {

@@ -20,7 +20,7 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 async function showThread(replies = {}, element = <CommentThread {...THREAD} />) {
   answerApi({
     'GET /teams': () => new Promise(() => undefined),
-    'GET /comments': { items: [THEIRS], nextCursor: null },
+    'GET /comments': { items: [THEIRS], nextCursor: null, commentCount: null },
     ...replies,
   });
   const view = renderInApp(element);
@@ -56,19 +56,24 @@ test("the sheet's box is uncontrolled and uncut, and its draft shows on the item
 
 test('a double tap sends once, and what is typed while it is on its way stays', async () => {
   const { reply, resolve } = heldReply();
-  await showThread({ 'POST /comments': reply });
+  const items = [THEIRS];
+  await showThread({
+    'POST /comments': reply,
+    'GET /comments': () => ({ items: [...items], nextCursor: null, commentCount: null }),
+  });
   fireEvent.changeText(box(), '대박');
   await press('댓글 등록');
   await press('댓글 등록');
   fireEvent.changeText(box(), '대박 그리고');
-  await act(async () => resolve({ ...THEIRS, id: 'c2', authorId: 'me', body: '대박' }));
+  items.unshift({ ...THEIRS, id: 'c2', authorId: 'me', body: '대박' });
+  await act(async () => resolve(items[0]));
 
-  expect(reply.mock.calls).toEqual([[{ ...THREAD, body: '대박' }]]);
+  expect(reply.mock.calls).toEqual([[{ ...THREAD, body: '대박', ref: expect.any(String) }]]);
   await screen.findByText('대박');
   expect(box().props.defaultValue).toBe('그리고');
 });
 
-test('a refused comment says why, and can be sent again', async () => {
+test('a refused comment says why, and goes again under the same ref until it is reworded', async () => {
   const reply = jest.fn(() => Promise.reject(new ApiError('comment_rate')));
   await showThread({ 'POST /comments': reply });
   fireEvent.changeText(box(), '열한 번째');
@@ -76,7 +81,12 @@ test('a refused comment says why, and can be sent again', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/1분에 10개/);
   await press('댓글 등록');
   await screen.findByRole('alert');
-  expect(reply.mock.calls.map(([sent]) => sent.body)).toEqual(['열한 번째', '열한 번째']);
+  fireEvent.changeText(box(), '다른 말');
+  await press('댓글 등록');
+  await screen.findByRole('alert');
+  const [first, again, reworded] = reply.mock.calls.map(([sent]) => sent);
+  expect(again).toEqual({ ...first, body: '열한 번째' });
+  expect(reworded.ref).not.toBe(first.ref);
 });
 
 test('a suspended member cannot write, and offline nor can a guest start to', async () => {
@@ -116,8 +126,6 @@ test('a second report is refused in its sheet, and a note goes only with "other"
   fireEvent.changeText(screen.getByLabelText('자세한 내용 (선택)'), '도배');
   fireEvent.press(screen.getByRole('radio', { name: '욕설 또는 비방' }));
   await press('신고하기');
-  await waitFor(() =>
-    expect(screen.getByRole('alert')).toHaveTextContent('이미 신고한 댓글이에요.'),
-  );
+  await waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent('이미 신고한 글이에요.'));
   expect(reply).toHaveBeenCalledWith({ commentId: 'c1', reason: 'abuse', note: undefined });
 });

@@ -1,16 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { BlockDialog } from '@/components/comments/BlockDialog';
 import { Composer } from '@/components/comments/Composer';
+import { usePostMenu } from '@/components/comments/PostActions';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorState, LoadingState } from '@/components/ui/States';
 import { COMPOSER } from '@/constants/strings/comments';
 import { CHAT } from '@/constants/strings/matches';
 import { CHAT_MAX_LENGTH } from '@/contract/limits';
+import type { ChatMessage } from '@/contract/schemas/chat';
 import type { Match } from '@/contract/schemas/matches';
-import type { BlockedUser } from '@/hooks/stores/blockList';
 import { useChat } from '@/hooks/useChat';
 import { useLiveStatus } from '@/hooks/useLive';
 import { sendChatMessage } from '@/lib/chat';
@@ -21,9 +21,14 @@ const STREAM_HEIGHT = 380;
 const CLOSED_BY_SOCKET = { open: undefined, connecting: CHAT.connecting, down: COMPOSER.offline };
 const NEAR_TOP = 24;
 
-function Stream({ match }: { match: Match }): ReactElement {
+function Stream({
+  match,
+  onMenu,
+}: {
+  match: Match;
+  onMenu: (message: ChatMessage) => void;
+}): ReactElement {
   const { messages, loading, error, retry, loadEarlier } = useChat(match.id);
-  const [blocking, setBlocking] = useState<BlockedUser>();
   const [atTop, setAtTop] = useState(true);
 
   if (messages.length === 0) {
@@ -36,7 +41,7 @@ function Stream({ match }: { match: Match }): ReactElement {
       <FlashList
         data={messages}
         keyExtractor={(message) => message.id}
-        renderItem={({ item }) => <ChatLine message={item} onBlock={setBlocking} />}
+        renderItem={({ item }) => <ChatLine message={item} onMenu={onMenu} />}
         // A reader at the top follows new messages. One who has scrolled down keeps their place.
         maintainVisibleContentPosition={{ disabled: atTop }}
         onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < NEAR_TOP)}
@@ -47,7 +52,6 @@ function Stream({ match }: { match: Match }): ReactElement {
           loadEarlier && <Button label={CHAT.earlier} kind="quiet" compact onPress={loadEarlier} />
         }
       />
-      {blocking && <BlockDialog user={blocking} onClose={() => setBlocking(undefined)} />}
     </Card>
   );
 }
@@ -55,6 +59,7 @@ function Stream({ match }: { match: Match }): ReactElement {
 /** The box is above the newest message, where the keyboard covers neither. */
 export function Chat({ match }: { match: Match }): ReactElement {
   const socket = useLiveStatus();
+  const { openMenu, menu } = usePostMenu();
   return (
     <>
       <Composer
@@ -62,9 +67,10 @@ export function Chat({ match }: { match: Match }): ReactElement {
         words={CHAT.composer}
         mostCharacters={CHAT_MAX_LENGTH}
         closedBecause={match.status === 'live' ? CLOSED_BY_SOCKET[socket] : CHAT.notLive}
-        onSend={(body) => sendChatMessage(match.id, body)}
+        onSend={(body, draftId) => sendChatMessage(match.id, body, draftId)}
       />
-      <Stream match={match} />
+      <Stream match={match} onMenu={openMenu} />
+      {menu}
     </>
   );
 }

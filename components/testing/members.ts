@@ -1,5 +1,5 @@
 import { useBlockList } from '@/hooks/stores/blockList';
-import { useDrafts } from '@/hooks/stores/drafts';
+import { forgetDrafts } from '@/hooks/stores/drafts';
 import { useSession } from '@/hooks/stores/session';
 import { useSignInGate } from '@/hooks/stores/signInGate';
 
@@ -19,5 +19,5 @@ export function startAs(profile) {
   useSession.setState({ token: profile && 'token', profile });
   useSignInGate.setState({ open: false, waiting: null });
   useBlockList.setState({ blocked: [] });
-  useDrafts.setState({ texts: {} });
+  forgetDrafts();
 }

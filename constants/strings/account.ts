@@ -31,12 +31,26 @@ export const PROFILE = {
   nicknameHint: `${NICKNAME_LENGTH.min}~${NICKNAME_LENGTH.max}자`,
   nicknameLength: `닉네임은 ${NICKNAME_LENGTH.min}~${NICKNAME_LENGTH.max}자로 정해 주세요.`,
   nicknameFree: '사용할 수 있는 닉네임이에요.',
+  nicknameUnchecked: '쓸 수 있는 닉네임인지 확인하지 못했어요.',
   team: '응원하는 팀',
   teamHint: '고른 팀의 소식을 먼저 보여 드려요. 고르지 않아도 돼요.',
   noTeam: '응원하는 팀 없음',
   signedInWith: (provider: Provider): string => `${PROVIDER_NAMES[provider]} 계정`,
   suspended: '이용이 정지된 계정이에요',
   suspendedUntil: (time: string): string => `${time}까지 읽기만 할 수 있어요.`,
+} as const;
+
+export const ALERTS = {
+  hidden: { comment: '내 댓글이 숨겨졌어요', chat: '내 채팅이 숨겨졌어요' },
+  suspended: '이용이 정지됐어요',
+  causes: {
+    reported: '신고가 여러 건 들어와 운영진이 검토할 때까지 가려져요. 문제가 없으면 다시 보여요.',
+    hidden:
+      '커뮤니티 이용 규칙에 어긋나 운영진이 숨겼어요. 이의가 있으면 MY의 ‘문의하기’로 알려 주세요.',
+    suspended: '커뮤니티 이용 규칙을 어겨 운영진이 정지했어요.',
+  },
+  termOver: '지금은 정지 기간이 끝났어요.',
+  read: '확인',
 } as const;
 
 export const DELETION = {
@@ -46,6 +60,7 @@ export const DELETION = {
     '프로필, 댓글, 투표, 반응, 차단 목록, 신고 내역이 모두 지워지고 되돌릴 수 없어요. 채팅은 ‘탈퇴한 사용자’의 글로 남아요.',
   typeNickname: (nickname: string): string => `확인을 위해 닉네임 입력: ${nickname}`,
   confirm: '탈퇴하기',
+  unconfirmed: '연결이 끊겨 탈퇴됐는지 확인하지 못했어요. 연결되면 다시 눌러 주세요.',
   done: '탈퇴했어요. 그동안 함께해 주셔서 고마워요.',
   unlinkByHand: (provider: Provider): string =>
     `탈퇴했어요. ${PROVIDER_NAMES[provider]} 계정 설정에서 앱 연결도 해제해 주세요.`,

@@ -1,4 +1,4 @@
-import type { ReportReason } from '@/contract/kinds';
+import type { PostKind, ReportReason } from '@/contract/kinds';
 
 export const COMPOSER = {
   offline: '오프라인에서는 쓸 수 없어요',
@@ -20,17 +20,25 @@ export const COMMENTS = {
   more: '이전 댓글 더 보기',
   mine: '내 댓글',
   retry: '댓글 불러오기 다시 시도',
-  by: (nickname: string): string => `${nickname}님의 댓글`,
-  menuFor: (nickname: string): string => `${nickname}님의 댓글 메뉴`,
+  onlyBlocked: '차단한 사용자의 댓글만 있어요.',
+  unfold: '더 보기',
   delete: '삭제',
   deleteQuestion: '댓글을 삭제할까요?',
   deleteWarning: '삭제한 댓글은 되돌릴 수 없어요.',
   deleted: '댓글을 삭제했어요.',
+  deleteUnconfirmed: '연결이 끊겨 삭제됐는지 확인하지 못했어요.',
+} as const;
+
+const POST_NAMES: Record<PostKind, string> = { comment: '댓글', chat: '채팅' };
+
+export const POSTS = {
+  by: (kind: PostKind, nickname: string): string => `${nickname}님의 ${POST_NAMES[kind]}`,
+  menuFor: (kind: PostKind, nickname: string): string => `${POSTS.by(kind, nickname)} 메뉴`,
 } as const;
 
 export const REPORTS = {
   action: '신고',
-  title: '댓글 신고',
+  title: (kind: PostKind): string => `${POST_NAMES[kind]} 신고`,
   reason: '신고 사유',
   note: '자세한 내용 (선택)',
   send: '신고하기',
@@ -54,5 +62,5 @@ export const BLOCKS = {
   unblockUser: (nickname: string): string => `${nickname} 차단 해제`,
   unblocked: (nickname: string): string => `${nickname}님의 차단을 해제했어요.`,
   empty: '차단한 사용자가 없어요',
-  emptyHint: '댓글의 메뉴에서 사용자를 차단할 수 있어요.',
+  emptyHint: '댓글이나 채팅의 메뉴에서 사용자를 차단할 수 있어요.',
 } as const;

@@ -4,6 +4,8 @@ import { createSavedStore } from './savedStore';
 
 const isFlag = (saved: unknown): boolean => typeof saved === 'boolean';
 
+const NOTHING: OptIn = { myTeamNews: false, matchStart: false };
+
 /** What this device wants to be told of. Nothing, until the member switches it on. */
 export const usePushSettings = createSavedStore<{ optIn: OptIn }>(
   {
@@ -11,5 +13,9 @@ export const usePushSettings = createSavedStore<{ optIn: OptIn }>(
     version: 1,
     fields: { optIn: objectWith({ myTeamNews: isFlag, matchStart: isFlag }) },
   },
-  () => ({ optIn: { myTeamNews: false, matchStart: false } }),
+  () => ({ optIn: NOTHING }),
 );
+
+export function forgetPushChoices(): void {
+  usePushSettings.setState({ optIn: NOTHING });
+}

@@ -43,7 +43,7 @@ async function carryOut(item: Counted, kind: ReactionKind): Promise<void> {
       updateTallies([item], ({ own }) => ({ own: { ...own, ...confirmed } }));
     } while (isChosen(tallyOf(item), kind) !== active);
   } catch (error) {
-    showToast(REACTIONS.failed(failureText(error)));
+    if (mine === underway) showToast(REACTIONS.failed(failureText(error)));
   } finally {
     mine.sending.delete(key);
     if (mine === underway) dropWish(item, kind);

@@ -9,6 +9,8 @@ interface Session {
   /** Kept in the keychain, apart from the saved fields. */
   token: string | null;
   profile: Profile | null;
+  /** Whose session ran out. Their drafts and choices are kept for their return, and nobody else's. */
+  lapsedUserId: string | null;
 }
 
 /** Someone who has signed in and finished onboarding. */
@@ -23,8 +25,12 @@ const isProfile = objectWith({
 });
 
 export const useSession = createSavedStore<Session>(
-  { name: 'session', version: 1, fields: { profile: orNull(isProfile) } },
-  () => ({ token: null, profile: null }),
+  {
+    name: 'session',
+    version: 1,
+    fields: { profile: orNull(isProfile), lapsedUserId: orNull(isText) },
+  },
+  () => ({ token: null, profile: null, lapsedUserId: null }),
 );
 
 export function memberOf({ profile }: Session): Member | null {

@@ -1,5 +1,6 @@
 import type {
   AccountDeletion,
+  MemberAlert,
   NicknameVerdict,
   OfferedProvider,
   Profile,
@@ -36,6 +37,14 @@ export function sendProfile(change: ProfileChange): Promise<Profile> {
 
 export function sendDeletion(): Promise<AccountDeletion> {
   return api.delete('/me');
+}
+
+export async function fetchAlerts(): Promise<MemberAlert[]> {
+  return (await api.get<List<MemberAlert>>('/me/alerts')).items;
+}
+
+export function sendAlertRead(id: string): Promise<void> {
+  return api.delete(`/me/alerts/${encodeURIComponent(id)}`);
 }
 
 export function checkNickname(q: string, signal: AbortSignal): Promise<NicknameVerdict> {

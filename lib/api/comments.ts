@@ -5,12 +5,22 @@ import type {
   NewReport,
   Report,
   Thread,
+  ThreadPage,
 } from '@/contract/schemas/comments';
 import type { List } from '@/contract/schemas/common';
 import { api } from './client';
 
-export function fetchComments(thread: Thread, cursor?: string): Promise<List<Comment>> {
-  return api.get('/comments', { ...thread, cursor });
+/** A `shared` page costs the server no query of its own, and leaves the reader's blocks to the app. */
+export function fetchComments(
+  thread: Thread,
+  cursor: string | undefined,
+  shared: boolean,
+): Promise<ThreadPage> {
+  return api.get('/comments', { ...thread, cursor, shared: shared || undefined });
+}
+
+export async function fetchHiddenChat(matchId: string): Promise<string[]> {
+  return (await api.get<List<string>>(`/matches/${encodeURIComponent(matchId)}/chat/hidden`)).items;
 }
 
 export function sendComment(comment: NewComment): Promise<Comment> {

@@ -29,9 +29,18 @@ const loadApple = (): typeof Apple => require('expo-apple-authentication');
 const loadGoogle = (): typeof Google => require('@react-native-google-signin/google-signin');
 /* eslint-enable @typescript-eslint/no-require-imports */
 
+const isCancellation = (error: unknown): boolean =>
+  CANCELLED.includes(String((error as { code?: unknown }).code));
+
 async function fromKakao(): Promise<Tokens> {
   await loadKakaoCore().initializeKakaoSDK(builtWith().kakaoAppKey!);
-  const { idToken } = await loadKakaoUser().login({ nonce: await requestNonce() });
+  const { login, isKakaoTalkLoginAvailable } = loadKakaoUser();
+  const nonce = await requestNonce();
+  // The library tries KakaoTalk whenever it is installed, and gives up if nobody is signed in there.
+  const { idToken } = await login({ nonce }).catch(async (error: unknown) => {
+    if (isCancellation(error) || !(await isKakaoTalkLoginAvailable())) throw error;
+    return login({ nonce, useKakaoAccountLogin: true });
+  });
   return { token: idToken ?? '' };
 }
 
@@ -76,7 +85,7 @@ export async function obtainProof(provider: Provider): Promise<SocialProof | nul
     const tokens = await SOURCES[provider]();
     return tokens && { provider, ...tokens };
   } catch (error) {
-    if (CANCELLED.includes(String((error as { code?: unknown }).code))) return null;
+    if (isCancellation(error)) return null;
     throw error;
   }
 }
