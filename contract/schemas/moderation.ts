@@ -2,7 +2,6 @@ import { z } from 'zod';
 import {
   COMMENT_STATUSES,
   COMMENT_TARGETS,
-  ITEM_STATUSES,
   MODERATION_ACTIONS,
   POST_KINDS,
   REPORT_REASONS,
@@ -84,45 +83,6 @@ export const sourceState = z.object({
   postCount: z.int().nullable(),
 });
 export type SourceState = z.infer<typeof sourceState>;
-
-export const correction = z.object({
-  titleKo: z.string(),
-  summaryKo: z.string(),
-  moreKo: z.string().describe('What follows the summary in the longer one; it may be empty'),
-});
-export type Correction = z.infer<typeof correction>;
-
-export const itemRecord = correction
-  .extend({
-    id,
-    status: z.enum(ITEM_STATUSES),
-    statusReason: z.string().nullable(),
-    attempts: z.int(),
-    withdrawn: z.boolean().describe('The pipeline hid it, and only the pipeline can restore it'),
-    sourceName: z.string(),
-    postedAt: instant.nullable(),
-    originalUrl: z.string(),
-    originalTitle: z.string().nullable(),
-    originalText: z.string(),
-  })
-  .meta({ id: 'ItemRecord' });
-export type ItemRecord = z.infer<typeof itemRecord>;
-
-export const itemsQuery = pageQuery.extend({
-  status: z.enum(ITEM_STATUSES),
-  q: searchText.describe('Part of the Korean or the original title'),
-});
-export type ItemsQuery = z.infer<typeof itemsQuery>;
-
-export const unknownName = z.object({ name: z.string(), postCount: z.int(), seenAt: instant });
-export type UnknownName = z.infer<typeof unknownName>;
-
-export const nameDraft = z.object({
-  name: z.string(),
-  nameKo: z.string(),
-  shortKo: z.string().default('').describe('Empty for everything after the given name'),
-});
-export type NameDraft = z.infer<typeof nameDraft>;
 
 export const logEntry = z.object({
   id,

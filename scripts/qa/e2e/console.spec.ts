@@ -170,7 +170,7 @@ test('an item is corrected, hidden and retried, and an unknown name is added', a
   await expect(cards(page)).toHaveCount(0);
   expect((await server.guest.get(`/news/${id}`)).status).toBe(404);
 
-  await press(page, '실패');
+  await press(page, '실패 1');
   await expect(cards(page)).toContainText('A number was lost');
   await press(page, '다시 시도');
   await expect(cards(page)).toHaveCount(0);
