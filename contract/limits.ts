@@ -1,6 +1,4 @@
 export const PAGE_SIZE = 20;
-/** The most items that one call reads by id. */
-export const ITEMS_BY_ID = 50;
 export const HOME_ISSUES = 5;
 export const ALL_ISSUES = 30;
 
