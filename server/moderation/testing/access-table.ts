@@ -24,6 +24,7 @@ export async function accessTable(server: TestServer, moderator) {
   const { context } = server;
   const item = (await server.storeItem({ people: ['Gildong Hong'] })).id;
   const failedItem = (await server.storeItem({ status: 'failed' })).id;
+  const heldItem = (await server.storeItem({ status: 'held' })).id;
   const [cluster] = (await server.guest.get('/clusters')).body.items;
   const match = (await storeMatch(context)).id;
   const poll = (await server.guest.get(`/polls/${await storePoll(context)}`)).body;
@@ -48,6 +49,12 @@ export async function accessTable(server: TestServer, moderator) {
   const block = { body: { blockedId: author.userId } };
   const optIn = { myTeamNews: true, matchStart: true };
   const correction = { titleKo: '제목', summaryKo: '요약이다.', moreKo: '' };
+  const addedPost = {
+    url: 'https://paper.example/1',
+    poster: 'Paper',
+    postedAt: '2026-01-01T00:00:00Z',
+    text: 'Arsenal freeze their ticket prices.',
+  };
 
   const table: Record<string, [Statuses, Call?]> = {
     'GET /health': [anyone()],
@@ -130,11 +137,19 @@ export async function accessTable(server: TestServer, moderator) {
     'GET /moderator/api/sources': [moderators()],
     'POST /moderator/api/sources/poll': [moderators(204), { body: { id: 'paper' } }],
     'GET /moderator/api/items': [moderators(), { query: 'status=failed' }],
+    'GET /moderator/api/items/counts': [moderators(), { query: 'status=failed' }],
+    'GET /moderator/api/items/{id}': [moderators(), { param: item }],
+    'GET /moderator/api/desk': [moderators()],
+    'POST /moderator/api/items': [moderators(), { body: addedPost }],
+    'POST /moderator/api/items/{id}/keep': [moderators(204), { param: item }],
+    'POST /moderator/api/items/{id}/release': [moderators(204), { param: heldItem }],
     'POST /moderator/api/items/{id}/retry': [moderators(204), { param: failedItem }],
     'POST /moderator/api/items/retry': [moderators(204)],
+    'POST /moderator/api/items/{id}/dismiss': [moderators(204), { param: failedItem }],
     'PUT /moderator/api/items/{id}': [moderators(204), { param: item, body: correction }],
     'POST /moderator/api/items/{id}/hide': [moderators(204), { param: item }],
     'POST /moderator/api/items/{id}/restore': [moderators(204), { param: item }],
+    'GET /moderator/api/names/clubs': [moderators()],
     'GET /moderator/api/names/unknown': [moderators()],
     'POST /moderator/api/names': [moderators(204), { body: { name: 'Ann Lee', nameKo: '앤 리' } }],
     'GET /moderator/api/log': [moderators()],
