@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { Match } from '@/contract/schemas/matches';
 import type { NewsItem } from '@/contract/schemas/news';
@@ -14,14 +14,15 @@ import { useTrueItems } from './useTrueItems';
 const LIST_KEY = ['matches'];
 const matchKey = (id: string): string[] => ['match', id];
 
+export const matchesQuery = queryOptions({
+  queryKey: LIST_KEY,
+  queryFn: fetchMatches,
+  meta: { follows: ['matches'] },
+});
+
 export function useMatches(): Loaded<Match[]> {
   const focused = useIsFocused();
-  const query = useQuery({
-    queryKey: LIST_KEY,
-    queryFn: fetchMatches,
-    subscribed: focused,
-    meta: { follows: ['matches'] },
-  });
+  const query = useQuery({ ...matchesQuery, subscribed: focused });
   useLiveMessage('score', (score) => {
     queryClient.setQueryData<Match[]>(LIST_KEY, (list) => list?.map((m) => withScore(m, score)));
   });
