@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 import fastifyStatic from '@fastify/static';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context';
-import { findItem } from '../news/detail';
-import { linkPreviewTags } from '../news/link-preview';
+import { LINK_PREVIEWS } from '../news/link-preview/preview';
+import { linkPreviewRoutes } from '../news/link-preview/routes';
 import { packagePath } from '../paths';
 import type { Api } from './api';
 import { Refusal } from './refusal';
@@ -35,11 +35,13 @@ export async function webRoutes(api: Api, context: Context): Promise<void> {
   for (const path of ['/', '/app'])
     api.get(path, hidden, (_request, reply) => reply.redirect('/app/'));
 
-  api.get<{ Params: { id: string } }>('/app/news/:id', hidden, async (request, reply) => {
-    const item = await findItem(context, request.params.id);
-    const origin = context.config.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
-    return sendAppPage(reply, item && linkPreviewTags(item, origin));
-  });
+  linkPreviewRoutes(api, context);
+  for (const [path, tagsFor] of Object.entries(LINK_PREVIEWS)) {
+    api.get<{ Params: { id: string } }>(path, hidden, async (request, reply) => {
+      const origin = context.config.settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
+      return sendAppPage(reply, await tagsFor({ context, origin }, request.params.id));
+    });
+  }
 
   api.get<{ Params: { '*': string } }>('/app/*', hidden, (request, reply) => {
     const file = request.params['*'];

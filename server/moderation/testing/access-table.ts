@@ -67,6 +67,7 @@ export async function accessTable(server: TestServer, moderator) {
     'GET /news/copies': [anyone(), { query: `ids=${item}` }],
     'GET /news/{id}': [anyone(), { param: item }],
     'GET /reels': [anyone()],
+    'GET /previews/{id}.png': [anyone(), { param: item }],
     // The item has no picture.
     'GET /images/{id}': [anyone(404), { param: item }],
     'GET /clusters': [anyone()],
