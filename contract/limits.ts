@@ -33,6 +33,7 @@ export const CONSOLE_LENGTHS = {
   notice: 4000,
   detail: 1000,
   name: 60,
+  sourceName: 100,
   link: 2000,
   headline: 300,
   post: 2000,

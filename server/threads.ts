@@ -5,6 +5,7 @@ import { packagePath } from './paths';
 /** Each thread's entry, under `server/`. The build bundles each into `dist/NAME-thread.js`. */
 export const THREADS = {
   database: 'db/embedded/thread.ts',
+  feeds: 'ingest/collect/parse/thread.ts',
 } as const;
 
 /** Starts work that would pause the server's own thread for too long. */

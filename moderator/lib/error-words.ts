@@ -22,6 +22,10 @@ const WORDS: Partial<Record<FailureCode, string>> = {
   link_taken: '이 링크의 뉴스가 이미 있어요. 제목으로 찾아보세요.',
   not_past: '원문이 올라온 시각을 적어 주세요. 미래 시각은 쓸 수 없어요.',
   unknown_club: '사전에 없는 구단이 있어요. 빼고 다시 저장해 주세요.',
+  private_address: '내부망 주소는 운영자의 SOURCES 파일에서만 허용할 수 있어요.',
+  source_taken: '이미 등록된 주소예요.',
+  too_many_sources: '소스는 1,000개까지 등록할 수 있어요. 쓰지 않는 소스를 먼저 지워 주세요.',
+  not_a_time_zone: 'Europe/London처럼 적어 주세요.',
   not_latin: '기사에 나오는 대로 로마자로 적어 주세요.',
   not_hangul: '한글로 적어 주세요.',
 };
