@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-route
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { AccountSheets } from '@/components/account/AccountSheets';
+import { MemberAlertCard } from '@/components/account/MemberAlertCard';
 import { DeviceServices } from '@/components/device/DeviceServices';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { NewsUpkeep } from '@/components/shell/NewsUpkeep';
@@ -54,6 +55,7 @@ export default function RootLayout(): ReactElement | null {
         <NewsUpkeep />
         <PageStack />
         <AccountSheets />
+        <MemberAlertCard />
         <DeviceServices />
       </AppProviders>
     </ThemeProvider>

@@ -7,7 +7,7 @@ import { useMemberAction } from './useMemberAction';
 import { refetchPolls, updatePoll } from './usePolls';
 
 export function useVote(pollId: string): { vote: (optionId: string) => void; voting: boolean } {
-  const { mutate, isPending } = useMutation({
+  const { mutateAsync, isPending } = useMutation({
     mutationFn: (optionId: string) => sendVote(pollId, optionId),
     onSuccess(voted) {
       hapticSuccess();
@@ -17,5 +17,5 @@ export function useVote(pollId: string): { vote: (optionId: string) => void; vot
     // A refusal means that the poll has closed, or that another device has voted.
     onSettled: refetchPolls,
   });
-  return { vote: useMemberAction((optionId: string) => mutate(optionId)), voting: isPending };
+  return { vote: useMemberAction((optionId: string) => mutateAsync(optionId)), voting: isPending };
 }

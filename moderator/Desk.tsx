@@ -1,7 +1,7 @@
 import { Activity, type ReactNode, useSyncExternalStore } from 'react';
 import { API, call } from './lib/api';
 import { ActionLog } from './screens/ActionLog';
-import { Comments } from './screens/Comments';
+import { Chat, Comments } from './screens/Comments';
 import { Items } from './screens/Items';
 import { Members } from './screens/Members';
 import { Names } from './screens/Names';
@@ -15,6 +15,7 @@ import { ActionButton } from './ui/ActionButton';
 const SCREENS = [
   { hash: '#reports', title: '신고', Body: Reports },
   { hash: '#comments', title: '댓글', Body: Comments },
+  { hash: '#chat', title: '채팅', Body: Chat },
   { hash: '#members', title: '회원', Body: Members },
   { hash: '#polls', title: '투표', Body: Polls },
   { hash: '#notices', title: '공지', Body: Notices },

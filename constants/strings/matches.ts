@@ -88,5 +88,4 @@ export const CHAT = {
   kept: '채팅은 경기 종료 후 24시간 동안 남아요.',
   earlier: '이전 메시지 더 보기',
   deletedUser: '탈퇴한 사용자',
-  blockAuthor: (nickname: string): string => `${nickname}님 차단`,
 } as const;

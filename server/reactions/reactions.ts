@@ -1,10 +1,10 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ReactionCounts } from '@/contract/schemas/news';
 import type { Reaction, ReactionWish } from '@/contract/schemas/reactions';
+import { holdAccounts } from '../accounts/profiles';
 import type { Context } from '../context';
 import { batched } from '../db/batched';
 import { among, type Database, inTransaction, rowsOf } from '../db/database';
-import { users } from '../db/schema/accounts';
 import { newsItems } from '../db/schema/news';
 import { reactions } from '../db/schema/reactions';
 import type { EventPayloads } from '../events';
@@ -22,16 +22,6 @@ export const REACTION_RATE: RateLimit = {
 
 type Wish = ReactionWish & { userId: string };
 type Moved = EventPayloads['reaction.counts'];
-
-/** Holds off the accounts' deletion, which would take a new reaction away without its count. */
-async function holdAccounts(tx: Database, userIds: string[]): Promise<string[]> {
-  const held = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(among(users.id, userIds))
-    .for('key share');
-  return held.map(({ id }) => id);
-}
 
 async function countsOf(tx: Database, ids: string[]): Promise<Map<string, ReactionCounts>> {
   const { id, likeCount, fireCount, doubtCount } = newsItems;
@@ -117,13 +107,20 @@ export function ownReactions(db: Database, userId: string, ids: string[]): Promi
 }
 
 /**
- * For the transaction that deletes an account, once it has locked the member's row. Emit each
- * result as `reaction.counts` after commit.
+ * Removes a member's reactions, or those to up to `most` items. Emit each result as
+ * `reaction.counts` after commit.
  */
-export async function removeMemberReactions(tx: Database, userId: string): Promise<Moved[]> {
+export async function removeMemberReactions(
+  tx: Database,
+  userId: string,
+  most?: number,
+): Promise<Moved[]> {
+  const isOwn = eq(reactions.userId, userId);
+  const some =
+    most && tx.select({ id: reactions.newsItemId }).from(reactions).where(isOwn).limit(most);
   const removed = await tx
     .delete(reactions)
-    .where(eq(reactions.userId, userId))
+    .where(and(isOwn, some ? inArray(reactions.newsItemId, some) : undefined))
     .returning({ newsItemId: reactions.newsItemId, kind: reactions.kind });
   return movesOf(
     await changeCountsOf(

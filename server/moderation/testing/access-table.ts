@@ -1,3 +1,4 @@
+import { chatMessages } from '@/server/db/schema/chat';
 import { sources } from '@/server/db/schema/ingest';
 import { storeMatch } from '@/server/matches/testing/matches';
 import { storePoll } from '@/server/testing/polls';
@@ -46,6 +47,13 @@ export async function accessTable(server: TestServer, moderator) {
     return id;
   };
   const [upheld, dismissed] = [await reported(), await reported()];
+  const reportedChat = async () => {
+    const said = { matchId: match, authorId: author.userId, body: '채팅', sentAt: context.clock() };
+    const [{ id }] = await context.db.insert(chatMessages).values(said).returning();
+    await reporter.post('/reports', { chatMessageId: id, reason: 'abuse' });
+    return id;
+  };
+  const [upheldChat, dismissedChat] = [await reportedChat(), await reportedChat()];
   const block = { body: { blockedId: author.userId } };
   const optIn = { myTeamNews: true, matchStart: true };
   const correction = { titleKo: '제목', summaryKo: '요약이다.', moreKo: '' };
@@ -78,6 +86,7 @@ export async function accessTable(server: TestServer, moderator) {
     'GET /matches': [anyone()],
     'GET /matches/{id}': [anyone(), { param: match }],
     'GET /matches/{id}/news': [anyone(), { param: match }],
+    'GET /matches/{id}/chat/hidden': [anyone(), { param: match }],
     'GET /matches/{id}/chat': [anyone(), { param: match }],
     'GET /won-rates': [anyone()],
     'GET /notices': [anyone()],
@@ -104,6 +113,8 @@ export async function accessTable(server: TestServer, moderator) {
     'POST /polls/{id}/vote': [posting, { param: poll.id, body: { optionId: poll.options[0].id } }],
 
     'GET /me': [members()],
+    'GET /me/alerts': [members()],
+    'DELETE /me/alerts/{id}': [members(204), { param: 'read' }],
     'DELETE /me': [members()],
     'DELETE /auth/session': [members(204)],
     // The comment is another member's.
@@ -122,6 +133,10 @@ export async function accessTable(server: TestServer, moderator) {
     'POST /moderator/api/comments/{id}/dismiss': [moderators(204), { param: dismissed }],
     'POST /moderator/api/comments/{id}/hide': [moderators(204), { param: dismissed }],
     'POST /moderator/api/comments/{id}/restore': [moderators(204), { param: dismissed }],
+    'POST /moderator/api/chat/{id}/uphold': [moderators(204), { param: upheldChat }],
+    'POST /moderator/api/chat/{id}/dismiss': [moderators(204), { param: dismissedChat }],
+    'POST /moderator/api/chat/{id}/hide': [moderators(204), { param: dismissedChat }],
+    'POST /moderator/api/chat/{id}/restore': [moderators(204), { param: dismissedChat }],
     'GET /moderator/api/members': [moderators()],
     'PUT /moderator/api/members/{id}/suspension': [
       moderators(204),
