@@ -172,11 +172,12 @@ test('a refused key and a rate limit keep the last data, and each is tried again
 });
 
 test('a source that never answers times out, and the last data stays', async (t) => {
-  const { paid, match } = await start(t);
+  const { source, server, paid, match } = await start(t);
   await paid(fixtureReply(30, TWO_ONE));
-  const timeout = AbortSignal.timeout;
-  t.mock.method(AbortSignal, 'timeout', () => timeout(50));
-  await paid(SILENCE, MINUTE);
+  const [, impatient] = configuredSources(server.context.config.settings, 50);
+  source.reply = SILENCE;
+  server.advance(MINUTE);
+  await refreshFixtures(server.context, impatient, new AbortController().signal);
   const { homeScore, stale } = await match();
   assert.deepEqual([homeScore, stale], [2, true]);
 });
