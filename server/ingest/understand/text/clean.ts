@@ -14,7 +14,7 @@ const KEYCAPS = /(?:\d\uFE0F?\u20E3){1,6}(?<beforeWord> \p{Ll})?/gu;
 const STYLED_LETTERS = /[\u{1D400}-\u{1D7FF}]/gu;
 const INVISIBLE = /[\u200B\u200E\u200F\u2060-\u2069\uFEFF]/g;
 const MARKER =
-  /^(?:(?:EXCL|EXCLUSIVE|BREAKING(?: NEWS)?|JUST IN|UPDATE|NEW|NEWS|LATEST|REVEALED)(?: ?[:|!.]+| [-–—]) ?)+/i;
+  /^(?:(?:EXCL|EXCLUSIVE|BREAKING(?: NEWS)?|JUST IN|UPDATED?|CORRECTION|CORRECTED|NEW|NEWS|LATEST|REVEALED)(?: ?[:|!.]+| [-–—]) ?)+/i;
 const BARE_MARKER = /^(?:EXCL|EXCLUSIVE|BREAKING)\b ?/;
 /** A line that only points at a link or credits a colleague. */
 const POINTER =
