@@ -1,17 +1,28 @@
-/** A reel's picture is drawn at this size and scaled down to the room that its words leave. */
-export const CANVAS = { width: 360, height: 300 } as const;
-
-/** At this scale the smallest size below is still 12 pt. */
-export const SMALLEST_SCALE = 0.6;
-export const LEAST_PICTURE_HEIGHT = CANVAS.height * SMALLEST_SCALE;
-
-export const PICTURE_TYPE = {
-  label: 20,
-  strong: 26,
-  name: 46,
-  banner: 52,
-  figure: 96,
-  score: 116,
+/** A picture's sizes at a scale of 1. It is scaled to the room that the card's words leave. */
+export const PICTURE = {
+  padding: 20,
+  gap: 8,
+  words: 33,
+  name: 40,
+  state: 24,
+  /** With no figure under it. */
+  stateAlone: 30,
+  digits: 76,
+  note: 17,
+  club: 16,
+  shield: 76,
+  /** A shield with its club's name under it. */
+  named: 112,
+  arrow: 60,
+  /** One side of a result, and one tie of a draw. */
+  scoreRow: 92,
+  tieRow: 56,
 } as const;
 
-export const QUOTE_SIZES = [40, 34, 28, 24, PICTURE_TYPE.label] as const;
+export const LEADING = { words: 1.28, state: 1.6, digits: 1.08, note: 1.45 } as const;
+/** The words between a figure's digits, as a share of them. */
+export const UNIT_SHARE = 0.34;
+export const SCALES = { largest: 1.2, smallest: 0.5, step: 0.05 } as const;
+export const SMALLEST_TEXT = 12;
+/** The width of a shared picture. */
+export const SHARED_WIDTH = 360;

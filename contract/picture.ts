@@ -26,6 +26,8 @@ export interface Picture {
   /** Rejected, denied or called off, and so drawn in grey. */
   halted: boolean;
   emblem: Emblem;
+  /** What a title puts before its colon, or in brackets. */
+  topic: string | null;
   /** Set large: a name, a quotation or the title. */
   words: string | null;
   /** In Latin capitals. */
@@ -40,6 +42,7 @@ export const BANNER_PAINT = paintOf('#FFD23F');
 const HALTED_COLOR = '#46524A';
 const LEAGUE_COLOR = '#15803D';
 const MOST_CLUBS = 3;
+const TOPIC = /^(?:\[([^\]]{1,12})\]\s*|([^:"“'‘]{1,14}):\s+)(?=\S)/;
 
 type Parts = Pick<Picture, 'club' | 'emblem'> & Partial<Picture>;
 
@@ -81,6 +84,11 @@ function result({ first, second, firstScore, secondScore, shootOut, note }: Fact
     state: onPenalties ?? (lead ? won : level),
     note,
   };
+}
+
+function headline(title: string): Pick<Picture, 'topic' | 'words'> {
+  const [opening = '', bracketed, beforeColon] = TOPIC.exec(title) ?? [];
+  return { topic: bracketed ?? beforeColon ?? null, words: title.slice(opening.length) };
 }
 
 function partsOf(item: Pictured): Parts {
@@ -136,7 +144,7 @@ function partsOf(item: Pictured): Parts {
     case undefined: {
       const clubs = item.clubs.slice(0, MOST_CLUBS);
       const emblem = { kind: 'clubs', clubs, motif: clubs.length > 0 ? null : 'ball' } as const;
-      return { club: clubs[0] ?? null, emblem, words: item.titleKo };
+      return { club: clubs[0] ?? null, emblem, ...headline(item.titleKo) };
     }
   }
 }
@@ -146,6 +154,7 @@ export function pictureOf(item: Pictured): Picture {
   return {
     kind: item.highlight?.kind ?? 'headline',
     halted: false,
+    topic: null,
     words: null,
     banner: item.hereWeGo && item.highlight ? 'HERE WE GO' : null,
     state: null,

@@ -1,12 +1,12 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import type { TeamId } from '@/contract/teams';
-import { fetchReels } from '@/lib/api/reels';
-import { olderReels, type Reel } from '@/lib/reels/catchUp';
+import { olderReels } from '@/lib/reels/catchUp';
 import { lighten } from '@/lib/reels/lighten';
-import { noteCounts } from './stores/counts';
+import type { Reel } from '@/lib/reels/reel';
 import type { Round } from './useCatchUp';
 import { useOnline } from './useOnline';
+import { fetchStories } from './useRecentStories';
 
 /** The next page is fetched while this many cards are still ahead. */
 const LOAD_AHEAD = 10;
@@ -24,8 +24,7 @@ export function useOlderReels(team: TeamId | undefined, round: Round, reached: n
   const { data, error, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
     queryKey: ['olderReels', team, round.number],
     queryFn: async ({ pageParam }) => {
-      const page = await fetchReels(team, pageParam);
-      noteCounts(page.items);
+      const page = await fetchStories(team, pageParam);
       return { ...page, items: page.items.map(lighten) };
     },
     initialData: { pages: [source], pageParams: [undefined] },

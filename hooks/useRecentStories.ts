@@ -1,49 +1,53 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 import type { List } from '@/contract/schemas/common';
-import type { NewsItem } from '@/contract/schemas/news';
 import type { TeamId } from '@/contract/teams';
-import { queryClient } from '@/lib/api/queryClient';
 import { fetchReels } from '@/lib/api/reels';
-import { coversCatchUp, oncePerStory } from '@/lib/reels/catchUp';
-import { noteCounts } from './stores/counts';
-import { useLiveMessage, useLiveOpened } from './useLive';
+import { startOfCatchUp } from '@/lib/reels/catchUp';
+import { storyOf, type Story } from '@/lib/reels/reel';
+import { noteItems } from './stores/itemCopies';
+import { replaceOldMarks, seenAmong } from './stores/seenStories';
 
-const KEY = 'recentStories';
-/** Items arrive in bursts, and one fetch after the first of them serves for all. */
-const BURST_MS = 1500;
-
-async function fetchRecent(team: TeamId | undefined): Promise<List<NewsItem>> {
-  let recent = await fetchReels(team);
-  while (recent.nextCursor && !coversCatchUp(recent.items)) {
-    const page = await fetchReels(team, recent.nextCursor);
-    recent = { ...page, items: [...recent.items, ...page.items] };
-  }
-  noteCounts(recent.items);
-  return { ...recent, items: oncePerStory(recent.items) };
+export async function fetchStories(
+  team: TeamId | undefined,
+  cursor?: string,
+): Promise<List<Story>> {
+  const { items, nextCursor } = await fetchReels(team, cursor);
+  const stories = items.map(storyOf);
+  noteItems(stories.flatMap(({ reels }) => reels.map(({ item }) => item)));
+  return { items: stories, nextCursor };
 }
 
-/** Enough stories for a catch-up, newest first. They are kept fresh only while `watched`. */
+async function fetchRecent(team: TeamId | undefined, backTo: number): Promise<List<Story>> {
+  const items: Story[] = [];
+  let nextCursor: string | null = null;
+  const isCovered = (): boolean =>
+    (items.at(-1)?.movedAt ?? Infinity) < Math.min(startOfCatchUp(items, seenAmong(items)), backTo);
+  do {
+    const page: List<Story> = await fetchStories(team, nextCursor ?? undefined);
+    items.push(...page.items);
+    nextCursor = page.nextCursor;
+  } while (nextCursor && !isCovered());
+  if (!team) replaceOldMarks(items);
+  return { items, nextCursor };
+}
+
+interface Wanted {
+  /** They are fetched, and kept fresh, only while this is true. */
+  watched: boolean;
+  /** The start of a catch-up that is under way. */
+  backTo: number | undefined;
+}
+
+/** Every story of a catch-up, however many, newest first. */
 export function useRecentStories(
   team: TeamId | undefined,
-  watched: boolean,
-): UseQueryResult<List<NewsItem>> {
-  const pending = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(pending.current), []);
-
-  function refetchSoon(): void {
-    pending.current ??= setTimeout(() => {
-      pending.current = undefined;
-      void queryClient.invalidateQueries({ queryKey: [KEY] });
-    }, BURST_MS);
-  }
-  useLiveOpened(refetchSoon);
-  useLiveMessage('new.items', refetchSoon);
-
+  { watched, backTo = Infinity }: Wanted,
+): UseQueryResult<List<Story>> {
   return useQuery({
-    queryKey: [KEY, team],
-    queryFn: () => fetchRecent(team),
+    queryKey: ['recentStories', team],
+    queryFn: () => fetchRecent(team, backTo),
     enabled: watched,
     gcTime: 0,
+    meta: { follows: ['news'] },
   });
 }

@@ -2,73 +2,96 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { NEWS } from '@/constants/strings/news';
 import { CAUGHT_UP } from '@/constants/strings/reels';
-import { useOpen } from '@/hooks/useOpen';
+import type { TeamId } from '@/contract/teams';
+import { useSeenStories } from '@/hooks/stores/seenStories';
+import type { CatchUp, Round } from '@/hooks/useCatchUp';
 import { themedStyles } from '@/hooks/usePalette';
 import { useTodaysPoll } from '@/hooks/usePolls';
-import { useReelLook } from '@/hooks/useReelLook';
-import type { Reel } from '@/lib/reels/catchUp';
+import { useWaitingCount } from '@/hooks/useWaiting';
+import { unseenIn } from '@/lib/reels/catchUp';
+import { endingOf } from '@/lib/reels/ending';
+import type { Reel } from '@/lib/reels/reel';
+import { PollRow, WaitingRow } from './endRows';
 import type { Frame } from './frame';
 import { ReelGround } from './ReelGround';
 
-const RING = 128;
+const RING = 120;
 /** Heights, in points of text, below which the card leaves a part out. */
-const NEEDS = { ring: 440, notes: 320 };
+const NEEDS = { ring: 560, notes: 400, poll: 300 };
 
 interface Props {
-  planned: Reel[];
+  team: TeamId | undefined;
+  round: Round;
+  catchUp: CatchUp;
+  read: Reel[];
   frame: Frame;
   /** Undefined when there is nothing older. */
   onContinue: (() => void) | undefined;
 }
 
 /** The end of a catch-up. Older news lies behind a button, so that the reader can stop here. */
-export function CaughtUpCard({ planned, frame, onContinue }: Props): ReactElement {
+export function CaughtUpCard(props: Props): ReactElement {
+  const { team, round, catchUp, read, frame, onContinue } = props;
   const styles = useStyles();
   const poll = useTodaysPoll();
-  const openPoll = useOpen('/poll/[id]');
-  const reports = planned.reduce((sum, { item }) => sum + item.itemCount, 0);
+  const waiting = useWaitingCount(team);
+  const seen = useSeenStories(({ developments }) => developments);
+  const stories = catchUp.fresh ?? round.source.items;
+  const unseen = unseenIn(stories, new Set([...seen, ...round.seenBefore]), round.start).flat();
+  const { title, note, complete } = endingOf({
+    read,
+    span: stories[0] ? stories[0].movedAt - round.start : 0,
+    unseen: unseen.length,
+    waiting,
+    offline: !catchUp.fresh,
+  });
   const room = (frame.height - frame.top) / frame.fontScale;
+  const roomy = room >= NEEDS.notes;
 
   return (
     <View testID="caught-up" style={[styles.card, { paddingTop: frame.top }]}>
-      <ReelGround look={useReelLook()} />
+      <ReelGround />
       <View style={styles.message}>
         {room >= NEEDS.ring && (
-          <View style={styles.ring}>
-            <Icon name="check" size={RING * 0.44} tone="action" />
+          <View style={[styles.ring, complete && styles.filled]}>
+            <Icon
+              name={unseen.length > 0 ? 'ellipsis-h' : 'check'}
+              size={RING * 0.44}
+              tone={complete ? 'onFill' : 'action'}
+            />
           </View>
         )}
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant={room >= NEEDS.notes ? 'display' : 'heading'}
-          centered>
-          {CAUGHT_UP.title}
+        <AppText role="heading" aria-level={2} variant={roomy ? 'display' : 'heading'} centered>
+          {title}
         </AppText>
-        <AppText tone="secondary" centered>
-          {planned.length > 0 ? CAUGHT_UP.tally(reports, planned.length) : CAUGHT_UP.nothingNew}
-        </AppText>
+        {room >= NEEDS.poll && (
+          <AppText tone="secondary" centered>
+            {note}
+          </AppText>
+        )}
       </View>
-      {poll && (
-        <Card onPress={() => openPoll(poll.id)} style={styles.poll}>
-          <View style={styles.question}>
-            <AppText variant="accent" tone="action">
-              {CAUGHT_UP.poll}
-            </AppText>
-            <AppText variant="heading" numberOfLines={room >= NEEDS.notes ? 3 : 2}>
-              {poll.question}
-            </AppText>
-          </View>
-          <Icon name="angle-right" size="large" tone="secondary" />
-        </Card>
+      {waiting ? <WaitingRow team={team} count={waiting} roomy={roomy} /> : null}
+      {poll && room >= (waiting ? NEEDS.notes : NEEDS.poll) && <PollRow poll={poll} />}
+      {unseen.length > 0 && (
+        <Button
+          label={CAUGHT_UP.showUnseen}
+          compact={!roomy}
+          onPress={() => catchUp.showFirst(unseen)}
+        />
       )}
-      {onContinue && <Button label={CAUGHT_UP.continue} onPress={onContinue} />}
-      {room >= NEEDS.notes && (
+      {onContinue && (
+        <Button
+          label={CAUGHT_UP.continue}
+          kind={unseen.length > 0 ? 'quiet' : 'primary'}
+          compact={!roomy || unseen.length > 0}
+          onPress={onContinue}
+        />
+      )}
+      {roomy && (
         <AppText variant="small" tone="secondary" centered>
           {NEWS.disclaimer}
         </AppText>
@@ -90,6 +113,5 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: SPACE.sm,
     borderColor: palette.action,
   },
-  poll: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  question: { flex: 1, gap: SPACE.xs },
+  filled: { backgroundColor: palette.action },
 }));

@@ -15,11 +15,11 @@ import { postedAgo } from '@/lib/time';
 /** With very large text the name needs the whole width, so the whole card becomes the link. */
 function StackedCredit({ item }: { item: NewsItem }): ReactElement {
   const styles = useStyles();
-  const { name, cited } = creditOf(item);
+  const { name, cited, via } = creditOf(item);
   return (
     <ExternalLink url={item.originalUrl} style={[styles.card, styles.stacked]}>
       <AppText variant="label" numberOfLines={1}>
-        {dotted(name, cited)}
+        {dotted(name, cited, via)}
       </AppText>
       <View style={styles.row}>
         <AppText variant="small" tone="secondary" style={styles.time}>

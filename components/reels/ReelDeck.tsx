@@ -8,21 +8,27 @@ import {
   type ReactNode,
 } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '@/components/ui/States';
+import { DETAIL } from '@/constants/strings/news';
+import { REELS } from '@/constants/strings/reels';
 import type { NewsItem } from '@/contract/schemas/news';
 import type { TeamId } from '@/contract/teams';
-import type { Round } from '@/hooks/useCatchUp';
+import { useMyTeam } from '@/hooks/stores/session';
+import type { CatchUp, Round } from '@/hooks/useCatchUp';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
-import { useOlderReels } from '@/hooks/useOlderReels';
 import { useOpen } from '@/hooks/useOpen';
 import { useReact } from '@/hooks/useReactions';
-import { useReadingOf } from '@/hooks/useReadingOf';
+import { useReelInView } from '@/hooks/useReelInView';
+import { useReelPages } from '@/hooks/useReelPages';
 import { useSampleMode } from '@/hooks/useSampleMode';
 import { online } from '@/lib/connection';
+import { END } from '@/lib/reels/deck';
 import { CaughtUpCard } from './CaughtUpCard';
 import { isNarrow, type Frame } from './frame';
-import { Progress, Stepper } from './headerParts';
+import { ArrivalsPill, Progress, Stepper } from './headerParts';
 import { LikeBurst, type LikeBurstHandle } from './LikeBurst';
 import { OlderEnd } from './OlderEnd';
+import { OpeningCard } from './OpeningCard';
 import { Pager } from './pager/Pager';
 import type { PagerHandle } from './pager/pagerProps';
 import { ReelCard, type ReelAction } from './ReelCard';
@@ -32,30 +38,26 @@ import { HEADER_HEIGHT, ReelsHeader } from './ReelsHeader';
 interface Props {
   team: TeamId | undefined;
   round: Round;
+  catchUp: CatchUp;
   screen: Omit<Frame, 'top'>;
   focused: boolean;
   filter: ReactNode;
-  pill: ReactNode;
 }
 
-/** One round: the catch-up, its end, and then older news if the reader asks for it. */
-export function ReelDeck({ team, round, screen, focused, filter, pill }: Props): ReactElement {
-  const { planned } = round;
+/** One round: the night in one card, the catch-up, its end, and older news for who asks. */
+export function ReelDeck({ team, round, catchUp, screen, focused, filter }: Props): ReactElement {
   const pager = useRef<PagerHandle>(null);
   const burst = useRef<LikeBurstHandle>(null);
-  const [index, setIndex] = useState(0);
-  const [continued, setContinued] = useState(false);
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
   const [top, measureHeader] = useMeasuredHeight(useSafeAreaInsets().top + HEADER_HEIGHT);
   const frame = useMemo(() => ({ ...screen, top }), [screen, top]);
 
-  const older = useOlderReels(team, round, continued ? Math.max(index - planned.length, 0) : -1);
-  /** The pages without a reel are the end of the catch-up and the end of older news. */
-  const pages = useMemo(
-    () => [...planned, undefined, ...(continued ? [...older.reels, undefined] : [])],
-    [planned, continued, older.reels],
-  );
-  useReadingOf(pages, index, focused);
+  const deck = useReelPages(team, round, catchUp.fresh);
+  const { pages, index, itemOf, arrivals, older, continued } = deck;
+  useReelInView(deck, focused);
+  const planned = pages.slice(0, pages.indexOf(END)).flatMap(({ reel }) => reel ?? []);
+  const story = round.opening ? index : index + 1;
+  const step = (by: number): void => pager.current?.step(by);
 
   useEffect(() => {
     if (!continued) return;
@@ -64,6 +66,7 @@ export function ReelDeck({ team, round, screen, focused, filter, pill }: Props):
     return () => cancelAnimationFrame(nextFrame);
   }, [continued]);
 
+  const myTeam = useMyTeam();
   const sample = useSampleMode();
   const react = useReact();
   const openNews = useRef(useOpen('/news/[id]'));
@@ -79,15 +82,30 @@ export function ReelDeck({ team, round, screen, focused, filter, pill }: Props):
     [react],
   );
 
-  function renderPage(page: number): ReactNode {
-    const reel = pages[page];
-    if (reel) return <ReelCard {...reel} frame={frame} sample={sample} onAction={act} />;
-    if (page > planned.length) return <OlderEnd older={older} />;
-    const anyOlder = older.reels.length > 0 || older.more !== 'none';
-    const goOn = (): void => (continued ? pager.current?.step(1) : setContinued(true));
-    return (
-      <CaughtUpCard planned={planned} frame={frame} onContinue={anyOlder ? goOn : undefined} />
-    );
+  function renderPage(at: number): ReactNode {
+    const page = pages[at];
+    switch (page?.kind) {
+      case 'reel': {
+        const item = itemOf(page.reel);
+        if (!item)
+          return <EmptyState icon="eye-slash" title={DETAIL.withdrawn} hint={REELS.goneHint} />;
+        const card = { item, earlier: deck.stepsBefore(page.reel), seenBefore: round.seenBefore };
+        return <ReelCard {...card} frame={frame} sample={sample} onAction={act} />;
+      }
+      case 'opening': {
+        const reels = planned.map((reel) => ({ ...reel, item: itemOf(reel) ?? reel.item }));
+        const night = { reels, team: team ?? myTeam, fixtures: catchUp.fixtures };
+        return <OpeningCard {...night} frame={frame} onBegin={() => step(1)} />;
+      }
+      case 'end': {
+        const anyOlder = older.reels.length > 0 || older.more !== 'none';
+        const goOn = (): void => (continued ? step(1) : deck.goOn());
+        const end = { team, round, catchUp, frame, read: planned };
+        return <CaughtUpCard {...end} onContinue={anyOlder ? goOn : undefined} />;
+      }
+      default:
+        return <OlderEnd older={older} />;
+    }
   }
 
   return (
@@ -97,21 +115,23 @@ export function ReelDeck({ team, round, screen, focused, filter, pill }: Props):
         filter={filter}
         stepper={
           <Stepper
-            index={index}
+            {...{ index, story }}
             planned={planned.length}
             pages={pages.length}
             narrow={isNarrow(frame)}
-            onStep={(by) => pager.current?.step(by)}
+            onStep={step}
           />
         }>
-        <Progress done={index + 1} total={planned.length} />
-        {pill}
+        <Progress done={story} total={planned.length} />
+        {arrivals.length > 0 && (
+          <ArrivalsPill count={arrivals.length} onPress={() => catchUp.showFirst(arrivals)} />
+        )}
       </ReelsHeader>
       <Pager
         ref={pager}
         count={pages.length}
         index={index}
-        onIndexChange={setIndex}
+        onIndexChange={deck.goTo}
         renderPage={renderPage}
         focused={focused}
       />

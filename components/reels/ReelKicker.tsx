@@ -2,46 +2,74 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NewsMarks } from '@/components/news/NewsMarks';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
-import { Touchable } from '@/components/ui/Touchable';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { SIZE, SPACE } from '@/constants/metrics';
-import { NEWS } from '@/constants/strings/news';
-import { REELS } from '@/constants/strings/reels';
-import { topicLabel } from '@/lib/byline';
-import type { Reel } from '@/lib/reels/catchUp';
+import { CATEGORY_NAMES, NEWS } from '@/constants/strings/news';
+import { REELS, STEPS } from '@/constants/strings/reels';
+import type { DevelopmentSummary, NewsItem } from '@/contract/schemas/news';
 
 const ROW_HEIGHT = 24;
 
+function Way({
+  text,
+  icon,
+  ...button
+}: TouchableProps & { text: string; icon: IconName }): ReactElement {
+  return (
+    <Touchable {...button} style={styles.way}>
+      <AppText variant="accent" tone="secondary">
+        {text}
+      </AppText>
+      <Icon name={icon} tone="secondary" />
+    </Touchable>
+  );
+}
+
 interface Props {
-  reel: Reel;
+  item: NewsItem;
+  /** The last step of this story that the reader saw on an earlier visit. */
+  lastSeen: DevelopmentSummary | undefined;
+  /** The picture already says HERE WE GO. */
+  drawn: boolean;
   /** Leaves out what the card can do without. */
   narrow: boolean;
   sample: boolean;
+  /** The way to the earlier steps, on a card with no room for a row of its own. */
+  steps: { count: number; onSteps: () => void } | undefined;
   onMore: () => void;
 }
 
-/** Above the title: how the story has moved or what it is about, and the way to more of it. */
-export function ReelKicker({ reel: { item, moved }, narrow, sample, onMore }: Props): ReactElement {
-  const lead = narrow ? moved : moved ? REELS.since(moved) : topicLabel(item);
-  const more = item.sourceCount > 1 ? NEWS.sources(item.sourceCount) : REELS.more;
+/** Above the summary: what has changed or what it is about, its marks, and the ways to more. */
+export function ReelKicker(props: Props): ReactElement {
+  const { item, lastSeen, drawn, narrow, sample, steps, onMore } = props;
+  const { label, sourceCount } = item.development;
+  const change = lastSeen?.label && label && STEPS.since(lastSeen.label, label);
   return (
     <View style={styles.row}>
       <View style={styles.marks}>
-        {lead && (
+        {(change || !narrow) && (
           <AppText variant="accent" tone="action" style={styles.shrinks}>
-            {lead}
+            {change || CATEGORY_NAMES[item.category]}
           </AppText>
         )}
-        <NewsMarks item={narrow ? { ...item, hereWeGo: false } : item} />
+        <NewsMarks item={narrow || drawn ? { ...item, hereWeGo: false } : item} />
         {sample && <Tag label={REELS.sample} />}
       </View>
-      <Touchable onPress={onMore} style={styles.more}>
-        <AppText variant="accent" tone="secondary">
-          {more}
-        </AppText>
-        <Icon name="angle-right" tone="secondary" />
-      </Touchable>
+      {steps && (
+        <Way
+          text={String(steps.count)}
+          icon="history"
+          aria-label={STEPS.show}
+          onPress={steps.onSteps}
+        />
+      )}
+      <Way
+        text={sourceCount > 1 ? NEWS.sources(sourceCount) : REELS.more}
+        icon="angle-right"
+        onPress={onMore}
+      />
     </View>
   );
 }
@@ -55,15 +83,18 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: SPACE.xs,
+    columnGap: SPACE.xs + 2,
+    rowGap: 2,
   },
   shrinks: { flexShrink: 1 },
   // A full-size target that takes only a line's height from the card.
-  more: {
+  way: {
     minHeight: SIZE.touch,
+    minWidth: SIZE.touch,
     marginVertical: (ROW_HEIGHT - SIZE.touch) / 2,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.xs,
   },
 });

@@ -2,16 +2,15 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { LARGEST_TEXT_SCALE } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Screen';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
-import { FEED } from '@/constants/strings/news';
+import { ErrorState, LoadingState } from '@/components/ui/States';
 import type { TeamId } from '@/contract/teams';
 import { useCatchUp } from '@/hooks/useCatchUp';
 import { themedStyles } from '@/hooks/usePalette';
 import type { Frame } from './frame';
-import { WaitingPill } from './headerParts';
 import { ReelDeck } from './ReelDeck';
 import { ReelsHeader } from './ReelsHeader';
 import { TeamFilter } from './TeamFilter';
+import { NoReels } from './NoReels';
 
 interface FilteredProps {
   team: TeamId | undefined;
@@ -21,12 +20,12 @@ interface FilteredProps {
 }
 
 function FilteredReels({ team, onTeam, screen, focused }: FilteredProps): ReactElement {
-  const { round, error, retry, waiting, showWaiting } = useCatchUp(team, focused);
+  const catchUp = useCatchUp(team, focused);
+  const { round, error, retry } = catchUp;
   const filter = <TeamFilter team={team} onChange={onTeam} />;
 
   if (screen && round && round.source.items.length > 0) {
-    const pill = waiting > 0 && <WaitingPill count={waiting} onPress={showWaiting} />;
-    return <ReelDeck key={round.number} {...{ team, round, screen, focused, filter, pill }} />;
+    return <ReelDeck key={round.number} {...{ team, round, catchUp, screen, focused, filter }} />;
   }
   return (
     <>
@@ -34,11 +33,7 @@ function FilteredReels({ team, onTeam, screen, focused }: FilteredProps): ReactE
       {error ? (
         <ErrorState error={error} onRetry={retry} />
       ) : screen && round ? (
-        <EmptyState
-          title={team ? FEED.emptyForTeam : FEED.empty}
-          hint={FEED.emptyHint}
-          action={team && { label: FEED.showAll, onPress: () => onTeam(undefined) }}
-        />
+        <NoReels team={team} onAllTeams={() => onTeam(undefined)} />
       ) : (
         <LoadingState />
       )}

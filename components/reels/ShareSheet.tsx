@@ -2,36 +2,38 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { EmptyState } from '@/components/ui/States';
 import { RADIUS, SPACE } from '@/constants/metrics';
-import { CANVAS } from '@/constants/reelPicture';
+import { SHARED_WIDTH } from '@/constants/reelPicture';
+import { DETAIL } from '@/constants/strings/news';
 import { SHARE } from '@/constants/strings/reactions';
 import { SHARE_PICTURE } from '@/constants/strings/reels';
 import type { NewsItem } from '@/contract/schemas/news';
 import { shareItem } from '@/hooks/shareItem';
 import { showToast } from '@/hooks/stores/toast';
 import { themedStyles } from '@/hooks/usePalette';
+import { useTrueItem } from '@/hooks/useTrueItems';
 import { offerPicture } from '@/lib/device/sharePicture';
-import { shareText } from '@/lib/shareText';
+import { shareText, type SharedIssue } from '@/lib/shareText';
 import { SharePicture } from './SharePicture';
 
-interface Props {
+interface Shared {
   item: NewsItem;
-  visible: boolean;
-  onClose: () => void;
+  /** Shares this issue's page, under the picture of `item`, its deciding report. */
+  issue?: SharedIssue;
 }
 
-/** Shows the picture before it is sent, and offers the link alone as well. */
-export function ShareSheet({ item, ...sheet }: Props): ReactElement {
+function ShareChoices({ item, issue }: Shared): ReactElement {
   const styles = useStyles();
   const picture = useRef<View>(null);
   const [drawing, setDrawing] = useState(false);
-  const width = Math.min(useWindowDimensions().width - 2 * SPACE.lg, CANVAS.width);
+  const width = Math.min(useWindowDimensions().width - 2 * SPACE.lg, SHARED_WIDTH);
 
   async function sharePicture(): Promise<void> {
     if (!picture.current) return;
     setDrawing(true);
     try {
-      const outcome = await offerPicture(picture.current, shareText(item));
+      const outcome = await offerPicture(picture.current, shareText(item, issue));
       if (outcome === 'saved') showToast(SHARE_PICTURE.saved);
     } catch {
       showToast(SHARE.failed);
@@ -41,7 +43,7 @@ export function ShareSheet({ item, ...sheet }: Props): ReactElement {
   }
 
   return (
-    <Sheet title={SHARE_PICTURE.title} {...sheet}>
+    <>
       <View style={styles.buttons}>
         <Button
           label={SHARE_PICTURE.picture}
@@ -56,13 +58,32 @@ export function ShareSheet({ item, ...sheet }: Props): ReactElement {
           icon="link"
           kind="secondary"
           compact
-          onPress={() => shareItem(item)}
+          onPress={() => shareItem(item, issue)}
           style={styles.button}
         />
       </View>
       <View style={styles.preview}>
-        <SharePicture ref={picture} item={item} width={width} />
+        <SharePicture ref={picture} item={item} sourceCount={issue?.sourceCount} width={width} />
       </View>
+    </>
+  );
+}
+
+interface Props extends Shared {
+  visible: boolean;
+  onClose: () => void;
+}
+
+/** Shows the picture before it is sent, and offers the link alone as well. Both follow corrections. */
+export function ShareSheet({ item, issue, ...sheet }: Props): ReactElement {
+  const current = useTrueItem(item);
+  return (
+    <Sheet title={issue ? SHARE_PICTURE.issueTitle : SHARE_PICTURE.title} {...sheet}>
+      {current ? (
+        <ShareChoices item={current} issue={issue} />
+      ) : (
+        <EmptyState icon="eye-slash" title={DETAIL.withdrawn} />
+      )}
     </Sheet>
   );
 }

@@ -13,26 +13,21 @@ import type { NewsItem } from '@/contract/schemas/news';
 import { useNewsDetail } from '@/hooks/useNewsDetail';
 import { useOpen } from '@/hooks/useOpen';
 import { themedStyles } from '@/hooks/usePalette';
-import { stageLabel } from '@/lib/byline';
-
-function StageTag({ label }: { label: string | null }): ReactElement | null {
-  return label ? <Tag label={label} /> : null;
-}
 
 function Reports({ id }: { id: string }): ReactElement {
   const styles = useStyles();
   const { value, error, refresh } = useNewsDetail(id);
   if (value === null) return <AppText tone="secondary">{DETAIL.withdrawnHint}</AppText>;
-  if (!value?.story)
+  const development = value?.developments?.find((one) => one.id === value.developmentId);
+  if (!development)
     return error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />;
   return (
     <View role="list">
-      {value.story.map((report) => (
+      {development.reports.map((report) => (
         <View key={report.id} role="listitem" style={styles.report}>
           <Byline item={report} />
           <View style={styles.said}>
             {report.first && <Tag label={DETAIL.firstReport} tone="action" />}
-            <StageTag label={stageLabel(report)} />
             <AppText variant="caption" style={styles.title}>
               {report.titleKo}
             </AppText>
@@ -49,7 +44,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Every report that a reel stands for, each with its own poster, time and link. */
+/** Every report of a reel's development, oldest first, each with its own poster, time and link. */
 export function SourcesSheet({ item, ...sheet }: Props): ReactElement {
   const open = useOpen('/news/[id]');
   return (

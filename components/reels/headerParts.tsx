@@ -15,31 +15,31 @@ const BAR_HEIGHT = 3;
 const HEADER_TEXT = { maxFontSizeMultiplier: 1.3, numberOfLines: 1 } as const;
 
 interface PlaceProps {
-  /** The page that the reader is on, from 0. */
-  index: number;
+  /** The reader's story, from 1. The opening card is 0. */
+  story: number;
   /** Stories in the catch-up. The page after them is its end, and older news follows. */
   planned: number;
   /** No room for more than the figures. */
   narrow: boolean;
 }
 
-function Place({ index, planned, narrow }: PlaceProps): ReactElement {
+function Place({ story, planned, narrow }: PlaceProps): ReactElement {
   const styles = useStyles();
-  if (index >= planned) {
+  if (story === 0 || story > planned) {
     return (
       <AppText {...HEADER_TEXT} variant="tag" tone="secondary" aria-live="polite">
-        {index > planned ? REELS.older : REELS.done}
+        {story === 0 ? REELS.start : story > planned + 1 ? REELS.older : REELS.done}
       </AppText>
     );
   }
   return (
     <View accessible aria-live="polite" testID="reel-place" style={styles.place}>
       <AppText {...HEADER_TEXT} variant={narrow ? 'figureSmall' : 'figure'}>
-        {`${index + 1} / ${planned}`}
+        {`${story} / ${planned}`}
       </AppText>
       {!narrow && (
         <AppText {...HEADER_TEXT} variant="small" tone="secondary" style={styles.left}>
-          {REELS.left(planned - index - 1)}
+          {REELS.left(planned - story)}
         </AppText>
       )}
     </View>
@@ -47,12 +47,13 @@ function Place({ index, planned, narrow }: PlaceProps): ReactElement {
 }
 
 interface StepperProps extends PlaceProps {
+  index: number;
   pages: number;
   onStep: (by: number) => void;
 }
 
 /** Where the reader is, between buttons for anyone who cannot swipe. */
-export function Stepper({ pages, onStep, ...place }: StepperProps): ReactElement {
+export function Stepper({ index, pages, onStep, ...place }: StepperProps): ReactElement {
   const styles = useStyles();
   const size = place.narrow && styles.slim;
   return (
@@ -60,7 +61,7 @@ export function Stepper({ pages, onStep, ...place }: StepperProps): ReactElement
       <IconButton
         icon="angle-up"
         label={REELS.previous}
-        disabled={place.index === 0}
+        disabled={index === 0}
         onPress={() => onStep(-1)}
         style={size}
       />
@@ -68,7 +69,7 @@ export function Stepper({ pages, onStep, ...place }: StepperProps): ReactElement
       <IconButton
         icon="angle-down"
         label={REELS.next}
-        disabled={place.index >= pages - 1}
+        disabled={index >= pages - 1}
         onPress={() => onStep(1)}
         style={size}
       />
@@ -88,7 +89,7 @@ export function Progress({ done, total }: { done: number; total: number }): Reac
 }
 
 /** It sits across the progress bar, so that it covers no words and moves nothing. */
-export function WaitingPill({
+export function ArrivalsPill({
   count,
   onPress,
 }: {

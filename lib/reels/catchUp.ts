@@ -1,82 +1,90 @@
-import type { NewsItem } from '@/contract/schemas/news';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { TeamId } from '@/contract/teams';
-import { findSeen, movementSince, storyOf, withSeen, type SeenStory } from './seen';
+import { uniqueBy, type Reel, type Story } from './reel';
 
-const CATCH_UP_MS = 24 * 60 * 60 * 1000;
-export const MOST_CATCH_UP_STORIES = 100;
+/** A catch-up covers a day, and for a reader who has been away longer, up to three. */
+export const SPAN_MS = { least: millisecondsInDay, most: 3 * millisecondsInDay };
 
-export interface Reel {
-  item: NewsItem;
-  /** How the story has moved, when the reader has seen an earlier report of it. */
-  moved: string | null;
-}
-
-/** The first item of each story. */
-export function oncePerStory(items: NewsItem[]): NewsItem[] {
-  const met = new Set<string>();
-  return items.filter((item) => {
-    const keys = [storyOf(item), item.id];
-    const isFirst = !keys.some((key) => met.has(key));
-    for (const key of keys) met.add(key);
-    return isFirst;
-  });
-}
-
-const timeOf = (item: NewsItem): number => Date.parse(item.postedAt ?? item.publishedAt);
-
-/** Counted back from the newest story: a quiet day or a wrong device clock still leaves some. */
-function lastDayOf(stories: NewsItem[]): NewsItem[] {
-  const [newest] = stories;
-  const recent = newest ? stories.filter((one) => timeOf(newest) - timeOf(one) <= CATCH_UP_MS) : [];
-  return recent.slice(0, MOST_CATCH_UP_STORIES);
-}
-
-/** Whether stories older than these could not be part of a catch-up. */
-export function coversCatchUp(stories: NewsItem[]): boolean {
-  return stories.length >= MOST_CATCH_UP_STORIES || lastDayOf(stories).at(-1) !== stories.at(-1);
-}
-
-function unread(stories: NewsItem[], seen: SeenStory[]): Reel[] {
-  return lastDayOf(stories).flatMap((item): Reel[] => {
-    const known = findSeen(seen, item);
-    const moved = known ? movementSince(known, item) : null;
-    return known && !moved ? [] : [{ item, moved }];
-  });
-}
-
-/** What is new to the reader and not among `planned`. It waits behind the pill. */
-export function arrivalsSince(planned: Reel[], stories: NewsItem[], seen: SeenStory[]): Reel[] {
-  const promised = planned.reduce<SeenStory[]>((all, { item }) => withSeen(all, item), []);
-  return unread(stories, seen).filter(({ item }) => {
-    const known = findSeen(promised, item);
-    return !known || movementSince(known, item) !== null;
-  });
-}
-
-interface Reader {
-  seen: SeenStory[];
-  myTeam: TeamId | null;
-  /** Stories that the reader asked for by tapping the pill. */
-  askedFor?: Reel[];
-}
+/** The ids of the developments whose cards have been on the screen. */
+export type Seen = ReadonlySet<string>;
 
 /**
- * The last day's stories that are unseen or have moved: those asked for, then the reader's team,
- * then the rest. Within each, more sources come first, and then the newer. `stories` are newest first.
+ * Where the catch-up begins. It is counted back from the newest story, so that a quiet day or a
+ * wrong device clock still leaves some. `stories` are newest first.
  */
-export function planCatchUp(stories: NewsItem[], { seen, myTeam, askedFor = [] }: Reader): Reel[] {
-  const asked = new Set(askedFor.map(({ item }) => item.id));
-  const tierOf = (item: NewsItem): number =>
-    (asked.has(item.id) ? 0 : 2) + (myTeam && item.teamIds.includes(myTeam) ? 0 : 1);
-  return unread(stories, seen).sort(
-    ({ item: a }, { item: b }) => tierOf(a) - tierOf(b) || b.sourceCount - a.sourceCount,
-  );
+export function startOfCatchUp(stories: Story[], seen: Seen): number {
+  const newest = stories[0]?.movedAt ?? 0;
+  if (seen.size === 0) return newest - SPAN_MS.least;
+  const lastSeen = stories
+    .flatMap(({ reels }) => reels)
+    .flatMap(({ id, at, earlier }) => [
+      { id, at },
+      ...earlier.map((step) => ({ id: step.id, at: Date.parse(step.at) })),
+    ])
+    .reduce((last, { id, at }) => (seen.has(id) ? Math.max(last, at) : last), -Infinity);
+  return Math.min(Math.max(lastSeen, newest - SPAN_MS.most), newest - SPAN_MS.least);
 }
 
-/** Every other story, newest first. More `stories` at the end only add to its end. */
-export function olderReels(planned: Reel[], stories: NewsItem[]): Reel[] {
-  const shown = planned.map(({ item }) => item);
-  return oncePerStory([...shown, ...stories])
-    .slice(shown.length)
-    .map((item) => ({ item, moved: null }));
+/** For each story that has any, its unseen developments since `start`, heaviest first. */
+export function unseenIn(stories: Story[], seen: Seen, start: number): Reel[][] {
+  return stories
+    .map(({ reels }) => reels.filter(({ id, at }) => at >= start && !seen.has(id)))
+    .filter((reels) => reels.length > 0);
+}
+
+/** One card for each story, on its heaviest unseen development, unless another was asked for. */
+export function planCatchUp(unseen: Reel[][], askedFor: Reel[] = []): Reel[] {
+  const asked = new Set(askedFor.map(({ id }) => id));
+  const cards = unseen.flatMap((reels) => {
+    const wanted = reels.filter(({ id }) => asked.has(id));
+    return wanted.length > 0 ? wanted : reels.slice(0, 1);
+  });
+  // A story can move from one page of the server's list to another while they are fetched.
+  return uniqueBy(cards, ({ id }) => id);
+}
+
+export interface Tastes {
+  /** The developments that the reader asked for, by the pill or on the end card. */
+  asked: ReadonlySet<string>;
+  myTeam: TeamId | null;
+  isFollowed: (item: Reel['item']) => boolean;
+}
+
+/** What was asked for, my team, what I follow, events, more sources, and then the newer. */
+export function inReadingOrder(reels: Reel[], { asked, myTeam, isFollowed }: Tastes): Reel[] {
+  const claims = ({ id, item, at }: Reel): number[] => [
+    Number(asked.has(id)),
+    Number(myTeam !== null && item.teamIds.includes(myTeam)),
+    Number(isFollowed(item)),
+    Number(item.development.step !== null),
+    item.sourceCount,
+    at,
+  ];
+  return reels
+    .map((reel) => ({ reel, claims: claims(reel) }))
+    .sort((a, b) => b.claims.map((claim, at) => claim - a.claims[at]!).find(Boolean) ?? 0)
+    .map(({ reel }) => reel);
+}
+
+/** Finds what a card that was planned earlier should show now: itself, or what overtook it. */
+export function successorsIn(stories: Story[]): (reel: Reel) => Reel {
+  const reels = stories.flatMap((story) => story.reels);
+  const byId = new Map([
+    ...reels.flatMap((reel) => reel.earlier.map(({ id }) => [id, reel] as const)).reverse(),
+    ...reels.map((reel) => [reel.id, reel] as const),
+  ]);
+  return (reel) => byId.get(reel.id) ?? reel;
+}
+
+/** A card that has been read keeps its item, but its earlier steps follow corrections. */
+export function stepsBefore(reel: Reel, successor: Reel): Reel['earlier'] {
+  if (successor.id === reel.id) return successor.earlier;
+  return successor.earlier.slice(successor.earlier.findIndex(({ id }) => id === reel.id) + 1);
+}
+
+/** Every other story, where it stands, newest first. More `stories` only add to its end. */
+export function olderReels(planned: Reel[], stories: Story[]): Reel[] {
+  const shown = new Set(planned.flatMap(({ id, issueId }) => [id, issueId]));
+  const standings = stories.flatMap(({ reels }) => reels.slice(0, 1));
+  return standings.filter(({ id, issueId }) => !shown.has(id) && !shown.has(issueId));
 }

@@ -1,35 +1,74 @@
 import fc from 'fast-check';
+import { aReelIssue } from '@/components/reels/testing';
 import { aNewsItem, CHELSEA } from '@/components/testing/news';
 import { PALETTES } from '@/constants/palettes';
-import { contrastRatio } from '@/contract/colors';
-import { countLines, fitWords } from './fit';
+import { contrastRatio, paintOf } from '@/contract/colors';
+import { pictureOf } from '@/contract/picture';
+import { fitCard, wordsOf } from './fitCard';
 import { lighten } from './lighten';
-import { lookOf } from './look';
+import { washOf } from './look';
+import { countLines } from './measure';
+import { storyOf } from './reel';
+import { stopsOf } from './track';
 import { createWheelStepper } from './wheel';
 
 test.each(Object.entries(PALETTES))('any club colour gives readable text in %s', (_, palette) => {
   const anyColor = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
   fc.assert(
     fc.property(anyColor, (color) => {
-      const { wash, accent, fill, onFill } = lookOf(color, palette);
-      const onWash = [palette.ink, palette.secondary, palette.actionText, accent];
-      const pairs = [
-        ...onWash.map((text) => [text, wash]),
-        [accent, palette.ground],
-        [palette.onFill, accent],
-        [onFill, fill],
-      ];
+      const { fill, ink } = paintOf(color);
+      const onWash = [palette.ink, palette.secondary, palette.actionText];
+      const pairs = [...onWash.map((text) => [text, washOf(fill, palette)]), [ink, fill]];
       return pairs.every(([text, behind]) => contrastRatio(text, behind) >= 4.5);
     }),
     { seed: 11, numRuns: 400 },
   );
 });
 
-describe('fitting words', () => {
-  const short = { titleKo: '첼시, 홍길동 영입 합의', summaryKo: '첼시가 홍길동 영입에 합의했다.' };
+describe('saying it once', () => {
+  test('a summary that only repeats the title is left out, and one that adds a word is kept', () => {
+    const summaryOf = (summaryKo: string) =>
+      wordsOf(aNewsItem({ titleKo: '첼시, 홍길동 영입에 합의했다', summaryKo })).summary;
+    expect(summaryOf('첼시가 홍길동 영입에 합의했다.')).toBeNull();
+    expect(summaryOf('첼시가 어제 홍길동 영입에 합의했다.')).not.toBeNull();
+  });
+
+  test("the detail's next sentence is the reason, unless a machine's would go unmarked", () => {
+    expect(wordsOf(aNewsItem()).reason).toBe('메디컬은 목요일로 잡혔다.');
+    expect(wordsOf(aNewsItem({ detailEngine: 'model' })).reason).toBeNull();
+  });
+
+  test.each([
+    ['분석: 첼시의 중원', '분석', '첼시의 중원'],
+    ['[오피셜] 첼시, 개막전 연기', '오피셜', '첼시, 개막전 연기'],
+    ['첼시전 킥오프는 20:30', null, '첼시전 킥오프는 20:30'],
+    ['“우리는 간다: 끝까지”', null, '“우리는 간다: 끝까지”'],
+  ])('the title %s is set under its topic', (titleKo, topic, words) => {
+    expect(pictureOf(aNewsItem({ titleKo }))).toMatchObject({ topic, words });
+  });
+
+  test("1.0.0's shoot-out is not called a draw", () => {
+    const level = {
+      kind: 'result',
+      first: CHELSEA,
+      second: CHELSEA,
+      firstScore: 1,
+      secondScore: 1,
+    } as const;
+    const stateOf = (note) => pictureOf(aNewsItem({ highlight: { ...level, note } })).state;
+    expect([stateOf(null), stateOf('승부차기 첼시 4-2 승')]).toEqual(['무승부', null]);
+  });
+});
+
+describe('fitting a card', () => {
+  const ALL = { photo: true, reason: true, stepRow: true, track: true };
   const long = {
     titleKo: '아주 길어진 제목 '.repeat(5),
     summaryKo: '꽤나 길어진 요약 문장 '.repeat(9),
+  };
+  const fit = (changes, width: number, height: number, fontScale = 1) => {
+    const item = aNewsItem(changes);
+    return fitCard(wordsOf(item), pictureOf(item), ALL, { width, height, fontScale });
   };
 
   test('lines break between words, and inside one that is wider than the line', () => {
@@ -37,24 +76,43 @@ describe('fitting words', () => {
     expect(countLines('가'.repeat(25), 10)).toBe(3);
   });
 
-  test('short words on a large phone are set large and leave a full picture', () => {
-    const fit = fitWords(short, { width: 358, height: 550, fontScale: 1 });
-    expect(fit).toMatchObject({ title: 'display', summary: 'reading' });
-    expect(fit.spare).toBeGreaterThan(300);
+  test('short words on a large phone leave room for everything', () => {
+    expect(fit({}, 358, 550)).toMatchObject({ ...ALL, summary: 'reading' });
   });
 
-  test('long words on a small phone give up the picture before any word', () => {
-    const fit = fitWords(long, { width: 288, height: 270, fontScale: 1 });
-    expect(fit.limits).toBeUndefined();
-    expect(fit.spare).toBeLessThan(180);
+  test('long words on a small phone give up every extra before any word', () => {
+    const { limits, photo, stepRow } = fit(long, 288, 270);
+    expect([limits, photo, stepRow]).toEqual([undefined, false, false]);
   });
 
-  test('very large text cuts the summary first, at a whole line', () => {
-    const { limits } = fitWords(long, { width: 358, height: 300, fontScale: 1.8 });
+  test('very large text gives up the picture, and cuts the summary at a whole line', () => {
+    const { limits, picture } = fit(long, 358, 250, 1.8);
+    expect(picture).toBeNull();
     expect(limits.title).toBe(countLines(long.titleKo, 358 / (17 * 1.8)));
-    expect(limits.title * 25 * 1.8 + limits.summary * 19 * 1.8).toBeLessThanOrEqual(300);
+    expect(limits.title * 25 * 1.8 + limits.summary * 19 * 1.8).toBeLessThanOrEqual(250);
     expect(limits.summary).toBeGreaterThan(0);
   });
+});
+
+test.each([
+  [['interest', 'talks'], null],
+  [['bid', 'agreed'], '제안 [구단 합의]'],
+  [['bid_accepted'], '제안 [제안 수락]'],
+  [['personal_terms'], '[개인 합의]'],
+  [['agreed', 'personal_terms'], '제안 구단 합의 [개인 합의]'],
+  [['personal_terms', 'here_we_go'], '제안 구단 합의 [HERE WE GO]'],
+  [['done'], '제안 구단 합의 개인 합의 메디컬 [이적 완료]'],
+])('after %s the track has passed %s', (reached, passed) => {
+  const track = { furthest: reached.at(-1), reached, halted: false };
+  const stops = (changes) =>
+    stopsOf(
+      aNewsItem({ development: { ...aNewsItem().development, track: { ...track, ...changes } } }),
+    );
+  const names = stops({})
+    ?.filter((stop) => stop.passed)
+    .map(({ name, current }) => (current ? `[${name}]` : name));
+  expect(names?.join(' ') ?? null).toBe(passed);
+  expect(stops({ halted: true })).toBeNull();
 });
 
 describe('the wheel', () => {
@@ -79,11 +137,11 @@ describe('the wheel', () => {
   });
 });
 
-test('items that are kept for long share their clubs and posters, and lose nothing a reel draws', () => {
+test('stories that are kept for long share their clubs and posters, and lose nothing a reel draws', () => {
   const highlight = { kind: 'quote', text: '이겼다', speaker: '홍길동', club: CHELSEA } as const;
-  const sent = JSON.stringify(aNewsItem({ highlight }));
+  const sent = JSON.stringify(storyOf(aReelIssue([aNewsItem({ highlight })])));
   const [one, other] = [sent, sent].map((text) => lighten(JSON.parse(text)));
-  expect(one).toEqual({ ...JSON.parse(sent), detailKo: one.summaryKo });
-  expect(one.byline).toBe(other.byline);
-  expect(one.highlight.club).toBe(other.clubs[0]);
+  expect(one).toEqual(JSON.parse(sent));
+  expect(one.reels[0].item.byline).toBe(other.reels[0].item.byline);
+  expect(one.reels[0].item.highlight.club).toBe(other.reels[0].item.clubs[0]);
 });

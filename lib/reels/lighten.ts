@@ -1,4 +1,5 @@
-import type { NewsItem } from '@/contract/schemas/news';
+import { reasonOf } from './fitCard';
+import type { Story } from './reel';
 
 const MOST_SHARED = 1000;
 const shared = new Map<string, unknown>();
@@ -13,19 +14,27 @@ function share<Value>(value: Value): Value {
   return shared.get(key) as Value;
 }
 
-function withSharedClubs<Fact extends object>(fact: Fact): Fact {
-  const copy = { ...fact };
+function withSharedParts<Whole extends object>(whole: Whole): Whole {
+  const copy = { ...whole };
   for (const field in copy) if (typeof copy[field] === 'object') copy[field] = share(copy[field]);
   return copy;
 }
 
-/** An item as a long run of reels keeps it: clubs and posters once, and no text that a reel omits. */
-export function lighten(item: NewsItem): NewsItem {
-  return {
-    ...item,
-    detailKo: item.summaryKo,
-    clubs: item.clubs.map(share),
-    byline: share(item.byline),
-    highlight: item.highlight && withSharedClubs(item.highlight),
-  };
+/** A story as a long run of older reels keeps it: its one card, with clubs and posters held once. */
+export function lighten({ movedAt, reels }: Story): Story {
+  const lightened = reels.slice(0, 1).map(({ item, earlier, ...reel }) => ({
+    ...reel,
+    earlier: earlier.length > 0 ? earlier : share(earlier),
+    item: {
+      ...item,
+      detailKo: reasonOf(item) ? item.detailKo : item.summaryKo,
+      clubs: share(item.clubs.map(share)),
+      clubIds: share(item.clubIds),
+      teamIds: share(item.teamIds),
+      people: share(item.people),
+      byline: share(item.byline),
+      highlight: item.highlight && withSharedParts(item.highlight),
+    },
+  }));
+  return { movedAt, reels: lightened };
 }

@@ -10,7 +10,7 @@ export interface PagerHandle {
 
 export interface PagerProps {
   ref?: Ref<PagerHandle>;
-  /** Pages may be added at the end at any time. */
+  /** Pages after the current one may come and go at any time. */
   count: number;
   /** The page that `onIndexChange` last named. It starts at 0. */
   index: number;

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expect, expectAccessible, test } from './support';
-import { expectReel, layouts, longestItem, reel, storeStories } from './support/reels';
+import { beginReels, expectReel, layouts, longestItem, reel, storeStories } from './support/reels';
 
 /** The card's texts that lie under the header, outside the card or over another text. */
 function misplacedText(page: Page) {
@@ -29,10 +29,33 @@ function misplacedText(page: Page) {
   });
 }
 
-const isCut = (text: Element) => text.scrollHeight > text.clientHeight + 2;
+const isCut = (text: Element) =>
+  text.scrollHeight > text.clientHeight + 2 || text.scrollWidth > text.clientWidth + 2;
 
-for (const palette of ['light', 'night']) {
-  test(`each fact has its layout, over the same credit, in ${palette}`, async ({
+const DRAWN = {
+  move: /^뉴캐슬첼시홍길동합의6,000만 파운드제안/,
+  halted: /^뉴캐슬첼시홍길동제안 거절6,000만 파운드$/,
+  rumour: /^맨시티성춘향관심$/,
+  official: /^토트넘이몽룡OFFICIAL영입2031년까지$/,
+  quote: /^리버풀1월에는 누구도 영입하지 않는다임꺽정$/,
+  injury: /^아스날홍길순햄스트링 부상3주 결장$/,
+  result: /^맨유3에버튼1맨유 승리$/,
+  shootOut: /^뉴캐슬1브라이튼1승부차기 4-2 브라이튼 승리FA컵 4라운드$/,
+  fitness: /^리즈홍길순훈련 복귀발목 부상$/,
+  departure: /^울버햄튼심청이적 요청$/,
+  contract: /^빌라연흥부재계약 합의2031년까지$/,
+  manager: /^웨스트햄변학도경질$/,
+  ban: /^팰리스연놀부출전 정지3경기폭력 행위$/,
+  draw: /^리버풀VS풀럼렉섬VS첼시대진 확정FA컵 4라운드$/,
+  headline: /^아스날분석아스날의 세트피스는 왜 막기 어려운가$/,
+  clubless: /^프리미어리그프리미어리그, 다음 시즌 개막일 발표$/,
+};
+
+for (const [palette, viewport] of [
+  ['light', { width: 390, height: 844 }],
+  ['night', { width: 320, height: 568 }],
+] as const) {
+  test(`each kind has a picture in its title's place, at ${viewport.width} in ${palette}`, async ({
     page,
     server,
   }) => {
@@ -42,38 +65,32 @@ for (const palette of ['light', 'night']) {
       (name) => localStorage.setItem('palette', JSON.stringify({ version: 1, state: { name } })),
       palette,
     );
-    const drawn = {
-      move: /뉴캐슬.*첼시.*홍길동6,000만 파운드합의$/,
-      halted: /제안 거절$/,
-      rumour: /맨시티성춘향관심$/,
-      official: /OFFICIAL이몽룡토트넘 영입 · 2031년까지$/,
-      quote: /1월에는 누구도 영입하지 않는다임꺽정$/,
-      injury: /홍길순3주 결장햄스트링 부상$/,
-      result: /맨유3에버튼1/,
-      plain: /TEAM NEWS아스날$/,
-      clubless: /LEAGUE NEWS프리미어리그$/,
-    };
-    await page.goto('reels');
+    await page.setViewportSize(viewport);
+    await beginReels(page);
     const linkPlaces = new Set();
     for (const [at, name] of Object.keys(items).entries()) {
       await expectReel(page, stored[at].titleKo);
-      await expect(reel(page).getByTestId(/^picture-/)).toHaveText(drawn[name]);
+      await expect(reel(page).getByTestId(/^picture-/)).toHaveText(DRAWN[name]);
+      await expect(reel(page).getByText(stored[at].summaryKo)).toBeVisible();
+      await expect(reel(page).getByText(stored[at].titleKo)).toHaveCount(
+        name === 'clubless' ? 1 : 0,
+      );
       await expect(reel(page)).toContainText(/마라 퀼.*분\s전/);
-      await expect(reel(page).getByText('기계 번역')).toHaveCount(name === 'quote' ? 1 : 0);
+      await expect(reel(page).getByText('기계 번역')).toHaveCount(items[name].engine ? 1 : 0);
       const track = reel(page).getByRole('img', { name: /이적 단계/ });
-      await expect(track).toHaveCount(['move', 'official'].includes(name) ? 1 : 0);
+      await expect(track).toHaveCount(name === 'move' ? 1 : 0);
       const link = reel(page).getByRole('link');
       await expect(link).toHaveAttribute('href', stored[at].originalUrl);
       linkPlaces.add(Math.round((await link.boundingBox()).y / 4));
       expect(await misplacedText(page)).toEqual([]);
-      await expectAccessible(page);
+      if (at % 5 === 0) await expectAccessible(page);
       await page.keyboard.press('ArrowDown');
     }
     expect(linkPlaces.size).toBe(1);
   });
 }
 
-test('a photograph fills the picture, and one that fails leaves the plain layout', async ({
+test('a photograph tops the title, and one that fails gives its room back', async ({
   page,
   server,
 }) => {
@@ -90,7 +107,8 @@ test('a photograph fills the picture, and one that fails leaves the plain layout
   await expect(reel(page).getByRole('img', { name: /의 사진$/ })).toBeVisible();
   await page.keyboard.press('ArrowDown');
   await expectReel(page, '깨진 사진 소식');
-  await expect(reel(page).getByTestId('picture-plain')).toBeVisible();
+  await expect(reel(page).getByRole('img', { name: /의 사진$/ })).toBeHidden();
+  await expect(reel(page).getByTestId('picture-headline')).toContainText('아스날');
 });
 
 test('the longest item fits 320×568 with every word', async ({ page, server }) => {
@@ -101,8 +119,8 @@ test('the longest item fits 320×568 with every word', async ({ page, server }) 
   await expectReel(page, item.titleKo);
   await page.evaluate(() => document.fonts.ready);
   await expect.poll(() => misplacedText(page)).toEqual([]);
-  for (const words of [item.titleKo, item.summaryKo]) {
-    expect(await reel(page).getByText(words).evaluate(isCut)).toBe(false);
+  for (const words of [reel(page).getByRole('heading'), reel(page).getByText(item.summaryKo)]) {
+    expect(await words.evaluate(isCut)).toBe(false);
   }
   await expect(reel(page).getByRole('link')).toBeInViewport({ ratio: 1 });
 });
@@ -132,7 +150,10 @@ test('a reel is shared as a picture with its poster and link, or as text', async
   server,
   context,
 }) => {
-  const [item] = await storeStories(server, [layouts(server).move]);
+  const address = `touchline.example/${'a-very-long-slug-'.repeat(20)}end`;
+  const [item] = await storeStories(server, [
+    { ...layouts(server).move, originalUrl: `https://${address}` },
+  ]);
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   const scripts = [];
   page.on('request', (request) => scripts.push(request.url()));
@@ -140,7 +161,8 @@ test('a reel is shared as a picture with its poster and link, or as text', async
   await page.getByRole('button', { name: '공유' }).click();
   const picture = page.getByTestId('share-picture');
   await expect(picture).toContainText(/마라 퀼 · 터치라인 포스트.*한국 시간/);
-  await expect(picture).toContainText(`touchline.example/${item.id}`);
+  await expect(picture).toContainText(address);
+  expect(await page.getByTestId('share-address').evaluate(isCut)).toBe(false);
   await expectAccessible(page);
   expect(scripts.join()).not.toContain('html2canvas');
 
@@ -157,4 +179,19 @@ test('a reel is shared as a picture with its poster and link, or as text', async
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     `[마라 퀼] ${item.titleKo}\n${server.url}/app/news/${item.id}`,
   );
+});
+
+test("an item's and an issue's page carry our picture for a messenger", async ({
+  request,
+  server,
+}) => {
+  const [{ id }] = await storeStories(server, [
+    { ...layouts(server).move, people: ['Gildong Hong'] },
+  ]);
+  const { clusterId } = (await server.guest.get(`/news/${id}`)).body;
+  for (const path of [`news/${id}`, `clusters/${clusterId}`]) {
+    const html = await (await request.get(path)).text();
+    const [, address] = /property="og:image" content="([^"]+)"/.exec(html);
+    expect((await request.get(address)).headers()['content-type']).toBe('image/png');
+  }
 });

@@ -1,13 +1,13 @@
 import { expect, openTab, test } from './support';
 import { minutesAgo, storeNumbered } from './support/news';
-import { expectReel, flicker, reel, storeStories, WATCH_FRAMES } from './support/reels';
+import { beginReels, expectReel, flicker, reel, storeStories, WATCH_FRAMES } from './support/reels';
 
 test('a flick, a turn of the wheel, a key and a button each move one card', async ({
   page,
   server,
 }) => {
   await storeNumbered(server, 8);
-  await page.goto('reels');
+  await beginReels(page);
   await expectReel(page, '소식 1번');
   const flick = await flicker(page);
   await flick();
@@ -31,7 +31,7 @@ test('a flick, a turn of the wheel, a key and a button each move one card', asyn
 
 test('five flicks in a row leave no frame blank', async ({ page, server }) => {
   await storeNumbered(server, 9);
-  await page.goto('reels');
+  await beginReels(page);
   await expectReel(page, '소식 1번');
   const frames = await page.evaluateHandle(WATCH_FRAMES);
   const flick = await flicker(page);
@@ -44,7 +44,7 @@ test('five flicks in a row leave no frame blank', async ({ page, server }) => {
 
 test('fifty quick steps on pages 731.43 high end exactly on the card', async ({ page, server }) => {
   await storeNumbered(server, 52);
-  await page.goto('reels');
+  await beginReels(page);
   await expectReel(page, '소식 1번');
   await page.addStyleTag({ content: '[data-testid="reels"] { height: 731.43px }' });
   await expect.poll(async () => (await reel(page).boundingBox()).height).toBeCloseTo(731.43, 1);
@@ -62,25 +62,25 @@ test('a page that is appended while the reader is on the last one can be reached
   });
   await storeStories(
     server,
-    Array.from({ length: 22 }, (_, at) => daysApart(at)),
+    Array.from({ length: 52 }, (_, at) => daysApart(at)),
   );
   let release;
   const held = new Promise((resolve) => (release = resolve));
-  await page.route(/\/reels\?cursor=/, (route) => held.then(() => route.continue()));
+  await page.route(/\/reels\?.*cursor=/, (route) => held.then(() => route.continue()));
   await page.goto('reels');
   await expectReel(page, '소식 1번');
   await page.keyboard.press('ArrowDown');
   await page.getByRole('button', { name: '지난 소식 계속 보기' }).click();
   await expectReel(page, '소식 2번');
-  for (let steps = 0; steps < 19; steps++) await page.keyboard.press('ArrowDown');
+  for (let steps = 0; steps < 49; steps++) await page.keyboard.press('ArrowDown');
   await expect(page.getByRole('progressbar', { name: '불러오는 중' })).toBeInViewport();
 
   release();
-  await expectReel(page, '소식 21번');
+  await expectReel(page, '소식 51번');
   await (
     await flicker(page)
   )();
-  await expectReel(page, '소식 22번');
+  await expectReel(page, '소식 52번');
   await page.keyboard.press('ArrowDown');
   await expect(page.getByText('소식을 끝까지 봤어요')).toBeInViewport();
 });
@@ -90,7 +90,7 @@ test('the card stays through another tab, its keys, and a turn of the phone', as
   server,
 }) => {
   await storeNumbered(server, 6);
-  await page.goto('reels');
+  await beginReels(page);
   await expectReel(page, '소식 1번');
   for (let steps = 0; steps < 3; steps++) await page.keyboard.press('ArrowDown');
   await expectReel(page, '소식 4번');

@@ -29,7 +29,11 @@ interface Row {
   draw: (middle: number) => string;
 }
 
-function stampsRow({ banner, state }: Picture, { fill: ground, ink }: Paint, width: number): Row {
+function stampsRow(
+  { banner, state }: Pick<Picture, 'banner' | 'state'>,
+  { fill: ground, ink }: Paint,
+  width: number,
+): Row {
   const stamps = [
     { text: banner ?? '', paint: BANNER_PAINT, face: 'condensed' as Face },
     { text: state ?? '', paint: { fill: ink, ink: ground }, face: 'text' as Face },
@@ -80,15 +84,16 @@ function textRow(text: string, most: number, color: string, width: number, heigh
 }
 
 function drawCaption(picture: Picture, paint: Paint, width: number): string[] {
-  const { words, banner, state, figure, note } = picture;
+  const { topic, words, banner, state, figure, note } = picture;
   const facts = [
     (banner ?? state) && stampsRow(picture, paint, width),
     figure && figureRow(figure, paint.ink, width),
     note && textRow(note, 36, paint.ink, width, 100),
   ].filter((row): row is Row => Boolean(row));
   const heightOf = (rows: Row[]): number => rows.reduce((sum, row) => sum + row.height + GAP, 0);
-  const room = PANEL_HEIGHT - 2 * MARGIN - heightOf(facts);
-  const rows = words ? [textRow(words, 80, paint.ink, width, room), ...facts] : facts;
+  const lead = topic ? [stampsRow({ banner: null, state: topic }, paint, width / 2)] : [];
+  const room = PANEL_HEIGHT - 2 * MARGIN - heightOf([...lead, ...facts]);
+  const rows = [...lead, ...(words ? [textRow(words, 80, paint.ink, width, room)] : []), ...facts];
   let top = (PANEL_HEIGHT - heightOf(rows) + GAP) / 2;
   return rows.map(({ height, draw }) => {
     top += height + GAP;

@@ -14,29 +14,47 @@ const offsetOfPage = (page: Page) =>
 
 /** The card with this title is the current one, and has come to rest on the screen. */
 export async function expectReel(page: Page, title: string) {
-  await expect(reel(page).getByRole('heading')).toHaveText(title);
+  await expect(reel(page).getByRole('heading')).toHaveAccessibleName(title);
   await expect.poll(() => offsetOfPage(page)).toBeLessThan(1);
 }
 
-/** Makes a function that flicks with a real touch: up for the next card (1), or down (-1). */
-export async function flicker(page: Page) {
+/** Opens the reels, and goes past the card that announces five stories or more. */
+export async function beginReels(page: Page) {
+  await page.goto('reels');
+  await page.getByRole('button', { name: '위로 넘겨 시작하기' }).click();
+}
+
+type Point = { x: number; y: number };
+
+/** Makes a function that drags a real touch between two points, given as shares of the screen. */
+async function finger(page: Page) {
   const devtools = await page.context().newCDPSession(page);
   const { width, height } = page.viewportSize()!;
   const MOVES = 5;
   // The synthetic scroll gesture of DevTools moves nothing in a headless browser.
-  return async (direction = 1) => {
-    const pointAt = (move: number) => ({
-      x: width / 2,
-      y: height * (0.45 + direction * 0.28 * (1 - (2 * move) / MOVES)),
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  return async (from: Point, to: Point) => {
+    const pointAt = (share: number) => ({
+      x: width * (from.x + (to.x - from.x) * share),
+      y: height * (from.y + (to.y - from.y) * share),
     });
-    const touch = (
-      type: 'touchStart' | 'touchMove' | 'touchEnd',
-      touchPoints: { x: number; y: number }[],
-    ) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
     await touch('touchStart', [pointAt(0)]);
-    for (let move = 1; move <= MOVES; move++) await touch('touchMove', [pointAt(move)]);
+    for (let move = 1; move <= MOVES; move++) await touch('touchMove', [pointAt(move / MOVES)]);
     await touch('touchEnd', []);
   };
+}
+
+/** Makes a function that flicks: up for the next card (1), or down (-1). */
+export async function flicker(page: Page) {
+  const drag = await finger(page);
+  return (direction = 1) =>
+    drag({ x: 0.5, y: 0.45 + direction * 0.28 }, { x: 0.5, y: 0.45 - direction * 0.28 });
+}
+
+export async function swipeSideways(page: Page) {
+  const drag = await finger(page);
+  await drag({ x: 0.9, y: 0.4 }, { x: 0.1, y: 0.4 });
 }
 
 /** The fields of one item for each layout, by the name of its picture. */
@@ -47,6 +65,11 @@ export function layouts(server: TestServer) {
     ...{ fee: { qualifier: null, figure: '6,000', unit: '만 파운드' } },
     ...{ loan: false, state: '합의', halted: false },
   };
+  const told = (titleKo: string, summaryKo: string, highlight: object) => ({
+    titleKo,
+    summaryKo,
+    highlight,
+  });
   const transfer = { category: 'transfer', clubIds: ['chelsea', 'newcastle'] };
   return {
     move: {
@@ -131,7 +154,49 @@ export function layouts(server: TestServer) {
         note: null,
       },
     },
-    plain: {},
+    shootOut: {
+      clubIds: ['newcastle', 'brighton'],
+      titleKo: '브라이튼, 승부차기 끝에 뉴캐슬 제압',
+      summaryKo: '브라이튼이 뉴캐슬과 1-1로 비긴 뒤 승부차기에서 4-2로 이겼다.',
+      highlight: {
+        ...{ kind: 'result', first: club('newcastle'), second: club('brighton') },
+        ...{ firstScore: 1, secondScore: 1, note: 'FA컵 4라운드' },
+        shootOut: { winner: 'second', score: '4-2' },
+      },
+    },
+    fitness: told('홍길순, 팀 훈련 복귀', '홍길순이 발목 부상을 털고 팀 훈련에 복귀했다.', {
+      ...{ kind: 'fitness', person: '홍길순', club: club('leeds') },
+      ...{ injury: '발목 부상', state: '훈련 복귀', recovering: true },
+    }),
+    departure: told('심청, 울버햄튼에 이적 요청', '심청이 울버햄튼에 이적을 요청했다.', {
+      ...{ kind: 'departure', person: '심청', club: club('wolves') },
+      ...{ state: '이적 요청', fee: null, halted: false },
+    }),
+    contract: told('연흥부, 빌라와 재계약 합의', '연흥부가 빌라와 2031년까지 재계약에 합의했다.', {
+      ...{ kind: 'contract', person: '연흥부', club: club('aston-villa') },
+      ...{ state: '재계약 합의', terms: '2031년까지', halted: false },
+    }),
+    manager: told('웨스트햄, 변학도 감독 경질', '웨스트햄이 변학도 감독을 경질했다.', {
+      ...{ kind: 'manager', person: '변학도', club: club('west-ham') },
+      ...{ state: '경질', leaving: true, halted: false },
+    }),
+    ban: told('연놀부, 3경기 출전 정지', '연놀부가 폭력 행위로 3경기 출전 정지 징계를 받았다.', {
+      ...{ kind: 'ban', person: '연놀부', club: club('crystal-palace') },
+      ...{ sanction: '출전 정지', extent: '3경기', reason: '폭력 행위' },
+    }),
+    draw: told('FA컵 4라운드 대진 확정', '리버풀은 풀럼을, 렉섬은 첼시를 만난다.', {
+      kind: 'draw',
+      round: 'FA컵 4라운드',
+      ties: [
+        { first: club('liverpool'), second: club('fulham') },
+        { first: club('wrexham'), second: club('chelsea') },
+      ],
+    }),
+    headline: {
+      engine: 'model',
+      titleKo: '분석: 아스날의 세트피스는 왜 막기 어려운가',
+      summaryKo: '아스날은 이번 시즌 득점의 3분의 1을 코너킥과 프리킥에서 만들었다.',
+    },
     clubless: {
       category: 'league',
       clubIds: [],

@@ -1,0 +1,133 @@
+import { Image } from 'expo-image';
+import { useRef, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { SPACE } from '@/constants/metrics';
+import { DETAIL } from '@/constants/strings/news';
+import type { Picture } from '@/contract/picture';
+import type { DevelopmentSummary, NewsItem } from '@/contract/schemas/news';
+import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
+import { useServerImage } from '@/hooks/useServerImage';
+import type { Seen } from '@/lib/reels/catchUp';
+import { bodyOf, fitCard, wordsOf } from '@/lib/reels/fitCard';
+import { stopsOf } from '@/lib/reels/track';
+import { isNarrow, type Frame } from './frame';
+import { ReelPicture } from './pictures/ReelPicture';
+import { ReelKicker } from './ReelKicker';
+import { StepBefore } from './steps/StepBefore';
+
+const DOUBLE_TAP_MS = 320;
+/** The height that nearly every kicker has. A card whose own differs is fitted again. */
+const USUAL_KICKER = 24;
+const GAPS = { top: SPACE.xs, kicker: SPACE.sm, summary: SPACE.xs };
+
+interface Props {
+  item: NewsItem;
+  picture: Picture;
+  earlier: DevelopmentSummary[];
+  seenBefore: Seen;
+  /** The room above the card's credit. */
+  frame: Frame;
+  sample: boolean;
+  onLike: () => void;
+  onMore: () => void;
+  onSteps: () => void;
+}
+
+/** The story itself: its picture, which stands for the title, and its summary. */
+export function ReelFace(props: Props): ReactElement {
+  const { item, picture, earlier, seenBefore, frame, sample, onLike, onMore, onSteps } = props;
+  const [kickerHeight, measureKicker] = useMeasuredHeight(USUAL_KICKER);
+  const photo = useServerImage(item.highlight ? null : item.imageUrl);
+  const tappedAt = useRef(0);
+
+  const words = wordsOf(item);
+  const [before] = earlier;
+  const has = {
+    photo: photo.address !== null,
+    reason: words.reason !== null,
+    stepRow: before !== undefined,
+    track: picture.kind !== 'official' && !picture.halted && stopsOf(item) !== null,
+  };
+  const fit = fitCard(words, picture, has, {
+    width: frame.width - 2 * SPACE.lg,
+    height: frame.height - frame.top - kickerHeight - GAPS.top - GAPS.kicker - GAPS.summary,
+    fontScale: frame.fontScale,
+  });
+  const body = bodyOf(words, fit.reason);
+
+  function tap(): void {
+    const double = Date.now() - tappedAt.current < DOUBLE_TAP_MS;
+    tappedAt.current = double ? 0 : Date.now();
+    if (double) onLike();
+  }
+
+  return (
+    <Pressable
+      testID="reel-face"
+      accessible={false}
+      tabIndex={-1}
+      onPress={tap}
+      style={[styles.face, { paddingTop: frame.top + GAPS.top }]}>
+      {fit.picture && (
+        <ReelPicture
+          item={item}
+          picture={picture}
+          fit={fit.picture}
+          tracked={fit.track}
+          photo={
+            fit.photo && (
+              <Image
+                testID="photo"
+                source={photo.address}
+                recyclingKey={item.id}
+                accessible
+                accessibilityLabel={DETAIL.image(item.sourceName)}
+                onError={photo.onError}
+                style={{ height: fit.photoHeight }}
+              />
+            )
+          }
+        />
+      )}
+      <View onLayout={measureKicker} style={styles.kicker}>
+        <ReelKicker
+          item={item}
+          lastSeen={earlier.find(({ id }) => seenBefore.has(id))}
+          drawn={fit.picture !== null && picture.banner !== null}
+          narrow={isNarrow(frame)}
+          sample={sample}
+          steps={before && !fit.stepRow ? { count: earlier.length + 1, onSteps } : undefined}
+          onMore={onMore}
+        />
+      </View>
+      {!fit.picture && (
+        <AppText role="heading" aria-level={2} variant="heading" numberOfLines={fit.limits?.title}>
+          {words.title}
+        </AppText>
+      )}
+      {body !== '' && fit.limits?.summary !== 0 && (
+        <AppText variant={fit.summary} numberOfLines={fit.limits?.summary} style={styles.summary}>
+          {body}
+        </AppText>
+      )}
+      {before && fit.stepRow && (
+        <StepBefore step={before} count={earlier.length + 1} onPress={onSteps} />
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    paddingHorizontal: SPACE.lg,
+    userSelect: 'none',
+    cursor: 'auto',
+    outlineWidth: 0,
+  },
+  kicker: { marginTop: GAPS.kicker, zIndex: 1 },
+  summary: { marginTop: GAPS.summary },
+});
