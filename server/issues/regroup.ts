@@ -7,6 +7,7 @@ import {
   STORY_WINDOW_MS,
   type StoryCandidate,
 } from '../ingest/stories/group-stories';
+import { indexForSearch } from '../search/entries';
 import { rethread } from '../stories/rethread';
 
 const { id, status, people, clubIds, roundUp, sortAt, clusterId, teamIds, sourceKey } = newsItems;
@@ -156,6 +157,7 @@ export async function regroupAround(tx: Database, ...itemIds: string[]): Promise
     await tx.update(newsItems).set({ clusterId: null }).where(among(id, leaving));
   if (unclaimed.size > 0) await tx.delete(clusters).where(among(clusters.id, [...unclaimed]));
 
+  await indexForSearch(tx, itemIds);
   const rethreaded = await rethread(tx, [...itemIds, ...moved]);
   const recounted = [...stories.values()].flatMap((story) =>
     story.filter(isShown).slice(-MOST_RECOUNTED),

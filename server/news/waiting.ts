@@ -43,6 +43,7 @@ export async function waitingPageOf(
     beyondCursor([newsItems.sortAt, newsItems.id], 'older', cursor),
   );
   const reports = await findWaiting(context, condition, PAGE_SIZE + 1);
-  const [total] = await sizesOf(context.db, [team ? `waiting:${team}` : 'waiting']);
-  return { ...pageOf(reports, (report) => report.position), total: total! };
+  const list = team ? (`waiting:${team}` as const) : 'waiting';
+  const sizes = await sizesOf(context.db, [list]);
+  return { ...pageOf(reports, (report) => report.position), total: sizes(list) };
 }

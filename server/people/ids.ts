@@ -1,16 +1,10 @@
 import type { PersonRef } from '@/contract/schemas/news';
 import type { Glossary } from '../ingest/glossary/entries';
-import { foldName } from '../ingest/glossary/fold-name';
 import { perGlossary } from '../ingest/glossary/per-glossary';
-
-const MOST_ID_LENGTH = 100;
+import { slugOf } from '../slug';
 
 /** From the English full name, which no two entries of the glossary share. */
-export function personIdOf(name: string): string {
-  return foldName(name)
-    .replace(/[^\p{L}\p{N}]+/gu, '-')
-    .slice(0, MOST_ID_LENGTH);
-}
+export const personIdOf = slugOf;
 
 export const listedPeople = perGlossary(
   ({ people }) => new Map(people.map((person) => [personIdOf(person.name), person])),

@@ -62,10 +62,15 @@ export async function relist(tx: Database, itemIds: string[], wanted: Listing[])
     on conflict (list) do update set size = list_sizes.size + excluded.size`);
 }
 
-export async function sizesOf(db: Database, lists: ListName[]): Promise<number[]> {
-  const rows = await db.select().from(listSizes).where(among(listSizes.list, lists));
+/** Gives a function that tells the size of each of these lists. */
+export async function sizesOf(
+  db: Database,
+  lists: ListName[],
+): Promise<(list: ListName) => number> {
+  const rows =
+    lists.length > 0 ? await db.select().from(listSizes).where(among(listSizes.list, lists)) : [];
   const sizes = new Map(rows.map(({ list, size }) => [list, size]));
-  return lists.map((list) => sizes.get(list) ?? 0);
+  return (list) => sizes.get(list) ?? 0;
 }
 
 /** Picks the newest items of a list that meet `condition`, which may name the item or its listing. */

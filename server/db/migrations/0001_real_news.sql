@@ -22,6 +22,15 @@ CREATE TABLE "model_state" (
 	"since" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "archived_names" (
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"key" text NOT NULL,
+	"name" text NOT NULL,
+	"name_ko" text,
+	CONSTRAINT "archived_names_kind_id_key_pk" PRIMARY KEY("kind","id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "arrivals" (
 	"number" integer PRIMARY KEY NOT NULL,
 	"item_id" text NOT NULL
@@ -57,6 +66,13 @@ CREATE TABLE "listings" (
 	"sort_at" timestamp (3) with time zone NOT NULL,
 	"item_id" text NOT NULL,
 	CONSTRAINT "listings_list_sort_at_item_id_pk" PRIMARY KEY("list","sort_at","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "search_entries" (
+	"item_id" text PRIMARY KEY NOT NULL,
+	"sort_at" timestamp (3) with time zone NOT NULL,
+	"words" text NOT NULL,
+	"terms" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "won_rates" (
@@ -111,11 +127,14 @@ CREATE INDEX "translation_reports_reporter_id_index" ON "translation_reports" US
 CREATE INDEX "member_alerts_user_id_index" ON "member_alerts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "member_alerts_comment_id_index" ON "member_alerts" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "member_alerts_chat_message_id_index" ON "member_alerts" USING btree ("chat_message_id");--> statement-breakpoint
+CREATE INDEX "names_by_key" ON "archived_names" USING btree ("key" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "developments_by_subject" ON "developments" USING btree ("subject") WHERE subject is not null;--> statement-breakpoint
 CREATE INDEX "developments_by_thread" ON "developments" USING btree ("thread_id","turn") WHERE thread_id is not null;--> statement-breakpoint
 CREATE INDEX "developments_by_issue" ON "developments" USING btree ("issue_id","at","id");--> statement-breakpoint
+CREATE INDEX "developments_by_lead" ON "developments" USING btree ("lead_item_id");--> statement-breakpoint
 CREATE INDEX "developments_by_time" ON "developments" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "listings_by_item" ON "listings" USING btree ("item_id");--> statement-breakpoint
+CREATE INDEX "search_by_term" ON "search_entries" USING gin ("terms") WITH (fastupdate=off);--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_chat_message_id_chat_messages_id_fk" FOREIGN KEY ("chat_message_id") REFERENCES "public"."chat_messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "model_jobs" ADD CONSTRAINT "model_jobs_item_id_news_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."news_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_chat_message_id_chat_messages_id_fk" FOREIGN KEY ("chat_message_id") REFERENCES "public"."chat_messages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint

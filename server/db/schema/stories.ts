@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  customType,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 import { EVENT_STEPS } from '@/contract/steps';
 import { TEAM_IDS } from '@/contract/teams';
 import type { Facts } from '@/server/stories/threads/facts';
@@ -39,6 +48,7 @@ export const developments = pgTable(
       .on(table.threadId, table.turn)
       .where(sql`thread_id is not null`),
     index('developments_by_issue').on(table.issueId, table.at, table.id),
+    index('developments_by_lead').on(table.leadItemId),
     index('developments_by_time').on(table.at, table.id),
   ],
 );
@@ -63,3 +73,34 @@ export const arrivals = pgTable('arrivals', {
   number: integer().primaryKey(),
   itemId: text().notNull(),
 });
+
+const lexemes = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+/** A published item's words, as `server/search/words.ts` spells them. */
+export const searchEntries = pgTable(
+  'search_entries',
+  {
+    itemId: text().primaryKey(),
+    sortAt: instant().notNull(),
+    words: text().notNull(),
+    terms: lexemes().notNull(),
+  },
+  // A search probes the index many times, and each probe would read all of a pending list.
+  (table) => [index('search_by_term').using('gin', table.terms).with({ fastupdate: 'off' })],
+);
+
+/** The people and posters of the archive, under each key that finds them. Many are in no glossary. */
+export const archivedNames = pgTable(
+  'archived_names',
+  {
+    kind: text({ enum: ['person', 'poster'] }).notNull(),
+    id: text().notNull(),
+    key: text().notNull(),
+    name: text().notNull(),
+    nameKo: text(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.kind, table.id, table.key] }),
+    index('names_by_key').on(table.key.op('text_pattern_ops')),
+  ],
+);

@@ -9,7 +9,7 @@ import { startIngest } from '@/server/ingest/start';
 import { createLog } from '@/server/log';
 import { findNews, isPublished } from '@/server/news/present';
 import { startServer } from '@/server/server';
-import { eventually, openSocket } from '@/server/testing/client';
+import { eventually, httpClient, openSocket } from '@/server/testing/client';
 import { createTestDatabase } from '@/server/testing/database';
 import { schedule } from './newsroom';
 import { openNewsroom } from './open';
@@ -69,6 +69,25 @@ test('the first start fills the feed with every club, category and stage', async
   ]) {
     assert.ok(items.some(shows), String(shows));
   }
+});
+
+test('weeks of history give a saga, a window and a record to look up', async () => {
+  await itemsOnceAllAreOut();
+  const read = async (path) => (await httpClient(server.url).get(path)).body;
+  const [found] = (await read(`/search?q=${encodeURIComponent('두노바르')}`)).people;
+  const [saga] = (await read(`/people/${found.id}`)).threads;
+  assert.deepEqual(
+    saga.standing.suitors.map(({ suitor, step }) => [suitor.club.id, step]),
+    [
+      ['chelsea', 'done'],
+      ['arsenal', 'agreed'],
+    ],
+  );
+  const city = await read('/clubs/man-city');
+  assert.ok([city.out, city.ongoing, city.absent].every((rows) => rows.length > 0));
+  const { note, record } = await read('/posters/marco-fittizio');
+  assert.ok(note && record.firsts > 0 && record.confirmed > 0);
+  assert.equal((await read('/posters/tall-tale-times')).record.contradicted, 2);
 });
 
 test('new posts arrive, and all are written in Korean with no model', async (t) => {

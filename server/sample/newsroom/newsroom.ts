@@ -14,6 +14,7 @@ const posterRow = z.object({
   /** Absent for a journalist who has no feed of their own. */
   format: z.enum(['rss', 'atom', 'json', 'bluesky']).optional(),
   outlet: z.string().optional(),
+  note: z.string().optional(),
 });
 
 const postRow = z.object({
@@ -49,9 +50,10 @@ export async function schedule({ db, clock }: Context): Promise<SamplePost[]> {
   return newsroomTable('posts', postRow)
     .map((row, index) => ({
       ...row,
+      // It is in the links that databases hold, so new rows go at the end of the table.
       key: String(index + 1),
       poster: posters.find(({ id }) => id === row.source)!,
       at: new Date(openedAt + row.minute * 60_000),
     }))
-    .reverse();
+    .sort((a, b) => b.minute - a.minute);
 }

@@ -5,40 +5,15 @@ import type { Context } from '@/server/context';
 import { sourcePosts } from '@/server/db/schema/ingest';
 import { newsItems } from '@/server/db/schema/news';
 import type { Source } from '@/server/ingest/collect/source-list';
-import { findPerson, withPeople } from '@/server/ingest/glossary';
-import type { Glossary, Reporter } from '@/server/ingest/glossary/entries';
-import { perGlossary } from '@/server/ingest/glossary/per-glossary';
 import { rememberAll } from '@/server/ingest/publish/sentence-memory';
-import { localSite, readersSite } from './addresses';
-import { NEWSROOM_PATH, newsroomTable, readPosters, type SamplePoster } from './newsroom';
 import { announceChanges } from '@/server/live/changes';
+import { localSite, readersSite } from './addresses';
+import { NEWSROOM_PATH, newsroomTable, readPosters } from './newsroom';
 
 const POLL_EVERY_MS = 3000;
 const SOURCE_PREFIX = 'newsroom:';
 
-const personRow = z.object({
-  name: z.string(),
-  korean: z.string(),
-  role: z.enum(['player', 'manager']),
-});
 const sentenceRow = z.object({ original: z.string(), korean: z.string() });
-
-function reporterOf({ name, korean, format, outlet }: SamplePoster): Reporter {
-  return {
-    ...{ name, nameKo: korean, shortKo: korean, aliases: [], rivalsKo: [], handles: [] },
-    ...{ outlet: outlet ?? null, sites: [], paywalled: false },
-    kind: format && format !== 'bluesky' ? 'outlet' : 'person',
-  };
-}
-
-/** The invented people and posters join the glossary. A moderator's spelling still wins. */
-const withInventedNames = perGlossary((glossary): Glossary => {
-  const people = newsroomTable('people', personRow)
-    .filter(({ name }) => !findPerson(glossary, name))
-    .map(({ name, korean, role }) => ({ name, nameKo: korean, role }));
-  const reporters = [...glossary.reporters, ...readPosters().map(reporterOf)];
-  return withPeople({ ...glossary, reporters }, people);
-});
 
 /** The sample needs no model, so the default one is fetched only for the operator's own sources. */
 function withoutDownload(config: Config): Config {
@@ -83,6 +58,5 @@ export async function openNewsroom(
       ...{ id: SOURCE_PREFIX + id, name, address: `${feedSite}/feeds/${id}`, postSite },
       ...{ imagesAllowed: true, privateAllowed: true, intervalMs: POLL_EVERY_MS },
     }));
-  const glossary = (): Glossary => withInventedNames(context.glossary());
-  return { context: { ...context, config: withoutDownload(config), glossary }, sources };
+  return { context: { ...context, config: withoutDownload(config) }, sources };
 }
