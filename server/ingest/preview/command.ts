@@ -1,10 +1,11 @@
+import { MAX_WRITE_ATTEMPTS } from '@/contract/limits';
 import type { NewsRow } from '@/server/db/schema/news';
 import { systemClock } from '@/server/clock';
 import type { Config } from '@/server/config';
 import { createLog } from '@/server/log';
 import { loadGlossary } from '../glossary';
 import type { Glossary } from '../glossary/entries';
-import { itemFacts, MAX_ATTEMPTS } from '../publish/item-facts';
+import { itemFacts } from '../publish/item-facts';
 import { groupStories } from '../stories/group-stories';
 import { understand } from '../understand/understand';
 import type { Understanding } from '../understand/understanding';
@@ -53,7 +54,7 @@ async function write(
       return { status: 'published', engine: 'model', copy: result.copy };
     }
     if (result.outcome === 'unavailable') return { status: 'pending', reason: result.reason };
-    if (attempt + 1 === MAX_ATTEMPTS) return { status: 'failed', reason: result.reason };
+    if (attempt + 1 === MAX_WRITE_ATTEMPTS) return { status: 'failed', reason: result.reason };
   }
 }
 
