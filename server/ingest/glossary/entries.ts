@@ -54,6 +54,8 @@ export interface Reporter extends Named {
   /** For an outlet, where its articles are: a host with an optional path, as `nytimes.com/athletic`. */
   sites: string[];
   paywalled: boolean;
+  /** The operator's line on the poster's page. */
+  note: string | null;
 }
 
 export interface Country extends Named {

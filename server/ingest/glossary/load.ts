@@ -97,5 +97,6 @@ function readReporters(file: string): Reporter[] {
     handles: row.handles,
     sites: row.sites,
     paywalled: row.paywalled,
+    note: row.note ?? null,
   }));
 }

@@ -81,6 +81,7 @@ export const reporterRow = namedRow.extend({
   handles,
   sites: listOf(lowerCase.transform((site) => site.replace(/^(https?:\/\/)?(www\.)?|\/$/g, ''))),
   paywalled: yesOrNo.default(false),
+  note: text.optional(),
 });
 
 export const countryRow = namedRow.extend({ demonyms: list });
