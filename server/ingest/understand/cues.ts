@@ -11,7 +11,7 @@ export interface Cue {
 /** A space in a phrase also matches a hyphen. Articles are optional, since the parser drops them. */
 const anyOf = (phrases: string): RegExp =>
   new RegExp(
-    `(?<![\\w'’])(?:${phrases.trim().split(/,\s+/).join('|').replaceAll(' ', '[ -]')})(?!\\w)`,
+    `(?<!\\w['’]?)(?:${phrases.trim().split(/,\s+/).join('|').replaceAll(' ', '[ -]')})(?!\\w)`,
     'gi',
   );
 
@@ -25,7 +25,7 @@ const CUES: Record<CueKind, RegExp> = {
     pull(?:s|ed|ing)? (?:out|(?:the )?plug), back(?:s|ed) out, walk(?:s|ed|ing)? away, withdr[ae]w\w*,
     fail(?:s|ed|ing)?, stall(?:s|ed), on hold, u turn, untrue, false, wide of (?:the )?mark`),
   negation: anyOf(String.raw`
-    not(?! only| just), no(?![. ]+\d| doubt| wonder), \w+n['’]t, cannot, never, neither, nor,
+    not(?! only| just), no(?![.\s]+\d| doubt| wonder), \w+n['’]t, cannot, never, neither, nor,
     nothing, nobody, yet to, unlikely`),
   hedge: anyOf(String.raw`
     could, might, (?<!(?:in|of|since|until|last|next|on|\d) )may(?! \d), reportedly, allegedly, apparently,
