@@ -34,7 +34,7 @@ export function IssueStory({ issue, saved }: Props): ReactElement {
           {paragraph}
         </AppText>
       ))}
-      <StageTrack stage={item.transferStage} announced={item.announced} />
+      <StageTrack item={item} />
       <AppText variant="small" tone="secondary">
         {NEWS.disclaimer}
       </AppText>

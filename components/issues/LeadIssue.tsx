@@ -46,7 +46,7 @@ export function LeadIssue({ issue }: { issue: IssueCluster }): ReactElement {
         <AppText tone="secondary" style={styles.summary}>
           {item.summaryKo}
         </AppText>
-        <StageTrack stage={item.transferStage} announced={item.announced} />
+        <StageTrack item={item} />
       </Touchable>
       <View style={styles.byline}>
         <Byline item={item} otherSources={sourceCount - 1} />

@@ -28,7 +28,7 @@ function Korean({ item }: { item: ReadableItem }): ReactElement {
         </AppText>
       )}
       {item.fee && <FeeInWon fee={item.fee} />}
-      <StageTrack stage={item.transferStage} announced={item.announced} />
+      <StageTrack item={item} />
       <NewsImage item={item} />
       <View>
         <AppText variant="small" tone="secondary">
