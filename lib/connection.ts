@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { followChanges } from '@/contract/follow-changes';
+import { changesAmongPosts } from '@/contract/threads';
 import { serverAnswers } from './api/client';
 import { queryClient } from './api/queryClient';
 import { watchNetwork } from './device/network';
@@ -42,7 +43,11 @@ export function keepConnected(): () => void {
       serverAnswers.set(true);
       follower.missed();
     }),
-    live.listen((message) => message.type === 'changed' && follower.changed(message.names)),
+    live.listen((message) => {
+      if (message.type === 'changed') follower.changed(message.names);
+      // What was read before the subscription began may have changed unheard.
+      if (message.type === 'subscribed') follower.changed(changesAmongPosts(message));
+    }),
     watchNetwork((next) => {
       // A socket from the last network is dead, and would take a minute of silence to show it.
       if (next === null || (network && next !== network)) live.stop();

@@ -5,6 +5,7 @@ import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
 import { COMMON } from '@/constants/strings/common';
+import { refetchThreads } from '@/hooks/useComments';
 import type { Loaded } from '@/hooks/useLoaded';
 import { SampleNote } from './SampleNote';
 import { SavedBanner } from './SavedBanner';
@@ -28,10 +29,14 @@ function Content<Value>({ subject, gone, children }: Props<Value>): ReactElement
   if (value === undefined) {
     return error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />;
   }
+  const refreshAll = (): void => {
+    refresh();
+    refetchThreads();
+  };
   return (
     <>
       <SavedBanner failed={error !== null} />
-      <ScreenBody refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}>
+      <ScreenBody refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refreshAll} />}>
         {children(value)}
       </ScreenBody>
     </>

@@ -62,14 +62,6 @@ export function setReactionCounts(item: Counted, reactionCounts: ReactionCounts)
   updateTallies([item], () => ({ reactionCounts, changedAt: Date.now() }));
 }
 
-/** After the reader's own comment was added (1) or removed (-1). */
-export function changeCommentCount(newsItemId: string, by: number): void {
-  const tally = useTallies.getState().byId.get(newsItemId);
-  if (!tally) return;
-  const commentCount = Math.max(tally.commentCount + by, 0);
-  put([[newsItemId, { ...tally, commentCount, changedAt: Date.now() }]]);
-}
-
 /** The count as the server has just told it. An item that no list has noted has none to change. */
 export function setCommentCount(newsItemId: string, commentCount: number): void {
   const tally = useTallies.getState().byId.get(newsItemId);
