@@ -29,6 +29,11 @@ test.each([
   [{ transferStage: 'offer', hereWeGo: true }, '이적'],
   [{ transferStage: 'official', announced: true }, '이적 · 오피셜'],
   [{ transferStage: 'official', announced: false }, '이적 완료'],
+  [
+    { transferStage: 'offer', development: { step: 'agreed', label: '구단 합의' } },
+    '이적 · 구단 합의',
+  ],
+  [{ hereWeGo: true, development: { step: 'here_we_go', label: 'HERE WE GO' } }, '이적'],
   [{ transferStage: 'none', category: 'player' }, '선수'],
 ])('%j is tagged %s', (changes, label) => {
   expect(kindLabel(aNewsItem(changes))).toBe(label);

@@ -30,6 +30,8 @@ test.each([
   [{ poster: 'mara-quill' }, true],
   [{ poster: 'touchline-post' }, true],
   [{ poster: 'someone-else' }, false],
+  [{ poster: 'mara-quill', record: 'firsts' }, false],
+  [{ person: 'gildong-hong' }, false],
 ])('the saved copy is filtered as the server would: %j', (filter, matches) => {
   expect(matchesFilter(aNewsItem(), filter)).toBe(matches);
 });

@@ -7,7 +7,8 @@ import IssuePage from '@/app/clusters/[id]';
 import AllIssuesPage from '@/app/issues';
 import NewsPage from '@/app/news/[id]';
 import PosterPage from '@/app/poster/[id]';
-import { aNewsItem, ARSENAL, CHELSEA } from '@/components/testing/news';
+import WaitingPage from '@/app/waiting';
+import { anIssue, aNewsItem, ARSENAL, CHELSEA } from '@/components/testing/news';
 import { answerApi, renderInApp } from '@/components/testing/render';
 import { router } from '@/components/testing/router';
 import { useSavedContent } from '@/hooks/stores/savedContent';
@@ -19,23 +20,15 @@ jest.mock('expo-web-browser', () => ({
 }));
 
 const item = aNewsItem();
-const list = (...items) => ({ items, nextCursor: null });
-const issueAt = (rank) => ({
-  id: `issue-${rank}`,
-  titleKo: `${rank}번째 이슈`,
-  itemIds: [item.id],
-  sourceCount: 3,
-  latestAt: item.postedAt,
-  score: 10 - rank,
-  teamIds: item.teamIds,
-  latest: item,
-});
+const list = (...items) => ({ items, nextCursor: null, mark: '1' });
+const issueAt = (rank) => anIssue(item, { id: `issue-${rank}`, titleKo: `${rank}번째 이슈` });
+const waiting = { ...item, id: 'item-9', originalTitle: 'Why Chelsea want Gildong Hong' };
 
 function serve(replies) {
   answerApi({
     'GET /health': { status: 'ok', mode: 'sample' },
     'GET /teams': list(ARSENAL, CHELSEA),
-    'GET /news/newer': { count: 0 },
+    'GET /news/newer': { count: 0, items: [] },
     'GET /comments': list(),
     ...replies,
   });
@@ -47,11 +40,12 @@ describe('the feed', () => {
   test('a card has its poster and time, opens the original in the app, and opens the item', async () => {
     serve({ 'GET /news': list(item) });
     renderInApp(<FeedTab />);
-    expect(await screen.findByText('마라 퀼')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: '마라 퀼' })).toHaveTextContent(/포스트 · 12분 전/);
+    expect(await screen.findByRole('button', { name: /마라 퀼/ })).toHaveTextContent(
+      /포스트 · 12분 전/,
+    );
     expect(await screen.findByText(/샘플 데이터/)).toBeOnTheScreen();
 
-    fireEvent.press(screen.getByRole('link', { name: 'touchline.example' }));
+    fireEvent.press(screen.getByRole('link', { name: '원문 touchline.example' }));
     expect(openBrowserAsync).toHaveBeenCalledWith(item.originalUrl, expect.anything());
     fireEvent.press(screen.getByText(item.titleKo));
     expect(router.navigate).toHaveBeenCalledWith({
@@ -69,11 +63,23 @@ describe('the feed', () => {
     expect(await screen.findByText('방금 들어온 소식')).toBeOnTheScreen();
   });
 
+  test('repeats of a development are folded until asked for', async () => {
+    const repeat = { ...item, id: 'item-2', titleKo: '같은 소식의 첫 보도' };
+    serve({ 'GET /news': list(item, repeat) });
+    renderInApp(<FeedTab />);
+    const fold = await screen.findByText('같은 소식 1건 더');
+    expect(screen.queryByText(repeat.titleKo)).toBeNull();
+    fireEvent.press(fold);
+    expect(screen.getByText(repeat.titleKo)).toBeOnTheScreen();
+  });
+
   test('a team with no news says so', async () => {
     serve({ 'GET /news': ({ team }) => (team ? list() : list(item)) });
     renderInApp(<FeedTab />);
     fireEvent.press(await screen.findByRole('radio', { name: '아스날' }));
     expect(await screen.findByText('아직 이 팀의 소식이 없어요')).toBeOnTheScreen();
+    fireEvent.press(screen.getByText('전체 소식 보기'));
+    expect(await screen.findByText(item.titleKo)).toBeOnTheScreen();
   });
 
   test('with no server it shows the saved copy and says so', async () => {
@@ -88,9 +94,9 @@ describe('the feed', () => {
 describe('an item', () => {
   test('shows both spellings, each sentence once, and the original on request', async () => {
     const originalSentences = ['Chelsea have agreed a deal.'];
-    serve({ 'GET /news/item-1': { ...item, originalSentences, story: [] } });
+    serve({ 'GET /news/item-1': { ...item, originalSentences, developments: [], waiting: [] } });
     renderInApp(<NewsPage />, { id: item.id });
-    expect(await screen.findByText('마라 퀼 Mara Quill')).toBeOnTheScreen();
+    expect(await screen.findByText('Mara Quill · 터치라인 포스트')).toBeOnTheScreen();
     expect(screen.getAllByText(/영입에 합의했다/)).toHaveLength(1);
     expect(screen.getByText('메디컬은 목요일로 잡혔다.')).toBeOnTheScreen();
     expect(screen.getByLabelText('이적 단계: 메디컬')).toBeOnTheScreen();
@@ -124,8 +130,23 @@ test.each([
 });
 
 test("an issue shows its summary and each report's poster", async () => {
-  serve({ 'GET /clusters/issue-1': { ...issueAt(1), summaryKo: '합친 요약이다.', items: [item] } });
+  const story = {
+    summaryKo: '합친 요약이다.',
+    items: [item],
+    developments: [],
+    waiting: [waiting],
+  };
+  serve({ 'GET /clusters/issue-1': { ...issueAt(1), ...story } });
   renderInApp(<IssuePage />, { id: 'issue-1' });
   expect(await screen.findByText('합친 요약이다.')).toBeOnTheScreen();
-  expect(screen.getByText('마라 퀼')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^마라 퀼/)).toHaveLength(2);
+  expect(screen.getByText(waiting.originalTitle)).toBeOnTheScreen();
+});
+
+test("a waiting report's headline opens the original", async () => {
+  serve({ 'GET /news/waiting': { ...list(waiting), total: 1 } });
+  renderInApp(<WaitingPage />);
+  fireEvent.press(await screen.findByText(waiting.originalTitle));
+  expect(openBrowserAsync).toHaveBeenLastCalledWith(waiting.originalUrl, expect.anything());
+  expect(screen.getByText('번역 대기 1건')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import type { NewsItem } from '@/contract/schemas/news';
+import type { IssueCluster, NewsItem } from '@/contract/schemas/news';
 
 const team = (id, nameKo, color) => ({
   id,
@@ -61,6 +61,15 @@ export function aNewsItem(changes: Partial<NewsItem> = {}): NewsItem {
     reactionCounts: { like: 0, fire: 0, doubt: 0 },
     commentCount: 0,
     status: 'published',
+    ...changes,
+  };
+}
+
+export function anIssue(item: NewsItem, changes: Partial<IssueCluster> = {}): IssueCluster {
+  return {
+    ...{ id: 'issue-1', titleKo: item.titleKo, itemIds: [item.id], teamIds: item.teamIds },
+    ...{ sourceCount: 1, score: 2, latestAt: item.postedAt, latest: item },
+    ...{ deciding: { item, sourceCount: 1 }, waitingCount: 0, newerWaiting: false },
     ...changes,
   };
 }

@@ -83,7 +83,7 @@ test("an issue lists each report's poster and time, and opens one", async ({ pag
   await expect(page.getByRole('main')).toContainText(latest.summaryKo);
   await expect(cards(page)).toHaveText([/마라 퀼.*12분\s전/, /오언 파이크.*3시간\s전/]);
   await expectAccessible(page);
-  await page.getByRole('button', { name: earlier.titleKo }).click();
+  await cards(page).getByRole('button', { name: earlier.titleKo }).click();
   await expect(page).toHaveURL(`news/${earlier.id}`);
 });
 

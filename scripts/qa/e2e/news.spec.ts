@@ -41,9 +41,9 @@ test('on the smallest phone the Korean is in view, with poster, time and link', 
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto(`news/${item.id}`);
   for (const part of [
-    page.getByText(item.summaryKo, { exact: true }),
+    page.getByRole('article').getByText(item.summaryKo, { exact: true }),
     page.getByRole('button', { name: /^마라 퀼 Mara Quill/ }),
-    page.getByText(/12분\s전\s텔레그램 채널을 거쳐 받은 글이에요/),
+    page.getByRole('article').getByText(/12분\s전\s텔레그램 채널을 거쳐 받은 글이에요/),
     page.getByRole('link', { name: '원문 보기' }),
   ]) {
     await expect(part).toBeInViewport({ ratio: 1 });
