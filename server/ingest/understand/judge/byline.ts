@@ -1,7 +1,7 @@
 import type { Byline, Poster } from '@/contract/schemas/news';
 import type { Glossary, Named, Reporter } from '@/server/ingest/glossary/entries';
-import { foldName } from '@/server/ingest/glossary/fold-name';
 import { perGlossary } from '@/server/ingest/glossary/per-glossary';
+import { slugOf } from '@/server/slug';
 import { CITED_HANDLE, CITING_AFTER, CITING_BEFORE } from '../lexicon/subjects';
 import { outletAt } from '../sites';
 import type { Gist } from './gist';
@@ -11,11 +11,6 @@ export interface Credit {
   sourceKey: string;
   paywalled: boolean;
 }
-
-const slugOf = (name: string): string =>
-  foldName(name)
-    .replace(/[^\p{L}\p{N}]+/gu, '-')
-    .replace(/^-|-$/g, '') || 'unnamed';
 
 const listed = ({ name, nameKo }: Named): Poster => ({ id: slugOf(name), name, nameKo });
 const unlisted = (name: string): Poster => ({ id: slugOf(name), name, nameKo: null });
