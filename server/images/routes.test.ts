@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { newsItems } from '../db/schema/news';
-import { registerSources } from '../ingest/collect/collector';
+import { registerSources } from '../ingest/collect/source-table';
 import { startPublisher } from '../ingest/testing/publisher';
 import { pushPosts } from '../ingest/testing/push-posts';
 import { startTestServer } from '../testing/server';
@@ -38,6 +38,20 @@ test('a picture is fetched once, served small and bare, and gone with its item',
   assert.equal(site.requests.length, 1);
   await context.db.update(newsItems).set({ status: 'hidden' }).where(eq(newsItems.id, id));
   assert.equal((await get()).status, 404);
+});
+
+test('many pictures at once are all served, a few at a time', async () => {
+  const [small, open] = [await blank(40, 20).jpeg().toBuffer(), new Set()];
+  let most = 0;
+  site.serve('/many', (request, response) => {
+    most = Math.max(most, open.add(request).size);
+    setImmediate(() => response.end(small, () => open.delete(request)));
+  });
+  const items = [];
+  for (let n = 0; n < 12; n += 1) items.push(await itemWith(`${site.url}/many?n=${n}`));
+  const replies = await Promise.all(items.map(({ get }) => get()));
+  assert.deepEqual(new Set(replies.map(({ status }) => status)), new Set([200]));
+  assert.ok(most <= 4, `${most} were fetched at once`);
 });
 
 test('a source that does not allow pictures has none', async () => {

@@ -1,13 +1,19 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import { sources } from '@/server/db/schema/ingest';
 import { newsItems } from '@/server/db/schema/news';
 import { eventually } from '@/server/testing/client';
 import { startTestServer } from '@/server/testing/server';
-import { pollSourceNow, sourceHealth } from '../oversight';
-import { blueskyItem, rss, startPublisher } from '../testing/publisher';
+import { blueskyItem, rss, startPublisher, telegramPage } from '../testing/publisher';
 import { startCollector } from './collector';
+import {
+  addSource,
+  pollSourceNow,
+  registerSources,
+  sourceHealth,
+  updateSource,
+} from './source-table';
 
 const MINUTE = 60_000;
 const server = await startTestServer({ frozenAt: '2026-10-01T12:00:00Z' });
@@ -70,6 +76,111 @@ test('a feed is published with poster, time and link, and then asked conditional
     [headers['if-none-match'], headers['if-modified-since']],
     Object.values(validators),
   );
+});
+
+test('validators that never change, or lie ahead, keep no post out', async (t) => {
+  for (const [path, validators, polls] of [
+    ['/ahead', { 'last-modified': 'Fri, 01 Jan 2038 00:00:00 GMT' }, 1],
+    ['/stuck', { etag: '"1"' }, 9],
+  ] as const) {
+    await t.test(path, async (inner) => {
+      const items = [bid(`${path}-1`)];
+      site.serve(path, ({ headers }, response) => {
+        const isAsked = headers['if-none-match'] ?? headers['if-modified-since'];
+        response.writeHead(isAsked ? 304 : 200, validators).end(isAsked ? '' : rss(items));
+      });
+      const { next } = await collect(inner, path);
+      items.push(bid(`${path}-2`));
+      server.advance((polls - 1) * 2 * MINUTE);
+      if (polls === 1) await next();
+      await eventually(async () => (await itemsOf(path)).length === 2);
+    });
+  }
+});
+
+test('a clock that ran ahead for a moment stops no polling', async (t) => {
+  const NINE_HOURS = 9 * 60 * MINUTE;
+  site.serve('/clock', rss([bid('clock-1')]));
+  const { source } = await collect(t, '/clock');
+  server.advance(NINE_HOURS);
+  await polled(source);
+  site.serve('/clock', rss([bid('clock-2', 600)]));
+  server.advance(5000 - NINE_HOURS);
+  await eventually(async () => (await itemsOf('/clock')).length === 2);
+});
+
+test('a lease taken by a clock that ran ahead is not waited for', async (t) => {
+  site.serve('/leased', rss([]));
+  const { source } = await collect(t, '/leased');
+  await context.db.update(sources).set({ plannedAt: ago(-540), leaseUntil: ago(-541) });
+  server.advance(1000);
+  assert.equal((await polled(source)).leaseUntil, null);
+});
+
+test("a bridge's notice is the source's error", async (t) => {
+  const notice = { title: 'Not on our allow list', link: `${site.url}/notice` };
+  site.serve('/notice', rss([notice]));
+  const { first } = await collect(t, '/notice');
+  assert.equal(first.error, 'it holds only a notice: Not on our allow list');
+});
+
+test("a channel's copy is published as its author's post, and says how it came", async (t) => {
+  const text = `${BID}.<br/><a href="https://x.com/FabrizioRomano/status/7?s=46">x.com/Fab…</a>`;
+  site.serve('/s/relay', telegramPage('relay', 'News', [{ text, at: ago(1) }]));
+  const { next } = await collect(t, '/s/relay', { name: 'Fabrizio Romano' });
+  const [item] = (await server.guest.get('/news?poster=fabrizio-romano')).body.items;
+  assert.deepEqual(
+    [item.sourceName, item.originalUrl, item.via],
+    [
+      'Fabrizio Romano',
+      'https://x.com/FabrizioRomano/status/7',
+      { platform: 'telegram', channel: 'relay', url: 'https://t.me/relay/1' },
+    ],
+  );
+  site.serve('/s/relay', telegramPage('relay', 'News', [{ text: `${BID}.`, at: ago(1) }]));
+  assert.equal((await next()).error, 'no entry has a link to a post on X by Fabrizio Romano');
+});
+
+test('a large feed is read in a thread, with the same posts and the same faults', async (t) => {
+  const filler = Array.from({ length: 300 }, (_, n) => ({
+    ...{ title: 'County cricket: rain stops play', description: 'No play. '.repeat(30) },
+    link: `https://touchline.example/filler-${n}`,
+  }));
+  const feed = rss([...filler, bid('large')]);
+  site.serve('/large', feed);
+  const { first, next } = await collect(t, '/large');
+  const [item] = await itemsOf('/large');
+  assert.deepEqual([first.postCount, item.postedAt.toUTCString()], [301, bid('').pubDate]);
+  site.serve('/large', feed.slice(0, -20));
+  assert.equal((await next()).error, 'it is cut off before its closing tag');
+});
+
+test('a source is added and paused while the collector runs, and a restart keeps both', async (t) => {
+  site.serve('/later', rss([bid('later')]));
+  site.serve('/listed', rss([]));
+  const { source: listed } = await collect(t, '/listed');
+  const added = site.source('/later', { name: '/later' });
+  t.after(() => context.db.delete(sources));
+  await addSource(context, added);
+  assert.equal((await polled(added)).postCount, 1);
+
+  await updateSource(context, listed.id, { paused: true });
+  await registerSources(context, [listed]);
+  server.advance(10 * MINUTE);
+  await polled(added);
+  assert.equal(asked('/listed').length, 1);
+});
+
+test('many sources are polled a few at a time, and all of them', async (t) => {
+  let most = 0;
+  site.serve('/crowd', async (_request, response) => {
+    most = Math.max(most, await context.db.$count(sources, isNotNull(sources.leaseUntil)));
+    response.end(rss([]));
+  });
+  const crowd = Array.from({ length: 60 }, (_, n) => site.source(`/crowd?n=${n}`));
+  t.after(await startCollector(context, crowd));
+  await eventually(async () => (await sourceHealth(context)).every((row) => row.succeededAt));
+  assert.ok(most < crowd.length, `${most} were under way at once`);
 });
 
 test('a broken source backs off, says why once, and loses nothing', async (t) => {

@@ -8,6 +8,12 @@ export function isPrivateAddress(address: string): boolean {
   return ipaddr.process(address).range() !== 'unicast';
 }
 
+/** What a URL's host shows by itself. Where a name leads is checked when it is dialled. */
+export function isPrivateHost(hostname: string): boolean {
+  const address = hostname.replace(/^\[|\]$/g, '');
+  return isIP(address) ? isPrivateAddress(address) : /(?:^|\.)localhost\.?$/.test(hostname);
+}
+
 const refusal = (address: string): Error =>
   new Error(`${address} is a private address, and is not listed as one that may be called`);
 

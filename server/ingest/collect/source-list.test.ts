@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { packagePath } from '@/server/paths';
 import { scratchFolder } from '@/server/testing/database';
+import { loadGlossary } from '../glossary';
 import { readSourceList } from './source-list';
 
 const folder = scratchFolder();
@@ -29,6 +30,23 @@ test('a name and an address are enough, and journalists are polled more often', 
   assert.deepEqual([outlet.kind, outlet.intervalMs], ['outlet', 120_000]);
   assert.deepEqual([account.kind, account.intervalMs], ['account', 60_000]);
   assert.match(account.address, /getAuthorFeed\?actor=ana\.example/);
+});
+
+test("a Telegram channel's address stands for its preview, which is polled as an account is", () => {
+  for (const given of ['https://t.me/AnaReyesTG', 'http://telegram.me/s/anareyestg/']) {
+    const [channel] = list('name,address', `Ana Reyes,${given}`);
+    assert.deepEqual([channel.address, channel.intervalMs], ['https://t.me/s/anareyestg', 60_000]);
+  }
+});
+
+test('every shipped source has a name that the glossary knows, and Romano is among them', () => {
+  const known = new Set(loadGlossary().reporters.map(({ name }) => name));
+  const names = readSourceList(packagePath('data', 'sources.tsv')).map(({ name }) => name);
+  assert.deepEqual(
+    names.filter((name) => !known.has(name)),
+    [],
+  );
+  assert.ok(names.includes('Fabrizio Romano'));
 });
 
 test('the optional columns are read in any letter case', () => {

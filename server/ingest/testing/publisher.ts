@@ -60,3 +60,28 @@ export async function startPublisher() {
     },
   };
 }
+
+interface TelegramMessage {
+  /** Markup, as Telegram sends it. */
+  text: string;
+  at: Date;
+  /** What stands in the bubble before the text: a reply, a forward's line or a picture. */
+  above?: string;
+}
+
+/** A channel's public preview, with the elements and classes that t.me/s/NAME has. */
+export function telegramPage(channel: string, title: string, messages: TelegramMessage[]): string {
+  const wrapped = messages.map(
+    ({ text, at, above = '' }, n) => `<div class="tgme_widget_message_wrap js-widget_message_wrap">
+      <div class="tgme_widget_message text_not_supported_wrap js-widget_message" data-post="${channel}/${n + 1}">
+      <div class="tgme_widget_message_bubble">${above}
+      <div class="tgme_widget_message_text js-message_text" dir="auto">${text}</div>
+      <div class="tgme_widget_message_footer"><span class="tgme_widget_message_views">1.2K</span>
+      <span class="tgme_widget_message_meta"><a class="tgme_widget_message_date" href="https://t.me/${channel}/${n + 1}">
+      <time datetime="${at.toISOString().replace(/\.\d+Z/, '+00:00')}" class="time">12:00</time></a></span>
+      </div></div></div></div>`,
+  );
+  return `<!DOCTYPE html><html><head><meta charset="utf-8"></head><body>
+    <div class="tgme_channel_info_header_title"><span dir="auto">${title}</span></div>
+    <section class="tgme_channel_history js-message_history">${wrapped.join('')}</section></body></html>`;
+}

@@ -6,6 +6,7 @@ import { isSameSite } from './sites';
 type FeedOf<Format> = Extract<AnyFeed<string>, { format: Format }>['feed'];
 type Picture = { url?: string; width?: number; type?: string; medium?: string };
 
+const OPENING_TAG = /<(?:\w+:)?(?:rss|feed|rdf)[\s>]/i;
 const CLOSING_TAG = /<\/(?:\w+:)?(?:rss|feed|rdf)\s*>/i;
 
 function widestImage(media: MediaNs.ItemOrFeed | undefined, enclosures: Picture[] = []) {
@@ -113,9 +114,11 @@ function jsonFeed(feed: FeedOf<'json'>, address: string | undefined): Feed {
 
 /** Reads RSS, Atom or JSON Feed. `address` is where the document was fetched from. */
 export function syndicatedFeed(document: unknown, address: string | undefined): Feed {
+  // The parser may accept a document that stops short, and half a sentence can say the opposite.
+  if (typeof document === 'string' && OPENING_TAG.test(document) && !CLOSING_TAG.test(document)) {
+    throw new Error('it is cut off before its closing tag');
+  }
   const { format, feed } = parseFeed(document);
   if (format === 'json') return jsonFeed(feed, address);
-  // The parser accepts a document that stops short, and half a sentence can say the opposite.
-  if (!CLOSING_TAG.test(String(document))) throw new Error('it is cut off before its closing tag');
   return format === 'atom' ? atomFeed(feed, address) : rssFeed(feed, address);
 }

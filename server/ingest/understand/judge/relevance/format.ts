@@ -25,12 +25,16 @@ function isAdvert({ reading, top, lead, all }: Gist, { hasEvent, category }: Top
 
 /** The kind of page that a post is, where that is not a report. `path` is its link's. */
 export function formatReason(gist: Gist, topic: Topic, path: string): string | null {
-  const { title, text, sourceName, sourceKind } = gist.reading.post;
+  const { title, text, sourceName, sourceKind, originalUrl } = gist.reading.post;
   if (REPOST.test(title ?? text)) return SKIP.repost;
   if (isAdvert(gist, topic)) return SKIP.advert;
   if (!title && FANTASY.test(`${sourceName} ${text}`)) return SKIP.quiz;
   const segments = sourceKind === 'outlet' ? path.split('/') : [];
-  const section = SECTIONS.find(([, names]) => segments.some((segment) => names.has(segment)));
+  // A link to one entry of a live page is a report like any other.
+  const sections = SECTIONS.filter(
+    ([reason]) => reason !== SKIP.liveBlog || !originalUrl.includes('#'),
+  );
+  const section = sections.find(([, names]) => segments.some((segment) => names.has(segment)));
   const format = section ?? FORMATS.find(([, phrases]) => says(gist.top, phrases));
   if (format) return format[0];
   const isVideo = segments.some((segment) => VIDEO_SECTIONS.has(segment));
