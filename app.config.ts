@@ -1,9 +1,10 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { withDeviceServices } from './config/device-services';
-import { KAKAO_MAVEN_REPO, withSignIn } from './config/sign-in';
+import { signInRepositories, withSignIn } from './config/sign-in';
+import { withStoreSettings } from './config/store-settings';
+import { APP_NAME } from './contract/app-name';
 
-const NAME = '풋볼 브리핑';
 const APP_ID = process.env.APP_ID ?? 'com.example.footballnews';
 
 // The light palette's `ground` and `action`. Expo reads this file without the app's aliases.
@@ -11,7 +12,7 @@ const GROUND = '#F5F6F2';
 const GREEN = '#15803D';
 
 const config: ExpoConfig = {
-  name: NAME,
+  name: APP_NAME,
   slug: 'football-news',
   scheme: 'footballnews',
   version: '1.0.0',
@@ -22,7 +23,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     // Expo calls a product with a Korean name "app", and the system's sign-in prompt would say so.
-    infoPlist: { CFBundleDevelopmentRegion: 'ko', CFBundleName: NAME },
+    infoPlist: { CFBundleDevelopmentRegion: 'ko', CFBundleName: APP_NAME },
   },
   android: {
     package: APP_ID,
@@ -43,4 +44,4 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_PATH },
 };
 
-export default withDeviceServices(withSignIn(config), [KAKAO_MAVEN_REPO]);
+export default withDeviceServices(withSignIn(withStoreSettings(config)), signInRepositories());

@@ -45,6 +45,18 @@ export type Provider = (typeof PROVIDERS)[number];
 export const MATCH_STATUSES = ['scheduled', 'live', 'finished', 'postponed'] as const;
 export type MatchStatus = (typeof MATCH_STATUSES)[number];
 
+/** The states that can turn bad, and need the operator. */
+export const PROBLEMS = [
+  'database',
+  'publishing',
+  'sources',
+  'model',
+  'waiting',
+  'reports',
+  'poll',
+] as const;
+export type Problem = (typeof PROBLEMS)[number];
+
 export const MODERATION_ACTIONS = [
   'reports_upheld',
   'reports_dismissed',

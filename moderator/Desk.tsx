@@ -1,4 +1,5 @@
 import { Activity, type ReactNode, useSyncExternalStore } from 'react';
+import { APP_NAME } from '@/contract/app-name';
 import { API, call } from './lib/api';
 import { ActionLog } from './screens/ActionLog';
 import { Chat, Comments } from './screens/Comments';
@@ -6,6 +7,7 @@ import { Items } from './screens/Items';
 import { Members } from './screens/Members';
 import { Names } from './screens/Names';
 import { Notices } from './screens/Notices';
+import { Overview } from './screens/Overview';
 import { Polls } from './screens/Polls';
 import { Reports } from './screens/Reports';
 import { Sources } from './screens/Sources';
@@ -13,6 +15,7 @@ import { WonRates } from './screens/WonRates';
 import { ActionButton } from './ui/ActionButton';
 
 const SCREENS = [
+  { hash: '#status', title: '현황', Body: Overview },
   { hash: '#reports', title: '신고', Body: Reports },
   { hash: '#comments', title: '댓글', Body: Comments },
   { hash: '#chat', title: '채팅', Body: Chat },
@@ -44,7 +47,7 @@ export function Desk({ name }: { name: string }): ReactNode {
   return (
     <div className="desk">
       <header>
-        <strong className="brand">풋볼 브리핑 운영 콘솔</strong>
+        <strong className="brand">{APP_NAME} 운영 콘솔</strong>
         <nav aria-label="메뉴">
           {SCREENS.map((screen) => (
             <a

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Credentials, Moderator } from '@/contract/schemas/moderation';
+import { APP_NAME } from '@/contract/app-name';
 import { API, call, Failure } from './lib/api';
 import { queryClient, SESSION } from './lib/queries';
 import { Field, Form } from './ui/Form';
@@ -15,7 +16,7 @@ export function SignIn(): ReactNode {
     );
   return (
     <main className="gate stack">
-      <h1>풋볼 브리핑 운영 콘솔</h1>
+      <h1>{APP_NAME} 운영 콘솔</h1>
       <div className="card">
         <Form title="운영자 로그인" submit="로그인" run={signIn} done="로그인했어요.">
           <Field label="이름" autoComplete="username" {...field('name')} />

@@ -1,6 +1,5 @@
 import { createServer } from 'node:http';
 import swagger from '@fastify/swagger';
-import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -9,7 +8,6 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { serverInfo } from '@/contract/schemas/common';
 import { accountRoutes } from './accounts/routes';
 import { chatRoutes } from './chat/routes';
 import { commentRoutes } from './comments/routes';
@@ -17,7 +15,7 @@ import type { Context } from './context';
 import { translationReportRoutes } from './desk/translation-reports';
 import { deviceRoutes } from './devices/routes';
 import type { Api } from './http/api';
-import { metricsRoutes } from './http/metrics';
+import { appLinkRoutes } from './http/app-links';
 import { Refusal, replyWithError } from './http/refusal';
 import { ReplyCache } from './http/reply-cache';
 import { webRoutes } from './http/web';
@@ -31,6 +29,8 @@ import { noticeRoutes } from './notices/routes';
 import { pollRoutes } from './polls/routes';
 import { reactionRoutes } from './reactions/routes';
 import { newsroomRoutes } from './sample/newsroom/routes';
+import { metricsRoutes } from './status/metrics';
+import { healthRoute } from './status/routes';
 import { teamRoutes } from './teams/routes';
 import { wonRoutes } from './won/routes';
 
@@ -42,6 +42,8 @@ const KEEP_ALIVE_MS = 72_000;
 const FEATURES: ((api: Api, context: Context, cache: ReplyCache) => void | Promise<void>)[] = [
   liveRoutes,
   metricsRoutes,
+  healthRoute,
+  appLinkRoutes,
   teamRoutes,
   newsRoutes,
   translationReportRoutes,
@@ -89,7 +91,7 @@ async function describeApi(api: Api): Promise<void> {
 }
 
 export async function buildApi(context: Context): Promise<Api> {
-  const { config, db, log } = context;
+  const { config, log } = context;
   const cache = new ReplyCache(context);
   const proxies = config.settings.TRUSTED_PROXIES;
   const api = Fastify({
@@ -114,21 +116,6 @@ export async function buildApi(context: Context): Promise<Api> {
   });
   await describeApi(api);
 
-  api.get(
-    '/health',
-    {
-      schema: {
-        summary: 'Whether the database answers and can write',
-        response: { 200: serverInfo },
-      },
-    },
-    async () => {
-      await db.execute(sql`select 1`);
-      const trouble = context.writeTrouble();
-      if (trouble) throw new Refusal('unavailable', trouble);
-      return { status: 'ok' as const, mode: config.mode };
-    },
-  );
   for (const addRoutes of FEATURES) await addRoutes(api, context, cache);
   return api;
 }

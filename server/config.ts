@@ -37,6 +37,22 @@ const settings = z.object({
   ),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
+  ALERT_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http or https address' })
+    .refine(
+      (url) => !/^https?:\/\/[^/]*@/.test(url),
+      'must hold no name or password before its host',
+    )
+    .optional(),
+  APP_ID: z.string().optional(),
+  ANDROID_CERT_SHA256: commaList.pipe(
+    z.array(
+      z
+        .string()
+        .toUpperCase()
+        .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must list fingerprints such as 14:6D:…'),
+    ),
+  ),
 
   DATA_DIR: z.string().optional(),
   DATABASE_URL: z

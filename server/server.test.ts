@@ -29,7 +29,11 @@ test('a taken port and a database of the other mode each stop the start, with th
 
 test('the root leads to the app, and health names the mode', async () => {
   assert.equal((await server.guest.get('/')).headers.get('location'), '/app/');
-  assert.deepEqual((await server.guest.get('/health')).body, { status: 'ok', mode: 'sample' });
+  assert.deepEqual((await server.guest.get('/health')).body, {
+    status: 'ok',
+    mode: 'sample',
+    problems: [],
+  });
 });
 
 test('every kind of bad request is refused as a code and a message', async () => {

@@ -14,6 +14,7 @@ import { startMatches } from './matches/start';
 import { messageOf, OperatorError } from './operator-error';
 import { startPollWatch } from './polls/start';
 import { startSamplePolls } from './sample/polls';
+import { startAlerts } from './status/alerts';
 
 /** `url` is where its process listens, if it does. */
 export type Worker = (context: Context, url: string | null) => Promise<Stop>;
@@ -27,6 +28,7 @@ const WORKERS: Worker[] = [
   startSamplePolls,
   startAccountUpkeep,
   startDatabaseUpkeep,
+  startAlerts,
 ];
 
 export interface RunningServer {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PROBLEMS } from '../kinds';
 import { TEAM_IDS } from '../teams';
 
 export const id = z.string().regex(/^[\w-]{1,64}$/);
@@ -34,5 +35,11 @@ export type ClubRef = z.infer<typeof clubRef>;
 export const team = clubRef.extend({ id: teamId, externalId: z.string() }).meta({ id: 'Team' });
 export type Team = z.infer<typeof team>;
 
-export const serverInfo = z.object({ status: z.literal('ok'), mode: z.enum(['sample', 'live']) });
+export const serverInfo = z.object({
+  status: z.literal('ok'),
+  mode: z.enum(['sample', 'live']),
+  problems: z
+    .array(z.enum(PROBLEMS))
+    .describe('What needs the operator, while readers are still served'),
+});
 export type ServerInfo = z.infer<typeof serverInfo>;

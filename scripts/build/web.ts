@@ -2,6 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { packagePath } from '@/server/paths';
 import { expoExport } from './expo-export';
+import { addManifest } from './installable';
 import { addServiceWorker } from './offline-page';
 import { precompress } from './precompress';
 import { addWebFonts } from './web-fonts';
@@ -14,7 +15,8 @@ expoExport(packagePath(), ['--platform', 'web', '--output-dir', build, ...proces
 
 const page = join(build, 'index.html');
 const fonts = `<link rel="stylesheet" href="${BASE}${await addWebFonts(build)}">`;
-await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${fonts}</head>`));
+const tags = fonts + (await addManifest(build, BASE));
+await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${tags}</head>`));
 
 await addServiceWorker(build, BASE);
 await precompress(build);

@@ -2,6 +2,7 @@ import cookie from '@fastify/cookie';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { Refusal, replyWithError } from '../http/refusal';
+import { consoleStatusRoute } from '../status/routes';
 import { FieldFault } from './fields';
 import { changeSocket } from './http/change-socket';
 import { communityRoutes } from './http/community-routes';
@@ -44,6 +45,7 @@ async function consoleApi(api: Api, context: Context): Promise<void> {
   await api.register(async (guarded: Api) => {
     admitOnlyModerators(guarded, context);
     changeSocket(guarded, context);
+    consoleStatusRoute(guarded, context);
     for (const addRoutes of [sessionRoutes, communityRoutes, editorialRoutes, pipelineRoutes]) {
       addRoutes(guarded, context);
     }

@@ -127,6 +127,7 @@ export async function accessTable(server: TestServer, moderator) {
 
     'POST /moderator/api/session': [anyone(401), { body: { name: 'minji', password: 'guess' } }],
     'GET /moderator/api/session': [moderators()],
+    'GET /moderator/api/status': [moderators()],
     'GET /moderator/api/reports': [moderators()],
     'GET /moderator/api/comments': [moderators()],
     'POST /moderator/api/comments/{id}/uphold': [moderators(204), { param: upheld }],

@@ -1,22 +1,18 @@
 import { timingSafeEqual } from 'node:crypto';
-import { count, inArray } from 'drizzle-orm';
 import { hashToken } from '../accounts/sessions';
 import { bearerToken } from '../accounts/guards';
 import type { Context } from '../context';
-import { newsItems } from '../db/schema/news';
-import type { Api } from './api';
-import { Refusal } from './refusal';
-import type { ReplyCache } from './reply-cache';
+import type { Api } from '../http/api';
+import { Refusal } from '../http/refusal';
+import type { ReplyCache } from '../http/reply-cache';
+import { STATUS_GAUGES } from './gauges';
+import { readStatus } from './read';
 
 const digest = (token: string): Buffer => Buffer.from(hashToken(token));
 
 /** Prometheus metrics at /metrics. They are off until METRICS_TOKEN is set. */
-export async function metricsRoutes(
-  api: Api,
-  { config, db }: Context,
-  cache: ReplyCache,
-): Promise<void> {
-  const token = config.settings.METRICS_TOKEN;
+export async function metricsRoutes(api: Api, context: Context, cache: ReplyCache): Promise<void> {
+  const token = context.config.settings.METRICS_TOKEN;
   if (!token) return;
   const { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } =
     await import('prom-client');
@@ -42,25 +38,21 @@ export async function metricsRoutes(
     registers,
   });
   const sockets = new Gauge({ name: 'live_sockets', help: 'Open sockets', registers });
-  const waiting = new Gauge({
-    name: 'news_unpublished_items',
-    help: 'Pending and failed items',
-    labelNames: ['status'],
-    registers,
-  });
+  const gauges = Object.entries(STATUS_GAUGES).map(([name, { help, label, read }]) => ({
+    read,
+    gauge: new Gauge({ name, help, labelNames: label ? [label] : [], registers }),
+  }));
 
   api.get('/metrics', { schema: { hide: true } }, async (request, reply) => {
     if (!timingSafeEqual(digest(bearerToken(request) ?? ''), digest(token))) {
       throw new Refusal('sign_in_required', 'Send METRICS_TOKEN as a bearer token');
     }
-    const statuses = ['pending', 'failed'] as const;
-    const rows = await db
-      .select({ status: newsItems.status, items: count() })
-      .from(newsItems)
-      .where(inArray(newsItems.status, statuses))
-      .groupBy(newsItems.status);
-    for (const status of statuses)
-      waiting.set({ status }, rows.find((row) => row.status === status)?.items ?? 0);
+    const status = await readStatus(context);
+    for (const { gauge, read } of gauges) {
+      const values = read(status);
+      if (typeof values === 'number') gauge.set(values);
+      else for (const [label, value] of Object.entries(values)) gauge.labels(label).set(value);
+    }
     sockets.set(api.websocketServer.clients.size);
     cached.reset();
     cached.inc(cache.hits);

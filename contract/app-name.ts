@@ -1,0 +1,1 @@
+export const APP_NAME = '풋볼 브리핑';
