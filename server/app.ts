@@ -31,6 +31,7 @@ import { reactionRoutes } from './reactions/routes';
 import { newsroomRoutes } from './sample/newsroom/routes';
 import { metricsRoutes } from './status/metrics';
 import { healthRoute } from './status/routes';
+import { lookupRoutes } from './search/routes';
 import { teamRoutes } from './teams/routes';
 import { wonRoutes } from './won/routes';
 
@@ -50,6 +51,7 @@ const FEATURES: ((api: Api, context: Context, cache: ReplyCache) => void | Promi
   imageRoutes,
   newsroomRoutes,
   issueRoutes,
+  lookupRoutes,
   accountRoutes,
   commentRoutes,
   reactionRoutes,

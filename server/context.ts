@@ -10,6 +10,7 @@ import { type Events, openEvents } from './events';
 import { loadGlossary, withPeople } from './ingest/glossary';
 import type { Glossary } from './ingest/glossary/entries';
 import { OperatorError } from './operator-error';
+import { withInventedNames } from './sample/newsroom/invented-names';
 
 /** What every feature is given. */
 export interface Context {
@@ -55,7 +56,8 @@ export async function openContext(
   clock: Clock,
   log: Logger,
 ): Promise<Context & { close(): Promise<void> }> {
-  const glossaryFiles = loadGlossary(config.settings.GLOSSARY_DIR);
+  const listed = loadGlossary(config.settings.GLOSSARY_DIR);
+  const glossaryFiles = config.mode === 'sample' ? withInventedNames(listed) : listed;
   const isAbusive = loadAbuseCheck(config.settings.ABUSE_WORDS);
   const { db, relay, writeTrouble, close } = await connect(config, log);
   try {

@@ -1,5 +1,17 @@
 import { addHours } from 'date-fns/addHours';
-import { and, arrayOverlaps, asc, between, desc, eq, getTableColumns, gt, lte } from 'drizzle-orm';
+import {
+  and,
+  arrayOverlaps,
+  asc,
+  between,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  lte,
+  or,
+  type SQL,
+} from 'drizzle-orm';
 import { MATCH_NEWS_HOURS, PAGE_SIZE } from '@/contract/limits';
 import type { List } from '@/contract/schemas/common';
 import type { Match } from '@/contract/schemas/matches';
@@ -48,6 +60,36 @@ export async function listMatches(context: Context): Promise<Match[]> {
     context,
     rows.map((row) => ({ ...row, lineups: [], stats: [], events: [] })),
   );
+}
+
+/** A club's latest result and its next match, without their details. */
+export async function matchesAround(
+  context: Context,
+  clubId: string,
+): Promise<Record<'lastMatch' | 'nextMatch', Match | null>> {
+  const { homeId, awayId, kickoffAt, status } = matches;
+  const first = (condition: SQL | undefined, order: SQL) =>
+    context.db
+      .select(WITHOUT_DETAILS)
+      .from(matches)
+      .where(and(or(eq(homeId, clubId), eq(awayId, clubId)), condition))
+      .orderBy(order)
+      .limit(1);
+  const isComing = or(
+    eq(status, 'live'),
+    and(eq(status, 'scheduled'), gt(kickoffAt, context.clock())),
+  );
+  const rows = await first(eq(status, 'finished'), desc(kickoffAt)).unionAll(
+    first(isComing, asc(kickoffAt)),
+  );
+  const found = await present(
+    context,
+    rows.map((row) => ({ ...row, lineups: [], stats: [], events: [] })),
+  );
+  return {
+    lastMatch: found.find((match) => match.status === 'finished') ?? null,
+    nextMatch: found.find((match) => match.status !== 'finished') ?? null,
+  };
 }
 
 /** What time alone can change in the day's matches: a start that is due, or data that grows old. */

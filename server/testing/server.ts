@@ -7,7 +7,7 @@ import { createLog } from '../log';
 import { startServer, type Worker } from '../server';
 import { httpClient, openSocket } from './client';
 import { createTestDatabase } from './database';
-import { storeItem } from './items';
+import { changeItem, storeItem } from './items';
 import { SELF_CONTAINED } from './process';
 
 interface Options {
@@ -50,6 +50,7 @@ export async function startTestServer({
     guest: httpClient(url),
     advance: (ms: number) => void (advancedMs += ms),
     storeItem: (fields?: Partial<NewsRow>) => storeItem(context, fields),
+    changeItem: (id: string, set: Partial<NewsRow>) => changeItem(context, id, set),
     socket: (token?: string) => openSocket(url, token),
 
     /** A member who has finished onboarding, with a client that calls as them. */
