@@ -73,6 +73,7 @@ export const MODERATION_ACTIONS = [
   'notice_posted',
   'notice_removed',
   'source_polled',
+  'source_tried',
   'source_added',
   'source_paused',
   'source_resumed',

@@ -1,5 +1,6 @@
 import cookie from '@fastify/cookie';
 import type { Context } from '../context';
+import { deskRoutes } from '../desk/routes';
 import type { Api } from '../http/api';
 import { Refusal, replyWithError } from '../http/refusal';
 import { consoleStatusRoute } from '../status/routes';
@@ -9,8 +10,8 @@ import { communityRoutes } from './http/community-routes';
 import { editorialRoutes } from './http/editorial-routes';
 import { admitOnlyModerators } from './http/guard';
 import { pageRoutes } from './http/page-routes';
-import { pipelineRoutes } from './http/pipeline-routes';
 import { sessionRoutes, signInRoute } from './http/session-routes';
+import { sourceRoutes } from './sources/routes';
 
 const CONTENT_POLICY = [
   "default-src 'none'",
@@ -46,7 +47,13 @@ async function consoleApi(api: Api, context: Context): Promise<void> {
     admitOnlyModerators(guarded, context);
     changeSocket(guarded, context);
     consoleStatusRoute(guarded, context);
-    for (const addRoutes of [sessionRoutes, communityRoutes, editorialRoutes, pipelineRoutes]) {
+    for (const addRoutes of [
+      sessionRoutes,
+      communityRoutes,
+      editorialRoutes,
+      deskRoutes,
+      sourceRoutes,
+    ]) {
       addRoutes(guarded, context);
     }
   });

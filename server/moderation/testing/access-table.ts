@@ -35,7 +35,7 @@ export async function accessTable(server: TestServer, moderator) {
   const noticeDraft = { title: '안내', body: '내용' };
   const notice = (await moderator.post('/notices', noticeDraft)).body.id;
   await context.db.insert(sources).values({
-    ...{ id: 'paper', name: 'Paper', address: 'https://paper.example/rss' },
+    ...{ id: 'paper', name: 'Paper', address: `${server.url}/rss`, added: true },
     ...{ imagesAllowed: false, privateAllowed: false },
   });
 
@@ -156,7 +156,14 @@ export async function accessTable(server: TestServer, moderator) {
     'POST /moderator/api/notices': [moderators(), { body: noticeDraft }],
     'DELETE /moderator/api/notices/{id}': [moderators(204), { param: notice }],
     'GET /moderator/api/sources': [moderators()],
+    'POST /moderator/api/sources': [
+      moderators(204),
+      { body: { name: 'Flag', address: 'https://flag.example/rss' } },
+    ],
+    'POST /moderator/api/sources/try': [moderators(), { body: { id: 'paper' } }],
     'POST /moderator/api/sources/poll': [moderators(204), { body: { id: 'paper' } }],
+    'POST /moderator/api/sources/pause': [moderators(204), { body: { id: 'paper', paused: true } }],
+    'POST /moderator/api/sources/remove': [moderators(204), { body: { id: 'paper' } }],
     'GET /moderator/api/items': [moderators(), { query: 'status=failed' }],
     'GET /moderator/api/items/counts': [moderators(), { query: 'status=failed' }],
     'GET /moderator/api/items/{id}': [moderators(), { param: item }],
