@@ -1,11 +1,11 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { CONSOLE_LENGTHS } from '@/contract/limits';
 import type { PostDraft } from '@/contract/schemas/desk';
 import type { Context } from '../context';
 import { sightings } from '../db/schema/ingest';
 import { Refusal } from '../http/refusal';
-import { canonicalLink, linkKeyOf } from '../ingest/collect/parse/links';
-import { digestOf } from '../ingest/digest';
+import { seenAs } from '../ingest/collect/identity';
+import { canonicalLink } from '../ingest/collect/parse/links';
 import type { CollectedPost } from '../ingest/post';
 import { DESK_SOURCE } from '../ingest/publish/draft';
 import { takeIn } from '../ingest/publish/take-in';
@@ -33,11 +33,11 @@ function postOf(typed: PostDraft, now: Date): CollectedPost {
   };
 }
 
-async function postIdAt({ db }: Context, link: string): Promise<string | undefined> {
+async function postIdAt({ db }: Context, links: string[]): Promise<string | undefined> {
   const [sighting] = await db
     .select({ postId: sightings.postId })
     .from(sightings)
-    .where(and(eq(sightings.link, link), isNotNull(sightings.postId)));
+    .where(and(inArray(sightings.link, links), isNotNull(sightings.postId)));
   return sighting?.postId ?? undefined;
 }
 
@@ -45,14 +45,16 @@ async function postIdAt({ db }: Context, link: string): Promise<string | undefin
 export function addPost(typed: PostDraft): Action {
   return async (context) => {
     const post = postOf(typed, context.clock());
-    const link = digestOf(linkKeyOf(post.originalUrl));
-    if (await postIdAt(context, link)) throw new FieldFault('link_taken', 'url');
-    // Its item failed and was pruned, and the desk is asking again.
+    const { link, links } = seenAs(post, DESK_SOURCE);
+    if (await postIdAt(context, links)) throw new FieldFault('link_taken', 'url');
+    // Each is a feed of its own, or one added post could pass for an edit of the last.
+    const sourceId = DESK_SOURCE + link;
+    // It may have been added before, and have failed and been pruned.
     await context.db
       .delete(sightings)
-      .where(and(eq(sightings.link, link), eq(sightings.sourceId, DESK_SOURCE)));
-    await takeIn(context, { sourceId: DESK_SOURCE, backlog: false }, [post]);
-    const subjectId = await postIdAt(context, link);
+      .where(and(eq(sightings.link, link), eq(sightings.sourceId, sourceId)));
+    await takeIn(context, { sourceId, backlog: false }, [post]);
+    const subjectId = await postIdAt(context, links);
     if (!subjectId) throw new Refusal('bad_request', 'The post could not be read; see the log');
     return { action: 'item_added', subjectId, detail: post.title ?? post.originalUrl };
   };

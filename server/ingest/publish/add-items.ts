@@ -3,7 +3,7 @@ import { sourcePosts, type SourcePostRow, unknownNames } from '@/server/db/schem
 import { newsItems } from '@/server/db/schema/news';
 import { newId } from '@/server/ids';
 import type { Change } from './change';
-import { DESK_SOURCE, type Draft, type Story, toStored } from './draft';
+import { type Draft, isFromDesk, type Story, toStored } from './draft';
 import { itemFacts } from './item-facts';
 import { enqueue, WAITING_FOR_MODEL } from './queue';
 import { NO_COPY } from './stored-items';
@@ -83,7 +83,7 @@ export async function addStories(change: Change, posts: NewStories[]): Promise<v
   await enqueue(
     change,
     unheld.flatMap(({ row, post, story: { copy, canGrow } }) => {
-      const isAskedFor = post.sourceId === DESK_SOURCE;
+      const isAskedFor = isFromDesk(post.sourceId);
       const job = { item: row, lengthen: canGrow, anyAge: isAskedFor, isUrgent: isAskedFor };
       return copy && !canGrow ? [] : job;
     }),

@@ -8,8 +8,11 @@ import { sentencesToTranslate } from '../write/model';
 import { writeCopy } from '../write/writer/write-copy';
 import type { Reader } from './change';
 
-/** The source id of a post that a moderator added. Such a post is league news on their word. */
-export const DESK_SOURCE = 'desk';
+/** Begins the source id of a post that a moderator added, which is league news on their word. */
+export const DESK_SOURCE = 'desk:';
+
+export const isFromDesk = (sourceId?: string | null): boolean =>
+  sourceId?.startsWith(DESK_SOURCE) ?? false;
 
 /** What becomes one item. */
 export interface Story {
@@ -52,8 +55,9 @@ function storiesOf({ config }: Reader, understanding: Understanding): Story[] {
 
 export function draftOf(reader: Reader, post: CollectedPost, sourceId?: string | null): Draft {
   const read = understand(post, reader.glossary());
-  const understanding =
-    sourceId === DESK_SOURCE ? { ...read, skipReason: null, holdReason: null } : read;
+  const understanding = isFromDesk(sourceId)
+    ? { ...read, skipReason: null, holdReason: null }
+    : read;
   return { post, understanding, stories: storiesOf(reader, understanding) };
 }
 

@@ -124,6 +124,3 @@ export async function revise(
   for (const { item } of locked) items.push(await saveItem(change, { item, post }, credit));
   if (isReworded || old.withdrawn) await followEdit(change, items, current, edit);
 }
-
-export { withdrawPost as withdraw } from './place';
-export { lockItem } from './stored-items';
