@@ -1,5 +1,7 @@
+import { APP_NAME } from '@/contract/app-name';
+
 export const COMMON = {
-  appName: '풋볼 브리핑',
+  appName: APP_NAME,
   back: '뒤로',
   close: '닫기',
   closeHint: '누르면 창이 닫혀요',
