@@ -25,9 +25,9 @@ export function BylineRow({ item }: { item: Credited & Posted & Linked }): React
           style={styles.poster}>
           <PosterAvatar name={name} size={AVATAR} />
           <View style={styles.words}>
-            <AppText variant="accent" numberOfLines={1} style={styles.name}>
-              {name}
-              {outlet && <AppText variant="small" tone="secondary">{`  ${outlet}`}</AppText>}
+            <AppText variant="small" tone="secondary" numberOfLines={1} style={styles.name}>
+              <AppText variant="accent">{name}</AppText>
+              {outlet && ` ${outlet}`}
             </AppText>
             <AppText variant="small" tone="secondary" numberOfLines={1} style={styles.time}>
               {`\u00A0· ${time}`}

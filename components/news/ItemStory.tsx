@@ -12,7 +12,7 @@ import { StorySoFar } from './StorySoFar';
 import { WaitingReports } from './WaitingReports';
 
 /** The comments come next, so the page takes the rest. */
-const MOST_LISTED = 3;
+const MOST_LISTED = 2;
 
 /** The story around an item: its developments, who else reported this one, and what waits. */
 export function ItemStory({ item }: { item: ReadableItem }): ReactElement {
