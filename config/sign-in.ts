@@ -1,8 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 import { withoutEntitlement } from './entitlements';
 
-/** Kakao's Android SDK is not on Maven Central, and its module is linked whether or not it is used. */
-export const KAKAO_MAVEN_REPO = 'https://devrepo.kakao.com/nexus/content/groups/public/';
+/** Kakao's Android SDK is not on Maven Central. */
+export function signInRepositories(): string[] {
+  return process.env.KAKAO_NATIVE_APP_KEY
+    ? ['https://devrepo.kakao.com/nexus/content/groups/public/']
+    : [];
+}
 
 /** Adds the plugins of the providers whose keys are set, and records them for the app to read. */
 export function withSignIn(config: ExpoConfig): ExpoConfig {

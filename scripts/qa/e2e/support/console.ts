@@ -19,7 +19,8 @@ export async function openConsole(page: Page, server: TestServer) {
   const password = await addModerator(server.context, 'minji');
   await page.goto('/moderator/');
   await fillSignIn(page, password);
-  await expect(page.getByRole('navigation')).toBeVisible();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('현황');
+  await openScreen(page, '신고');
   return password;
 }
 
