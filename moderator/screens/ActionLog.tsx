@@ -22,6 +22,7 @@ const ACTIONS: Record<ModerationAction, string> = {
   notice_posted: '공지 게시',
   notice_removed: '공지 삭제',
   source_polled: '소스 수집 요청',
+  source_tried: '소스 미리 보기',
   source_added: '소스 추가',
   source_paused: '소스 일시 중지',
   source_resumed: '소스 수집 재개',
