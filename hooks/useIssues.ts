@@ -53,6 +53,7 @@ export function useIssue(id: string): Loaded<ClusterDetail | null> {
       noteItems(issue?.items ?? []);
       return issue;
     },
+    gcTime: 0,
     meta: { follows: ['news', 'waiting'] },
   });
   return useLoaded(

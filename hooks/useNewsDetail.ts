@@ -27,6 +27,11 @@ function copyFromLists(id: string): NewsItem | undefined {
   ].find((item) => item.id === id);
 }
 
+function knownCopy(id: string): NewsItem | undefined {
+  const newest = copyOf(id);
+  return newest === null ? undefined : (newest ?? copyFromLists(id));
+}
+
 async function fetchAndNote(id: string): Promise<NewsDetail | null> {
   const detail = await fetchNewsDetail(id);
   if (detail) noteCounts([detail]);
@@ -39,8 +44,10 @@ export function useNewsDetail(id: string): Loaded<ReadableItem | null> {
   const query = useQuery({
     queryKey: ['newsDetail', id],
     queryFn: () => fetchAndNote(id),
+    // A page kept from an earlier visit could be older than the copy that the lists keep true.
+    gcTime: 0,
     meta: { follows: ['news', 'waiting'] },
   });
-  const copy = useMemo(() => copyOf(id) ?? copyFromLists(id), [id]);
+  const copy = useMemo(() => knownCopy(id), [id]);
   return useLoaded<ReadableItem | null>(query, copy);
 }
