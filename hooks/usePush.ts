@@ -57,7 +57,7 @@ export function usePushChoices(): PushChoices {
 
   async function choose(kind: keyof OptIn, wanted: boolean): Promise<void> {
     if (wanted && permission !== 'granted') {
-      const answer = await localPush.requestPermission();
+      const answer = await localPush.requestPermission().catch(() => permission);
       setPermission(answer);
       if (answer !== 'granted') return;
     }

@@ -1,7 +1,5 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
-import { getAdvertisingId, requestTrackingPermissionsAsync } from 'expo-tracking-transparency';
 import { AppState, Linking, Platform } from 'react-native';
 import { answerApi, renderInApp } from '@/components/testing/render';
 import { router } from '@/components/testing/router';
@@ -12,18 +10,24 @@ import { fireTestMessage } from '@/lib/push/localPush';
 import { CrashScreen } from './CrashScreen';
 import { DeviceServices } from './DeviceServices';
 import { PushChoices } from './PushChoices';
+import { phone, resetPhone } from './testing/phone';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
-jest.mock('expo-notifications', () => ({
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-}));
-jest.mock('expo-tracking-transparency', () => ({
-  getAdvertisingId: jest.fn(),
-  requestTrackingPermissionsAsync: jest.fn(async () => ({ status: 'denied', granted: false })),
-}));
+// The libraries' own code runs, over stand-ins for their native halves.
+jest.mock('expo-notifications', () =>
+  jest.requireActual('expo-notifications/build/NotificationPermissions'),
+);
+jest.mock(
+  'expo-notifications/build/NotificationPermissionsModule',
+  () => jest.requireActual('./testing/phone').notificationsModule,
+);
+jest.mock(
+  'expo-tracking-transparency/build/ExpoTrackingTransparency',
+  () => jest.requireActual('./testing/phone').trackingModule,
+);
 
-const permission = (state) => getPermissionsAsync.mockResolvedValue(state);
+const flip = (name) => act(async () => fireEvent(screen.getByLabelText(name), 'valueChange', true));
+const pointsToSettings = () => screen.queryAllByText('시스템 설정에서 켜 주세요').length === 2;
 const settle = () => act(async () => undefined);
 const moveApp = (state) =>
   act(async () => AppState.addEventListener.mock.calls.forEach(([, heed]) => heed(state)));
@@ -43,7 +47,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   AppState.currentState = 'active';
   AppState.addEventListener = jest.fn(() => ({ remove: () => undefined }));
-  permission({ granted: false, canAskAgain: true });
+  resetPhone();
   useTracking.setState({ openedBefore: false, allowed: null });
   usePushSettings.setState({ optIn: { myTeamNews: false, matchStart: false } });
   useSession.setState({
@@ -55,10 +59,7 @@ beforeEach(() => {
 test('a switch asks the system, registers the device, and its messages show and open', async () => {
   const register = jest.fn();
   answerApi({ 'PUT /devices': register });
-  requestPermissionsAsync.mockImplementation(async () => {
-    permission({ granted: true });
-    return { granted: true };
-  });
+  phone.answers.push('allow');
   await openSettings();
   fireEvent(screen.getByLabelText('경기 시작'), 'valueChange', true);
   await waitFor(() => expect(screen.getByRole('button', { name: /테스트/ })).toBeEnabled());
@@ -83,7 +84,7 @@ test('a switch asks the system, registers the device, and its messages show and 
 
 test('a choice that the server did not get is undone, with the reason', async () => {
   answerApi({});
-  permission({ granted: true });
+  phone.answers.push('allow');
   await openSettings();
   fireEvent(screen.getByLabelText('마이팀 소식'), 'valueChange', true);
   await screen.findByText(/서버에 연결할 수 없어요/);
@@ -91,46 +92,96 @@ test('a choice that the server did not get is undone, with the reason', async ()
   expect(screen.queryByRole('button', { name: /테스트/ })).toBeNull();
 });
 
-test('a denied permission points to the system settings, until it is granted there', async () => {
+test('once the system will not ask again, the switches point to its settings, until it is granted there', async () => {
   Linking.openSettings = jest.fn();
-  permission({ granted: false, canAskAgain: false });
+  const register = jest.fn();
+  answerApi({ 'PUT /devices': register });
   await openSettings();
-  expect(screen.getAllByText('시스템 설정에서 켜 주세요')).toHaveLength(2);
+  // iOS asks once. Android 13 asks until the second refusal, and a prompt swiped away is none.
+  for (const answer of Platform.OS === 'ios' ? ['refuse'] : ['dismiss', 'refuse', 'refuse']) {
+    expect(pointsToSettings()).toBe(false);
+    phone.answers.push(answer);
+    await flip('경기 시작');
+  }
+  expect([pointsToSettings(), register.mock.calls]).toEqual([true, []]);
   fireEvent.press(screen.getByRole('button', { name: '시스템 설정 열기' }));
   expect(Linking.openSettings).toHaveBeenCalled();
-  permission({ granted: true });
+
+  phone.notifications = 'granted';
   await moveApp('active');
-  expect(screen.queryByText('시스템 설정에서 켜 주세요')).toBeNull();
+  expect(pointsToSettings()).toBe(false);
 });
 
-const timesAsked = () =>
-  requestTrackingPermissionsAsync.mock.calls.length + screen.queryAllByText('허용 안 함').length;
+test('notifications switched off in the system settings show nothing, and the switches say so', async () => {
+  answerApi({ 'PUT /devices': jest.fn() });
+  phone.answers.push('allow');
+  await openSettings();
+  await flip('경기 시작');
+  phone.notifications = 'switched off';
+  await moveApp('active');
+  await act(async () => fireTestMessage('matchStart'));
+  expect([pointsToSettings(), notifee.displayNotification.mock.calls]).toEqual([true, []]);
+});
 
-test('tracking is asked at the second start, once, and a refusal reads no identifier', async () => {
-  const start = async () => {
-    requestTrackingPermissionsAsync.mockClear();
-    const app = renderInApp(<DeviceServices />);
-    await settle();
-    return app;
-  };
-  const first = await start();
-  expect(timesAsked()).toBe(0);
-  first.unmount();
+test('a prompt that fails or is never answered changes nothing, and a failed display becomes a toast', async () => {
+  const register = jest.fn();
+  answerApi({ 'PUT /devices': register });
+  await openSettings();
+  phone.answers.push('fail', 'never');
+  await flip('경기 시작');
+  await flip('경기 시작');
+  expect([screen.getByLabelText('경기 시작').props.value, register.mock.calls]).toEqual([
+    false,
+    [],
+  ]);
 
-  const second = await start();
-  expect(timesAsked()).toBe(1);
-  if (Platform.OS === 'android') fireEvent.press(screen.getByText('허용 안 함'));
-  expect(useTracking.getState().allowed).toBe(false);
-  second.unmount();
+  phone.answers.push('allow');
+  await flip('경기 시작');
+  notifee.displayNotification.mockRejectedValueOnce(new Error('No channel'));
+  await act(async () => fireTestMessage('matchStart'));
+  expect(screen.getByRole('alert')).toHaveTextContent('테스트 알림');
+});
 
-  await start();
-  expect(timesAsked()).toBe(0);
-  expect(getAdvertisingId).not.toHaveBeenCalled();
+const timesAsked = () => phone.trackingRequests + screen.queryAllByText('허용 안 함').length;
+
+/** Starts the app, answers whichever prompt comes, and gives how often it asked. */
+async function startAndAnswer(answer) {
+  phone.trackingRequests = 0;
+  phone.answers = [answer];
+  const app = renderInApp(<DeviceServices />);
+  await settle();
+  const asked = timesAsked();
+  const ownButton = screen.queryByText({ allow: '허용', refuse: '허용 안 함' }[answer] ?? 'none');
+  if (ownButton) fireEvent.press(ownButton);
+  app.unmount();
+  return asked;
+}
+
+test.each(['allow', 'refuse'])(
+  'tracking is asked once, at the second start, and reads no identifier: %s',
+  async (answer) => {
+    const asked = [];
+    for (let starts = 0; starts < 3; starts += 1) asked.push(await startAndAnswer(answer));
+    expect([asked, useTracking.getState().allowed]).toEqual([[0, 1, 0], answer === 'allow']);
+    expect(phone.identifierReads).toBe(0);
+  },
+);
+
+test('a tracking prompt that was not shown, failed or got no answer is put again', async () => {
+  useTracking.setState({ openedBefore: true });
+  for (const answer of ['dismiss', 'fail', 'never']) {
+    expect([await startAndAnswer(answer), useTracking.getState().allowed]).toEqual([1, null]);
+  }
+  // "Allow Apps to Request to Track" is off, so iOS refuses without a prompt. Android has no such switch.
+  phone.tracking = 'denied';
+  await startAndAnswer('allow');
+  expect(useTracking.getState().allowed).toBe(Platform.OS === 'android');
 });
 
 test('half an hour away ends the first session, and a minute does not', async () => {
   let now = Date.now();
   jest.spyOn(Date, 'now').mockImplementation(() => now);
+  phone.answers.push('refuse');
   renderInApp(<DeviceServices />);
   for (const [minutes, asked] of [
     [1, 0],

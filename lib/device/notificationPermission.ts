@@ -6,9 +6,10 @@ import {
 import { Linking } from 'react-native';
 import type { PushPermission } from '@/lib/push/service';
 
-// Android 13 and later reports "denied" before it has ever asked, so `status` cannot be used.
-function stateOf({ granted, canAskAgain }: NotificationPermissionsStatus): PushPermission {
-  if (granted) return 'granted';
+// Android 13 and later says "denied" before it has ever asked. It also says so beside `granted`, when
+// the app's notifications are switched off.
+function stateOf({ status, granted, canAskAgain }: NotificationPermissionsStatus): PushPermission {
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
@@ -17,7 +18,7 @@ export async function notificationPermission(): Promise<PushPermission> {
 }
 
 export async function askToNotify(): Promise<PushPermission> {
-  return (await requestPermissionsAsync()).granted ? 'granted' : 'denied';
+  return stateOf(await requestPermissionsAsync());
 }
 
 /** Null where the app cannot open them. */

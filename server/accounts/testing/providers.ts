@@ -2,11 +2,20 @@ import { once } from 'node:events';
 import { rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
 import { exportPKCS8, generateKeyPair } from 'jose';
-import { OAuth2Server } from 'oauth2-mock-server';
+import { OAuth2Issuer, OAuth2Service } from 'oauth2-mock-server';
 import { httpClient } from '@/server/testing/client';
 import { scratchFolder } from '@/server/testing/database';
+import {
+  answer,
+  answerKakaoUnlink,
+  APPLE,
+  followAppleRules,
+  followKakaoRules,
+  formOf,
+  isAppleClient,
+  KAKAO,
+} from './provider-rules';
 
 const ISSUERS = {
   kakao: {
@@ -21,7 +30,7 @@ const ISSUERS = {
   apple: {
     iss: 'https://appleid.apple.com',
     aud: 'com.example.footballnews',
-    endpoints: { jwks: '/auth/keys', token: '/auth/token', revoke: '/auth/revoke' },
+    endpoints: { jwks: '/auth/keys', token: '/auth/token' },
   },
   google: {
     iss: 'https://accounts.google.com',
@@ -30,42 +39,64 @@ const ISSUERS = {
   },
 };
 
-export const KAKAO_ADMIN_KEY = 'kakao-admin-key';
 /** Whom the mock issuer signs in when it exchanges a code. */
 export const CODE_SUBJECT = 'johndoe';
 
-async function startIssuer({ iss, endpoints }) {
-  const server = new OAuth2Server(undefined, undefined, { endpoints });
-  await server.issuer.keys.generate('RS256');
-  await server.start(0, '127.0.0.1');
-  server.issuer.url = iss;
-  return server;
-}
-
-/** Kakao's unlink call is not OAuth, so the mock issuer has none. */
-async function startKakaoApi() {
-  const calls = [];
-  const replies: { status: number; body: object }[] = [];
-  const server = createServer(async (request, response) => {
-    const form = Object.fromEntries(new URLSearchParams(await text(request)));
-    calls.push({ path: request.url, authorization: request.headers.authorization, ...form });
-    const { status, body } = replies.shift() ?? { status: 200, body: { id: 1 } };
-    response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+/** A host whose `outage` can be set to a status, or to `silent` for one that never answers. */
+async function startHost(handle) {
+  const host = { url: '', paths: [] as string[], outage: null as number | 'silent' | null, stop };
+  const server = createServer((request, response) => {
+    host.paths.push(request.url);
+    if (host.outage === null) handle(request, response);
+    else if (host.outage !== 'silent') response.writeHead(host.outage).end('<html>점검 중</html>');
   }).listen(0, '127.0.0.1');
+  function stop() {
+    server.close().closeAllConnections();
+  }
   await once(server, 'listening');
-  return { server, calls, replies };
+  return Object.assign(host, { url: `http://127.0.0.1:${server.address().port}` });
 }
 
-const addressOf = (server) => `http://127.0.0.1:${server.address().port}`;
+async function startIssuer({ iss, endpoints }, ownPaths = {}) {
+  const issuer = Object.assign(new OAuth2Issuer(), { url: iss });
+  await issuer.keys.generate('RS256');
+  const service = new OAuth2Service(issuer, endpoints);
+  const host = await startHost((request, response) =>
+    (ownPaths[request.url] ?? service.requestHandler)(request, response),
+  );
+  return Object.assign(host, { issuer, service });
+}
 
 /** The three providers on loopback, with the settings that point a server at them alone. */
 export async function startProviders() {
-  const [kakao, apple, google] = await Promise.all(Object.values(ISSUERS).map(startIssuer));
-  const issuers = { kakao, apple, google };
-  const kakaoApi = await startKakaoApi();
   const folder = scratchFolder();
   const appleKey = await generateKeyPair('ES256', { extractable: true });
   writeFileSync(join(folder, 'apple.p8'), await exportPKCS8(appleKey.privateKey));
+  /** Who is connected to the app: Kakao's ids, and Apple's refresh tokens with their clients. */
+  const [kakaoLinks, appleGrants] = [new Set<string>(), new Map<string, string>()];
+
+  // Apple answers 200 for a token that it does not know, too.
+  async function revoke(request, response) {
+    const form = await formOf(request);
+    if (!isAppleClient(form, appleKey.publicKey))
+      return answer(response, 400, { error: 'invalid_client' });
+    const isKnown =
+      form.token_type_hint === 'refresh_token' && appleGrants.get(form.token) === form.client_id;
+    if (isKnown) appleGrants.delete(form.token);
+    answer(response, 200);
+  }
+  const [kakao, apple, google, kakaoApi] = await Promise.all([
+    startIssuer(ISSUERS.kakao),
+    startIssuer(ISSUERS.apple, { '/auth/revoke': revoke }),
+    startIssuer(ISSUERS.google),
+    startHost(async (request, response) => {
+      if (request.url !== '/v1/user/unlink') return answer(response, 404);
+      answer(response, ...answerKakaoUnlink(kakaoLinks, request, await formOf(request)));
+    }),
+  ]);
+  const issuers = { kakao, apple, google };
+  followKakaoRules(kakao.service);
+  followAppleRules(apple.service, appleKey.publicKey, appleGrants);
 
   /** Signs `claims`, over the provider's own issuer and our audience. `undefined` removes one. */
   const sign = (provider, claims, kid?) =>
@@ -78,22 +109,23 @@ export async function startProviders() {
   return {
     ...issuers,
     kakaoApi,
-    applePublicKey: appleKey.publicKey,
+    kakaoLinks,
+    appleGrants,
     sign,
     settings: {
-      KAKAO_AUTH_URL: addressOf(kakao),
-      KAKAO_API_URL: addressOf(kakaoApi.server),
+      KAKAO_AUTH_URL: kakao.url,
+      KAKAO_API_URL: kakaoApi.url,
       KAKAO_AUDIENCES: ISSUERS.kakao.aud,
-      KAKAO_REST_KEY: 'kakao-rest-key',
-      KAKAO_CLIENT_SECRET: 'kakao-secret',
-      KAKAO_ADMIN_KEY,
-      APPLE_AUTH_URL: addressOf(apple),
+      KAKAO_REST_KEY: KAKAO.restKey,
+      KAKAO_CLIENT_SECRET: KAKAO.secret,
+      KAKAO_ADMIN_KEY: KAKAO.adminKey,
+      APPLE_AUTH_URL: apple.url,
       APPLE_AUDIENCES: ISSUERS.apple.aud,
-      APPLE_TEAM_ID: 'TEAM123456',
-      APPLE_KEY_ID: 'KEY1234567',
+      APPLE_TEAM_ID: APPLE.teamId,
+      APPLE_KEY_ID: APPLE.keyId,
       APPLE_KEY_FILE: join(folder, 'apple.p8'),
-      GOOGLE_AUTH_URL: addressOf(google),
-      GOOGLE_API_URL: addressOf(google),
+      GOOGLE_AUTH_URL: google.url,
+      GOOGLE_API_URL: google.url,
       GOOGLE_AUDIENCES: ISSUERS.google.aud,
     },
 
@@ -101,13 +133,13 @@ export async function startProviders() {
     async signIn(server, provider, sub, more = {}) {
       const { nonce } = (await server.guest.post('/auth/nonce')).body;
       const token = await sign(provider, { sub, nonce });
+      if (provider === 'kakao') kakaoLinks.add(sub);
       const { body } = await server.guest.post('/auth/social', { provider, token, ...more });
       return { ...body, ...httpClient(server.url, { authorization: `Bearer ${body.token}` }) };
     },
 
-    async stop() {
-      kakaoApi.server.close();
-      await Promise.all(Object.values(issuers).map((issuer) => issuer.stop()));
+    stop() {
+      for (const host of [kakao, apple, google, kakaoApi]) host.stop();
       rmSync(folder, { recursive: true });
     },
   };
