@@ -59,6 +59,8 @@ export const DELETION = {
   warning:
     '프로필, 댓글, 투표, 반응, 차단 목록, 신고 내역이 모두 지워지고 되돌릴 수 없어요. 채팅은 ‘탈퇴한 사용자’의 글로 남아요.',
   typeNickname: (nickname: string): string => `확인을 위해 닉네임 입력: ${nickname}`,
+  signInFirst: '탈퇴하려면 가입할 때 쓴 계정으로 먼저 로그인해 주세요.',
+  whose: (nickname: string): string => `지금 ${nickname}님으로 로그인돼 있어요.`,
   confirm: '탈퇴하기',
   unconfirmed: '연결이 끊겨 탈퇴됐는지 확인하지 못했어요. 연결되면 다시 눌러 주세요.',
   done: '탈퇴했어요. 그동안 함께해 주셔서 고마워요.',

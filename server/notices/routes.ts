@@ -13,6 +13,9 @@ import { beyondCursor, cursorAt, pageOf } from '../http/paging';
 import { messageOf, OperatorError } from '../operator-error';
 import { packagePath } from '../paths';
 
+/** Words of the shipped contact page, which an operator may have copied or edited in place. */
+const NO_CONTACT_YET = '연락처를 등록하지 않았습니다';
+
 async function readPages(folder: string): Promise<Map<string, string>> {
   const pages = pageName.options.map(async (name) => {
     const bytes = await readFile(join(folder, `${name}.txt`)).catch((error: unknown) => {
@@ -23,8 +26,15 @@ async function readPages(folder: string): Promise<Map<string, string>> {
   return new Map(await Promise.all(pages));
 }
 
-export async function noticeRoutes(api: Api, { db, config }: Context): Promise<void> {
+export async function noticeRoutes(api: Api, { db, config, log }: Context): Promise<void> {
   const pages = await readPages(config.settings.PAGES_DIR ?? packagePath('data', 'pages'));
+  const contact = pages.get('contact')!.normalize('NFC');
+  if (config.mode === 'live' && (contact === '' || contact.includes(NO_CONTACT_YET))) {
+    log.warn(
+      'The contact page is still the placeholder. Members and the app stores need a way to reach you: ' +
+        'write it in contact.txt, in the folder that PAGES_DIR names.',
+    );
+  }
 
   api.get(
     '/notices',
