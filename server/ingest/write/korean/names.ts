@@ -19,11 +19,16 @@ export interface KoreanName {
   spellings: Spelling[];
 }
 
-const NOUN_SUFFIX = '전|행|발|측|팬|팬들|들';
+const NOUN_SUFFIX = '전|행|발|측|팬|팬들|들|식|출신|소속|선수|감독|구단';
 const PARTICLE =
-  '이|가|은|는|을|를|과|와|의|에|에게|한테|서|도|만|으로|로|부터|까지|보다|처럼|마저|조차|랑|나|라|며|고|인|다|였다|었다|였던|었던';
+  '이|가|은|는|을|를|과|와|의|에|에게|한테|서|도|만|으로|로|부터|까지|보다|처럼|마저|조차|랑|나|라|며|고|인|다|뿐|밖|만큼|마다|대로|끼리|께|야말로|든지|에겐|에선|으론|엔|일지|인지|인데|임';
+/** Where these start, the rest of the word is the copula's ending. */
+const COPULA = '(?:입니|였|이었|이[기니므자]|같[은이았다])[가-힣]*';
 /** A name is whole when only particles stand between it and the end of the word. */
-const WORD_ENDS = new RegExp(`(?:${NOUN_SUFFIX})?(?:${PARTICLE}){0,4}(?![가-힣A-Za-z])`, 'y');
+const WORD_ENDS = new RegExp(
+  `(?:${NOUN_SUFFIX})?(?:${PARTICLE}){0,4}(?:${COPULA})?(?![가-힣A-Za-z])`,
+  'y',
+);
 const WORD_START = /(?<![가-힣A-Za-z])[가-힣A-Za-z]/g;
 
 const syllables = (text: string): number => text.replace(/[ -]/g, '').length;

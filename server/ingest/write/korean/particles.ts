@@ -65,7 +65,7 @@ export interface Replacement {
 /** What follows a word, in the forms that it takes after a consonant and after a vowel. */
 const ENDINGS: [afterConsonant: string, afterVowel: string, found: RegExp][] = [
   ['이었', '였', /^(?:이었|였)/],
-  ['이', '', /^이?(?=(?:다|라|라고|라는|나|랑|며)(?![가-힣]))/],
+  ['이', '', /^이?(?=(?:다|라|라고|라는|라도|라면|나|랑|며|야말로|든|든지)(?![가-힣]))/],
   ['이', '가', /^[이가](?![가-힣])/],
   ['은', '는', /^[은는](?![가-힣])/],
   ['을', '를', /^[을를](?![가-힣])/],

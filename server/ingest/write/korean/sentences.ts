@@ -4,7 +4,7 @@ import { visibleLength } from '@/contract/text';
 /** A quotation, which is never split, or the stop that ends a Korean sentence. */
 const QUOTATION_OR_STOP = /("[^"]*"|“[^“”]*”)|(?<=[가-힣)])[.!?]+(?=\s)/g;
 
-function splitKoreanSentences(korean: string): string[] {
+export function splitKoreanSentences(korean: string): string[] {
   const sentences: string[] = [];
   let start = 0;
   for (const match of korean.matchAll(QUOTATION_OR_STOP)) {

@@ -1,4 +1,5 @@
 import { SUMMARY_MAX_SENTENCES } from '@/contract/limits';
+import { findCues } from '@/server/ingest/understand/cues';
 import type { Reading, Sentence } from '@/server/ingest/understand/reading';
 import type { Understanding } from '@/server/ingest/understand/understanding';
 import { leadClause } from './clauses';
@@ -8,6 +9,8 @@ interface Choice {
   lead: Sentence;
   /** The sentences after the lead. */
   rest: Sentence[];
+  /** The first of `rest` takes back what the lead says, so the summary needs both. */
+  isUndone: boolean;
 }
 
 const MAX_BODY_SENTENCES = 4;
@@ -18,6 +21,10 @@ const FEWEST_WORDS = 4;
 const CUT_OFF = /(?:…|\.\.\.|:)\]?$/;
 const POINTS_ELSEWHERE =
   /^(?:read|watch|listen|follow|click|tap|sign up|subscribe|get|more (?:on|here|to follow)|full story|story (?:with|by)|details)\b/i;
+
+const ABOUT_THE_DEAL =
+  /\b(?:deal|move|transfer|switch|talks|negotiations|bid|offer|medical|agreement|reports?|it|this)\b|^(?:\S+ ){1,7}\S+$/i;
+const LOOKS_BACK = /\b(?:had|after|last|earlier|previous\w*|initial\w*|first|opening|ago)\b/i;
 
 function withinLength(sentence: Sentence): Sentence | null {
   const fitting = sentence.text.length <= MAX_SENTENCE_LENGTH ? sentence : leadClause(sentence);
@@ -30,6 +37,19 @@ const carriesNews = ({ text }: Sentence): boolean =>
 const namesSomeone = ({ mentions }: Sentence): boolean =>
   mentions.some(({ kind }) => kind === 'club' || kind === 'person' || kind === 'competition');
 
+const subjectsOf = ({ mentions }: Sentence): string[] =>
+  mentions.flatMap((mention) =>
+    mention.kind === 'club' ? mention.club.id : mention.kind === 'person' ? mention.name : [],
+  );
+
+/** A column's body may list other people's news, which would be no summary of its headline. */
+function isAboutOthers(sentence: Sentence, headline: Sentence): boolean {
+  const bothNamePeople = [sentence, headline].every(({ mentions }) =>
+    mentions.some(({ kind }) => kind === 'person'),
+  );
+  return bothNamePeople && !subjectsOf(sentence).some((one) => subjectsOf(headline).includes(one));
+}
+
 /** The opening sentences that carry the news. An article's last sentence is never among them. */
 export function bodySentences({ post, sentences }: Reading): Sentence[] {
   const body = sentences.filter(({ role }) => role === 'body');
@@ -40,26 +60,49 @@ export function bodySentences({ post, sentences }: Reading): Sentence[] {
     .flatMap((sentence) => withinLength(sentence) ?? []);
 }
 
+const undoes = ({ text }: Sentence): boolean =>
+  findCues(text).some(({ kind }) => kind === 'undoing');
+
+/** A post about a deal may end, often after an edit, by saying that the deal is off. */
+function laterUndoing({ reading, category }: Understanding, lead: Sentence): Sentence | null {
+  if (category !== 'transfer' || undoes(lead)) return null;
+  // The lead may have been shortened.
+  const at = reading.sentences.findIndex(({ text }) => text.startsWith(lead.text.slice(0, -1)));
+  const later = reading.sentences.slice(at + 1);
+  const undoing = later
+    .filter(({ text }) => ABOUT_THE_DEAL.test(text) && !LOOKS_BACK.test(text))
+    .find(undoes);
+  return undoing ? withinLength(undoing) : null;
+}
+
 /** Null when the post has no sentence that can be translated whole. */
-export function chooseSentences(reading: Reading): Choice | null {
+export function chooseSentences(understanding: Understanding): Choice | null {
+  const { reading } = understanding;
   const first = reading.sentences.find(({ role }) => role === 'headline');
   const headline = first && withinLength(first);
   const body = bodySentences(reading);
   // A summary is read without what came before it, so it opens with a sentence that names someone.
-  const leadAt = headline ? body.findIndex(namesSomeone) : 0;
+  const leadAt = headline
+    ? body.findIndex((sentence) => namesSomeone(sentence) && !isAboutOthers(sentence, headline))
+    : 0;
   const lead = body[leadAt] ?? headline;
   if (!lead) return null;
   const title = headline ?? lead;
+  const undoing = laterUndoing(understanding, lead);
+  const rest = body.slice(leadAt + 1);
+  // The undoing takes another's place, so that no more of an article is used than otherwise.
+  const others = rest.filter(({ text }) => text !== undoing?.text).slice(0, rest.length - 1);
   return {
     title: (title.text.length > TITLE_LENGTH && leadClause(title)) || title,
     lead,
-    rest: body.slice(leadAt + 1),
+    rest: undoing ? [undoing, ...others] : rest,
+    isUndone: undoing !== null,
   };
 }
 
 /** The originals whose Korean must be remembered for the post to be written with no model. */
-export function sentencesToTranslate({ reading }: Understanding): string[] {
-  const choice = chooseSentences(reading);
+export function sentencesToTranslate(understanding: Understanding): string[] {
+  const choice = chooseSentences(understanding);
   const sentences = choice ? [choice.title, choice.lead, ...choice.rest] : [];
   return [...new Set(sentences.map(({ text }) => text))];
 }

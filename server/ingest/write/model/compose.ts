@@ -4,11 +4,13 @@ import { clubRef, findPerson } from '@/server/ingest/glossary';
 import type { Sentence } from '@/server/ingest/understand/reading';
 import type { KoreanCopy } from '../copy';
 import { trimToSummary } from '../korean';
+import { quotationsIn } from '../korean/quotations';
 import type { Translation, TranslationJob } from '../translator';
 import { bodySentences, chooseSentences } from './choose';
 import { leadClause } from './clauses';
-import { asSentence, asTitle } from './house-style';
+import { asSentence } from './house-style';
 import type { Failure } from './sentence-translator';
+import { asTitle } from './title';
 
 export type TranslateSentence = (sentence: Sentence) => Promise<string | Failure>;
 
@@ -18,7 +20,11 @@ interface Pair {
 }
 
 const ADDED_SENTENCES = 2;
-const QUOTATION = /["“]([^"“”]+)["”]|(?<!\S)['‘]([^'‘’]+)['’]/g;
+
+const koreanOf = (pairs: Pair[]): string[] => pairs.map(({ korean }) => korean);
+const originalsOf = (pairs: Pair[]): string[] => [
+  ...new Set(pairs.map(({ original }) => original)),
+];
 
 /** Translates in order and stops at a failure, since a later sentence leans on the one before. */
 async function translateRun(
@@ -34,16 +40,22 @@ async function translateRun(
   return { pairs, failure: null };
 }
 
-/** The first of the candidates whose Korean fits a summary. */
+/** Whole originals only: a model may split one in two, and put its "not" in the second half. */
+function fitsSummary(pairs: Pair[]): boolean {
+  return trimToSummary(koreanOf(pairs)) === koreanOf(pairs).join(' ');
+}
+
+/** The first of the candidates whose Korean fits a summary, together with what must follow it. */
 async function firstThatFits(
   candidates: (Sentence | null)[],
+  following: Pair[],
   translate: TranslateSentence,
 ): Promise<Pair | Failure> {
   for (const sentence of candidates.filter((candidate) => candidate !== null)) {
     const korean = await translate(sentence);
     if (typeof korean !== 'string') return korean;
     const pair = { original: sentence.text, korean: asSentence(korean) };
-    if (trimToSummary([pair.korean]) === pair.korean) return pair;
+    if (fitsSummary([pair, ...following])) return pair;
   }
   return { outcome: 'refused', reason: `No sentence fits in ${SUMMARY_MAX_LENGTH} characters` };
 }
@@ -60,8 +72,8 @@ function quoteHighlight(
       quote.sentence.text.startsWith(original.slice(0, -1)) &&
       original.includes(quote.text.slice(0, 20)),
   );
-  const [quotation, another] = pair?.korean.matchAll(QUOTATION) ?? [];
-  const text = (quotation?.[1] ?? quotation?.[2])?.replace(/[.,]$/, '');
+  const [quotation, another] = quotationsIn(pair?.korean ?? '');
+  const text = quotation?.replace(/[.,]$/, '');
   if (!text || another || text.length > SUMMARY_MAX_LENGTH) return null;
   const speaker = findPerson(glossary, quote.speaker);
   const club = glossary.clubsById.get(clubIds.find((id) => id === speaker?.clubId) ?? '');
@@ -73,21 +85,19 @@ function quoteHighlight(
   };
 }
 
-const koreanOf = (pairs: Pair[]): string[] => pairs.map(({ korean }) => korean);
-const originalsOf = (pairs: Pair[]): string[] => [
-  ...new Set(pairs.map(({ original }) => original)),
-];
-
 export async function composeCopy(
   job: TranslationJob,
   translate: TranslateSentence,
 ): Promise<Translation> {
-  const choice = chooseSentences(job.understanding.reading);
+  const choice = chooseSentences(job.understanding);
   if (!choice) return { outcome: 'refused', reason: 'The post has no whole sentence to translate' };
 
   const titleKo = await translate(choice.title);
   if (typeof titleKo !== 'string') return titleKo;
-  const lead = await firstThatFits([choice.lead, leadClause(choice.lead), choice.title], translate);
+  const undoing = await translateRun(choice.rest.slice(0, choice.isUndone ? 1 : 0), translate);
+  if (undoing.failure) return undoing.failure;
+  const leads = [choice.lead, leadClause(choice.lead), choice.title];
+  const lead = await firstThatFits(leads, undoing.pairs, translate);
   if ('outcome' in lead) return lead;
 
   const isWhole = lead.original === choice.lead.text;
@@ -98,13 +108,15 @@ export async function composeCopy(
   // The summary's sentences must pass. The detail just ends early.
   if (failure && pairs.length < SUMMARY_MAX_SENTENCES - 1) return failure;
   const detail = isWhole ? [lead, ...pairs] : pairs;
+  const opening = detail.slice(0, SUMMARY_MAX_SENTENCES);
+  const summary = isWhole && fitsSummary(opening) ? opening : [lead, ...undoing.pairs];
   const title = { original: choice.title.text, korean: titleKo };
   const ownTitle = choice.title.role === 'headline' ? [title] : [];
   return {
     outcome: 'written',
     copy: {
       titleKo: asTitle(titleKo, job.glossary),
-      summaryKo: (isWhole && trimToSummary(koreanOf(detail))) || lead.korean,
+      summaryKo: koreanOf(summary).join(' '),
       detailKo: koreanOf(detail).join(' '),
       highlight: quoteHighlight(job, [title, lead, ...pairs]),
       originalSentences: originalsOf([...ownTitle, ...detail]),
@@ -117,7 +129,11 @@ export async function lengthenCopy(
   written: KoreanCopy,
   translate: TranslateSentence,
 ): Promise<Translation> {
-  const unused = bodySentences(job.understanding.reading)
+  const { reading, gossip, others, storyKey } = job.understanding;
+  // The other sentences of such a post belong to its other stories.
+  if (gossip || others.length > 0 || storyKey !== 'main')
+    return { outcome: 'written', copy: written };
+  const unused = bodySentences(reading)
     .filter(({ text }) => !written.originalSentences.includes(text))
     .slice(0, ADDED_SENTENCES);
   const { pairs, failure } = await translateRun(unused, translate);

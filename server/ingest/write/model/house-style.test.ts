@@ -4,8 +4,9 @@ import { loadGlossary } from '@/server/ingest/glossary';
 import { readPost } from '@/server/ingest/understand/read-post';
 import { makePost } from '@/server/ingest/understand/testing/posts';
 import { leadClause } from './clauses';
-import { asTitle, inHouseStyle } from './house-style';
+import { inHouseStyle } from './house-style';
 import { sourceOf } from './source';
+import { asTitle } from './title';
 
 const glossary = loadGlossary();
 const sentenceOf = (text: string) => readPost(makePost({ text }), glossary).sentences[0]!;
@@ -37,6 +38,18 @@ for (const [english, reply, styled] of [
     '사카는 "오늘 이겼다"고 말했다.',
   ],
   ["Chelsea like Sean O'Dowd.", '"첼시는 Sean O\'Dowd를 원한다."', "첼시는 Sean O'Dowd를 원한다."],
+  [
+    'Leeds play on Sunday 3 May.',
+    '리즈는 5월 3일 일요일에 경기합니다.',
+    '리즈는 현지 시간 5월 3일 일요일에 경기한다.',
+  ],
+  ['Sam Holt (17) scored.', '샘 홀트(Sam Holt)(17)가 득점했습니다.', '샘 홀트(17)가 득점했다.'],
+  [
+    'He scored and we won.',
+    '그가 득점했습니다.\n\n우리는 이겼습니다.',
+    '그가 득점했다. 우리는 이겼다.',
+  ],
+  ['Leeds need a bank loan.', '리즈는 은행 대출이 필요합니다.', '리즈는 은행 대출이 필요하다.'],
   ['Fulham sacked their manager.', '풀햄은 매니저를 해고했다.', '풀럼은 감독을 경질했다.'],
 ] as const) {
   test(`house style: ${styled}`, () => {
@@ -50,6 +63,8 @@ test('a title has short names, a comma after its subject and no 했다', () => {
   const titleOf = (korean: string) => asTitle(korean, glossary);
   assert.equal(titleOf('맨체스터 유나이티드가 아담 워튼을 영입했다.'), '맨유, 워튼 영입');
   assert.equal(titleOf('첼시는 콜 파머를 영입하지 않았다.'), '첼시, 파머를 영입하지 않았다');
+  assert.equal(titleOf('첼시: 첼시가 리즈의 제안을 거절한다 | 샘 홀트'), '첼시, 리즈의 제안 거절');
+  assert.equal(titleOf('첼시가 아담 워튼을 영입한다.'), '첼시, 워튼을 영입한다');
   assert.equal(titleOf('첼시가 이기면 아스날은 탈락한다.'), '첼시가 이기면 아스날은 탈락한다');
 });
 

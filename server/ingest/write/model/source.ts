@@ -1,12 +1,14 @@
-import { foldName } from '@/server/ingest/glossary';
-import type { Glossary, Named, Term } from '@/server/ingest/glossary/entries';
+import type { Glossary, Named } from '@/server/ingest/glossary/entries';
 import type { Mention, Sentence } from '@/server/ingest/understand/reading';
+import { ANY_AMOUNT, termsIn, type UsedTerm, wordsOf } from './terms';
 
 /** An original sentence, with what the prompt, the house style and the checks need to know of it. */
 export interface Source extends Sentence {
   glossary: Glossary;
   /** The glossary's terms that it uses, each with the phrase that matched. */
-  terms: { phrase: string; term: Term }[];
+  terms: UsedTerm[];
+  /** Its post is about a move that is not yet complete. */
+  moveIsOpen: boolean;
   /** Whether it may name the entry, even by a surname or nickname that was left unresolved. */
   mayName: (entry: Named) => boolean;
 }
@@ -36,8 +38,7 @@ export function without(text: string, spans: readonly { start: number; end: numb
   );
 }
 
-const wordsOf = (text: string): string =>
-  ` ${foldName(text.replace(/['’]s\b/g, '')).replace(/[^\p{L}\d]+/gu, ' ')} `;
+const spaced = (text: string): string => ` ${wordsOf(text)} `;
 
 function looseNamesOf(entry: Named): string[] {
   const names = [entry.name, ...entry.aliases];
@@ -51,22 +52,25 @@ function looseNamesOf(entry: Named): string[] {
   ];
 }
 
-export function sourceOf(sentence: Sentence, glossary: Glossary): Source {
+/** The text with a mark in the place of each name and amount, which are no part of any term. */
+function withMarks({ text, mentions }: Sentence): string {
+  return mentions.reduceRight(
+    (rest, { kind, start, end }) =>
+      `${rest.slice(0, start)} ${kind === 'amount' ? ANY_AMOUNT : 'name'} ${rest.slice(end)}`,
+    text,
+  );
+}
+
+export function sourceOf(sentence: Sentence, glossary: Glossary, moveIsOpen = false): Source {
   const { text, mentions } = sentence;
   const entries = new Set(mentions.map(entryOf));
-  const unresolved = wordsOf(without(text, mentions.filter(entryOf)));
-  const plainWords = wordsOf(without(text, mentions));
-  const matches = glossary.terms.flatMap((term) => {
-    const phrase = term.english.find((english) => plainWords.includes(wordsOf(english)));
-    return phrase ? [{ phrase, term }] : [];
-  });
-  const isInsideAnother = (phrase: string): boolean =>
-    matches.some((other) => other.phrase !== phrase && other.phrase.includes(phrase));
+  const unresolved = spaced(without(text, mentions.filter(entryOf)));
   return {
     ...sentence,
     glossary,
-    terms: matches.filter(({ phrase }) => !isInsideAnother(phrase)),
+    moveIsOpen,
+    terms: termsIn(withMarks(sentence), glossary),
     mayName: (entry) =>
-      entries.has(entry) || looseNamesOf(entry).some((name) => unresolved.includes(wordsOf(name))),
+      entries.has(entry) || looseNamesOf(entry).some((name) => unresolved.includes(spaced(name))),
   };
 }

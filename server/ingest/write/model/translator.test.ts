@@ -1,26 +1,11 @@
 import assert from 'node:assert/strict';
-import { test, type TestContext } from 'node:test';
-import pino from 'pino';
-import { systemClock } from '@/server/clock';
+import { test } from 'node:test';
 import type { Translation } from '../translator';
-import { startChatServer, type Answer } from './testing/chat-server';
+import type { Answer } from './testing/chat-server';
 import { jobFor, outcomeOf } from './testing/jobs';
 import { memoryOf } from './testing/memory';
+import { basics, setUp } from './testing/translator';
 import { createTranslator, sentencesToTranslate } from '.';
-
-const basics = { log: pino({ enabled: false }), clock: systemClock };
-
-async function setUp(
-  t: TestContext,
-  answers: Parameters<typeof startChatServer>[0],
-  timeoutMs?: number,
-) {
-  const server = await startChatServer(answers);
-  const settings = { kind: 'server', url: server.url, model: 'translator' } as const;
-  const translator = createTranslator(settings, { ...basics, memory: memoryOf(), timeoutMs });
-  t.after(() => Promise.all([translator.close(), server.close()]));
-  return { server, translator };
-}
 
 function copyOf(translation: Translation) {
   if (translation.outcome !== 'written') assert.fail(translation.reason);
@@ -55,11 +40,12 @@ test('an article becomes a title, a summary and a detail, and is never translate
   });
 });
 
-test('a sentence goes as one user turn, with its pairs, and only once', async (t) => {
+test('a sentence goes as one user turn, with its pairs, and is then remembered', async (t) => {
   const { translator, server } = await setUp(t, KOREAN);
   await translator.translate(jobFor({ text: LEAD }));
   await translator.translate(jobFor({ text: LEAD }));
-  assert.equal(server.requests.length, 1);
+  // The second confirms the first, since the model has no record yet.
+  assert.equal(server.requests.length, 2);
   const { messages, model, temperature, top_p, top_k } = server.requests[0]!;
   assert.deepEqual([model, temperature, top_p, top_k], ['translator', 0.7, 0.6, 20]);
   const content = [
@@ -97,21 +83,47 @@ test('a fault in the summary refuses the post, and one in the detail ends it ear
   assert.equal(copy.detailKo, copy.summaryKo);
 });
 
-test('after malformed replies, Korean that passes must be written twice alike', async (t) => {
-  const text = 'Chelsea trained well this week.';
-  const replies = [
-    'Chelsea 훈련 잘했다.',
-    'Chelsea 훈련 잘했다.',
-    'Chelsea 훈련 잘했다.',
-    '첼시는 구름을 비롯해 찾아온다.',
-    '첼시는 이름에 방석이 있다.',
-  ];
-  replies.push('첼시는 이번 주 훈련을 잘했다.', '첼시는 이번 주에 훈련을 잘 마쳤다.');
-  const { translator } = await setUp(t, () => replies.shift() ?? '');
-  const tryOnce = async () => outcomeOf(await translator.translate(jobFor({ text })));
-  for (let round = 0; round < 3; round += 1) assert.match(await tryOnce(), /English/);
-  assert.match(await tryOnce(), /two translations disagree/);
-  assert.equal(await tryOnce(), 'written');
+test("the model's own words are remembered, and checked again at each recall", async (t) => {
+  const memory = memoryOf({ [SECOND]: '공사는 올해 시작된다.' });
+  const { translator } = await setUp(t, KOREAN, { memory });
+  const job = jobFor({ text: SECOND });
+  assert.match(outcomeOf(await translator.translate({ ...job, memoryOnly: true })), /^unavailable/);
+  assert.equal(copyOf(await translator.translate(job)).summaryKo, '공사는 올해 시작되지 않는다.');
+  assert.equal(await memory.recall(SECOND), KOREAN[SECOND]);
+});
+
+test('a last line that calls the deal off is part of the summary', async (t) => {
+  const korean = {
+    'Chelsea agree Adam Wharton fee': '첼시, 아담 워튼 이적료에 합의했습니다',
+    'Chelsea agreed a fee for Adam Wharton.': '첼시는 아담 워튼의 이적료에 합의했습니다.',
+    'A medical is booked in London.': '메디컬은 런던에서 예정돼 있습니다.',
+    'The move has collapsed.': '이적은 무산됐습니다.',
+  };
+  const [title, ...body] = Object.keys(korean);
+  const { translator } = await setUp(t, korean);
+  assert.equal(
+    copyOf(await translator.translate(jobFor({ title, text: body.join(' ') }))).summaryKo,
+    '첼시는 아담 워튼의 이적료에 합의했다. 이적은 무산됐다.',
+  );
+});
+
+test('a sentence that the model split in two is in the summary whole or not at all', async (t) => {
+  const { translator } = await setUp(t, {
+    ...KOREAN,
+    [SECOND]: '공사가 시작됩니다. 올해는 아닙니다.',
+  });
+  const { summaryKo, detailKo } = copyOf(await translator.translate(jobFor(ARTICLE)));
+  assert.doesNotMatch(summaryKo, /공사/);
+  assert.match(detailKo, /공사가 시작된다\. 올해는 아니다\./);
+});
+
+test("a column's other news is no summary of its headline", () => {
+  const title = 'Cole Palmer is happy at Chelsea';
+  const text = 'Bukayo Saka trains with Arsenal again. Cole Palmer likes his new role. He scores.';
+  assert.deepEqual(sentencesToTranslate(jobFor({ title, text }).understanding), [
+    title,
+    'Cole Palmer likes his new role.',
+  ]);
 });
 
 test('a lead that is too long is shortened in English and translated again', async (t) => {
@@ -184,7 +196,7 @@ for (const [state, answer, cause] of [
   ['is not a chat server', { status: 200 }, /chat completion/],
 ] as const) {
   test(`a server that ${state} never costs an attempt`, async (t) => {
-    const { translator } = await setUp(t, () => answer, 'hang' in answer ? 30 : undefined);
+    const { translator } = await setUp(t, () => answer, 'hang' in answer ? { timeoutMs: 30 } : {});
     for (let round = 0; round < 3; round += 1) {
       const outcome = outcomeOf(await translator.translate(jobFor(ARTICLE)));
       assert.match(outcome, /^unavailable/);

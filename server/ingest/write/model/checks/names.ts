@@ -1,23 +1,22 @@
 import { getChoseong } from 'es-hangul';
-import type { Club, Named } from '@/server/ingest/glossary/entries';
+import { foldName } from '@/server/ingest/glossary';
+import type { Named } from '@/server/ingest/glossary/entries';
 import {
   findKoreanNames,
   type KoreanName,
   type Spelling,
 } from '@/server/ingest/write/korean/names';
 import type { Mention } from '@/server/ingest/understand/reading';
-import { entryOf, type Source } from '../source';
+import { splitKoreanSentences } from '@/server/ingest/write/korean/sentences';
+import { entryOf, without, type Source } from '../source';
 
 /** A shorter surname, such as 포로 or 번, is often a plain word. */
 const DISTINCT_SYLLABLES = 3;
-const PRONOUNS = /\b(?:he|his|him|they|their|them|its|who|whose|which|the club|and|but)\b/gi;
-const SUBJECT_MARK = /^(?:[이가은는] |, )/;
-const OBJECT_MARK = /^(?:[을를의]|에게?|에서|으?로(?:부터)?) /;
-const DESCRIBES = /^(?:['’]s?| (?:boss|manager|star|captain|legend|\w+er|forward)) $/;
+const PRONOUNS = /\b(?:he|his|him|they|their|them|its|who|whose|which|where|the club|and|but)\b/gi;
+const SHARED_BY_CLUBS = new Set(['united', 'city', 'town', 'county', 'rovers', 'athletic']);
+export const DESCRIBES = /^(?:['’]s?| (?:boss|manager|star|captain|legend|\w+er|forward)) $/;
 /** As in "Leeds latest: …", where the club only files the headline. */
 const FILES_UNDER = /^ (?:latest|news|transfer news|injury news):/;
-const COMES_FROM = /^(?:에서|으?로부터) /;
-const GOES_TO = /^(?:으?로 |행)/;
 
 function isSurelyAName(spelling: Spelling): boolean {
   if (spelling.kind !== 'person') return spelling.kind === 'club';
@@ -26,7 +25,9 @@ function isSurelyAName(spelling: Spelling): boolean {
   return written === house && written.length >= DISTINCT_SYLLABLES - (isFamiliar ? 1 : 0);
 }
 
-const isOf = (name: KoreanName, entry: Named): boolean =>
+export const isSubject = ({ kind }: Mention): boolean => kind === 'club' || kind === 'person';
+
+export const isOf = (name: KoreanName, entry: Named): boolean =>
   name.spellings.some((spelling) => spelling.entry === entry);
 
 /** Any part of the name will do, and so will a spelling that differs only in its vowels. */
@@ -39,6 +40,12 @@ function personAppears(entry: Named, korean: string): boolean {
   );
 }
 
+/** Whatever follows it, unless that makes it another name, as 로마노 does of 로마. */
+function startsAWord({ nameKo, shortKo }: Named, korean: string, names: KoreanName[]): boolean {
+  const rest = ` ${without(korean, names).replace(/[^가-힣A-Za-z]/g, ' ')}`;
+  return [nameKo, shortKo].some((form) => form.length > 1 && rest.includes(` ${form}`));
+}
+
 function lostName(
   { text, role, mentions }: Source,
   korean: string,
@@ -49,9 +56,9 @@ function lostName(
     const entry = entryOf(mention);
     if (!entry || korean.includes(written(mention))) return true;
     if (mention.kind === 'person') return personAppears(entry, korean);
-    return names.some((name) => isOf(name, entry));
+    return names.some((name) => isOf(name, entry)) || startsAWord(entry, korean, names);
   };
-  const subjects = mentions.filter(({ kind }) => kind === 'club' || kind === 'person');
+  const subjects = mentions.filter(isSubject);
   const [first, next] = subjects;
   if (!first) return null;
   // In "Arsenal winger Saka", the club only describes the subject.
@@ -66,8 +73,9 @@ function lostName(
 
 /** A pronoun or a second clause may bring its name back; beyond that, a name said again replaced another. */
 function repeatedName({ text, mentions }: Source, korean: string): string | null {
-  const entries = mentions.flatMap((mention) => entryOf(mention) ?? []);
-  const pronouns = text.match(PRONOUNS)?.length ?? 0;
+  const entries = mentions.filter(isSubject).flatMap((mention) => entryOf(mention) ?? []);
+  const splits = splitKoreanSentences(korean).length - 1;
+  const pronouns = (text.match(PRONOUNS)?.length ?? 0) + splits;
   const parts = entries.flatMap(({ nameKo, shortKo }) => [...nameKo.split(' '), shortKo]);
   const isRepeated = (part: string): boolean => {
     const holders = entries.filter(({ nameKo, shortKo }) => `${nameKo} ${shortKo}`.includes(part));
@@ -76,53 +84,53 @@ function repeatedName({ text, mentions }: Source, korean: string): string | null
   return parts.find((part) => part.length > 1 && isRepeated(part)) ?? null;
 }
 
-/** Who does what to whom, as far as the particles after two clubs show it. */
-function swapFault({ text, mentions }: Source, korean: string, names: KoreanName[]): string | null {
-  const clubs = mentions.filter((mention) => mention.kind === 'club');
-  const isMarked = (club: Club, mark: RegExp): boolean =>
-    names.some((name) => isOf(name, club) && mark.test(korean.slice(name.end)));
-
-  for (const { club, start } of clubs) {
-    const before = text.slice(0, start);
-    const isSeller = /\b(?:from|leaves?|leaving|left) $/.test(before);
-    const isBuyer = /\b(?:joins?|joined|joining|(?:move|moves|moved|switch|transfer) to) $/.test(
-      before,
-    );
-    const [right, wrong] = isSeller ? [COMES_FROM, GOES_TO] : [GOES_TO, COMES_FROM];
-    if ((isSeller || isBuyer) && isMarked(club, wrong) && !isMarked(club, right)) {
-      return `the move to or from ${club.name} is reversed`;
-    }
-  }
-
-  const [first, ...others] = clubs;
-  if (first?.start !== 0 || /^['’]/.test(text.slice(first.end))) return null;
-  if (isMarked(first.club, SUBJECT_MARK)) return null;
-  const usurper = others.find(
-    ({ club, start }) =>
-      !/\b(?:by|as|but|and|after|while|vs?) $/.test(text.slice(0, start)) &&
-      isMarked(club, SUBJECT_MARK) &&
-      (isMarked(first.club, OBJECT_MARK) ||
-        /^ (?:have|has|are|want|will)\b/.test(text.slice(first.end))),
-  );
-  return usurper ? `${first.club.name} and ${usurper.club.name} changed places` : null;
+/** The capitalised words that the reader could not place, as Miller and Munich may be. */
+function strangersIn({ text, mentions }: Source): string[] {
+  const words = without(text, mentions.filter(entryOf)).match(/\p{Lu}\p{Ll}{3,}/gu) ?? [];
+  return words.map(foldName);
 }
 
-/** No club or person is added, the subject is there, and two clubs keep their parts. */
+/** Gimenez and Jimenez differ by a letter, and Korean spells them alike. */
+function differByALetter(one: string, other: string): boolean {
+  let same = 0;
+  while (same < one.length && one[same] === other[same]) same += 1;
+  const [rest, otherRest] = [one.slice(same), other.slice(same)];
+  const swapped = rest.charAt(1) + rest.charAt(0) + rest.slice(2);
+  return (
+    [rest.slice(1), swapped].includes(otherRest) ||
+    [rest, rest.slice(1)].includes(otherRest.slice(1))
+  );
+}
+
+function isSpeltLike({ name, aliases }: Named, stranger: string): boolean {
+  const lastWords = [name, ...aliases].map((form) => foldName(form).split(' ').at(-1) ?? '');
+  return lastWords.some((word) => !SHARED_BY_CLUBS.has(word) && differByALetter(word, stranger));
+}
+
+function addedName(source: Source, korean: string, names: KoreanName[]): string | undefined {
+  const ownWords = [
+    // 윌슨 is one player's short name, and a part of several others' names.
+    ...source.mentions.flatMap((mention) =>
+      mention.kind === 'person' ? (mention.entry?.nameKo.split(' ') ?? []) : [],
+    ),
+    ...source.terms.map(({ term }) => term.korean),
+  ];
+  const strangers = strangersIn(source);
+  const isMeant = ({ entry }: Spelling): boolean =>
+    source.mayName(entry) || strangers.some((stranger) => isSpeltLike(entry, stranger));
+  return names
+    .filter(({ spellings }) => spellings.some(isSurelyAName) && !spellings.some(isMeant))
+    .map(({ start, end }) => korean.slice(start, end))
+    .find((name) => !ownWords.includes(name));
+}
+
+/** No club or person is added or put in another's place, and the subject is there. */
 export function nameFault(source: Source, korean: string): string | null {
   const names = findKoreanNames(korean, source.glossary);
-  const nameParts = source.mentions.flatMap((mention) =>
-    mention.kind === 'person' ? (mention.entry?.nameKo.split(' ') ?? []) : [],
-  );
-  const added = names.find(
-    ({ spellings, start, end }) =>
-      spellings.some(isSurelyAName) &&
-      !spellings.some(({ entry }) => source.mayName(entry)) &&
-      // 윌슨 is one player's short name, and a part of several others' names.
-      !nameParts.includes(korean.slice(start, end)),
-  );
-  if (added) return `${korean.slice(added.start, added.end)} is not in the original`;
+  const added = addedName(source, korean, names);
+  if (added) return `${added} is not in the original`;
   const repeated = repeatedName(source, korean);
   if (repeated) return `${repeated} is named more often than in the original`;
   const lost = lostName(source, korean, names);
-  return lost ? `${lost} is missing from the Korean` : swapFault(source, korean, names);
+  return lost && `${lost} is missing from the Korean`;
 }

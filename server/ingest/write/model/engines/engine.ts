@@ -20,3 +20,5 @@ export interface Engine {
 
 /** Hy-MT2's recommended values for its 1.8B and 7B models. */
 export const SAMPLING = { temperature: 0.7, topP: 0.6, topK: 20, repetitionPenalty: 1.05 } as const;
+
+export const SENTENCE_TIMEOUT_MS = 90_000;

@@ -1,9 +1,9 @@
-import { availableParallelism } from 'node:os';
 import type { Llama, LlamaChat } from 'node-llama-cpp';
 import { messageOf } from '@/server/operator-error';
 import { createBackOff } from './back-off';
 import { SAMPLING, type Engine } from './engine';
 import type { ModelFile, ModelFileOptions } from './model-file';
+import { modelThreads } from './threads';
 
 /** Room for the longest sentence, its glossary pairs and its translation. */
 const CONTEXT_TOKENS = 2048;
@@ -17,14 +17,13 @@ export function inProcessEngine(file: ModelFile, { log, clock }: ModelFileOption
   async function load(): Promise<LlamaChat | null> {
     try {
       const { getLlama, LlamaChat, LlamaLogLevel } = await import('node-llama-cpp');
-      // One core stays free to answer readers.
-      const threads = Math.max(1, availableParallelism() - 1);
       llama ??= await getLlama({
         build: 'never',
-        maxThreads: threads,
         logLevel: LlamaLogLevel.error,
         logger: (_level, message) => log.warn(message.trim()),
       });
+      const threads = modelThreads(llama.cpuMathCores);
+      llama.maxThreads = threads;
       const model = await llama.loadModel({ modelPath: file.path });
       const context = await model.createContext({ contextSize: CONTEXT_TOKENS, threads });
       log.info(`Loaded the translation model ${file.path}, with ${threads} threads`);

@@ -6,11 +6,11 @@ import type { Clock } from '@/server/clock';
 import { messageOf } from '@/server/operator-error';
 import { createBackOff } from './back-off';
 import { downloadModel } from './download';
+import { progressBar } from './progress-bar';
 
 const DEFAULT_MODEL =
   'https://huggingface.co/tencent/Hy-MT2-1.8B-GGUF/resolve/a0c709d9fac510f2c807aa3af52872340dc37a4a/Hy-MT2-1.8B-Q8_0.gguf' +
   '#sha256=5c3fe0b1408a5ceb0143184ef247b11b579c525f4b02b060e6c851bb76fef1a4';
-const BAR_WIDTH = 20;
 
 export interface ModelFile {
   path: string;
@@ -42,15 +42,14 @@ function remoteFile(address: URL, modelsDir: string, options: ModelFileOptions):
   const closing = new AbortController();
   const backOff = createBackOff(clock);
   let running: Promise<void> | null = null;
-  let filled = 0;
+  let bar = progressBar(0);
 
   function onProgress(received: number, total: number): void {
-    const now = total ? Math.floor((received / total) * BAR_WIDTH) : 0;
-    if (now === filled) return;
-    filled = now;
-    const bar = '#'.repeat(filled).padEnd(BAR_WIDTH, '-');
+    const now = progressBar(total && received / total);
+    if (now === bar) return;
+    bar = now;
     const [done, all] = [received, total].map((bytes) => Math.round(bytes / 1e6));
-    log.info(`Downloading the translation model [${bar}] ${done} of ${all} MB`);
+    log.info(`Downloading the translation model ${bar} ${done} of ${all} MB`);
   }
 
   async function download(): Promise<void> {
