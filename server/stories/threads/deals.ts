@@ -59,6 +59,10 @@ export function reachOf(step: EventStep): number {
   return ADVANCES.indexOf(step === 'bid_rejected' ? 'bid' : (step as Advance));
 }
 
+/** The clubs have agreed, whatever the player has. */
+export const isClubsDeal = ({ step }: Opening): boolean =>
+  reachOf(step) >= reachOf('agreed') && step !== 'personal_terms';
+
 /** A lane's turns since it last started afresh. */
 export function courseOf<Each extends Opening>(turns: Each[], lane: string): Each[] {
   const own = turns.filter((turn) => turn.lane === lane);
@@ -71,14 +75,13 @@ export function courseOf<Each extends Opening>(turns: Each[], lane: string): Eac
 }
 
 /** "The move is off" names no club, and means the one that was about to sign him. */
-function impliedLane({ clubIds }: DealReport, turns: DealTurn[]): string {
+function impliedLane(turns: DealTurn[]): string {
   const serious = turns.filter(({ late, step }) => !late && reachOf(step) >= reachOf('talks'));
   const lanes = [...new Set(serious.map(({ lane }) => lane))];
-  const named = lanes.filter((lane) => clubIds.includes(lane));
   const leading = lanes.filter((lane) =>
     courseOf(turns, lane).some(({ step }) => reachOf(step) >= reachOf('bid')),
   );
-  return [named, leading, lanes].find((found) => found.length === 1)?.[0] ?? UNNAMED_LANE;
+  return [leading, lanes].find((found) => found.length === 1)?.[0] ?? UNNAMED_LANE;
 }
 
 function laneOf(report: DealReport, turns: DealTurn[]): string {
@@ -91,7 +94,7 @@ function laneOf(report: DealReport, turns: DealTurn[]): string {
   }
   if (isOwnAct) return OWN_LANE;
   if (to) return partyKey(to);
-  return step === 'interest' || step === 'talks' ? UNNAMED_LANE : impliedLane(report, turns);
+  return step === 'interest' || step === 'talks' ? UNNAMED_LANE : impliedLane(turns);
 }
 
 function openingOf(report: DealReport, lane: string, course: DealTurn[]): Opening {
@@ -199,6 +202,9 @@ export const DEAL_RULES: Rules<DealHappening> = {
     const done = completionOf(turns);
     const echo = done && afterCompletion(report, opening, course, done);
     if (echo) return echo;
+    const isFarewell =
+      opening.step === 'leaving' && lane === OWN_LANE && report.happening.matter === 'move';
+    if (isFarewell && isClubsDeal(latestNews(turns) ?? opening)) return behind(opening, course);
 
     const last = latestNews(course);
     if (!last) return opening;

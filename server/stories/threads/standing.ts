@@ -1,9 +1,9 @@
-import { isClosing, reachOf } from './deals';
+import { isClosing, isClubsDeal } from './deals';
 import { DAY, heardAt, latestNews, openedAt, type Turn, WEIGHT } from './turn';
 
 /** A suitor who has not been heard of for this long no longer decides the story. */
 const FADES_AFTER = 14 * DAY;
-/** For this long, a collapse outweighs the rumours that it sets off. */
+/** For this long, a collapse or a wish to leave outweighs the rumours that it sets off. */
 const COLLAPSE_STANDS = 3 * DAY;
 
 export interface Standing {
@@ -14,9 +14,6 @@ export interface Standing {
   /** Its weight today, which is less than its own once the story has moved on. */
   weight: number;
 }
-
-const isClubsDeal = ({ step }: Turn): boolean =>
-  reachOf(step) >= reachOf('agreed') && step !== 'personal_terms';
 
 /** Where a thread is now, for each of its turns. */
 export function standingsOf(turns: Turn[]): Map<Turn, Standing> {
@@ -31,14 +28,14 @@ export function standingsOf(turns: Turn[]): Map<Turn, Standing> {
 
   function standsAs(turn: Turn): Turn {
     const end = ends.get(turn.lane);
-    if (!end || !leader) return end ?? newest;
+    if (!end || !leader) return end ?? leader ?? newest;
     const isRival = deals.includes(end) && end.weight === leader.weight;
     return isRival || turns.indexOf(end) > turns.indexOf(leader) ? end : leader;
   }
 
   function weightToday(turn: Turn, at: number): number {
     if (hasFaded(turn)) return WEIGHT.talks;
-    if (!isClosing(turn.step)) return turn.weight;
+    if (!isClosing(turn.step) && turn.step !== 'leaving') return turn.weight;
     const hasMovedOn = turns
       .slice(at + 1)
       .filter(({ late, step }) => !late && !isClosing(step))

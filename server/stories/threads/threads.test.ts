@@ -72,6 +72,8 @@ const CASES: [string, Told[], string][] = [
   ['a signing, then slow talks and interest', [deal('done'), deal('talks'), deal('interest', spurs)], '*done (talks) (interest)'],
   ['slow talks join the talks', [deal('talks'), deal('done'), deal('talks')], 'talks×2 *done'],
   ['a farewell is the signing', [deal('done'), deal('left', { to: null })], '*done×2'],
+  ['a farewell before the signing', [deal('agreed'), deal('leaving', { to: null })], '*agreed (leaving)'],
+  ['a wish to leave, then talks', [deal('leaving', { to: null }), deal('interest'), deal('talks', spurs)], 'leaving interest *talks'],
   ['a collapse, then new talks', [deal('talks'), deal('medical'), deal('off'), deal('talks')], 'talks medical off *talks'],
   ['a collapse, then another club’s talks', [deal('medical'), deal('off'), deal('talks', chelsea)], 'medical off *talks'],
   ['a collapse outweighs the rumours after it', [refusal(30, chelsea), deal('medical'), deal('off'), deal('interest', spurs)], 'bid_rejected medical *off interest'],
@@ -104,6 +106,14 @@ for (const [name, reports, expected] of CASES) {
     assert.equal(outlineThreads(itemsOf(reports)).map(shapeOf).join(' | '), expected),
   );
 }
+
+test('a report that leaves the buyer open is of the suitor that others name', () => {
+  const open = deal('talks', { to: null, from: null });
+  const items = itemsOf([open, deal('talks'), open]);
+  items[0].clubIds = ['fulham', 'arsenal'];
+  items[2].clubIds = ['fulham', 'chelsea'];
+  assert.deepEqual(outlineThreads(items).map(shapeOf), ['talks×2 *talks']);
+});
 
 test("the track and the fee follow the suitor's own course", () => {
   const reports = [

@@ -4,6 +4,7 @@ import { personIdOf } from '@/server/people/ids';
 import { DISCIPLINE_RULES, FITNESS_RULES } from './absences';
 import { DEAL_RULES } from './deals';
 import { MATCH_RULES } from './matches';
+import { withImpliedSuitors } from './suitors';
 import { partyKey, type Report, type Rules, timeOf, type Turn } from './turn';
 
 const RULES: Record<Matter, Rules<Happening>> = {
@@ -48,7 +49,7 @@ function inPostingOrder(a: Report, b: Report): number {
 /** One subject's threads, each as its turns in order. The order of `reports` plays no part. */
 export function threadsOf(reports: Report[]): Turn[][] {
   const threads: Turn[][] = [];
-  for (const report of reports.toSorted(inPostingOrder)) {
+  for (const report of withImpliedSuitors(reports.toSorted(inPostingOrder))) {
     const rules = RULES[report.happening.matter];
     const open = threads.at(-1);
     const turns = open && !rules.startsAnotherThread(report, open) ? open : [];
