@@ -6,6 +6,7 @@ import { scriptedMatch } from '@/server/sample/match-script';
 import { startMatches } from '@/server/matches/start';
 import { storeMatch } from '@/server/matches/testing/matches';
 import { expect, expectAccessible, openTab, test } from './support';
+import { chooseInMenu } from './support/comments';
 import { signInAs, signUp } from './support/members';
 
 const segment = (page: Page, name: string) => page.getByRole('tab', { name }).click();
@@ -187,7 +188,7 @@ test("a blocked member's messages go at once, and later ones never show", async 
   await say(server, rude, match, '다 못한다');
   await signInAs(page, await server.member());
   await openChat(page, match);
-  await page.getByRole('button', { name: '악플러님 차단' }).click();
+  await chooseInMenu(page, '악플러', '차단');
   await page.getByRole('dialog').getByRole('button', { name: '차단', exact: true }).click();
   await expect(page.getByText('다 못한다')).toBeHidden();
   await say(server, rude, match, '또 못한다');
