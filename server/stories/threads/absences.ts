@@ -37,9 +37,12 @@ function fitnessWeight(happening: FitnessHappening): number {
 }
 
 /** The report names another injury, or a time out that the turn did not give. */
-function tellsMore({ happening }: Report<FitnessHappening>, turn: Turn<FitnessHappening>): boolean {
+function tellsMore(report: Report<FitnessHappening>, turn: Turn<FitnessHappening>): boolean {
+  const { happening } = report;
+  // On the day, one outlet's toe is another's foot.
+  const isLater = timeOf(report) - openedAt(turn) > DAY;
   const injury = firstSaid(turn, (said) => said.injury);
-  if (injury && happening.injury && injury !== happening.injury) return true;
+  if (isLater && injury && happening.injury && injury !== happening.injury) return true;
   const [days, known] = [daysOut(happening), firstSaid(turn, daysOut)];
   if (days === null || known === null) return days !== null;
   return Math.max(days, known) > Math.min(days, known) * SAME_FORECAST;

@@ -20,13 +20,11 @@ export const MATCH_RULES: Rules<MatchHappening> = {
   startsAnotherThread(report, turns) {
     const age = timeOf(report) - openedAt(turns[0]!);
     const score = scoreKey(report.happening);
-    const isSame = turns.some((turn) => firstSaid(turn, scoreKey) === score);
+    const isSame = firstSaid(turns[0]!, scoreKey) === score;
     return age > (isSame ? STILL_TOLD : ONE_MATCH);
   },
 
-  place({ happening }, turns) {
-    const score = scoreKey(happening);
-    const told = turns.find((turn) => !score || (firstSaid(turn, scoreKey) ?? score) === score);
+  place({ happening }, [told]) {
     if (told) return told;
     return happening.step === 'cupDraw'
       ? { step: 'cup_draw', weight: WEIGHT.bid, lane: '' }

@@ -91,6 +91,8 @@ const CASES: [string, Told[], string][] = [
   ['a sacking told two ways', [deal('staying', sacking), deal('sacked', sacking), deal('left', sacking), deal('leaving', sacking)], 'staying *sacked×2 (leaving)'],
   ['a sacking, then another job', [deal('sacked', sacking), deal('interest', { ...job, ...spurs }), deal('done', { ...job, ...chelsea })], 'sacked interest *done'],
   ['an injury, its length and a return', [fitness('injured'), fitness('out', { length: 42 }), fitness('injured'), fitness('out', { length: 56 }), [fitness('fit'), 40 * DAY]], 'injured out×3 *fit'],
+  ['a toe, a foot, and later a knee', [fitness('out', { injury: 'toe' }), fitness('out', { injury: 'foot' }), [fitness('out', { injury: 'knee' }), 2 * DAY]], 'out×2 *out'],
+  ['one match with its score misread', [result('arsenal', 'fulham', [2, 1]), result('arsenal', 'fulham', [2, 2])], '*result×2'],
   ['a setback', [fitness('out', { length: 14 }), [fitness('out', { length: 90 }), 10 * DAY]], 'out *out'],
   ['a doubt before each of two matches', [fitness('doubtful'), [fitness('doubtful'), 7 * DAY]], 'doubtful *doubtful'],
   ['a red card and its ban', [discipline('sentOff'), discipline('banned'), discipline('sentOff'), discipline('atRisk')], 'sent_off×2 *banned (at_risk)'],
