@@ -2,6 +2,7 @@ import { spreadWait } from '@/contract/follow-changes';
 import { MOST_COPIES } from '@/contract/steps';
 import type { NewsItem } from '@/contract/schemas/news';
 import { fetchItemsById } from '@/lib/api/news';
+import { bookmarkOf, correctBookmarks } from './stores/bookmarks';
 import { isShown, noteReread } from './stores/itemCopies';
 import { correctSavedItems, isSaved } from './stores/savedContent';
 
@@ -13,7 +14,8 @@ const doubted = new Set<string>();
 /** Set from the wait until the answer, so that answers come in order. */
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-const dueIds = (): string[] => [...doubted].filter((id) => isShown(id) || isSaved(id));
+const dueIds = (): string[] =>
+  [...doubted].filter((id) => isShown(id) || isSaved(id) || bookmarkOf(id));
 
 async function readDue(): Promise<void> {
   // In one order, so that apps which hold the same items share the server's cached reply.
@@ -35,6 +37,7 @@ export function settleItems(asked: string[], found: NewsItem[]): void {
   const answer = new Map(asked.map((id) => [id, found.find((item) => item.id === id) ?? null]));
   noteReread(answer);
   correctSavedItems(answer);
+  correctBookmarks(answer);
 }
 
 /** Call it when more items come to be held: one may have changed while its list was on its way. */

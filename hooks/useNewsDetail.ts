@@ -5,6 +5,7 @@ import { fetchNewsDetail } from '@/lib/api/news';
 import { queryClient } from '@/lib/api/queryClient';
 import { itemsOfPages } from '@/lib/feed';
 import { settleItems } from './rereadItems';
+import { bookmarkOf } from './stores/bookmarks';
 import { noteCounts } from './stores/counts';
 import { copyOf } from './stores/itemCopies';
 import { useSavedContent } from './stores/savedContent';
@@ -29,7 +30,9 @@ function copyFromLists(id: string): NewsItem | undefined {
 
 function knownCopy(id: string): NewsItem | undefined {
   const newest = copyOf(id);
-  return newest === null ? undefined : (newest ?? copyFromLists(id));
+  return newest === null
+    ? undefined
+    : (newest ?? copyFromLists(id) ?? bookmarkOf(id)?.item ?? undefined);
 }
 
 async function fetchAndNote(id: string): Promise<NewsDetail | null> {

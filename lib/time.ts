@@ -75,6 +75,14 @@ export function postedAgo({ postedAt, postedDateOnly }: Posted, now: Moment): st
   return postedDateOnly ? calendarDate(new Date(postedAt), now) : timeAgo(postedAt, now);
 }
 
+/** `1월 6일`, with the year when it is not this one. */
+export function postedDay(posted: Posted, now: Moment): string {
+  const { postedAt, postedDateOnly } = posted;
+  return postedAt && !postedDateOnly
+    ? calendarDate(inKorea(postedAt), now)
+    : postedAgo(posted, now);
+}
+
 /** `1월 6일 (수) 06:42 게시 (한국 시간) · 12분 전` */
 export function postedExactly(posted: Posted, now: Moment): string {
   if (!posted.postedAt) return TIME.unknown;

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SearchButton } from '@/components/lookup/SearchButton';
 import { CategoryChips } from '@/components/news/CategoryChips';
 import { EmptyFeed } from '@/components/news/EmptyFeed';
 import { FeedList } from '@/components/news/FeedList';
@@ -35,15 +36,18 @@ export default function FeedTab(): ReactElement {
         accent={koreanDay(useNow())}
         title={TABS.feed}
         trailing={
-          arrivals.length > 0 ? (
-            <NewItemsPill
-              count={arrivals.length}
-              busy={feed.refreshing}
-              onPress={() => feed.showArrivals(arrivals)}
-            />
-          ) : (
-            <RefreshButton refreshing={feed.refreshing} onRefresh={feed.refresh} />
-          )
+          <>
+            <SearchButton />
+            {arrivals.length > 0 ? (
+              <NewItemsPill
+                count={arrivals.length}
+                busy={feed.refreshing}
+                onPress={() => feed.showArrivals(arrivals)}
+              />
+            ) : (
+              <RefreshButton refreshing={feed.refreshing} onRefresh={feed.refresh} />
+            )}
+          </>
         }
       />
       <TeamChips value={team} onChange={setTeam} />

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { IssueRanking } from '@/components/issues/IssueRanking';
+import { SearchButton } from '@/components/lookup/SearchButton';
 import { TeamChips } from '@/components/news/TeamChips';
 import { RefreshButton } from '@/components/shell/RefreshButton';
 import { Button } from '@/components/ui/Button';
@@ -26,6 +27,7 @@ export default function HomeTab(): ReactElement {
         trailing={
           <>
             <Button label={ISSUES.all} kind="quiet" compact onPress={openAll} />
+            <SearchButton />
             <RefreshButton refreshing={issues.refreshing} onRefresh={issues.refresh} />
           </>
         }

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { CommentThread } from '@/components/comments/CommentThread';
 import type { ComposerHandle } from '@/components/comments/Composer';
+import { BookmarkButton } from '@/components/lookup/BookmarkButton';
 import { ItemStory } from '@/components/news/ItemStory';
 import { NewsArticle } from '@/components/news/NewsArticle';
 import { ShareButton } from '@/components/news/ShareButton';
@@ -20,7 +21,15 @@ export default function NewsPage(): ReactElement {
       key={id}
       subject={news}
       gone={{ title: DETAIL.withdrawn, hint: DETAIL.withdrawnHint }}
-      trailing={shown && !shown.rewriting && <ShareButton item={shown} />}>
+      trailing={
+        shown &&
+        !shown.rewriting && (
+          <>
+            <BookmarkButton item={shown} />
+            <ShareButton item={shown} />
+          </>
+        )
+      }>
       {(item) => (
         <>
           <NewsArticle item={item} />

@@ -1,27 +1,30 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { FeedList } from '@/components/news/FeedList';
-import { RefreshButton } from '@/components/shell/RefreshButton';
-import { BackHeader } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-import { EmptyState } from '@/components/ui/States';
-import { FEED } from '@/constants/strings/news';
-import { useFeed } from '@/hooks/useFeed';
-import { bothNames } from '@/lib/byline';
-import { findPoster } from '@/lib/feed';
+import { useState, type ReactElement } from 'react';
+import { PosterRecord } from '@/components/lookup/PosterRecord';
+import { SubjectFeed } from '@/components/lookup/SubjectFeed';
+import { SubjectHeading } from '@/components/lookup/SubjectHeading';
+import { PosterAvatar } from '@/components/news/PosterAvatar';
+import { AppText } from '@/components/ui/AppText';
+import type { RecordCount } from '@/contract/steps';
+import { usePoster } from '@/hooks/useLookup';
+import { dotted, originalName, posterName } from '@/lib/byline';
 
 export default function PosterPage(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const feed = useFeed({ poster: id });
-  const [newest] = feed.items;
-  const poster = newest && findPoster(newest, id);
+  const [count, setCount] = useState<RecordCount>();
   return (
-    <Screen>
-      <BackHeader
-        title={poster ? bothNames(poster) : FEED.posterTitle}
-        trailing={<RefreshButton refreshing={feed.refreshing} onRefresh={feed.refresh} />}
-      />
-      <FeedList feed={feed} empty={<EmptyState icon="newspaper-o" title={FEED.empty} />} />
-    </Screen>
+    <SubjectFeed key={id} page={usePoster(id)} filter={{ poster: id, record: count }}>
+      {(poster) => (
+        <>
+          <SubjectHeading
+            subject={{ kind: 'poster', id, name: posterName(poster) }}
+            detail={dotted(originalName(poster), poster.outlet && posterName(poster.outlet))}
+            mark={<PosterAvatar name={posterName(poster)} size={48} />}
+          />
+          {poster.note ? <AppText>{poster.note}</AppText> : null}
+          <PosterRecord record={poster.record} chosen={count ?? 'reports'} onChoose={setCount} />
+        </>
+      )}
+    </SubjectFeed>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { SubjectLinks } from '@/components/lookup/SubjectLinks';
 import { NewsCard } from '@/components/news/NewsCard';
 import { NewsHeading } from '@/components/news/NewsHeading';
 import { StageTrack } from '@/components/news/StageTrack';
@@ -35,6 +36,7 @@ export function IssueStory({ issue, saved }: Props): ReactElement {
         </AppText>
       ))}
       <StageTrack item={item} />
+      <SubjectLinks {...item} />
       <AppText variant="small" tone="secondary">
         {NEWS.disclaimer}
       </AppText>

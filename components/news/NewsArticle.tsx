@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RecordLine } from '@/components/lookup/RecordLine';
+import { SubjectLinks } from '@/components/lookup/SubjectLinks';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { FeeInWon } from '@/components/won/FeeInWon';
 import { SPACE } from '@/constants/metrics';
 import { DETAIL, NEWS } from '@/constants/strings/news';
 import type { ReadableItem } from '@/hooks/useNewsDetail';
+import { creditOf } from '@/lib/byline';
 import { splitSummaries } from '@/lib/summary';
 import { NewsHeading } from './NewsHeading';
 import { NewsImage } from './NewsImage';
@@ -29,6 +32,7 @@ function Korean({ item }: { item: ReadableItem }): ReactElement {
       )}
       {item.fee && <FeeInWon fee={item.fee} />}
       <StageTrack item={item} />
+      <SubjectLinks {...item} />
       <NewsImage item={item} />
       <View>
         <AppText variant="small" tone="secondary">
@@ -47,10 +51,11 @@ function Korean({ item }: { item: ReadableItem }): ReactElement {
 /** An item to read: its title, who posted it, and what it says. */
 export function NewsArticle({ item }: { item: ReadableItem }): ReactElement {
   const { rewriting, titleKo, originalTitle = '' } = item;
+  const { poster } = creditOf(item);
   return (
     <View role="article" style={styles.article}>
       <NewsHeading title={rewriting ? originalTitle : titleKo} item={item} />
-      <PosterCredit item={item} />
+      <PosterCredit item={item}>{poster && <RecordLine posterId={poster.id} />}</PosterCredit>
       {rewriting ? (
         <Notice icon="hourglass-half" title={DETAIL.rewriting} detail={DETAIL.rewritingHint} />
       ) : (

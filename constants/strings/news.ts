@@ -54,7 +54,6 @@ export const FEED = {
   moreFailed: '다음 소식을 불러오지 못했어요',
   reactions: (count: number): string => `반응 ${count}개`,
   comments: (count: number): string => `댓글 ${count}개`,
-  posterTitle: '이 출처의 소식',
 } as const;
 
 export const DETAIL = {
