@@ -41,6 +41,15 @@ program
   );
 
 program
+  .command('model')
+  .description('try the translation model')
+  .command('check')
+  .description('print what the configured model makes of 60 football sentences')
+  .action(async () =>
+    (await import('./ingest/write/model/trial/command')).checkModel(configFor({ live: true })),
+  );
+
+program
   .command('backup')
   .description('write the whole database to a file')
   .argument('<file>')
