@@ -82,7 +82,7 @@ export function correctItem(id: string, typed: Correction): Action {
       ...(typed.removePicture && { highlight: null }),
       ...((isReworded || isWriting) && { engine: 'moderator', detailEngine: 'moderator' }),
       ...(isCorrection && { correctedAt: change.now }),
-      ...(isWriting && { status: 'published', statusReason: null }),
+      ...(isWriting && { status: 'published', statusReason: null, released: true }),
       ...(!hasKorean(item) && { originalSentences: sentencesBehind(change, stored) }),
     });
     if (isReworded || isWriting) await dequeue(change, id);

@@ -156,6 +156,8 @@ test('a held item is shown nowhere until it is released, and a later edit does n
     ['not_found', [], [], 0],
   );
   assert.equal((await push(`${DOUBTFUL} from Ajax`, { originalUrl })).status, 'held');
+  for (const verb of ['dismiss', 'restore']) await act(item, verb);
+  assert.equal((await record(item)).status, 'held');
   assert.deepEqual([await act(item, 'release'), await idsAt('/news')], [204, [item.id]]);
   assert.equal((await push(`${DOUBTFUL} from Lille`, { originalUrl })).status, 'published');
 });

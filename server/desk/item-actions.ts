@@ -93,7 +93,7 @@ export const restoreItem = (id: string): Action =>
 export const releaseItem = (id: string): Action =>
   onItem(id, async (change, stored) => {
     refuseUnless(stored.item.status === 'held');
-    await letThrough(change, stored);
+    await letThrough(change, await saveItem(change, stored, { released: true }));
     return 'item_released';
   });
 

@@ -59,8 +59,9 @@ async function renewUnwritten(change: Change, old: StoredItem, draft: Draft): Pr
     await saveItem(change, stored, postFacts(understanding));
     return withdrawPost(change, old.post.id, `Not league news: ${understanding.skipReason}`);
   }
-  if (old.item.status === 'pending' || main!.copy) await place(change, stored, main!);
-  else await saveItem(change, stored, postFacts(understanding));
+  const staysFailed = old.item.status === 'failed' && !main!.copy && !understanding.holdReason;
+  if (staysFailed) await saveItem(change, stored, postFacts(understanding));
+  else await place(change, stored, main!);
   await addStories(change, [{ post: old.post, stories: others }]);
 }
 
@@ -78,6 +79,7 @@ async function renewWritten(change: Change, old: StoredItem, draft: Draft): Prom
   const corrected = asWritten && keptFacts(asWritten, item, change.reader.glossary());
   let stored = await saveItem(change, old, {
     ...postFacts(understanding),
+    released: understanding.holdReason !== null,
     happening: item.engine === 'moderator' ? (corrected?.happening ?? null) : facts.happening,
   });
 

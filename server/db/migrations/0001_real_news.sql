@@ -108,7 +108,7 @@ ALTER TABLE "clusters" ADD COLUMN "waiting_count" integer DEFAULT 0 NOT NULL;-->
 ALTER TABLE "clusters" ADD COLUMN "newer_waiting" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "story_key" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "format" integer;--> statement-breakpoint
-ALTER TABLE "news_items" ADD COLUMN "hold_reason" text;--> statement-breakpoint
+ALTER TABLE "news_items" ADD COLUMN "released" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "corrected_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "original_title" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "news_items" ADD COLUMN "via" jsonb;--> statement-breakpoint
@@ -148,5 +148,6 @@ CREATE INDEX "sightings_by_time" ON "sightings" USING btree ("source_id","posted
 CREATE INDEX "moderation_log_chat_message_id_index" ON "moderation_log" USING btree ("chat_message_id");--> statement-breakpoint
 CREATE INDEX "news_by_development" ON "news_items" USING btree ("development_id");--> statement-breakpoint
 CREATE INDEX "news_by_post" ON "news_items" USING btree ("source_post_id");--> statement-breakpoint
+CREATE INDEX "news_being_rewritten" ON "news_items" USING btree ("id") WHERE status = 'pending' and published_at is not null;--> statement-breakpoint
 CREATE INDEX "news_to_bring_forward" ON "news_items" USING btree ("sort_at") WHERE format is null;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_chatMessageId_reporterId_unique" UNIQUE("chat_message_id","reporter_id");

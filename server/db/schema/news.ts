@@ -35,8 +35,8 @@ export const newsItems = pgTable(
     status: text({ enum: ITEM_STATUSES }).notNull().default('pending'),
     /** Why the pipeline does not show the item. Null on one that a moderator hid. */
     statusReason: text(),
-    /** The doubt about the post. It stays once a moderator has let the item through. */
-    holdReason: text(),
+    /** A moderator has said that it is league news, so no doubt holds it again. */
+    released: boolean().notNull().default(false),
     attempts: counter(),
     /** The posting time, or the fetch time where that is unknown. It is never shown. */
     sortAt: instant().notNull(),
@@ -96,6 +96,9 @@ export const newsItems = pgTable(
     index('news_by_cluster').on(table.clusterId),
     index('news_by_development').on(table.developmentId),
     index('news_by_post').on(table.sourcePostId),
+    index('news_being_rewritten')
+      .on(table.id)
+      .where(sql`status = 'pending' and published_at is not null`),
     index('news_to_bring_forward')
       .on(table.sortAt)
       .where(sql`format is null`),

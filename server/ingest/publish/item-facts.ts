@@ -15,7 +15,7 @@ type Credit = Pick<
   | 'paywalled'
   | 'via'
 >;
-type PostFacts = Credit & Pick<NewsRow, 'originalTitle' | 'storyKey' | 'gossip' | 'holdReason'>;
+type PostFacts = Credit & Pick<NewsRow, 'originalTitle' | 'storyKey' | 'gossip'>;
 export type ItemFacts = PostFacts &
   Pick<NewsRow, Extract<keyof NewsRow, keyof Understanding> | 'postedAt' | 'postedDateOnly'>;
 
@@ -41,9 +41,9 @@ export function creditFacts({ byline, sourceKey, paywalled, reading }: Understan
 
 /** What no moderator's correction changes. */
 export function postFacts(understanding: Understanding): PostFacts {
-  const { storyKey, gossip, holdReason, reading } = understanding;
+  const { storyKey, gossip, reading } = understanding;
   const originalTitle = headlineOf(reading);
-  return { ...creditFacts(understanding), originalTitle, storyKey, gossip, holdReason };
+  return { ...creditFacts(understanding), originalTitle, storyKey, gossip };
 }
 
 /** All that an item shows besides its Korean. */
@@ -57,5 +57,3 @@ export function itemFacts(understanding: Understanding): ItemFacts {
     ...{ teamIds, clubIds, people, roundUp, postedAt, postedDateOnly },
   };
 }
-
-export { MAX_WRITE_ATTEMPTS as MAX_ATTEMPTS } from '@/contract/limits';

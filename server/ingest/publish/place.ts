@@ -79,8 +79,7 @@ export async function place(
   const save = (fields: Fields): Promise<StoredItem> =>
     saveItem(change, stored, { ...factsFor(item, understanding), attempts: 0, ...fields });
 
-  const wasLetThrough = item.holdReason !== null && item.status !== 'held';
-  if (holdReason !== null && !wasLetThrough) {
+  if (holdReason !== null && !item.released) {
     await save(withStatus(item, 'held', holdReason));
     return dequeue(change, item.id);
   }

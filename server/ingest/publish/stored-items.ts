@@ -19,7 +19,7 @@ export const NO_COPY: KoreanCopy = {
   originalSentences: [],
 };
 
-const UNSEEN_BY_READERS = new Set(['attempts', 'statusReason', 'holdReason', 'format']);
+const UNSEEN_BY_READERS = new Set(['attempts', 'statusReason', 'released', 'format']);
 
 export const hasKorean = ({ titleKo }: Pick<NewsRow, 'titleKo'>): boolean => titleKo !== '';
 
