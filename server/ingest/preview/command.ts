@@ -20,6 +20,10 @@ interface Outcome {
   engine?: NewsRow['engine'];
   copy?: KoreanCopy;
   reason?: string;
+  /** It failed on the model's junk, which a pause may yet excuse. */
+  malformed?: boolean;
+  /** The places of the posts whose failure was the model's fault. */
+  excused?: string[];
 }
 
 function openTranslator({ translator }: Config): Translator {
@@ -39,6 +43,7 @@ async function write(
   understanding: Understanding,
   glossary: Glossary,
   translator: Translator | null,
+  itemId: string,
 ): Promise<Outcome> {
   if (understanding.skipReason !== null) return { status: 'skipped' };
   const written = writeCopy(understanding);
@@ -49,12 +54,12 @@ async function write(
   }
   if (!translator) return { status: 'pending', reason: '--no-translate leaves the model out' };
   for (let attempt = 0; ; attempt += 1) {
-    const result = await translator.translate({ understanding, glossary, attempt });
+    const result = await translator.translate({ understanding, glossary, attempt, itemId });
     if (result.outcome === 'written') {
       return { status: 'published', engine: 'model', copy: result.copy };
     }
-    if (result.outcome === 'unavailable') return { status: 'pending', reason: result.reason };
-    if (attempt + 1 === MAX_WRITE_ATTEMPTS) return { status: 'failed', reason: result.reason };
+    if (result.outcome === 'unavailable') return { ...result, status: 'pending' };
+    if (attempt + 1 === MAX_WRITE_ATTEMPTS) return { ...result, status: 'failed' };
   }
 }
 
@@ -114,12 +119,22 @@ export async function preview(config: Config, inputs: string[], translate: boole
   const clusters = clusterIds(understood, now);
   const translator = translate ? openTranslator(config) : null;
   const outcomes: Outcome[] = [];
+  let printed = 0;
+  const printSettled = (): void => {
+    for (; printed < outcomes.length; printed += 1) {
+      console.log(lineOf(understood[printed]!, outcomes[printed]!, clusters.get(printed) ?? null));
+    }
+  };
   try {
     for (const [place, understanding] of understood.entries()) {
-      const outcome = await write(understanding, glossary, translator);
+      const outcome = await write(understanding, glossary, translator, String(place));
       outcomes.push(outcome);
-      console.log(lineOf(understanding, outcome, clusters.get(place) ?? null));
+      for (const id of outcome.excused ?? []) outcomes[Number(id)] = outcome;
+      // Lines wait behind a post that failed on junk, until the model has answered another.
+      const wasAsked = outcome.engine !== 'writer' && outcome.status !== 'skipped';
+      if (wasAsked ? !outcome.malformed : !outcomes[printed]?.malformed) printSettled();
     }
+    printSettled();
   } finally {
     await translator?.close();
   }
