@@ -62,7 +62,7 @@ test('each distinct post of files and addresses is printed once, and nothing is 
   );
   assert.match(
     stderr,
-    /5 posts, [\d.]+ s a post\n.*published 3, pending 0, failed 1, skipped 1\n.*writer 2, model 1/,
+    /5 posts, [\d.]+ s a post\n.*published 3, pending 0, held 0, failed 1, skipped 1\n.*writer 2, model 1/,
   );
   assert.deepEqual(readdirSync(folder), ['posts.jsonl']);
 });

@@ -47,6 +47,12 @@ async function write(
 ): Promise<Outcome> {
   if (understanding.skipReason !== null) return { status: 'skipped' };
   const written = writeCopy(understanding);
+  if (understanding.holdReason !== null)
+    return {
+      status: 'held',
+      reason: understanding.holdReason,
+      ...(written && { engine: 'writer', copy: written }),
+    };
   if (written) {
     const longer = await translator?.lengthen({ understanding, glossary, attempt: 0 }, written);
     const copy = longer?.outcome === 'written' ? longer.copy : written;
@@ -63,42 +69,64 @@ async function write(
   }
 }
 
-/** A cluster id for each post that can be part of a story, by the post's place in the list. */
-function clusterIds(posts: Understanding[], now: Date): Map<number, string> {
-  const candidates = posts.flatMap(({ skipReason, roundUp, people, clubIds, reading }, place) =>
+/** A post's further stories are always the writer's. */
+function furtherOutcome(item: Understanding): Outcome {
+  const copy = writeCopy(item) ?? undefined;
+  return {
+    status: item.holdReason ? 'held' : 'published',
+    engine: 'writer',
+    copy,
+    reason: item.holdReason ?? undefined,
+  };
+}
+
+/** A cluster id for each item that can be part of a story. */
+function clusterIds(items: Understanding[], now: Date): Map<Understanding | undefined, string> {
+  const candidates = items.flatMap(({ skipReason, roundUp, people, clubIds, reading }, place) =>
     skipReason === null && !roundUp && people.length > 0 && clubIds.length > 0
       ? { id: String(place), people, clubIds, roundUp, at: reading.post.postedAt ?? now }
       : [],
   );
   return new Map(
     groupStories(candidates).flatMap((story, index) =>
-      story.map((place) => [Number(place), `story-${index + 1}`] as const),
+      story.map((place) => [items[Number(place)], `story-${index + 1}`] as const),
     ),
   );
 }
 
-function lineOf(understanding: Understanding, outcome: Outcome, clusterId: string | null): string {
+function lineOf(
+  understanding: Understanding,
+  outcome: Outcome,
+  clusterId: string | null = null,
+): object {
   const { originalUrl, sourceName, authorHandle, postedAt, ...facts } = itemFacts(understanding);
   const { teamIds, clubIds, category, transferStage, people, postedDateOnly, hereWeGo } = facts;
-  const { skipReason, originalText } = understanding;
+  const { skipReason, originalText, gossip } = understanding;
   const { status, engine = null, copy, reason = null } = outcome;
   const { titleKo = null, summaryKo = null, detailKo = null } = copy ?? {};
-  return JSON.stringify({
+  return {
     ...{ originalUrl, sourceName, authorHandle, postedAt, relevant: skipReason === null },
     ...{ skipReason, teamIds, clubIds, category, transferStage, people, clusterId, originalText },
     ...{ titleKo, summaryKo, detailKo, status, engine },
-    ...{ statusReason: reason, postedDateOnly, hereWeGo, cited: facts.byline.cited?.name ?? null },
-  });
+    ...{
+      statusReason: reason,
+      postedDateOnly,
+      hereWeGo,
+      gossip,
+      cited: facts.byline.cited?.name ?? null,
+    },
+  };
 }
 
-function totals(outcomes: Outcome[], seconds: number): string {
+function totals(outcomes: Outcome[], further: number, seconds: number): string {
   const count = (name: string): string =>
     `${name} ${outcomes.filter(({ status, engine }) => status === name || engine === name).length}`;
   const waiting = outcomes.findLast(({ status }) => status === 'pending');
   return [
     `${outcomes.length} posts, ${(seconds / (outcomes.length || 1)).toFixed(4)} s a post`,
-    `By status: ${['published', 'pending', 'failed', 'skipped'].map(count).join(', ')}`,
+    `By status: ${['published', 'pending', 'held', 'failed', 'skipped'].map(count).join(', ')}`,
     `By engine: ${['writer', 'model'].map(count).join(', ')}`,
+    ...(further > 0 ? [`Further items, from posts with several stories: ${further}`] : []),
     ...(waiting ? [`Pending because: ${waiting.reason}`] : []),
   ].join('\n');
 }
@@ -116,13 +144,22 @@ export async function preview(config: Config, inputs: string[], translate: boole
 
   const startedAt = performance.now();
   const understood = posts.map((post) => understand(post, glossary));
-  const clusters = clusterIds(understood, now);
+  const clusters = clusterIds(
+    understood.flatMap((post) => [post, ...post.others]),
+    now,
+  );
   const translator = translate ? openTranslator(config) : null;
   const outcomes: Outcome[] = [];
   let printed = 0;
   const printSettled = (): void => {
     for (; printed < outcomes.length; printed += 1) {
-      console.log(lineOf(understood[printed]!, outcomes[printed]!, clusters.get(printed) ?? null));
+      const post = understood[printed]!;
+      const others = post.others.map((item) =>
+        lineOf(item, furtherOutcome(item), clusters.get(item)),
+      );
+      console.log(
+        JSON.stringify({ ...lineOf(post, outcomes[printed]!, clusters.get(post)), others }),
+      );
     }
   };
   try {
@@ -138,5 +175,11 @@ export async function preview(config: Config, inputs: string[], translate: boole
   } finally {
     await translator?.close();
   }
-  console.error(totals(outcomes, (performance.now() - startedAt) / 1000));
+  console.error(
+    totals(
+      outcomes,
+      understood.flatMap(({ others }) => others).length,
+      (performance.now() - startedAt) / 1000,
+    ),
+  );
 }

@@ -20,13 +20,15 @@ const CUES: Record<CueKind, RegExp> = {
   undoing: anyOf(String.raw`
     den(?:y|ies|ied|ying|ial), reject\w*, refus\w+, rebuff\w*, turn(?:s|ed|ing)? (?:\w+ )?down,
     knock(?:s|ed)? back, collaps\w+, (?:falls?|fell|fallen|falling) (?:through|apart),
-    (?:breaks?|broke|broken) (?:down|off), call(?:s|ed)? (?:\w+ ){0,2}off, (?:deal|move|transfer|is|are|now) off,
+    (?:breaks?|broke|broken) (?:down|off), call(?:s|ed)? (?:\w+ ){0,2}off, (?:deal|move|transfer|is|are|now) (?:off|dead),
     cancel\w*, scrap(?:s|ped), abandon\w*, abort\w*, shelved, scupper\w*, hijack\w*, veto\w*,
     pull(?:s|ed|ing)? (?:out|(?:the )?plug), back(?:s|ed) out, walk(?:s|ed|ing)? away, withdr[ae]w\w*,
-    fail(?:s|ed|ing)?, stall(?:s|ed), on hold, u turn, untrue, false, wide of (?:the )?mark`),
+    fail(?:s|ed|ing)?, stall(?:s|ed), on hold, u turn, chang\w+ (?:his |their |of )?(?:minds?|heart), second thoughts,
+    in (?:doubt|jeopardy|tatters), untrue, false, inaccurate, incorrect, nonsense, rubbish(?:es|ed)?, premature,
+    (?:dismiss\w*|play\w* down) (?:the |these |those )?(?:reports?|claims?|rumours?|talk|links?), wide of (?:the )?mark`),
   negation: anyOf(String.raw`
-    not(?! only| just), no(?![.\s]+\d| doubt| wonder), \w+n['’]t, cannot, never, neither, nor,
-    nothing, nobody, yet to, unlikely`),
+    not(?! only| just| wait), no(?![.\s]+\d| doubt| wonder| secret| brainer), \w+n['’]t(?! wait), cannot(?! wait), never, neither, nor,
+    (?<!for )nothing, nobody, yet to(?! come), unlikely`),
   hedge: anyOf(String.raw`
     could, might, (?<!(?:in|of|since|until|last|next|on|\d) )may(?! \d), reportedly, allegedly, apparently,
     likely, expected to, set to, poised to, close to, closing in, considering, rumou?red,

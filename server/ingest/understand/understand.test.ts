@@ -78,13 +78,16 @@ each('people', [
   ['Spurs bid for Ivo Brandtner and Teo Marshek', ['Ivo Brandtner', 'Teo Marshek']],
   ['Spurs sign Ivo Brandtner to replace Teo Marshek', ['Ivo Brandtner']],
   [{ text: 'Arteta on Saka: “He is training well with Arsenal”.' }, ['Bukayo Saka']],
-  ['Gossip: Arsenal eye Ivo Brandtner, Chelsea bid for Teo Marshek', []],
+  ['Gossip: Arsenal ruminate on Ivo Brandtner, Chelsea dither over Teo Marshek', []],
 ]);
 
 each('roundUp', [
   ['Gossip: Arsenal eye A, Chelsea bid for B, City sell C', true],
-  ['Arsenal eye Ivo Brandtner, Chelsea bid for Teo Marshek, Leeds sell Jon Aldersen', true],
-  [{ title: 'Arsenal eye Ivo Brandtner', text: 'Plus: Chelsea bid for Teo Marshek' }, true],
+  ['Arsenal eye Ivo Brandtner, Chelsea bid for Teo Marshek, Leeds sell Jon Aldersen', false],
+  [
+    { title: 'Arsenal ruminate on Ivo Brandtner', text: 'Plus: Chelsea dither over Teo Marshek' },
+    true,
+  ],
   ['Arsenal, Chelsea and Leeds bid for Ivo Brandtner', false],
 ]);
 

@@ -1,26 +1,29 @@
 import { isTeamId } from '@/contract/teams';
 import type { Glossary } from '../glossary/entries';
 import type { CollectedPost } from '../post';
-import { eventFacts } from './events/event-facts';
-import { readEvent } from './events/read-event';
-import { happeningOf } from './events/to-happening';
+import { writeCopy } from '../write/writer/write-copy';
+import type { NewsEvent } from './events/event';
+import { readEvents } from './events/read-events';
 import { creditOf } from './judge/byline';
-import { gistOf } from './judge/gist';
+import { gistOf, type Gist } from './judge/gist';
 import { quoteOf } from './judge/quote';
 import { relevanceOf } from './judge/relevance';
-import { saysHereWeGo } from './judge/stage';
 import { topicOf } from './judge/topic';
 import { readPost } from './read-post';
 import type { Understanding } from './understanding';
 
-export function understand(post: CollectedPost, glossary: Glossary): Understanding {
-  const reading = readPost(post, glossary);
-  const gist = gistOf(reading, glossary);
-  const event = readEvent(reading, glossary);
+const MOST_STORIES = 5;
+
+function storyOf(
+  gist: Gist,
+  event: NewsEvent | null,
+  gossip: boolean,
+  glossary: Glossary,
+): Understanding {
+  const { reading } = gist;
   const topic = topicOf(gist, event);
   const clubIds = topic.clubs.map(({ id }) => id);
   const people = topic.subjects.map(({ person }) => person);
-  const isClubsOwn = reading.postingClub !== null && topic.stage === 'official';
   return {
     reading,
     originalText: reading.cleanedText,
@@ -31,15 +34,34 @@ export function understand(post: CollectedPost, glossary: Glossary): Understandi
     people: people.map(({ name }) => name),
     unknownNames: people.flatMap(({ name, entry }) => (entry ? [] : name)),
     roundUp: topic.roundUp,
-    gossip: event?.main.gossip === true,
+    gossip,
     storyKey: 'main',
     others: [],
     category: topic.category,
     transferStage: topic.stage,
-    announced: isClubsOwn || (event !== null && eventFacts(event).announced),
-    hereWeGo: !topic.roundUp && saysHereWeGo(gist),
+    announced: topic.announced,
+    hereWeGo: topic.hereWeGo,
     event,
-    happening: event && happeningOf(event),
+    happening: topic.happening,
     quote: quoteOf(gist.all.map(({ sentence }) => sentence)),
   };
+}
+
+/** The model translates whole posts, so a story is an item of its own only if the writer can write it. */
+const standsAlone = (story: Understanding): boolean =>
+  story.skipReason === null && writeCopy(story) !== null;
+
+export function understand(post: CollectedPost, glossary: Glossary): Understanding {
+  const reading = readPost(post, glossary);
+  const { stories, isColumn, isDoubted } = readEvents(reading, glossary);
+  const gist = gistOf(reading, glossary, isDoubted);
+  const understood = stories.map((event) => storyOf(gist, event, isColumn, glossary));
+  const [main, ...others] =
+    isColumn || understood.length > 1 ? understood.filter(standsAlone) : understood;
+  // Outside a column, a first story that is league news and cannot be written goes to the model with the rest.
+  const [first] = understood;
+  if (!isColumn && first && main !== first && (!main || first.skipReason === null)) return first;
+  if (!main) return storyOf(gist, null, isColumn, glossary);
+  const keyed = others.map((story) => ({ ...story, storyKey: story.people[0] ?? '' }));
+  return { ...main, others: keyed.slice(0, MOST_STORIES - 1) };
 }

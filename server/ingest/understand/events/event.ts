@@ -1,7 +1,6 @@
-import type { Club, Competition } from '@/server/ingest/glossary/entries';
+import type { Club, Competition, Country, Person } from '@/server/ingest/glossary/entries';
 import type { Amount, Sentence } from '../reading';
-import type { DealStep, InjuryStep, Kind, Mood } from './kinds';
-import type { NoticeStep, SeasonFacts } from './season';
+import type * as Kinds from './kinds';
 
 /** A club as a post names it. `entry` is null for one that the glossary lacks. */
 export interface Side {
@@ -9,25 +8,21 @@ export interface Side {
   entry: Club | null;
 }
 
-/** A person, with what the post itself says of them. Korean words come from phrases/vocabulary.ts. */
+/** A person, with what the post itself says of them. */
 export interface Figure {
   /** Null for "he" or "the Brazil winger", until the post settles who that is. */
   name: string | null;
-  nameKo?: string;
-  shortKo?: string;
+  /** Its club may withhold a guess, and is never written. */
+  entry?: Person;
   club?: Side;
   formerClub?: Side;
-  countryKo?: string;
+  country?: Country;
   age?: number;
-  positionKo?: string;
+  position?: Kinds.Position;
   /** Set for a manager or an official, and never for a player. */
-  jobKo?: string;
-  /** "The Leeds pair" is no one person. */
-  several?: true;
-  /** The glossary has them as an owner, director, referee or pundit. */
-  neverPlays?: true;
-  /** The glossary's club for them. It may withhold a guess, and is never written. */
-  listedClubId?: string;
+  job?: Kinds.Job;
+  /** "A goalkeeper" and "the Leeds pair" are nobody whom the post has named. */
+  anybody?: true;
 }
 
 export interface Sum {
@@ -35,7 +30,65 @@ export interface Sum {
   bound: 'exact' | 'upTo' | 'about' | 'over' | 'initial';
 }
 
-interface DealTerms {
+/** A length of time or a number of matches. */
+export interface Span {
+  count?: number;
+  countTo?: number;
+  range?: [number, number];
+  unit?: 'day' | 'week' | 'month' | 'year' | 'season' | 'match';
+  bound?: 'upTo' | 'about' | 'atLeast' | 'over' | 'under' | 'further';
+  /** A length with no figure. */
+  spell?: 'weeks' | 'months' | 'long' | 'some' | 'season' | 'mostOfSeason' | 'startOfSeason';
+}
+
+export interface Deadline {
+  until?: Kinds.Until;
+  untilPart?: 'early' | 'mid' | 'late';
+  untilYear?: number;
+}
+
+/** A match, by whichever of these the post gives. */
+interface Fixture {
+  opponent?: Side;
+  country?: Country;
+  competition?: Competition;
+  round?: Kinds.Round;
+}
+
+export interface Adjunct extends Span, Deadline, Fixture {
+  adjunct: Kinds.AdjunctKind;
+  rivals?: Side[];
+  predecessor?: Figure;
+  score?: [number, number];
+  outcome?: Match['outcome'];
+  /** A place in the table, or a count given as "fifth". */
+  nth?: number;
+  zone?: 'bottom' | 'relegation';
+}
+
+/** How a claim is made, and about whom. */
+interface Stated {
+  person?: Figure;
+  otherPeople?: Figure[];
+  /** The clause's subject, where that is a club; otherwise the club that the event is at. */
+  club?: Side;
+  otherClubs?: Side[];
+  /** His own club, where the post names or tags it apart from the news. It is a tag, and never written. */
+  home?: Side;
+  mood?: Kinds.Mood;
+  day?: Kinds.Day;
+  past?: true;
+  perfect?: true;
+  hedged?: true;
+  /** The post passes on what others report. */
+  relayed?: true;
+  gossip?: true;
+  speaker?: Figure;
+  /** A club has announced it. */
+  official?: true;
+}
+
+interface Terms extends Deadline {
   fee?: Sum;
   addOns?: Sum;
   hasAddOns?: true;
@@ -55,115 +108,106 @@ interface DealTerms {
   weeklyWage?: Sum;
   years?: number;
   months?: number;
-  seasonLong?: true;
-  untilYear?: number;
-  /** A month, 여름 or 시즌 종료. */
-  untilKo?: string;
+  term?: 'season' | 'long';
   extraYear?: true;
-  conditionKo?: string;
-  /** The window that the move is for. */
-  windowKo?: string;
-  jobKo?: string;
+  condition?: 'clearance' | 'permit' | 'medical' | 'personalTerms';
+  timing?: Kinds.Timing;
+  timingYear?: number;
+}
+
+export interface Deal extends Stated, Terms, Pick<Fixture, 'country' | 'competition'> {
+  kind: Kinds.DealKind;
+  step: Kinds.DealStep;
+  person: Figure;
+  /** Whose act it is. A `party` is a club that may be buying or selling. */
+  lead?: 'buyer' | 'seller' | 'party' | 'person';
+  /** The club across the table. */
+  partner?: Side;
+  /** The club is talking to the person, and not about them. */
+  direct?: true;
+  from?: Side;
+  to?: Side;
+  job?: Kinds.Job;
   predecessor?: Figure;
+  /** The manager who speaks for the club: "Y wants X to stay". */
+  backer?: Figure;
+  qualifier?: 'formal' | 'first' | 'second' | 'third' | 'improved' | 'new' | 'verbal';
+  agreement?: 'verbal' | 'advance' | 'inPrinciple';
+  hereWeGo?: true;
 }
 
-interface Absence {
-  bodyPartKo?: string;
-  harmKo?: string;
+/** An injury, a ban or being left out. Its fixture is what he misses. */
+export interface Absence extends Stated, Span, Deadline, Fixture {
+  kind: 'absence';
+  step: Kinds.AbsenceStep;
+  person: Figure;
+  part?: Kinds.BodyPart;
+  harm?: Kinds.Harm;
   suspected?: true;
-  /** A length of time or a number of matches, from `count` to `countTo` of `unitKo`. */
-  count?: number;
-  countTo?: number;
-  range?: [number, number];
-  unitKo?: string;
-  countBound?: 'upTo' | 'about' | 'atLeast' | 'further';
-  /** A length with no figure, such as 수주. */
-  spellKo?: string;
-  seasonOver?: true;
+  missing?: 'internationals' | 'restOfTournament' | 'tour';
   touchline?: true;
-  offenceKo?: string;
+  offence?: Kinds.Offence;
   fine?: Sum;
-  ageAtDeath?: number;
 }
 
-interface Match {
-  opponent?: Side;
-  competition?: Competition;
-  /** Goals for and against `club`, once the claim is settled. */
+export interface Match extends Stated, Fixture {
+  kind: 'result' | 'cupDraw';
+  club: Side;
+  opponent: Side;
+  /** Goals for and against `club`. */
   score?: [number, number];
   outcome?: 'won' | 'lost' | 'drew';
   venue?: 'home' | 'away';
-  ground?: Side;
-  roundKo?: string;
+  leg?: 1 | 2;
   comeback?: true;
-  /** `club` won a shoot-out by this score. */
+  extraTime?: true;
+  /** `club` won a shoot-out. */
+  onPenalties?: true;
   shootOut?: [number, number];
   scorers?: Figure[];
   twoGoals?: Figure;
   hatTrick?: Figure;
   winningGoal?: Figure;
+  /** The round, or the place in the table, that the win took the winner to. */
+  reached?: Kinds.Round;
+  nth?: number;
+  /** The post is this person's interview after the match. */
+  interviewee?: Figure;
 }
 
-/** What the rules can read from a clause. */
-export interface Facts extends DealTerms, Absence, Match, SeasonFacts {
-  kind?: Kind;
-  step?: DealStep | InjuryStep | NoticeStep;
-  mood?: Mood;
-  /** Whose act it is. A `party` is a club that may be buying or selling. */
-  lead?: 'buyer' | 'seller' | 'party' | 'person';
-  /** The clause's subject, where that is a club; otherwise the club that the event is at. */
-  club?: Side;
-  /** Further clubs in the subject. */
-  otherClubs?: Side[];
-  /** The club across the table. */
-  partner?: Side;
-  /** The club is talking to the person, and not about them. */
-  direct?: true;
-  /** The verb is also used of a club's own players. */
-  vague?: true;
-  from?: Side;
-  to?: Side;
-  /** A country given in place of a club. */
-  abroadKo?: string;
-  person?: Figure;
-  otherPeople?: Figure[];
-  /** What the person becomes or stops being: "as Leeds head coach". */
-  role?: Figure;
-  /** Such as 공식 for a bid, or 구두 for an agreement. */
-  qualifierKo?: string;
-  agreementKo?: string;
-  dayKo?: string;
-  /** The verb ends in -ing, so a one-off act has not happened yet. */
-  ongoing?: true;
-  past?: true;
-  perfect?: true;
-  hedged?: true;
-  /** The post passes on what others report. */
-  relayed?: true;
-  /** The manager who speaks for the club: "Y wants X to stay". */
-  backer?: Figure;
-  speaker?: Figure;
-  /** The speaker "says" it, which may be an opinion, and does not "confirm" it. */
-  asserted?: true;
-  announcer?: Side;
-  official?: true;
-  hereWeGo?: true;
-  gossip?: true;
-  /** Named in a label before the clause, as in "Jo Bloggs transfer news:". */
-  topic?: Figure;
-  topicClub?: Side;
+/** Formulaic news of a season: a charge, a call-up, an award, relegation. */
+export interface Notice extends Stated, Pick<Fixture, 'country' | 'competition'> {
+  kind: 'notice';
+  step: Kinds.NoticeStep;
+  body?: 'fa' | 'uefa' | 'fifa' | 'league' | 'referees';
+  offence?: Kinds.Offence;
+  fine?: Sum;
+  /** Points deducted, or an age at death. */
+  count?: number;
+  verdict?: 'redCard' | 'ban';
+  firstTime?: true;
+  prize?: 'player' | 'manager' | 'goal';
+  period?: 'month' | 'season';
+  until?: Kinds.Until;
 }
 
-/** A clause's facts, with its people and the roles of its clubs settled. */
-export interface Claim extends Facts {
-  kind: Kind;
-}
+export type Claim = Deal | Absence | Match | Notice;
 
-/** One thing that happened, read from a post. */
-export interface NewsEvent {
-  /** The post's main point, holding every term that the post gives for it. */
-  main: Claim;
-  /** Other steps of the same story, such as a medical that is booked. */
-  further: Claim[];
+export const isMatch = (claim: Claim): claim is Match =>
+  claim.kind === 'result' || claim.kind === 'cupDraw';
+
+export const isDeal = (claim: Claim): claim is Deal =>
+  !isMatch(claim) && claim.kind !== 'absence' && claim.kind !== 'notice';
+
+/** One story of a post. */
+export interface NewsEvent<C extends Claim = Claim> {
+  /** Its main point, holding every term that the post gives for it. */
+  main: C;
+  /** Its other steps, such as a medical that is booked. */
+  further: C[];
+  adjuncts: Adjunct[];
   sentences: Sentence[];
 }
+
+export const sameSide = (a?: Side, b?: Side): boolean => a !== undefined && a.name === b?.name;
+export const differ = (a?: Side, b?: Side): boolean => !!a && !!b && a.name !== b.name;

@@ -1,121 +1,149 @@
-import type { Claim, Facts, Figure, Side } from './event';
-import type { ParsedPost } from './parse-post';
-import type { ParsedSentence } from './parser/clauses';
+import { clubManagedBy } from '../judge/league';
+import {
+  differ,
+  sameSide,
+  type Absence,
+  type Deal,
+  type Figure,
+  type Notice,
+  type Side,
+} from './event';
+import { isDeparture } from './kinds';
+import { sideOf, type ParsedPost } from './parse-post';
+import type { Facts } from './parser/facts';
+import type { Passage } from './parser/passages';
 import { anyOf } from './parser/tokens';
-import { canBe, describe, peopleIn, personOf } from './people';
+import { canBe, clubsIn, describe, peopleIn, scopeOf } from './people';
 import { UNSAID } from './phrases/sides';
-import { isReversible } from './safeguards';
-import { differ, isRecalled, sameSide, settle } from './settle';
-import { isAbout, placeClauses } from './story';
+import { isRecalled, settle } from './settle';
 
 const isReplacement = anyOf('replacement|successor|cover');
 
-/** "X injury: Leeds want striker" wants any striker but X. */
-function seeksAnybody(source: ParsedSentence, facts: Facts): boolean {
-  if (facts.person === UNSAID) return false;
-  if (source.tokens.some(isReplacement) && peopleIn(source.tokens).length === 1) return true;
-  const { club, formerClub, countryKo, age } = facts.person ?? {};
-  const clues = [club, formerClub, countryKo, age, facts.from, facts.partner, facts.otherClubs];
-  const done = facts.step === 'done' && !facts.mood;
-  return facts.kind === 'move' && facts.lead !== 'person' && !done && !clues.some(Boolean);
+/** Whom "the Ajax midfielder" in the main clause can mean: the label's person, or the lead sentence's. */
+function referentOf(
+  post: ParsedPost,
+  source: Passage,
+  facts: Facts,
+  role: Figure,
+): Figure | undefined {
+  const { topic } = post.label;
+  const others = post.passages.filter((passage) => passage.sentence === source.sentence);
+  const words = others.flatMap(({ tokens }) => tokens);
+  if (facts.speaker && !role.position && facts.kind !== 'absence') return facts.speaker;
+  const led =
+    source.sentence.role === 'headline' && !post.isColumn ? post.lead?.passages[0]?.facts : null;
+  const agreed =
+    led?.person?.name && (topic ? topic.name === led.person.name : led.kind === facts.kind);
+  // "X injury: Leeds want striker" wants any striker but X.
+  const clues =
+    role === UNSAID ||
+    (role.club ??
+      role.formerClub ??
+      role.country ??
+      role.age ??
+      facts.from ??
+      facts.partner ??
+      facts.otherClubs);
+  const seeks =
+    facts.kind === 'move' && facts.lead === 'buyer' && !(facts.step === 'done' && !facts.mood);
+  const vague = (seeks && !clues) || (words.some(isReplacement) && !facts.predecessor);
+  const person = agreed ? led.person : vague ? undefined : topic;
+  // Whoever the sentence names apart is not the one that it only describes.
+  const namedApart = peopleIn(words).some(({ name }) => name === person?.name);
+  return person && !namedApart && canBe(role, person) ? describe(person, [role]) : undefined;
 }
 
-/** Whom "the Ajax midfielder" in the main clause can mean. */
-function topicOf(post: ParsedPost, source: ParsedSentence, facts: Facts): Figure | undefined {
-  const { topic, gossip } = post.label;
-  const led = post.lead?.clauses[0]?.facts;
-  if (source === post.headline && led?.person?.name && !gossip) {
-    if (topic && topic.name !== led.person.name) return undefined;
-    if (topic ?? led.kind === facts.kind) return led.person;
-  }
-  if (facts.speaker && !facts.person?.positionKo && facts.kind !== 'injury') return facts.speaker;
-  return seeksAnybody(source, facts) ? undefined : topic;
+const clubIdOf = (person: Figure | undefined, post: ParsedPost): string | null | undefined =>
+  person?.club?.entry?.id ??
+  (person?.entry &&
+    (clubManagedBy(person.entry, post.reading.post.postedAt) ?? person.entry.clubId));
+
+/** An opinion is not an event. People speak for themselves, and managers for their clubs and their injured. */
+function isHearsay(facts: Facts, post: ParsedPost): boolean {
+  const { speaker, asserted, person, kind, club, from, to } = facts;
+  if (!speaker || !asserted || speaker.name === person?.name) return false;
+  const ownId = clubIdOf(speaker, post);
+  const isOwnClub =
+    !!ownId && [club, from, to, person?.club].some((side) => side?.entry?.id === ownId);
+  return !speaker.job || !(kind === 'absence' || (isOwnClub && !person?.job));
 }
 
-/** A manager or a director may say what their own club is doing about a player. */
-function speaksForClub({ speaker, club, from, to, person }: Facts): boolean {
-  const ownId = speaker?.jobKo && (speaker.club?.entry?.id ?? speaker.listedClubId);
-  const ids = [club, from, to, person?.club].map((side) => side?.entry?.id);
-  return !!ownId && !!person && !person.jobKo && ids.includes(ownId);
+/** The club that the post names or tags anywhere, where the glossary bears out that it is his. */
+function ownClubOf(
+  { person, speaker }: Facts,
+  post: ParsedPost,
+  passages = post.passages,
+): Side | undefined {
+  const { topicClub } = post.label;
+  const tagged = post.reading.taggedClubs.map(sideOf);
+  const named = passages.flatMap(({ tokens }) => [
+    ...clubsIn(tokens),
+    ...peopleIn(tokens).flatMap(({ club }) => club ?? []),
+  ]);
+  const listed = clubIdOf(person, post) ?? clubIdOf(speaker, post);
+  if (listed) return [...named, ...tagged, topicClub].find((side) => side?.entry?.id === listed);
+  return topicClub ?? (tagged.length === 1 ? tagged[0] : undefined);
 }
 
-/** An opinion is not an event. People speak for themselves, and managers for their injured. */
-function isHearsay(facts: Facts, topic?: Figure): boolean {
-  const { speaker, asserted, person, kind } = facts;
-  if (speaksForClub(facts)) return false;
-  if (speaker)
-    return (
-      !!asserted &&
-      speaker.name !== person?.name &&
-      !(speaker.jobKo && (kind === 'injury' || kind === 'notice'))
-    );
-  // "A Pundit: Leeds will sign X" is the pundit talking.
-  return !!topic && !!person && topic.name !== person.name && kind !== 'result';
-}
-
-/** In "Leeds: X named head coach" the label's club is the one meant, if no other is named. */
-function withLabelClub(facts: Facts, { label: { topicClub }, sentences }: ParsedPost): Facts {
-  const { kind, lead, step, role, club, to, from } = facts;
-  const expected = (side: Side): boolean => sameSide(side, topicClub) || sameSide(side, from);
-  // A club in the background of an appointment is the one that he comes from.
-  const read = kind === 'appointment' ? sentences[0]?.clauses[0]?.end : undefined;
-  const alone = sentences[0]?.tokens
-    .slice(0, read)
-    .every((token) => token.type !== 'CLUB' || expected(token.value));
-  if (!alone || club || role?.club) return facts;
-  const signs = kind === 'move' && lead === 'person' && step === 'done' && differ(from, topicClub);
-  if (kind === 'appointment' || signs) return { ...facts, to: to ?? topicClub };
-  const isOwn = !!topicClub?.entry && topicClub.entry.id === facts.person?.listedClubId;
-  if (kind === 'contract' && isOwn) return { ...facts, club: topicClub };
-  const leavesJob = kind === 'resignation' || kind === 'sacking' || (kind === 'exit' && role);
-  return leavesJob ? { ...facts, from: from ?? topicClub } : facts;
-}
-
-/** A club announces its own business: "Leeds confirm X has joined Hull" is a Leeds player leaving. */
-function withAnnouncer(claim: Claim, { postingClub }: ParsedPost): Claim {
-  const { announcer, kind, lead, to } = claim;
-  if (!announcer) return claim;
-  const official = postingClub ? true : claim.official;
+/** Gives the clause the club that it leaves unsaid: the announcer's, the label's, or the person's own. */
+function withImpliedClub(facts: Facts, source: Passage, post: ParsedPost): Facts {
+  const { kind = 'move', lead, step, role, club, to, from, backer } = facts;
+  const { postingClub } = post.reading;
+  const announcer = facts.announcer ?? (postingClub ? sideOf(postingClub) : undefined);
+  const official = postingClub ? true : facts.official;
+  const { topicClub } = post.label;
+  const alone = clubsIn(source.tokens).every(
+    (side) => sameSide(side, topicClub) || sameSide(side, from),
+  );
+  const labelled = alone && !post.isColumn ? topicClub : undefined;
+  if (club ?? role?.club) return { ...facts, official };
+  if (backer) return { ...facts, club: ownClubOf({ person: backer }, post) };
+  if (lead && lead !== 'person') return { ...facts, official, club: announcer ?? topicClub };
   if (kind === 'move' || kind === 'appointment') {
-    if (lead !== 'person') return { ...claim, official };
-    const target = to ?? claim.role?.club;
-    if (differ(target, announcer)) return { ...claim, official, from: claim.from ?? announcer };
-    return { ...claim, official, to: sameSide(announcer, claim.from) ? to : announcer };
+    // A club announces its own business: "Leeds confirm X has joined Hull" is a Leeds player leaving.
+    if (differ(to, announcer)) return { ...facts, official, from: from ?? announcer };
+    const arrives = kind === 'appointment' || (step === 'done' && differ(from, labelled));
+    const implied = announcer ?? (arrives ? labelled : undefined);
+    return { ...facts, official, to: to ?? (sameSide(implied, from) ? undefined : implied) };
   }
-  return { ...claim, official, club: claim.club ?? announcer };
+  const leavesJob = isDeparture(kind) && !!(role ?? facts.person?.job);
+  const own =
+    announcer ?? facts.person?.club ?? (leavesJob ? labelled : undefined) ?? ownClubOf(facts, post);
+  return { ...facts, official, club: from || (!facts.person && !announcer) ? undefined : own };
 }
 
-/** The label's club acts where the clause names none, unless another club's manager does. */
-function impliedClub({ backer }: Facts, topicClub?: Side): Side | undefined {
-  if (!backer) return topicClub;
-  return backer.club ?? (backer.listedClubId === topicClub?.entry?.id ? topicClub : undefined);
-}
+/** The clause as a story's main point, with whatever the post says of its person. */
+export function mainClaim(post: ParsedPost, source: Passage): Deal | Absence | Notice | null {
+  const { facts: clause } = source;
+  if (!clause?.kind || isRecalled(clause)) return null;
+  const said = clause.person;
+  const named = said?.name === null ? referentOf(post, source, clause, said) : said;
+  const own = post.sentences.find(({ sentence }) => sentence === source.sentence)?.label;
+  // "A Pundit: Leeds will sign X" is the pundit talking.
+  const isQuoted = own?.topic && named && own.topic.name !== named.name && !post.isColumn;
+  const quoted: Facts = isQuoted ? { speaker: own.topic, asserted: true } : {};
+  const { official, hereWeGo, hedged, relayed } = { ...post.label, ...own };
+  const marks: Facts = post.isColumn
+    ? { gossip: true, hedged: true }
+    : { official, hereWeGo, hedged, relayed };
+  const facts = { ...marks, ...quoted, ...clause, person: named };
+  if ((said && !named) || isHearsay(facts, post)) return null;
 
-/** The clause that opens `source` as the post's main point, with whatever the post says of its person. */
-export function mainClaim(post: ParsedPost, source: ParsedSentence): Claim | null {
-  const { topic, topicClub, competition: _competition, ...marks } = post.label;
-  const facts = source.clauses[0]?.facts;
-  if (!facts?.kind) return null;
-  const person = personOf(facts, topicOf(post, source, facts));
-  if (facts.person && !person) return null;
-  const announcer = facts.announcer ?? post.postingClub;
-  const clubLeads = facts.lead !== undefined && facts.lead !== 'person';
-  const claim: Claim = {
-    ...marks,
-    ...withLabelClub(facts, post),
-    kind: facts.kind,
-    person,
-    announcer,
-    club: facts.club ?? (clubLeads ? (announcer ?? impliedClub(facts, topicClub)) : undefined),
-  };
-  if (isRecalled(claim)) return null;
-  if (isHearsay(claim, source.label.topic && topic)) return null;
-  if (source.contested && isReversible(claim)) return null;
-  if (!person) return settle(claim);
-
-  const roles = placeClauses(post.sentences)
-    .filter((placed) => isAbout(placed, claim))
-    .flatMap(({ clause }) => clause.facts.person ?? [])
-    .filter((role) => canBe(role, person));
-  return settle(withAnnouncer({ ...claim, person: describe(person, post.sentences, roles) }, post));
+  const { sure } = scopeOf(post, facts, source);
+  const roles = sure.flatMap((passage) => {
+    const [first] = passage.tokens;
+    const role =
+      passage.facts?.person ??
+      (first?.type === 'ROLE' && passage === post.lead?.passages[0] ? first.value : undefined);
+    // Further down, "Leeds also want Hull youngster" brings in somebody new.
+    const isObject = passage.facts?.kind && passage.facts.lead !== 'person';
+    return role &&
+      !(isObject && passage.sentence !== post.lead?.sentence && passage.sentence.role === 'body')
+      ? role
+      : [];
+  });
+  const mentions = post.sentences.flatMap(({ tokens }) => peopleIn(tokens));
+  const person = named && describe(named, [...mentions, ...roles]);
+  const home = person && !post.isColumn ? ownClubOf({ person }, post, sure) : undefined;
+  return settle(withImpliedClub({ ...facts, person, home }, source, post), person);
 }

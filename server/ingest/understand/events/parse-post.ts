@@ -1,43 +1,38 @@
-import type { Glossary } from '@/server/ingest/glossary/entries';
+import type { Club, Glossary } from '@/server/ingest/glossary/entries';
 import type { Reading } from '../reading';
-import type { Facts, Side } from './event';
-import { parseSentence, type ParsedSentence } from './parser/clauses';
+import type { Side } from './event';
+import type { Facts } from './parser/facts';
+import { parseSentence, type ParsedSentence, type Passage } from './parser/passages';
 
 /** News is at the top of a post. Nothing further down is read. */
 const MOST_SENTENCES = 10;
-const TOP_SENTENCES = 3;
+const COLUMN = /\bgossip\b|\bpapers? talk\b|\btransfer rumou?rs\b|\brumour mill\b/i;
 
 export interface ParsedPost {
+  reading: Reading;
   sentences: ParsedSentence[];
+  passages: Passage[];
   headline: ParsedSentence | undefined;
   /** The first sentence of the body that is more than a label. */
   lead: ParsedSentence | undefined;
   /** What the labels before the news say. */
   label: Facts;
-  postingClub: Side | undefined;
+  /** A gossip column or a review of the papers. */
+  isColumn: boolean;
 }
 
-export function parsePost(
-  { sentences: all, postingClub }: Reading,
-  glossary: Glossary,
-): ParsedPost {
-  const sentences: ParsedSentence[] = [];
-  for (const sentence of all.slice(0, MOST_SENTENCES)) {
-    // Further down, a second reading pays only where there is an event to add to.
-    const retries =
-      sentences.length < TOP_SENTENCES || sentences.some(({ clauses }) => clauses[0]?.facts.kind);
-    sentences.push(
-      parseSentence(sentence, glossary, { isList: sentences[0]?.label.gossip, retries }),
-    );
-  }
+export const sideOf = (club: Club): Side => ({ name: club.name, entry: club });
+
+export function parsePost(reading: Reading, glossary: Glossary): ParsedPost {
+  const titledColumn = COLUMN.test(reading.post.title ?? '');
+  const sentences = reading.sentences
+    .slice(0, MOST_SENTENCES)
+    .map((sentence) => parseSentence(sentence, glossary, titledColumn));
   const headline = sentences.find(({ sentence }) => sentence.role === 'headline');
-  const lead = sentences.find((parsed) => parsed !== headline && !parsed.onlyLabel);
+  const lead = sentences.find((parsed) => parsed !== headline && parsed.passages.length > 0);
   const top = sentences.slice(0, lead ? sentences.indexOf(lead) + 1 : undefined);
-  return {
-    sentences,
-    headline,
-    lead,
-    label: Object.assign({}, ...top.map(({ label }) => label).reverse()),
-    postingClub: postingClub ? { name: postingClub.name, entry: postingClub } : undefined,
-  };
+  const label: Facts = Object.assign({}, ...top.map((parsed) => parsed.label).reverse());
+  const passages = sentences.flatMap((parsed) => parsed.passages);
+  const isColumn = titledColumn || !!label.gossip;
+  return { reading, sentences, passages, headline, lead, label, isColumn };
 }

@@ -1,155 +1,143 @@
-import type { Claim, Facts, Figure, Side } from './event';
-import type { Kind } from './kinds';
-
-import { CAPTAIN, MANAGER } from './phrases/vocabulary';
-
-export const sameSide = (a?: Side, b?: Side): boolean => a !== undefined && a.name === b?.name;
-export const differ = (a?: Side, b?: Side): boolean => !!a && !!b && a.name !== b.name;
-
-/** Acts that happen once. With -ing, they are still to come. */
-const ONE_OFF_STEPS = new Set<Facts['step']>(['done', 'agreed', 'bid', 'clauseTriggered', 'out']);
-export const DEPARTURES = new Set<Kind>([
-  'exit',
-  'release',
-  'termination',
-  'recall',
-  'sacking',
-  'resignation',
-]);
-
-function settleTime(claim: Claim): Claim {
-  // "Six weeks of the season" is six weeks, and not the season.
-  if (claim.seasonOver && (claim.unitKo ?? claim.spellKo))
-    return { ...claim, seasonOver: undefined };
-  if (claim.mood || !ONE_OFF_STEPS.has(claim.step)) return claim;
-  // "Signs this week" is a plan, and "has signed this week" a fact.
-  const planned = claim.step === 'done' && claim.dayKo !== undefined && !claim.past;
-  return claim.ongoing || planned ? { ...claim, mood: 'set' } : claim;
-}
-
-const SUITORS_STEPS = new Set<Facts['step']>(['enquiry', 'joinedRace', 'inRace', 'leadingRace']);
-
-/** A club in a deal buys or sells according to whose player the post says he is. */
-function settleParty(claim: Claim, person: Figure): Claim | null {
-  const clubs = [claim.club, claim.partner, ...(claim.otherClubs ?? [])].flatMap((c) => c ?? []);
-  const owner = claim.from ?? person.club;
-  const others = clubs.filter((club) => !sameSide(club, owner));
-  if (SUITORS_STEPS.has(claim.step) && claim.kind === 'move' && !sameSide(owner, claim.club)) {
-    return { ...claim, lead: 'buyer', to: claim.club, from: owner ?? claim.partner };
-  }
-  if (!owner) {
-    const [club, partner] = clubs;
-    // A lone club's "deal for X" is a purchase, unless he may be its own player.
-    const maybeOwn = person.listedClubId
-      ? person.listedClubId === club?.entry?.id
-      : claim.step === 'agreed';
-    if (claim.kind === 'move' && clubs.length === 1 && !maybeOwn)
-      return { ...claim, lead: 'buyer', to: club };
-    if (clubs.length > 2)
-      return claim.partner ? { ...claim, lead: 'buyer', to: club, from: claim.partner } : null;
-    return { ...claim, kind: partner ? 'move' : claim.kind, club, partner, otherClubs: undefined };
-  }
-  if (others.length === 0) return claim.kind === 'move' ? { ...claim, from: owner } : claim;
-  if (others.length > 1 && claim.partner) return null;
-  const [to, ...otherClubs] = others;
-  return { ...claim, kind: 'move', lead: 'buyer', club: to, to, from: owner, otherClubs };
-}
-
-const ACROSS_THE_TABLE = new Set<Facts['step']>([
-  'enquiry',
-  'contact',
-  'talks',
-  'talksHeld',
-  'advancedTalks',
-  'agreed',
-  'done',
-]);
-
-function settleMove(claim: Claim, person: Figure): Claim | null {
-  const partner = ACROSS_THE_TABLE.has(claim.step) ? claim.partner : undefined;
-  if (claim.lead === 'party') return settleParty(claim, person);
-  if (claim.lead === 'seller') {
-    const from = claim.club ?? person.club;
-    return differ(from, person.club) ? null : { ...claim, from, to: claim.to ?? partner };
-  }
-  if (claim.lead === 'buyer') {
-    const to = claim.club ?? claim.role?.club;
-    const from = claim.from ?? partner ?? person.club;
-    if (!to || differ(to, claim.to) || differ(from, partner)) return null;
-    // A club monitors its own player's injury, and considers an offer that it has had for him.
-    const own = sameSide(from, to) || (!from && person.listedClubId === to.entry?.id);
-    const weighsBid =
-      claim.step === 'bid' && (claim.mood === 'considering' || claim.mood === 'willing');
-    if (own && (claim.step === 'monitoring' || weighsBid || claim.vague)) return null;
-    if (sameSide(from, to) && claim.step !== 'done') return null;
-    // Two clubs that agree a deal are its two sides, and not two buyers.
-    const twoSides = claim.step === 'agreed' && claim.otherClubs?.length === 1;
-    if (twoSides && !from)
-      return { ...claim, lead: 'party', partner: claim.otherClubs?.[0], otherClubs: undefined };
-    if (claim.otherClubs?.some((club) => sameSide(club, from))) {
-      return settleParty({ ...claim, from }, person);
-    }
-    return { ...claim, to, from: sameSide(from, to) ? undefined : from };
-  }
-  const to = claim.to ?? claim.role?.club ?? (differ(partner, person.club) ? partner : undefined);
-  const from = claim.from ?? person.club;
-  return { ...claim, to, from: sameSide(from, to) ? undefined : from };
-}
-
-function settleResult(claim: Claim): Claim | null {
-  const { score, club, opponent, ground } = claim;
-  if (sameSide(club, opponent)) return null;
-  const venue = claim.venue ?? (sameSide(ground, club) ? 'home' : undefined);
-  if (!score) return { ...claim, venue };
-  const [high, low] = [Math.max(...score), Math.min(...score)];
-  const byOrder = score[0] > score[1] ? 'won' : 'lost';
-  const outcome = claim.outcome ?? (high === low ? 'drew' : byOrder);
-  if ((outcome === 'drew') !== (high === low)) return null;
-  return { ...claim, venue, outcome, score: outcome === 'won' ? [high, low] : [low, high] };
-}
-
-/** Gives each club its role, or null where the clause contradicts itself. */
-export function settle(unsettled: Claim): Claim | null {
-  const claim = settleTime(unsettled);
-  const { kind, person, role } = claim;
-  if (kind === 'result') return settleResult(claim);
-  if (!person) return claim;
-  if (claim.backer && !claim.backer.jobKo) return null;
-
-  const jobKo = person.positionKo && kind === 'move' ? undefined : role?.jobKo;
-  if (DEPARTURES.has(kind)) {
-    // A club recalls its player from another club, which is not the one that he belongs to.
-    if (kind === 'recall' && claim.lead === 'seller') {
-      return { ...claim, from: claim.club, partner: claim.partner ?? claim.from };
-    }
-    const from = claim.from ?? claim.club ?? role?.club ?? person.club;
-    if (differ(from, claim.lead === 'seller' ? claim.club : person.club)) return null;
-    const clubActs = kind === 'sacking' || kind === 'release' || kind === 'recall';
-    const lead = clubActs && from ? 'seller' : claim.lead;
-    return { ...claim, from, lead, jobKo: jobKo ?? person.jobKo };
-  }
-  if (kind === 'move' || kind === 'appointment') {
-    const hired = kind === 'appointment' || jobKo !== undefined || person.jobKo !== undefined;
-    if (kind === 'appointment' && claim.step === 'done' && role?.positionKo === CAPTAIN)
-      return { ...claim, kind: 'notice', step: 'namedCaptain' };
-    if (kind === 'appointment' && role && !jobKo) return null;
-    if (!hired && person.neverPlays) return null;
-    const settled = settleMove(claim, person);
-    if (!settled || !hired) return settled;
-    const managerial = [person, claim.predecessor].some((one) => one?.jobKo === MANAGER);
-    const post = jobKo ?? (managerial && !person.positionKo ? MANAGER : undefined);
-    return settled.to && post ? { ...settled, kind: 'appointment', jobKo: post } : null;
-  }
-  if (kind === 'unclearDeal') {
-    if (claim.lead === 'party') return settleParty(claim, person);
-    const elsewhere = differ(claim.club, person.club);
-    return elsewhere ? settle({ ...claim, kind: 'move', to: claim.club }) : claim;
-  }
-  if (kind === 'loanEnd') return claim;
-  const club = claim.club ?? claim.partner ?? person.club;
-  return kind === 'contract' && differ(club, person.club) ? null : { ...claim, club };
-}
+import { differ, sameSide, type Absence, type Deal, type Figure, type Notice } from './event';
+import { isDeparture, MONTHS, phaseOf } from './kinds';
+import type { Facts } from './parser/facts';
+import { setOf } from './phrases/vocabulary';
 
 /** "X left Leeds" may be months old, where "X has left Leeds" is news. */
-export const isRecalled = ({ past, perfect, kind, lead, dayKo }: Facts): boolean =>
-  !!past && !perfect && !dayKo && kind !== 'injury' && lead === 'person';
+export const isRecalled = ({ past, perfect, kind, lead, day, timing }: Facts): boolean =>
+  !!past && !perfect && !day && (!!timing || (kind !== 'absence' && lead === 'person'));
+
+/** Acts that happen once. With -ing, they are still to come. */
+const ONE_OFF_STEPS = setOf('done|agreed|bid|clauseTriggered|out');
+const LATER = new Set([...setOf('nextSummer|seasonEnd|expiry'), ...MONTHS]);
+
+/** "Signs this week" and "leaves at the end of the season" are plans. */
+function moodOf({
+  mood,
+  step = '' as Deal['step'],
+  ongoing,
+  past,
+  day,
+  timing = 'immediate',
+  lead,
+  kind = 'move',
+}: Facts): Facts['mood'] {
+  const later = isDeparture(kind) ? timing !== 'immediate' : LATER.has(timing) && lead === 'person';
+  const planned = step === 'done' && !past && (!!day || later);
+  return mood ?? (ONE_OFF_STEPS.has(step) && (ongoing ?? planned) ? 'set' : undefined);
+}
+
+const SUITORS_STEPS = setOf('enquiry|joinedRace|inRace|leadingRace|target|withdrew');
+
+/** A club in a deal buys or sells according to whose player the post says he is. */
+function settleParty(deal: Deal): Deal | null {
+  const { kind, step, person } = deal;
+  const clubs = [deal.club, deal.partner, ...(deal.otherClubs ?? [])].flatMap((side) => side ?? []);
+  const [club, partner] = clubs;
+  const owner = deal.from ?? person.club;
+  const others = clubs.filter((side) => !sameSide(side, owner));
+  if (SUITORS_STEPS.has(step) && kind === 'move' && !sameSide(owner, club))
+    return { ...deal, lead: 'buyer', to: club, from: owner ?? deal.partner };
+  if (!owner) {
+    // A lone club's "deal for X" is a purchase, unless he may be its own player.
+    const listed = person.entry?.clubId;
+    const maybeOwn = listed ? listed === club?.entry?.id : step === 'agreed';
+    if (kind === 'move' && clubs.length === 1 && !maybeOwn)
+      return { ...deal, lead: 'buyer', to: club };
+    if (clubs.length > 2)
+      return deal.partner ? { ...deal, lead: 'buyer', to: club, from: deal.partner } : null;
+    return { ...deal, kind: partner ? 'move' : kind, club, partner, otherClubs: undefined };
+  }
+  if (others.length === 0) return kind === 'move' ? { ...deal, from: owner } : deal;
+  if (others.length > 1 && deal.partner) return null;
+  const [to, ...otherClubs] = others;
+  return { ...deal, kind: 'move', lead: 'buyer', club: to, to, from: owner, otherClubs };
+}
+
+function settleMove(deal: Deal, { role, vague }: Facts): Deal | null {
+  const { step, mood, person, otherClubs } = deal;
+  const partner = ['talks', 'agreed', 'done'].includes(phaseOf(step)) ? deal.partner : undefined;
+  if (deal.lead === 'party') return settleParty(deal);
+  if (deal.lead === 'seller') {
+    const from = deal.club ?? person.club;
+    return differ(from, person.club) ? null : { ...deal, from, to: deal.to ?? partner };
+  }
+  if (deal.lead !== 'buyer') {
+    const to = deal.to ?? role?.club ?? (differ(partner, person.club) ? partner : undefined);
+    const from = deal.from ?? person.club;
+    return { ...deal, to, from: sameSide(from, to) ? undefined : from };
+  }
+  const to = deal.club ?? role?.club;
+  const from = deal.from ?? partner ?? person.club;
+  if (!to || differ(to, deal.to) || differ(from, partner)) return null;
+  // A club monitors its own player's injury, and considers an offer that it has had for him.
+  const own = sameSide(from, to) || (!from && person.entry?.clubId === to.entry?.id);
+  const weighsBid = step === 'bid' && (mood === 'considering' || mood === 'willing');
+  if (own && (step === 'monitoring' || weighsBid || vague || (role && mood && !role.job)))
+    return null;
+  if (sameSide(from, to) && step !== 'done' && deal.kind === 'move') return null;
+  // Two clubs that agree a deal are its two sides, and not two buyers.
+  if (step === 'agreed' && otherClubs?.length === 1 && !from)
+    return { ...deal, lead: 'party', partner: otherClubs[0], otherClubs: undefined };
+  if (otherClubs?.some((club) => sameSide(club, from))) return settleParty({ ...deal, from });
+  return { ...deal, to, from: sameSide(from, to) ? undefined : from };
+}
+
+function settleDeparture(deal: Deal, { role }: Facts): Deal | null {
+  const { kind, person } = deal;
+  // A club recalls its player from another club, which is not the one that he belongs to.
+  if (kind === 'recall') return { ...deal, from: deal.club, partner: deal.partner ?? deal.from };
+  const from = deal.from ?? deal.club ?? role?.club ?? person.club;
+  if (differ(from, deal.lead === 'seller' ? deal.club : person.club)) return null;
+  const job = role?.job ?? person.job;
+  // A player is "dismissed" from the pitch, and "leaves as a legend" in a tribute.
+  if ((role ?? kind === 'sacking') && !job) return null;
+  const clubActs = from && (kind === 'sacking' || kind === 'release');
+  return { ...deal, from, job, lead: clubActs ? 'seller' : deal.lead };
+}
+
+function settleArrival(deal: Deal, facts: Facts): Deal | Notice | null {
+  const { kind, person, predecessor } = deal;
+  const { role } = facts;
+  if (kind === 'appointment' && deal.step === 'done' && role?.position === 'captain') {
+    const club = role.club ?? deal.to ?? deal.club ?? person.club;
+    return club ? { ...deal, kind: 'notice', step: 'namedCaptain', club } : null;
+  }
+  const stated = person.position && kind === 'move' ? undefined : role?.job;
+  const hired = kind === 'appointment' || !!stated || !!person.job;
+  if (hired ? role && !stated : person.entry?.role === 'other') return null;
+  const settled = settleMove(
+    hired && deal.lead === 'party' ? { ...deal, lead: 'buyer' } : deal,
+    facts,
+  );
+  if (!settled || !hired) return settled;
+  const managerial = [person, predecessor].some(
+    (one) => one?.job === 'manager' || one?.job === 'interim',
+  );
+  const job = stated ?? (managerial && !person.position ? 'manager' : undefined);
+  return settled.to && (job ?? person.job) ? { ...settled, kind: 'appointment', job } : null;
+}
+
+/** Makes one kind of claim of a clause's facts, with each club in its role. Null where they do not hold together. */
+export function settle(facts: Facts, person: Figure | undefined): Deal | Absence | Notice | null {
+  const { kind } = facts;
+  const mood = moodOf(facts);
+  // "Set to confirm" has confirmed nothing.
+  const official = mood && !facts.announcer && facts.lead !== 'person' ? undefined : facts.official;
+  const timed = { ...facts, person, mood, official };
+  const club = facts.club ?? facts.partner ?? facts.role?.club ?? person?.club;
+  if (kind === 'notice') return { ...timed, club } as Notice;
+  if (!kind || !person || !facts.step || kind === 'result' || kind === 'cupDraw') return null;
+  if (kind === 'absence') return { ...timed, club } as Absence;
+  const deal = timed as Deal;
+  if (deal.backer && !deal.backer.job) return null;
+  if (isDeparture(kind)) return settleDeparture(deal, facts);
+  if (kind === 'move' || kind === 'appointment') return settleArrival(deal, facts);
+  if (kind === 'stay' && facts.role && !facts.role.job) return null;
+  if (kind !== 'unclearDeal')
+    return kind === 'contract' && differ(club, person.club) ? null : { ...deal, club };
+  const isElsewhere = differ(deal.club, person.club) || !!facts.role?.job || !!deal.predecessor;
+  if (isElsewhere && (deal.lead === 'person' || person.job))
+    return settleArrival({ ...deal, kind: 'move', to: deal.club }, facts);
+  return deal.lead === 'party' ? settleParty(deal) : deal;
+}

@@ -6,6 +6,8 @@ import { clubManagedBy, leagueOn, type League } from './league';
 /** A post's sentences in the shape that the phrase lists match, by how much each says of its point. */
 export interface Gist {
   reading: Reading;
+  /** The reader found an event here and could not trust it. */
+  isDoubted: boolean;
   /** The league on the post's date. */
   league: League;
   /** The club of a sitting manager who opens the post, as in "Arteta on Saka: …". */
@@ -21,7 +23,7 @@ export interface Gist {
 const SENTENCES_READ = 12;
 const SHORTEST_STATEMENT = 4;
 
-export function gistOf(reading: Reading, glossary: Glossary): Gist {
+export function gistOf(reading: Reading, glossary: Glossary, isDoubted = false): Gist {
   const all = reading.sentences.slice(0, SENTENCES_READ).map(outline);
   // "Official, confirmed." and "Big news!" only introduce the sentence that follows.
   const isPrelude = ({ sentence, slots, text }: Outline): boolean =>
@@ -33,6 +35,7 @@ export function gistOf(reading: Reading, glossary: Glossary): Gist {
   const managedId = opener?.entry && clubManagedBy(opener.entry, reading.post.postedAt);
   return {
     reading,
+    isDoubted,
     managersClub: glossary.clubsById.get(managedId ?? '') ?? null,
     league: leagueOn(reading.post.postedAt, glossary),
     top: all.slice(0, topLength),

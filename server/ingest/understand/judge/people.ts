@@ -89,13 +89,3 @@ export function subjectsOf(gist: Gist, category?: Category): Subject[] {
   }
   return [];
 }
-
-/** The subjects that go by these full names. */
-export function subjectsNamed(gist: Gist, names: string[]): Subject[] {
-  const roleOf = rolesIn(gist);
-  const slots = personSlots(gist.all);
-  return [...new Set(names)].slice(0, MOST_SUBJECTS).flatMap((name) => {
-    const slot = slots.find(({ mention }) => mention.name === name);
-    return slot ? { person: slot.mention, role: roleOf(slot) } : [];
-  });
-}

@@ -1,71 +1,59 @@
 import type { TransferStage } from '@/contract/kinds';
-import {
-  CLUB_ANNOUNCEMENT,
-  COLLAPSE,
-  COMPLETED,
-  FUTURE_INSIDE,
-  HEARSAY,
-  HERE_WE_GO,
-  MEDICAL,
-  NOT_BOOKED,
-  NOT_YET,
-  OFFER,
-  OFFICIAL_LABEL,
-  PERSONAL_TERMS,
-  STILL_OPEN,
-  STILL_TO_COME,
-  CALLED_OFF,
-  UNFINISHED,
-} from '../lexicon/stages';
+import { findCues, type CueKind } from '../cues';
+import * as STAGES from '../lexicon/stages';
 import type { Outline } from '../text/outline';
 import { about, says, type Gist } from './gist';
 
+const CLAUSE_BEFORE = /(?: [^ ,:]+){0,5} $/;
+const BACKGROUND = / (?:after|following|despite|having|who) [^,]*/g;
 const CLAUSE_LENGTH = 80;
 
-/** What, before or after a step's words, takes the step back. */
-const NOT_DONE = { before: NOT_YET, after: STILL_TO_COME };
-const NOT_ARRANGED = { before: NOT_BOOKED, after: CALLED_OFF };
+const hasCue = (text: string, ...kinds: CueKind[]): boolean =>
+  findCues(text).some(({ kind }) => kinds.includes(kind));
 
-/** Whether a sentence states one of the steps as a fact, rather than denying it or looking ahead. */
-function states(outlines: Outline[], step: RegExp, cancelledBy = NOT_DONE): boolean {
-  return outlines.some(({ text }) => {
-    if (text.endsWith(' ? ')) return false;
-    return [...text.matchAll(new RegExp(step, 'g'))].some(({ 0: phrase, index }) => {
-      const before = text.slice(Math.max(0, index - CLAUSE_LENGTH), index + 1);
+/** Whether a sentence states the step as a fact. A medical is `booked` in the future tense too. */
+function states(outlines: Outline[], step: RegExp, booked = false): boolean {
+  return outlines.some(({ text }) =>
+    [...text.matchAll(new RegExp(step, 'g'))].some(({ 0: phrase, index }) => {
+      const before =
+        CLAUSE_BEFORE.exec(text.slice(Math.max(0, index - CLAUSE_LENGTH), index + 1))?.[0] ?? '';
       const after = text.slice(index + phrase.length, index + phrase.length + CLAUSE_LENGTH);
-      return (
-        !cancelledBy.before.test(before) &&
-        !FUTURE_INSIDE.test(`${phrase} `) &&
-        !cancelledBy.after.test(after)
-      );
-    });
-  });
+      if (text.endsWith(' ? ') || STAGES.SUPPOSED.test(before) || STAGES.LONG_AGO.test(after))
+        return false;
+      if (hasCue(before + phrase + after.split(' ', 4).join(' '), 'negation')) return false;
+      const ahead =
+        STAGES.NOT_YET.test(before) ||
+        STAGES.FUTURE_INSIDE.test(`${phrase} `) ||
+        STAGES.STILL_TO_COME.test(after);
+      return booked || !(ahead || hasCue(before + phrase, 'hedge'));
+    }),
+  );
 }
 
-export function saysHereWeGo(gist: Gist): boolean {
-  return states(gist.all, HERE_WE_GO);
-}
+export const saysHereWeGo = (gist: Gist): boolean => states(gist.all, STAGES.HERE_WE_GO);
 
-function isOfficial(gist: Gist, lead: Outline[], all: Outline[]): boolean {
-  if (gist.reading.postingClub) return states(lead, COMPLETED) || says(lead, CLUB_ANNOUNCEMENT);
-  if (says(gist.top, OFFICIAL_LABEL)) return !says(gist.top, UNFINISHED);
+function isComplete(gist: Gist, lead: Outline[], all: Outline[]): boolean {
+  if (gist.reading.postingClub)
+    return states(lead, STAGES.COMPLETED) || says(lead, STAGES.CLUB_ANNOUNCEMENT);
+  if (says(gist.top, STAGES.OFFICIAL_LABEL)) return !says(gist.top, STAGES.UNFINISHED);
   // A reporter's "deal sealed" comes days before the announcement, with the medical still ahead.
-  if (saysHereWeGo(gist) || states(all, MEDICAL, NOT_ARRANGED)) return false;
-  const leadCounts = gist.reading.post.title !== null && !says(gist.top, STILL_OPEN);
-  return states(leadCounts ? [...gist.top, ...lead] : gist.top, COMPLETED);
+  if (saysHereWeGo(gist) || states(all, STAGES.MEDICAL, true)) return false;
+  const leadCounts = gist.reading.post.title !== null && !says(gist.top, STAGES.STILL_OPEN);
+  return states(leadCounts ? [...gist.top, ...lead] : gist.top, STAGES.COMPLETED);
 }
 
-export function isHearsay(gist: Gist): boolean {
-  return gist.reading.postingClub === null && says(gist.top, HEARSAY);
-}
-
-/** The furthest step that the post itself says is reached or booked. */
+/** For a post with no event: the furthest step that it says is reached or booked. */
 export function stageOf(gist: Gist, people: string[]): TransferStage {
   const all = about(gist.all, people);
-  const lead = about(gist.lead, people);
-  if (says(gist.top, COLLAPSE)) return 'none';
-  if (isOfficial(gist, lead, all)) return 'official';
-  if (states(all, MEDICAL, NOT_ARRANGED)) return 'medical';
-  if (states(all, PERSONAL_TERMS)) return 'personal_terms';
-  return states(all, OFFER) ? 'offer' : 'none';
+  const told = (kind: CueKind): boolean =>
+    all.some(({ text }) => hasCue(text.replace(BACKGROUND, ' '), kind));
+  // Whatever was undone, a bid that was turned down was still made.
+  const refused = states(all, STAGES.BID_REFUSED) ? 'offer' : 'none';
+  if (told('undoing')) return refused;
+  const offered = states(all, STAGES.OFFER) ? 'offer' : refused;
+  if (gist.isDoubted || told('negation')) return offered;
+  const isHearsay = !gist.reading.postingClub && says(gist.top, STAGES.HEARSAY);
+  if (isComplete(gist, about(gist.lead, people), all)) return isHearsay ? 'offer' : 'official';
+  if (states(all, STAGES.MEDICAL, true)) return 'medical';
+  return states(all, STAGES.PERSONAL_TERMS) ? 'personal_terms' : offered;
 }

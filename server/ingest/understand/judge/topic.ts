@@ -1,60 +1,45 @@
-import { TRANSFER_STAGES, type Category, type TransferStage } from '@/contract/kinds';
 import type { Club } from '@/server/ingest/glossary/entries';
-import type { NewsEvent } from '../events/event';
-import { isNegative } from '../events/kinds';
-import { eventFacts } from '../events/event-facts';
+import type { Figure, NewsEvent } from '../events/event';
+import { tagsOf, type Tags } from '../events/tags';
 import { categoryOf, isRoundUp } from './category';
 import { clubsOf } from './clubs';
 import type { Gist } from './gist';
-import { subjectsNamed, subjectsOf, type Subject } from './people';
-import { isHearsay, stageOf } from './stage';
+import { subjectsOf, type Subject } from './people';
+import { saysHereWeGo, stageOf } from './stage';
 
-/** What a post is about. */
-export interface Topic {
+/** What a story is about. */
+export interface Topic extends Omit<Tags, 'people'> {
   hasEvent: boolean;
   roundUp: boolean;
-  category: Category;
   subjects: Subject[];
   clubs: Club[];
-  stage: TransferStage;
 }
 
-const namesOf = (subjects: Subject[]): string[] => subjects.map(({ person }) => person.name);
+const subjectOf = ({ name, entry, job, position }: Figure): Subject => ({
+  person: { kind: 'person', name: name ?? '', entry: entry ?? null },
+  role: job ? 'staff' : (position ?? entry?.role === 'player') ? 'player' : 'unknown',
+});
 
-/** The phrase rules see steps in clauses that the parser skipped, but only its record makes a move official. */
-function furtherStage(
-  event: NewsEvent,
-  parsed: TransferStage,
-  spotted: TransferStage,
-): TransferStage {
-  const { step, past } = event.main;
-  // A feature that recalls "he joined on loan" announces nothing.
-  if (past && parsed === 'official') return spotted;
-  const isHalted =
-    isNegative(event.main) ||
-    step === 'collapsed' ||
-    step === 'withdrew' ||
-    step === 'medicalFailed';
-  if (isHalted || (spotted === 'official' && event.main.kind === 'move')) return parsed;
-  return TRANSFER_STAGES.indexOf(spotted) > TRANSFER_STAGES.indexOf(parsed) ? spotted : parsed;
-}
-
-/** An event's record settles whatever it holds. The phrase rules answer the rest. */
+/** Where there is an event, its record alone answers. The phrase lists are for posts with none. */
 export function topicOf(gist: Gist, event: NewsEvent | null): Topic {
-  const roundUp = isRoundUp(gist) || event?.main.gossip === true;
-  const ofEvent = event && eventFacts(event);
-  const facts = roundUp ? null : ofEvent;
-  const recorded = subjectsNamed(gist, facts?.people ?? []);
-  const category =
-    (recorded[0]?.role === 'staff' ? undefined : facts?.category) ?? categoryOf(gist);
-  const subjects = recorded.length > 0 || roundUp ? recorded : subjectsOf(gist, category);
-  const people = namesOf(subjects);
-  const { postingClub } = gist.reading;
-  // A column's lead item is what gets written, so its clubs lead too.
-  const named = [...(ofEvent?.clubs ?? []), ...clubsOf(gist, { category, people, roundUp })];
-  const clubs = [...new Set(postingClub ? [postingClub, ...named] : named)];
-  const spotted = category === 'transfer' && !roundUp ? stageOf(gist, people) : 'none';
-  const furthest = event && facts ? furtherStage(event, facts.transferStage, spotted) : spotted;
-  const stage = furthest === 'official' && isHearsay(gist) ? 'offer' : furthest;
-  return { hasEvent: event !== null, roundUp, category, subjects, clubs, stage };
+  if (event) {
+    const { people, ...tags } = tagsOf(event);
+    return { ...tags, subjects: people.map(subjectOf), hasEvent: true, roundUp: false };
+  }
+  const roundUp = isRoundUp(gist);
+  const category = categoryOf(gist);
+  const subjects = roundUp ? [] : subjectsOf(gist, category);
+  const people = subjects.map(({ person }) => person.name);
+  const stage = category === 'transfer' && !roundUp ? stageOf(gist, people) : 'none';
+  return {
+    hasEvent: false,
+    roundUp,
+    category,
+    subjects,
+    clubs: clubsOf(gist, { category, people, roundUp }),
+    stage,
+    announced: gist.reading.postingClub !== null && stage === 'official',
+    hereWeGo: stage !== 'none' && saysHereWeGo(gist),
+    happening: null,
+  };
 }

@@ -26,6 +26,8 @@ export const ROLE_WORDS = wordSet(`
   legend hero icon veteran referee target signing duo trio pair
 `);
 
+export const YOUTH_WORDS = wordSet('teenager youngster wonderkid starlet prospect talent');
+
 /** After a surname that is also a plain word, these show that it names a person. */
 export const PERSON_VERBS = wordSet(`
   ruled scores scored signs signed joins joined says said admits insists confirms reveals hails
@@ -47,7 +49,7 @@ export const NOT_IN_PERSON_NAMES = wordSet(`
   dinamo dynamo olympique atletico deportivo racing inter union saint st san santa los las new
   stadium arena road lane ground street bridge village centre airport hotel hospital university
   school academy court league liga ligue serie bundesliga cup trophy shield championship premiership
-  kong rankings rules boys eagles games series open prix award awards ballon euro euros fifa uefa efl wsl mls var pgmol fa pfa psr
+  achilles kong rankings rules boys eagles games series open prix award awards ballon euro euros fifa uefa efl wsl mls var pgmol fa pfa psr
   sport sports news radio tv daily weekly podcast talk football soccer group holdings capital
   partners fund foundation association federation council police airways bank
   north south east west northern southern eastern western saudi

@@ -24,9 +24,7 @@ export const HEARSAY = phrases(
 );
 export const OFFICIAL_LABEL = following("official (:|,|and confirmed|confirmed); it 's official");
 /** A club also speaks officially of talks, and of bids that it has turned down. */
-export const UNFINISHED = phrases(
-  'talks; negotiations; bid; offer; approach; reject*; den(y|ies); not(?! mandatory); no(?! buy| option)',
-);
+export const UNFINISHED = phrases('talks; negotiations; bid; offer; approach');
 /** What a club's own account says of an arrival or a departure. */
 export const CLUB_ANNOUNCEMENT = phrases(`
   (delighted|pleased|thrilled|excited|can) (to )?(announce|confirm) .. (sign*|arrival|loan|transfer)
@@ -34,7 +32,7 @@ export const CLUB_ANNOUNCEMENT = phrases(`
 `);
 
 export const MEDICAL = phrases(`
-  medicals?(?! (staff|team|department|advice|treatment|emergency|condition|issues?|reasons|attention))
+  medicals?(?! (staff|team|assessment|department|advice|treatment|emergency|condition|issues?|reasons|attention))
 `);
 
 export const PERSONAL_TERMS = phrases(`
@@ -45,8 +43,7 @@ export const PERSONAL_TERMS = phrases(`
 
 export const OFFER = phrases(`
   (make|makes|made|submit*|send|sends|sent|lodge*|table|tables|tabled|launch*|present*|receive*|improve|increase) .. (bid|offer|proposal)s?
-  (reject*|accept*|turn* down|rebuff*|refuse*|knock* back) .. (bid|offer|proposal)s?
-  (bid|offer|proposal)s? .. (rejected|accepted|knocked back|turned down|submitted|sent|made|rebuffed|refused|received|on the table)
+  accept* .. (bid|offer|proposal)s?; (bid|offer|proposal)s? .. (accepted|submitted|sent|made|received|on the table)
   CLUB (have )?(bid|offer|offered) AMOUNT; (agree|agrees|agreed|agreeing|strike|struck) .. (deal|fee|move|loan|transfer|package|sale)
   (agree|agrees|agreed) to (sign|sell|loan|pay); (deal|fee|move|loan|transfer|all) .. agreed
   (reach|reaches|reached|have|has) .. agreement; agreement .. (reached|done|in place|sealed|found)
@@ -55,30 +52,24 @@ export const OFFER = phrases(`
   (bid|offer|proposal) .. (was|is) worth
 `);
 
-/** Before a step, in its clause: the step has not happened. */
-export const NOT_YET = preceding(`
-  (no|not|never|nor|without|yet to|\\w+n't|deny|denies|denied|if|unless|once|until|before|whether|when|why|how) ([^ ,:]+ ){0,4}[^ ,:]+
-  no; not; never; without; \\w+n't; if; once; before; when
-  (could|may|might|would|should|can|will|must|to) (now |soon |also |be |have |finally |then ){0,2}(be|have|now|soon)
-  could; may; might; would; should; can; will; must; to
-  (close to|closing in on|close in on|near|nearing|verge of|brink of|consider*|prepar*|plan*|weigh*|ready|await*|waiting for|hope*|want*|seek*|expect*|push* for|work* on|can get|almost|nearly|all but)( [^ ,:]+){0,2}
+export const BID_REFUSED = phrases(`
+  (reject*|turn* down|rebuff*|refuse*|knock* back) .. (bid|offer|proposal)s?
+  (bid|offer|proposal)s? .. (rejected|knocked back|turned down|rebuffed|refused)
 `);
-/** A medical counts once it is booked, so the future tense does not cancel it. */
-export const NOT_BOOKED = preceding(`
-  (no|not|never|nor|without|yet to|\\w+n't|if|unless|could|may|might|would|fail*|cancel*|planning|before)( [^ ,:]+){0,4}
-`);
-export const STILL_TO_COME = following(`
-  (is |are |was |has |have )?(not|yet|still to|isn't|hasn't|soon|coming|expected|imminent|close|being planned|cancelled|postponed|failed)
-  .. (in the next|this week|next week|soon); , (coming )?soon; .. (last (summer|year|season|month|january)|years? ago); .. (is|now) (almost|nearly|close|imminent)
-`);
-export const CALLED_OFF = following(
-  "(is |was |has |have )?(been )?(not|yet|isn't|hasn't|cancelled|postponed|failed)",
-);
-export const FUTURE_INSIDE = phrases(
-  'to be; will; not; no; yet; could; would; set to; close; almost; nearly',
-);
 
-export const COLLAPSE = phrases(`
-  (deal|move|transfer|talks|negotiations) .. (off|collapse*|in doubt|on hold|(stall|stalls|stalled)|(falls?|fell|fallen) through|br(eak|oke)* down)
-  (pull*|walk*) (out|away); not proceed*; won't (join|sign); will not (join|sign); (cancel*|fail*) .. medical
+/** Before a step, in its clause. Negations and hedges are cues, and are not listed again. */
+export const SUPPOSED = phrases(
+  'if; unless; once; until; before; whether; when; why; how; without; would; planning; rumours?; reports of; talk of',
+);
+export const NOT_YET = preceding(`
+  (would|should|can|will|must|to)( (be|have|soon|now|also|finally|then)){0,3}
+  (near|nearing|verge of|brink of|close (in )?on|consider*|prepar*|plan*|weigh*|ready|await*|waiting for|hope*|want*|seek*|expect*|push* for|work* on|can get|almost|nearly|all but)( [^ ,:]+){0,2}
 `);
+export const FUTURE_INSIDE = phrases('to be; will; would; close; almost; nearly');
+export const STILL_TO_COME = following(`
+  (is |are |was |has |have )?(still to|soon|coming|expected|imminent|close|being planned|postponed)
+  .. (in the next|this week|next week|soon); , (coming )?soon; .. (is|now) (almost|nearly|close|imminent)
+`);
+export const LONG_AGO = following(
+  '.. (last (summer|year|season|month|january)|years? ago|in (19|20)\\d\\d)',
+);

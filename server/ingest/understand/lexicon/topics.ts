@@ -21,14 +21,14 @@ export const TRANSFER = phrases(`
   (in|to|on|about) signing; (complet*|confirm*|announc*|seal*|hails?) .. signing; (re)?joins? .. CLUB; (has|have) (re)?joined; signing (confirmed|announced); (pursuit|race) (of|for) .. (PERSON|ROLE); pay .. AMOUNT for; PERSON (joins (on|from)|signs)
   (set|close|wants?|agrees?|likely|expected|going) to (join|sign); (will|won't|not|could|is|'s) join(ing)?; joining CLUB
   loan (move|deal|switch|fee|bid|offer|spell ends|from|to|with|until|for); (on|season long|initial|CLUB|PERSON) loan(?! (CLUB|ROLE|at)); loaned
-  (AMOUNT|formal|official|opening|new|first|second|third|improved|any|no|a|initial|record) (bid|proposal)s?(?! to)
+  (AMOUNT|formal|official|opening|new|first|second|third|improved|any|no|a|initial|record) (bid|proposal)s?(?! to (?!CLUB))
   bids? (for|from|of|AMOUNT|rejected|accepted); (buy|purchase) option
   (AMOUNT|permanent|summer|january|free|swap|saudi) (move|switch|offer|fee|package|target|sale|exit)
   AMOUNT .. (deal|move) (for|to sign|from|with CLUB); PERSON .. AMOUNT .. (deal|move); AMOUNT PERSON deal; swap deal
   (move|switch|deal|offers?|approach|race|enquiry|proposal|fee|terms) (for|to) .. (PERSON|CLUB|ROLE)
   PERSON ('s )?(deal|move(?! on)|sale|switch|talks(?! (to|about|up|through|PERSON))|interest|race|pursuit|to CLUB); CLUB (move(?! on| up| top| to)|switch|target(?! (win|top|title)))
   (deal|fee|agreement) (is |was |now )?(agreed|done|off|close|in place|sealed|reached|collapse*); done deal
-  (agree*|reach*|seal*|complet*) .. (deal|fee|agreement); (CLUB|his|for|a|undergo*|pass*) medical(?! (staff|team)); medical (tests?|booked)
+  (agree*|reach*|seal*|complet*) .. (deal|fee|agreement); (CLUB|his|for|a|undergo*|pass*) medical(?! (staff|team|assessment|treatment|attention|reasons)); medical (tests?|booked)
   interest(ed)? (in|from) .. (PERSON|CLUB|ROLE|mov*); (CLUB|an|their|concrete|strong|genuine) interest; attract* .. interest; keen on; linked (with|to)
   (sign|announce) PERSON; (january|summer|CLUB) raid; (make|made) contact; (for|over|on) AMOUNT (rated )?ROLE; PERSON departure
   shortlist*; swoop; hijack*; suitors; enquir*; asked (about|for) .. (PERSON|ROLE|info*)

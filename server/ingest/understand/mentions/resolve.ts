@@ -7,6 +7,7 @@ import {
   PERSON_VERBS,
   REPORTING_WORDS,
   ROLE_WORDS,
+  YOUTH_WORDS,
 } from '../lexicon/names';
 import type { Entity, PersonEntity } from '../reading';
 import { splitWords } from '../text/words';
@@ -139,6 +140,19 @@ function listedPerson(candidate: Candidate, people: Person[], context: Context):
   return local ?? (capitalCounts ? only(people) : null);
 }
 
+/**
+ * The glossary knows no ages or nations, so it cannot vouch for "teenager Wharton", nor for "Brazil
+ * striker Rice" where the surname is a common word. The post must name that player's club.
+ */
+function isNamesake(candidate: Candidate, { clubId }: Person, context: Context): boolean {
+  const { before, describer } = candidate;
+  if (!clubId || context.clubIds.has(clubId) || !ROLE_WORDS.has(before?.key ?? '')) return false;
+  const isFromElsewhere = !!describer?.capitalised && !describer.key.startsWith('engl');
+  return (
+    YOUTH_WORDS.has(before?.key ?? '') || (isFromElsewhere && PLAIN_WORDS.has(keyOf(candidate)))
+  );
+}
+
 const preferFullNames = (people: PersonEntity[]): PersonEntity[] =>
   people.length > 1 ? people.filter(({ name }) => name.includes(' ')) : people;
 
@@ -154,7 +168,8 @@ function shortNamedPerson(candidate: Candidate, context: Context): Entity | null
   if (people.length > 0) {
     if (mayBeClub && !people.some(({ clubId }) => context.clubIds.has(clubId ?? ''))) return null;
     const person = listedPerson(candidate, people, context);
-    if (person) return asEntity(person);
+    if (person)
+      return isNamesake(candidate, person, context) ? unlistedPerson(candidate) : asEntity(person);
     // Two players go by Ederson. Which one is unknown, but the name is whole as it stands.
     const isMononym =
       people.length > 1 && people.every(({ name }) => splitWords(name)[0]?.key === key);

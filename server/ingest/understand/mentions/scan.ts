@@ -16,6 +16,8 @@ import { personByVariant } from './variants';
 export interface Candidate {
   words: Word[];
   before: Word | undefined;
+  /** The word before `before`: "Brazil" in "Brazil striker X". */
+  describer: Word | undefined;
   after: Word | undefined;
   senses: Sense[];
   lostApostrophe: boolean;
@@ -100,6 +102,7 @@ class Scanner {
     return {
       words,
       before: words[0]?.gap === 'other' ? undefined : this.words[at - 1],
+      describer: this.words[at - 2],
       after: after?.gap === 'other' ? undefined : after,
       senses,
       lostApostrophe,

@@ -1,8 +1,5 @@
 import type { DealStep } from '@/server/ingest/understand/events/kinds';
-import type { Pair, Wording } from './moods';
-
-/** A step that is told only as a fact. */
-export const state = (...fact: Pair): Wording => ({ noun: fact[0], as: { fact } });
+import { stated, type Pair, type Wording } from './moods';
 
 const NO_TALKS: Pair = [
   '{deal} [{bid} ]협상 없어',
@@ -17,6 +14,7 @@ const NO_BID: Pair = [
 ];
 
 export const AGREED: Wording = {
+  label: '합의',
   noun: '{deal} [{agreement} ]합의',
   stem: '[{across:와} ]{deal}에 [{agreed} ]합의',
   as: {
@@ -27,9 +25,14 @@ export const AGREED: Wording = {
 
 /** `{deal}` is the aim's noun and `{act}` its stem. */
 export const STEPS: Record<DealStep, Wording> = {
-  linked: state('{deal}설', '의 {deal}설이 제기됐다'),
-  monitoring: state('{person} 주시', '{person:을} 주시하고 있다'),
+  linked: {
+    label: '이적설',
+    noun: '{deal}설',
+    as: { fact: ['{noun}', '의 {noun}이 제기됐다'], denied: ['{noun} 일축', '{noun}을 일축했다'] },
+  },
+  monitoring: stated('{person} 주시', '{person:을} 주시하고 있다', '주시'),
   interest: {
+    label: '관심',
     noun: '{deal} 관심',
     as: {
       fact: ['{deal}에 관심', '{deal}에 관심을 보이고 있다'],
@@ -39,8 +42,9 @@ export const STEPS: Record<DealStep, Wording> = {
       set: ['{deal} 추진 전망', '{deal}에 나설 전망이다'],
     },
   },
-  shortlisted: state('{deal} 검토', '{deal:을} 후보로 검토하고 있다'),
+  shortlisted: stated('{deal} 검토', '{deal:을} 후보로 검토하고 있다', '후보'),
   target: {
+    label: '영입 추진',
     noun: '{deal} 추진',
     stem: '{deal:을} 추진',
     as: {
@@ -53,9 +57,14 @@ export const STEPS: Record<DealStep, Wording> = {
       not: ['{deal} 추진 안 해', '{deal:을} 추진하고 있지 않다'],
     },
   },
-  topTarget: state('{person} 최우선 타깃 낙점', '{deal:을} 최우선 목표로 삼고 있다'),
-  joinedRace: { noun: '{deal} 경쟁 가세', stem: '{deal} 경쟁에 가세' },
+  topTarget: stated(
+    '{person} 최우선 타깃 낙점',
+    '{deal:을} 최우선 목표로 삼고 있다',
+    '최우선 타깃',
+  ),
+  joinedRace: { label: '영입 경쟁', noun: '{deal} 경쟁 가세', stem: '{deal} 경쟁에 가세' },
   inRace: {
+    label: '영입 경쟁',
     noun: '{deal} 경쟁',
     stem: '{deal} 경쟁에 참여',
     as: {
@@ -65,8 +74,9 @@ export const STEPS: Record<DealStep, Wording> = {
       not: ['{deal} 경쟁 불참', '{deal} 경쟁에 참여하고 있지 않다'],
     },
   },
-  leadingRace: state('{deal} 경쟁 선두', '{deal} 경쟁에서 앞서 있다'),
+  leadingRace: stated('{deal} 경쟁 선두', '{deal} 경쟁에서 앞서 있다', '경쟁 선두'),
   wonRace: {
+    label: '경쟁 승리',
     noun: '{deal} 경쟁 승리',
     stem: '{deal} 경쟁에서 승리',
     as: {
@@ -77,29 +87,22 @@ export const STEPS: Record<DealStep, Wording> = {
     },
   },
   valued: {
+    label: '몸값 책정',
     noun: '{name} 몸값 {fee} 책정',
     stem: '{person}의 몸값을 {fee:으로} 책정',
     as: { set: ['{name} 몸값 {fee} 요구 방침', '{person}의 이적료로 {fee:을} 요구할 방침이다'] },
   },
-  priced: state(
-    '{name}에 {bid} 이적료 요구 | {name} 몸값 책정',
-    '{person}의 이적료로 {bid}액을 요구할 방침이다 | {person}의 몸값을 책정했다',
-  ),
-  priceCut: state('{name} 몸값 낮춰', '{person}의 요구 이적료를 [{fee:으로} ]낮췄다'),
-  hinted: state('{deal} 암시', '{deal:을} 암시했다'),
-  undecided: state('거취 미정', '의 거취가 아직 정해지지 않았다'),
-  balked: state('{name} 몸값에 난색', '{person}의 이적료에 난색을 보이고 있다'),
-  chose: state('{to}행 선택', '{to}행을 택했다'),
-  boosted: state('{deal} 청신호', '{deal} 추진에 힘을 얻었다'),
-  hindered: state('{deal} 난항', '{deal}에 난항을 겪고 있다'),
-  blocked: state('{deal} 불허', '{deal:을} 허락하지 않았다'),
-  courted: state('{suitors} 관심', '{suitors}의 관심을 받고 있다'),
-  missedOut: { noun: '{deal} 실패', stem: '{deal}에 실패' },
-  offered: state('{name} 영입 제의받아', '{person} 영입을 제의받았다'),
-  notForSale: state('{name} 판매 불가', '{person:을} 팔지 않겠다는 입장이다'),
-  requested: { noun: '{deal} 요청', stem: '{deal:을} 요청' },
-  enquiry: { noun: '{deal} 문의', stem: '[{across}에 ]{deal:을} 문의' },
+  priced: stated('{name} 몸값 책정', '{person}의 몸값을 책정했다'),
+  chose: stated('{to}행 선택', '{to}행을 택했다', '행선지 선택'),
+  blocked: stated('{deal} 불허', '{deal:을} 허락하지 않았다', '이적 불허'),
+  courted: stated('{suitors} 관심', '{suitors}의 관심을 받고 있다'),
+  missedOut: { label: '영입 실패', noun: '{deal} 실패', stem: '{deal}에 실패' },
+  offered: stated('{name} 영입 제의받아', '{person} 영입을 제의받았다'),
+  notForSale: stated('{name} 판매 불가', '{person:을} 팔지 않겠다는 입장이다', '판매 불가'),
+  requested: { label: '요청', noun: '{deal} 요청', stem: '{deal:을} 요청' },
+  enquiry: { label: '문의', noun: '{deal} 문의', stem: '[{across}에 ]{deal:을} 문의' },
   contact: {
+    label: '접촉',
     noun: '{deal} 위해 접촉',
     stem: '{deal:을} 위해 [{across:와} ]접촉',
     as: {
@@ -109,13 +112,19 @@ export const STEPS: Record<DealStep, Wording> = {
     },
   },
   talks: {
+    label: '협상',
     noun: '{deal} 협상',
     stem: '[{across:와} ]{deal:을} 두고 협상',
     as: { fact: ['{deal} 협상', '[{across:와} ]{deal} 협상을 진행하고 있다'], not: NO_TALKS },
   },
-  talksHeld: { noun: '{deal} 논의', stem: '[{across:와} ]{deal:을} 논의' },
-  advancedTalks: state('{deal} 협상 진전', '[{across:와} ]{deal} 협상에서 상당한 진전을 이뤘다'),
+  talksHeld: { label: '논의', noun: '{deal} 논의', stem: '[{across:와} ]{deal:을} 논의' },
+  advancedTalks: stated(
+    '{deal} 협상 진전',
+    '[{across:와} ]{deal} 협상에서 상당한 진전을 이뤘다',
+    '협상 진전',
+  ),
   bid: {
+    label: '제안',
     noun: '{deal}에 {fee} 제안 | {deal} [{bid} ]제안',
     stem: '{deal:을} 위해 {fee} 규모의 {bid} 제안을 전달 | {deal:을} 위해 {fee:을} 제안 | {deal:을} 위한 {bid} 제안을 전달 | {deal:을} 제안',
     as: {
@@ -126,6 +135,7 @@ export const STEPS: Record<DealStep, Wording> = {
     },
   },
   bidReceived: {
+    label: '제안',
     noun: '{name} 영입 제안',
     as: {
       fact: ['{noun} 받아', '[{to:으로}부터 ]{person} 영입 제안을 받았다'],
@@ -133,30 +143,47 @@ export const STEPS: Record<DealStep, Wording> = {
     },
   },
   bidRejected: {
+    label: '제안 거절',
     noun: '[{to}의 ]{name} 영입 제안 거절',
     stem: '{person}에 대한 [{to}의 ][{fee} 규모 ][{bid} ]영입 제안을 거절',
     as: { wanting: RESOLVED, set: RESOLVED },
   },
   bidAccepted: {
+    label: '제안 수락',
     noun: '[{to}의 ]{name} 영입 제안 수락',
     stem: '{person}에 대한 [{to}의 ][{fee} 규모 ][{bid} ]영입 제안을 수락',
   },
   rebuffed: {
+    label: '타진 거절',
     noun: '[{to}의 ]{name} 영입 타진 거절',
     stem: '{person}에 대한 [{to}의 ]영입 타진을 거절',
     as: { wanting: RESOLVED },
   },
   hijacking: {
+    label: '하이재킹 시도',
     noun: '{name} 하이재킹 시도',
     stem: '{person} 하이재킹을 시도',
     as: { fact: ['{noun}', '{person} 하이재킹에 나섰다'], trying: ['{noun}', '{stem}하고 있다'] },
   },
-  hasClause: state('{clause} 바이아웃 보유', '{clause}의 바이아웃 조항을 갖고 있다'),
-  papersSigned: state('{deal} 서류 작업 완료', '[{across:와} ]{deal} 서류 작업을 마쳤다'),
-  clauseTriggered: { noun: '{name} 바이아웃 발동', stem: '{person}의 바이아웃 조항을 발동' },
+  hasClause: stated('{clause} 바이아웃 보유', '{clause}의 바이아웃 조항을 갖고 있다'),
+  papersSigned: stated(
+    '{deal} 서류 작업 완료',
+    '[{across:와} ]{deal} 서류 작업을 마쳤다',
+    '서류 완료',
+  ),
+  clauseTriggered: {
+    label: '바이아웃 발동',
+    noun: '{name} 바이아웃 발동',
+    stem: '{person}의 바이아웃 조항을 발동',
+  },
   agreed: AGREED,
-  personalTerms: { noun: '{other:와} 개인 합의', stem: '{other:와} 개인 조건에 합의' },
+  personalTerms: {
+    label: '개인 합의',
+    noun: '{other:와} 개인 합의',
+    stem: '{other:와} 개인 조건에 합의',
+  },
   medical: {
+    label: '메디컬',
     noun: '[{to} ]메디컬',
     as: {
       fact: ['[{to} ]메디컬 예정', '[{day} ][{to} ]메디컬을 받는다'],
@@ -165,19 +192,18 @@ export const STEPS: Record<DealStep, Wording> = {
       expected: ['[{to} ]메디컬 전망', '[{day} ][{to} ]메디컬을 받을 것으로 보인다'],
     },
   },
-  medicalUnderWay: state('[{to} ]메디컬 진행 중', '[{to} ]메디컬을 받고 있다'),
-  medicalAllowed: state('{name}의 {to} 메디컬 허가', '{person}의 {to} 메디컬을 허가했다'),
-  medicalTaken: state('[{to} ]메디컬 진행', '[{to} ]메디컬을 받았다'),
-  medicalPassed: state('[{to} ]메디컬 완료', '[{to} ]메디컬을 마쳤다'),
-  medicalFailed: state('[{to} ]메디컬 탈락', '[{to} ]메디컬을 통과하지 못했다'),
+  medicalUnderWay: stated('[{to} ]메디컬 진행 중', '[{to} ]메디컬을 받고 있다', '메디컬 진행'),
+  medicalTaken: stated('[{to} ]메디컬 진행', '[{to} ]메디컬을 받았다', '메디컬 진행'),
+  medicalPassed: stated('[{to} ]메디컬 완료', '[{to} ]메디컬을 마쳤다', '메디컬 완료'),
+  medicalFailed: stated('[{to} ]메디컬 탈락', '[{to} ]메디컬을 통과하지 못했다', '메디컬 탈락'),
   done: { noun: '{deal}', stem: '{act}' },
-  refused: { noun: '{deal} 거절', stem: '{deal:을} 거절' },
-  cooled: state('{deal} 관심 식어', '{deal}에 대한 관심을 줄였다'),
-  withdrew: { noun: '{deal} 포기', stem: '{deal:을} 포기' },
-  delayed: state('{deal} 지연', '의 {deal:이} 늦어지고 있다'),
-  stalled: state('{deal} 답보', '{deal}에 진전을 보지 못하고 있다'),
-  inDoubt: state('{deal} 불투명', '의 {deal:이} 불투명해졌다'),
+  refused: { label: '거절', noun: '{deal} 거절', stem: '{deal:을} 거절' },
+  cooled: stated('{deal} 관심 식어', '{deal}에 대한 관심을 줄였다', '관심 식어'),
+  withdrew: { label: '포기', noun: '{deal} 포기', stem: '{deal:을} 포기' },
+  stalled: stated('{deal} 답보', '{deal}에 진전을 보지 못하고 있다', '답보'),
+  inDoubt: stated('{deal} 불투명', '의 {deal:이} 불투명해졌다', '불투명'),
   collapsed: {
+    label: '무산',
     noun: '{deal} 무산',
     as: {
       fact: ['{deal} 무산', '의 {deal:이} 무산됐다'],

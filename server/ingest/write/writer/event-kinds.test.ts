@@ -8,7 +8,7 @@ const MOVES: Example[] = [
   [
     'Chelsea are interested in Crystal Palace midfielder Adam Wharton.',
     '첼시, 팰리스 미드필더 워튼 영입에 관심',
-    '첼시가 팰리스 미드필더 아담 워튼 영입에 관심을 보이고 있다.',
+    '첼시가 크리스탈 팰리스 미드필더 아담 워튼 영입에 관심을 보이고 있다.',
   ],
   [
     'Chelsea and Liverpool are monitoring Adam Wharton.',
@@ -23,7 +23,7 @@ const MOVES: Example[] = [
   [
     'Chelsea have opened talks with Crystal Palace to sign Adam Wharton.',
     '첼시, 팰리스 워튼 영입 협상',
-    '첼시가 팰리스와 아담 워튼 영입 협상을 진행하고 있다.',
+    '첼시가 크리스탈 팰리스와 아담 워튼 영입 협상을 진행하고 있다.',
   ],
   [
     'Chelsea are preparing a £60m bid for Adam Wharton.',
@@ -38,17 +38,17 @@ const MOVES: Example[] = [
   [
     'Crystal Palace reject £60m bid from Chelsea for Adam Wharton.',
     '팰리스, 첼시의 워튼 영입 제안 거절… 6,000만 파운드',
-    '팰리스가 아담 워튼에 대한 첼시의 6,000만 파운드 규모 영입 제안을 거절했다.',
+    '크리스탈 팰리스가 아담 워튼에 대한 첼시의 6,000만 파운드 규모 영입 제안을 거절했다.',
   ],
   [
     'Crystal Palace have accepted a £70m offer from Chelsea for Adam Wharton.',
     '팰리스, 첼시의 워튼 영입 제안 수락… 7,000만 파운드',
-    '팰리스가 아담 워튼에 대한 첼시의 7,000만 파운드 규모 영입 제안을 수락했다.',
+    '크리스탈 팰리스가 아담 워튼에 대한 첼시의 7,000만 파운드 규모 영입 제안을 수락했다.',
   ],
   [
     'Chelsea agree £60m deal to sign Crystal Palace midfielder Adam Wharton. Medical booked on Thursday. Contract until June 2032.',
     '첼시, 워튼 영입 합의… 6,000만 파운드',
-    '첼시가 팰리스 미드필더 아담 워튼 영입에 합의했다. 이적료는 6,000만 파운드이고, 메디컬은 목요일(현지 시간) 진행될 예정이다. 계약 기간은 2032년 6월까지다.',
+    '첼시가 크리스탈 팰리스 미드필더 아담 워튼 영입에 합의했다. 이적료는 6,000만 파운드이고, 메디컬은 목요일(현지 시간) 진행될 예정이다. 계약 기간은 2032년 6월까지다.',
   ],
   [
     'Adam Wharton has agreed personal terms with Chelsea.',
@@ -63,12 +63,12 @@ const MOVES: Example[] = [
   [
     'Adam Wharton to Chelsea, here we go! Agreement reached with Crystal Palace for £55m plus £5m in add-ons.',
     '팰리스 워튼, 첼시 이적 합의… HERE WE GO',
-    '팰리스 소속 아담 워튼의 첼시 이적이 합의에 이르렀다. 이적료는 5,500만 파운드에 옵션 500만 파운드가 붙는 조건이다.',
+    '크리스탈 팰리스 소속 아담 워튼의 첼시 이적이 합의에 이르렀다. 이적료는 5,500만 파운드에 옵션 500만 파운드가 붙는 조건이다.',
   ],
   [
     'Chelsea confirm the signing of Adam Wharton from Crystal Palace on a six-year deal.',
     '[오피셜] 첼시, 팰리스 워튼 영입… 6년 계약',
-    '첼시가 팰리스 소속 아담 워튼을 영입했다. 계약 기간은 6년이다.',
+    '첼시가 크리스탈 팰리스 소속 아담 워튼을 영입했다고 발표했다. 계약 기간은 6년이다.',
   ],
   [
     'Adam Wharton joins Hull on a season-long loan with an option to buy for £20m.',
@@ -88,13 +88,17 @@ const MOVES: Example[] = [
   [
     'Adam Wharton has asked to leave Crystal Palace.',
     '워튼, 팰리스에 이적 요청',
-    '아담 워튼이 팰리스에 팀을 떠나겠다고 요청했다.',
+    '아담 워튼이 크리스탈 팰리스에 팀을 떠나겠다고 요청했다.',
   ],
-  ['Crystal Palace release Adam Wharton.', '팰리스, 워튼 방출', '팰리스가 아담 워튼을 방출했다.'],
+  [
+    'Crystal Palace release Adam Wharton.',
+    '팰리스, 워튼 방출',
+    '크리스탈 팰리스가 아담 워튼을 방출했다.',
+  ],
   [
     'Crystal Palace insist Adam Wharton is not for sale.',
     '팰리스, 워튼 판매 불가',
-    '팰리스가 아담 워튼을 팔지 않겠다는 입장이다.',
+    '크리스탈 팰리스가 아담 워튼을 팔지 않겠다는 입장이다.',
   ],
   [
     'Chelsea deny reports of a move for Adam Wharton.',

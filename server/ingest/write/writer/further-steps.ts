@@ -1,13 +1,12 @@
-import type { Claim } from '@/server/ingest/understand/events/event';
-import { feeInKorean } from './deal-terms';
+import type { Deal } from '@/server/ingest/understand/events/event';
+import { dealSlots } from './deal-slots';
 import type { Pair } from './moods';
-import { clubName } from './names';
+import type { Register } from './names';
 import { fill } from './template';
 
 /** Other steps of the main deal, told with no subject, by `step mood`. */
 const FURTHER_STEPS: Record<string, Pair> = {
   'medical set': ['메디컬 예정', '메디컬은 {day} 진행될 예정이다 | 메디컬이 예정돼 있다'],
-  'medical fact': ['메디컬 예정', '메디컬은 {day} 진행될 예정이다 | 메디컬이 예정돼 있다'],
   'medical preparing': ['메디컬 준비', '메디컬을 준비하고 있다'],
   'medical planning': ['메디컬 조율', '메디컬 일정을 조율하고 있다'],
   'medical expected': ['메디컬 전망', '메디컬은 {day} 진행될 전망이다 | 메디컬이 진행될 전망이다'],
@@ -15,14 +14,11 @@ const FURTHER_STEPS: Record<string, Pair> = {
   'medicalUnderWay fact': ['메디컬 진행 중', '메디컬이 진행 중이다'],
   'medicalTaken fact': ['메디컬 진행', '메디컬을 받았다'],
   'medicalPassed fact': ['메디컬 완료', '메디컬을 마쳤다'],
-  'medicalFailed fact': ['메디컬 탈락', '메디컬을 통과하지 못했다'],
   'personalTerms fact': ['개인 합의 완료', '개인 합의를 마쳤다'],
-  'personalTerms notYet': ['개인 합의는 아직', '개인 합의는 아직 이뤄지지 않았다'],
   'personalTerms not': ['개인 합의는 아직', '개인 합의는 이뤄지지 않았다'],
   'agreed fact': ['{agreement} 합의 | 합의 완료', '[{agreement} ]합의가 이뤄졌다'],
   'agreed close': ['합의 근접', '합의에 근접했다'],
   'agreed not': ['합의는 아직', '합의는 아직 이뤄지지 않았다'],
-  'agreed notYet': ['합의는 아직', '합의는 아직 이뤄지지 않았다'],
   'talks fact': ['협상 중', '협상이 진행 중이다'],
   'talksHeld fact': ['논의 진행', '관련 논의가 있었다'],
   'advancedTalks fact': ['협상 진전', '협상은 상당히 진전됐다'],
@@ -30,34 +26,25 @@ const FURTHER_STEPS: Record<string, Pair> = {
   'contact not': ['접촉은 없어', '접촉은 없었다'],
   'bid fact': ['제안 전달', '[{fee} 규모의 ][{bid} ]제안이 전달됐다'],
   'bid not': ['제안은 없어', '[{bid} ]제안은 아직 없다'],
-  'bid notYet': ['제안은 없어', '[{bid} ]제안은 아직 없다'],
   'bid preparing': ['제안 준비', '[{fee} 규모의 ][{bid} ]제안을 준비하고 있다'],
   'bidRejected fact': ['제안 거절', '[{fee} 규모의 ][{bid} ]제안은 거절됐다'],
   'bidAccepted fact': ['제안 수락', '[{fee} 규모의 ]제안이 받아들여졌다'],
   'clauseTriggered fact': ['바이아웃 발동', '바이아웃 조항이 발동됐다'],
   'papersSigned fact': ['서류 작업 완료', '서류 작업을 마쳤다'],
-  'collapsed fact': ['무산', '이적은 무산됐다'],
   'notForSale fact': ['판매 불가', '{from:은} 판매 불가 입장이다 | 소속 구단은 판매 불가 입장이다'],
   'valued fact': [
     '몸값 {fee}',
     '{from:은} 몸값을 {fee:으로} 책정했다 | 몸값은 {fee:으로} 평가된다',
   ],
-  'surgery fact': ['수술', '수술을 받았다'],
-  'surgery set': ['수술 예정', '수술을 받을 예정이다'],
-  'surgery expected': ['수술 전망', '수술을 받을 것으로 보인다'],
-  'surgery needed': ['수술 필요', '수술이 필요하다'],
-  'training fact': ['훈련 복귀', '훈련에 복귀했다'],
+  'inDoubt fact': ['불투명', '거취는 불투명하다'],
+  'stalled fact': ['답보', '협상은 답보 상태다'],
 };
 
-export function furtherStep(claim: Claim): Pair | undefined {
-  const slots = {
-    day: claim.dayKo,
-    from: clubName(claim.from),
-    bid: claim.qualifierKo,
-    agreement: claim.agreementKo,
-    fee: feeInKorean(claim, 'sentence'),
-  };
-  const pair = FURTHER_STEPS[`${claim.step} ${claim.mood ?? 'fact'}`];
-  const [title, sentence] = [fill(pair?.[0], slots), fill(pair?.[1], slots)];
+export function furtherStep(step: Deal, register: Register): Pair | undefined {
+  const slots = dealSlots(step, register);
+  const mood =
+    step.mood === 'notYet' ? 'not' : step.step === 'medical' && !step.mood ? 'set' : step.mood;
+  const [title, sentence] =
+    FURTHER_STEPS[`${step.step} ${mood ?? 'fact'}`]?.map((one) => fill(one, slots)) ?? [];
   return title && sentence ? [title, sentence] : undefined;
 }

@@ -49,7 +49,7 @@ const WRITTEN = [
       "Tom Quillfeather scored an own goal and Ivo Brandtner's penalty was saved in Leeds' 1-0 win over Fulham",
     ),
     title: '리즈, 풀럼에 1-0 승리',
-    detail: '리즈가 풀럼을 1-0으로 꺾었다.',
+    detail: '리즈 유나이티드가 풀럼을 1-0으로 꺾었다.',
   },
   {
     name: 'the final minute is not a final, and the scoring charts are not the table',
@@ -59,7 +59,7 @@ const WRITTEN = [
       'It went into the final minute before Arsenal beat Leeds 1-0',
     ),
     title: '아스날, 리즈에 1-0 승리',
-    detail: '아스날이 리즈를 1-0으로 꺾었다.',
+    detail: '아스날이 리즈 유나이티드를 1-0으로 꺾었다.',
   },
   {
     name: 'a scorer whom the squad list cannot place is not given to the winner',
@@ -69,7 +69,7 @@ const WRITTEN = [
       'Leeds beat Fulham 3-2, for whom Tom Quillfeather scored twice',
     ),
     title: '리즈, 풀럼에 3-2 승리',
-    detail: '리즈가 풀럼을 3-2로 꺾었다.',
+    detail: '리즈 유나이티드가 풀럼을 3-2로 꺾었다.',
   },
   {
     name: 'a win with no score',
@@ -85,7 +85,7 @@ const WRITTEN = [
       'Fulham beat Leeds on penalties',
     ),
     title: '풀럼, 승부차기 끝에 리즈에 승리',
-    detail: '풀럼이 원정 경기에서 리즈와 1-1로 비긴 뒤 승부차기에서 4-3으로 이겼다.',
+    detail: '풀럼이 원정 경기에서 리즈 유나이티드와 1-1로 비긴 뒤 승부차기에서 4-3으로 이겼다.',
   },
   {
     name: 'an interview that is titled as one',
@@ -94,8 +94,7 @@ const WRITTEN = [
       'He says it was a good day.',
     ),
     title: '리즈 0-2 아스날, 아르테타 감독 경기 후 인터뷰',
-    detail:
-      '아스날이 원정 경기에서 리즈를 2-0으로 꺾었다. 경기 후 미켈 아르테타 감독이 인터뷰에서 소감을 밝혔다.',
+    detail: '아스날이 원정 경기에서 리즈 유나이티드를 2-0으로 꺾었다.',
   },
 ];
 

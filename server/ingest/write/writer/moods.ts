@@ -1,8 +1,27 @@
+import type { Highlight } from '@/contract/schemas/highlight';
+import { withParticle } from '../korean';
 import type { Mood } from '@/server/ingest/understand/events/kinds';
 import { fill, type Slots } from './template';
 
 /** A title's wording and a sentence's. */
 export type Pair = [title: string, sentence: string];
+
+/** An event in Korean, before its source is credited and its lengths are fitted. */
+export interface Draft {
+  title: string;
+  /** A longer wording, used where it leaves room for the tail. */
+  fullerTitle?: string;
+  /** A tail that the title is wrong without. */
+  mustSay?: string;
+  /** What may follow the title, best first. The first that fits is used. */
+  titleTails: string[];
+  /** Sentences have no full stop yet. */
+  lead: string;
+  more: string[];
+  /** Sentences with a subject of their own, which are never joined to another. */
+  asides?: string[];
+  highlight: Highlight | null;
+}
 
 /** How one step is told. */
 export interface Wording {
@@ -12,7 +31,16 @@ export interface Wording {
   stem?: string;
   /** Wordings that replace the general one for a mood, or for a plain `fact`. */
   as?: Partial<Record<Mood | 'fact', Pair>>;
+  /** The step alone, as a reel labels it. */
+  label?: string;
 }
+
+/** A step that is told only as a fact. */
+export const stated = (title: string, sentence: string, label?: string): Wording => ({
+  noun: title,
+  as: { fact: [title, sentence] },
+  label,
+});
 
 const MOODS: Record<Mood | 'fact', Pair> = {
   fact: ['{noun}', '{stem}했다'],
@@ -54,4 +82,13 @@ export function tell(
     }),
   );
   return title && sentence ? [title, sentence] : undefined;
+}
+
+/** Puts the subject before a step's wordings. A sentence that opens with 의 is about the subject's deal. */
+export function withSubject([title, sentence]: Pair, short: string, long: string): Pair {
+  const owned = sentence.startsWith('의 ');
+  return [
+    `${short}, ${title}`,
+    owned ? long + sentence : `${withParticle(long, '이/가')} ${sentence}`,
+  ];
 }

@@ -1,16 +1,12 @@
-import { AGREED, state, STEPS } from './deal-steps';
-import type { Wording } from './moods';
+import { AGREED, STEPS } from './deal-steps';
+import { stated, type Wording } from './moods';
+
+const IMMINENT: Wording = { ...STEPS.done, as: { set: ['{deal} 임박', '{deal:을} 앞두고 있다'] } };
 
 /** Where the general wording of a step would be wrong or stiff, by `kind lead step`. */
 export const SPECIAL_STEPS: Record<string, Wording> = {
-  'move buyer done': {
-    ...STEPS.done,
-    as: { set: ['{deal} 임박', '{deal:을} 앞두고 있다'] },
-  },
-  'move person done': {
-    ...STEPS.done,
-    as: { set: ['{deal} 임박', '{deal:을} 앞두고 있다'] },
-  },
+  'move buyer done': IMMINENT,
+  'move person done': IMMINENT,
   'move person agreed': {
     ...AGREED,
     as: { ...AGREED.as, fact: ['{noun}', '의 {deal:이} [{agreement} ]합의에 이르렀다'] },
@@ -26,16 +22,16 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
       fact: ['{deal} 완료', '{stem}했다'],
     },
   },
-  'move buyer shortlisted': state('{person} 영입 후보로 검토', '{person:을} 영입 후보에 올렸다'),
-  'move buyer bidRejected': state(
+  'move buyer shortlisted': stated('{person} 영입 후보로 검토', '{person:을} 영입 후보에 올렸다'),
+  'move buyer bidRejected': stated(
     '{name} 영입 제안 거절당해',
     '{deal:을} 위해 [{fee} 규모의 ][{bid} ]제안을 했지만 거절당했다',
   ),
-  'move buyer bidAccepted': state(
+  'move buyer bidAccepted': stated(
     '{name} 영입 제안 수락받아',
     '{deal:을} 위해 낸 [{fee} 규모의 ]제안이 받아들여졌다',
   ),
-  'move seller contact': state(
+  'move seller contact': stated(
     '[{to:으로}부터 ]{name} 영입 타진 받아',
     '[{to:으로}부터 ]{person} 영입 의사를 전달받았다',
   ),
@@ -43,8 +39,8 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
     noun: '{name} 메디컬',
     as: { set: ['{name} 메디컬 예정', '[{day} ]{person}의 메디컬을 진행할 예정이다'] },
   },
-  'move person valued': state('몸값 {fee} 평가', '{fee}의 몸값으로 평가받고 있다'),
-  'move person notForSale': state('판매 불가', '판매 불가 선수로 분류됐다'),
+  'move person valued': stated('몸값 {fee} 평가', '{fee}의 몸값으로 평가받고 있다'),
+  'move person notForSale': stated('판매 불가', '판매 불가 선수로 분류됐다'),
   'unclearDeal direct talks': {
     noun: '{person:와} 협상',
     stem: '{person:와} 협상',
@@ -54,18 +50,15 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
     },
   },
   'unclearDeal direct talksHeld': { noun: '{person:와} 논의', stem: '{person:와} 논의를 진행' },
-  'unclearDeal direct advancedTalks': state(
+  'unclearDeal direct advancedTalks': stated(
     '{person:와} 협상 진전',
     '{person:와}의 협상에서 상당한 진전을 이뤘다',
   ),
-  'unclearDeal direct contact': state('{name} 측과 접촉', '{person} 측과 접촉하고 있다'),
-  'unclearDeal person refused': state('{club} 계약 제안 거절', '{club}의 계약 제안을 거절했다'),
-  'move buyer valued': state(
+  'unclearDeal direct contact': stated('{name} 측과 접촉', '{person} 측과 접촉하고 있다'),
+  'move buyer valued': stated(
     '{name} 영입에 {fee} 필요',
     '{person:을} 영입하려면 {fee:을} 내야 한다',
   ),
-  'unclearDeal person bidReceived': state('{club} 제안 받아', '{club:으로}부터 제안을 받았다'),
-  'unclearDeal direct bid': state('{name}에게 계약 제안', '{person}에게 계약을 제안했다'),
   'unclearDeal direct agreed': {
     ...AGREED,
     noun: '{person:와} 계약 [{agreement} ]합의',
@@ -81,58 +74,64 @@ export const SPECIAL_STEPS: Record<string, Wording> = {
     noun: '[{club} ]재계약 거절',
     stem: '[{club}의 ]재계약 제안을 거절',
   },
-  'stay party undecided': state('{name} 거취 고심', '{person}의 거취를 두고 고심하고 있다'),
+  'stay person done': { ...STEPS.done, as: { fact: ['{noun}', '{stem}한다'] } },
+  'appointment person bidReceived': {
+    noun: '{to} [{job}직 ]제안',
+    as: {
+      set: ['{noun} 받을 듯', '{noun}을 받을 예정이다'],
+      fact: ['{noun} 받아', '{noun}을 받았다'],
+    },
+  },
   'stay party done': {
     ...STEPS.done,
     as: { expected: ['{deal} 예상', '{person}의 잔류를 예상하고 있다'] },
   },
+  'exit seller gone': STEPS.done,
   'exit seller done': {
     ...STEPS.done,
     as: {
+      fact: ['{noun}', '{stem}한다'],
       willNot: ['{name} 안 보낸다', '{person:을} 보내지 않을 방침이다'],
       noPlan: ['{name} 보낼 계획 없어', '{person:을} 보낼 계획이 없다'],
       unwilling: ['{name} 이적 원치 않아', '{person:을} 보내기를 원하지 않는다'],
       willing: ['{name} 보낼 의향', '{person:을} 보낼 의향이 있다'],
     },
   },
-  'exit person linked': state(
+  'exit person linked': stated(
     '{from} 떠나나… 이적설',
-    '{from:을} 떠날 수 있다는 이적설에 휩싸였다',
+    '[{when} ]{from:을} 떠날 수 있다는 이적설에 휩싸였다',
   ),
-  'exit person requested': state('{from}에 이적 요청', '{from}에 팀을 떠나겠다고 요청했다'),
+  'exit person requested': stated('{from}에 이적 요청', '{from}에 팀을 떠나겠다고 요청했다'),
+  'exit person gone': stated('{from} 떠났다', '{from:을} 떠났다'),
   'exit person done': {
     ...STEPS.done,
     as: {
-      fact: ['{from} 떠난다', '{from:을} 떠났다'],
-      set: ['{from} 떠난다', '{from:을} 떠날 예정이다'],
-      expected: ['{from} 떠날 전망', '{from:을} 떠날 것으로 보인다'],
-      could: ['{from} 떠날 가능성', '{from:을} 떠날 가능성이 있다'],
-      wanting: ['{from} 떠나길 원해', '{from:을} 떠나기를 원하고 있다'],
+      fact: ['{from} 떠난다', '[{when} ]{from:을} 떠난다'],
+      set: ['{from} 떠난다', '[{when} ]{from:을} 떠날 예정이다'],
+      expected: ['{from} 떠날 전망', '[{when} ]{from:을} 떠날 것으로 보인다'],
+      could: ['{from} 떠날 가능성', '[{when} ]{from:을} 떠날 가능성이 있다'],
+      wanting: ['{from} 떠나길 원해', '[{when} ]{from:을} 떠나기를 원하고 있다'],
       close: ['{from:와} 결별 임박', '{from:와}의 결별을 앞두고 있다'],
-      willing: ['{from} 떠날 의향', '{from:을} 떠날 의향이 있다'],
-      considering: ['이적 고려', '{from:을} 떠나는 방안을 고려하고 있다'],
-      decided: ['{from} 떠나기로', '{from:을} 떠나기로 했다'],
-      trying: ['이적 추진', '{from:을} 떠나려 하고 있다'],
-      planning: ['{from} 떠날 계획', '{from:을} 떠날 계획이다'],
-      unlikely: ['{from} 떠날 가능성 낮아', '{from:을} 떠날 가능성은 낮다'],
-      unwilling: ['{from} 떠날 생각 없어', '{from:을} 떠나기를 원하지 않는다'],
-      willNot: ['{from} 안 떠난다', '{from:을} 떠나지 않는다'],
-      noPlan: ['{from} 떠날 계획 없어', '{from:을} 떠날 계획이 없다'],
+      willing: ['{from} 떠날 의향', '[{when} ]{from:을} 떠날 의향이 있다'],
+      considering: ['이적 고려', '[{when} ]{from:을} 떠나는 방안을 고려하고 있다'],
+      decided: ['{from} 떠나기로', '[{when} ]{from:을} 떠나기로 했다'],
+      trying: ['이적 추진', '[{when} ]{from:을} 떠나려 하고 있다'],
+      planning: ['{from} 떠날 계획', '[{when} ]{from:을} 떠날 계획이다'],
+      unlikely: ['{from} 떠날 가능성 낮아', '[{when} ]{from:을} 떠날 가능성은 낮다'],
+      unwilling: ['{from} 떠날 생각 없어', '[{when} ]{from:을} 떠나기를 원하지 않는다'],
+      willNot: ['{from} 안 떠난다', '[{when} ]{from:을} 떠나지 않는다'],
+      noPlan: ['{from} 떠날 계획 없어', '[{when} ]{from:을} 떠날 계획이 없다'],
     },
   },
-  'appointment seller rebuffed': state(
-    '{to}의 {name} 선임 타진 거절',
-    '{person:을} 데려가려는 {to}의 요청을 거절했다',
-  ),
-  'appointment buyer shortlisted': state(
+  'appointment buyer shortlisted': stated(
     '{candidate} 후보로 검토',
     '{person:을} [새 {job} ]후보에 올렸다',
   ),
-  'appointment person shortlisted': state(
+  'appointment person shortlisted': stated(
     '{to} [{job} ]후보 거론',
     '{to} [{job} ]후보로 거론되고 있다',
   ),
-  'appointment person leadingRace': state(
+  'appointment person leadingRace': stated(
     '{to} [{job} ]유력 후보',
     '{to}의 유력한 [{job} ]후보로 꼽히고 있다',
   ),

@@ -17,6 +17,7 @@ function fillSlots(template: string, slots: Slots): string | undefined {
   const text = template.replace(SLOT, (_, name: string, mark?: string) => {
     const value = slots[name];
     complete &&= !!value;
+    if (value && mark === '이다') return `${withParticle(value, '이/가').replace(/가$/, '')}다`;
     const particle = mark && PARTICLES[mark];
     return value && particle ? withParticle(value, particle) : (value ?? '');
   });

@@ -142,7 +142,7 @@ test("another player's terms and another club's talks stay out", () => {
   const { detailKo } = written(
     'Chelsea agree deal to sign Adam Wharton from Crystal Palace. Arsenal want Marc Guehi. £40m fee. Medical booked.',
   );
-  assert.equal(detailKo, '첼시가 팰리스 소속 아담 워튼 영입에 합의했다.');
+  assert.equal(detailKo, '첼시가 크리스탈 팰리스 소속 아담 워튼 영입에 합의했다.');
 });
 
 test('a player who is only described later is somebody else', () => {

@@ -1,51 +1,49 @@
 import { visibleLength } from '@/contract/text';
-import type { Claim, NewsEvent } from '@/server/ingest/understand/events/event';
-import { isAnnounced } from '@/server/ingest/understand/events/event-facts';
+import {
+  isDeal,
+  isMatch,
+  type Absence,
+  type Claim,
+  type Deal,
+  type NewsEvent,
+  type Notice,
+} from '@/server/ingest/understand/events/event';
+import { isAnnounced } from '@/server/ingest/understand/events/tags';
 import type { Understanding } from '@/server/ingest/understand/understanding';
 import type { KoreanCopy } from '../copy';
 import { trimToSummary, withParticle } from '../korean';
-import type { Draft } from './draft';
+import type { Draft } from './moods';
 import { introduce } from './names';
-import { writeAbsence } from './write-absence';
 import { writeDeal } from './write-deal';
 import { writeMatch } from './write-match';
+import { writeSeason } from './write-season';
 
 /** A title takes a tail only while it stays this short. */
 const TITLE_LENGTH = 38;
 const FULLER_TITLE_LENGTH = 32;
 
-const STATED_AS_FACT = /(합의|영입|이적|제안|재계약|선임|부임|경질|매각|협상)$/;
+const STATED_AS_FACT =
+  /(합의|영입|이적|제안|재계약|선임|부임|경질|매각|협상|결별|사임|거절|수락|무산|완료)$/;
 
 function draftOf(event: NewsEvent): Draft | null {
-  switch (event.main.kind) {
-    case 'result':
-    case 'cupDraw':
-      return writeMatch(event);
-    case 'injury':
-    case 'ban':
-    case 'charge':
-    case 'fine':
-    case 'award':
-    case 'deduction':
-    case 'leftOut':
-    case 'redCard':
-    case 'death':
-    case 'notice':
-      return writeAbsence(event);
-    default:
-      return writeDeal(event);
-  }
+  if (isMatch(event.main)) return writeMatch(event.main);
+  return isDeal(event.main)
+    ? writeDeal(event as NewsEvent<Deal>)
+    : writeSeason(event as NewsEvent<Absence | Notice>);
 }
 
 /** Credits whoever the post credits, and keeps its hedge. */
-function credited(sentence: string, { speaker, person, hedged, gossip, step }: Claim): string {
+function credited(sentence: string, claim: Claim): string {
+  const { speaker, person, hedged, gossip } = claim;
   const quoted = sentence
     .replace(/(예정|계획|전망|입장|방침)이다$/, '$1이라')
     .replace(/상태다$/, '상태라');
   if (speaker?.name === person?.name && speaker) return `${quoted}고 밝혔다`;
   if (speaker)
     return `${withParticle(introduce(speaker, speaker.club) ?? '', '은/는')} ${quoted}고 밝혔다`;
-  if (step === 'linked') return sentence;
+  if (isDeal(claim) && claim.step === 'linked') return sentence;
+  if (isAnnounced(claim) && isDeal(claim))
+    return `${quoted}고 ${claim.lead === 'person' ? '구단이 ' : ''}발표했다`;
   if (gossip) return `${quoted}는 보도가 나왔다`;
   if (!hedged) return sentence;
   const described = sentence
@@ -61,15 +59,19 @@ function joined([first, second, ...rest]: string[]): string[] {
   const stem = /(?:[았었했됐쳤졌없있]|이)다$/.test(first) ? first.slice(0, -1) : undefined;
   const noun = /(?:파운드|유로|달러|까지)다$/.test(first) ? `${first.slice(0, -1)}이` : undefined;
   const link = stem ?? noun;
-  return link ? [`${link}고, ${second}`, ...rest] : [first, second, ...rest];
+  // "The team" is said once.
+  const next = first.startsWith('팀은 ') ? second.replace(/^팀은 /, '') : second;
+  return link ? [`${link}고, ${next}`, ...rest] : [first, second, ...rest];
 }
 
-function titleOf({ title, fullerTitle, titleTails }: Draft, main: Claim): string {
+function titleOf({ title, fullerTitle, titleTails, mustSay }: Draft, main: Claim): string {
   // A report of a report is 설, so that a title never says more than its summary.
   const rumoured = (main.relayed ?? main.gossip) && STATED_AS_FACT.test(title);
   const whole = isAnnounced(main) ? `[오피셜] ${title}` : title + (rumoured ? '설' : '');
-  const fitting = titleTails.map((tail) => `${whole}… ${tail}`);
-  const plain = fitting.find((text) => visibleLength(text) <= TITLE_LENGTH) ?? whole;
+  const withTail = (tail?: string): string =>
+    [whole, [mustSay, tail].filter(Boolean).join(', ')].filter(Boolean).join('… ');
+  const plain =
+    titleTails.map(withTail).find((text) => visibleLength(text) <= TITLE_LENGTH) ?? withTail();
   const fuller = plain.replace(title, fullerTitle ?? title);
   return visibleLength(fuller) <= FULLER_TITLE_LENGTH ? fuller : plain;
 }

@@ -1,12 +1,17 @@
 import type { Glossary } from '@/server/ingest/glossary/entries';
 import type { Figure, Side, Sum } from '../event';
-import { BOUNDS, CAPTAIN, CLUB_WORDS, DESCRIPTIONS, ROLES, wordsOf } from '../phrases/vocabulary';
-import { foldPlace, foldUnlistedClub } from './places';
-import { phraseAt, typed, type Folder, type Token } from './tokens';
+import {
+  BOUNDS,
+  CLUB_WORDS,
+  DESCRIPTIONS,
+  FINITE_VERBS,
+  ROLES,
+  wordsOf,
+} from '../phrases/vocabulary';
+import { foldPlace, foldUnlistedClub, isCapitalised } from './places';
+import { phraseAt, typed, word, type Folder, type Token } from './tokens';
 
 const LONGEST_DESCRIPTION = 16;
-const LONGEST_ASIDE = 20;
-const LONGEST_APPOSITION = 4;
 
 const keysAt = (tokens: readonly Token[], at: number, count: number): string =>
   tokens
@@ -43,7 +48,7 @@ const foldClub: Folder = (tokens, at) => {
     const token = tokens[end];
     const kind = token && CLUB_WORDS.get(token.key);
     if (token?.type === 'CLUB' && described) return { token, length: end - at + 1 };
-    const unlisted = token?.type === 'PERSON' && !token.value.nameKo && token.value.name;
+    const unlisted = token?.type === 'PERSON' && !token.value.entry && token.value.name;
     if (unlisted && described && end - at > 1) {
       return { token: typed('CLUB', { name: unlisted, entry: null }), length: end - at + 1 };
     }
@@ -63,35 +68,17 @@ function ageAt(tokens: readonly Token[], at: number): { age: number; length: num
   return spelled ? { age: token.value, length: 3 } : null;
 }
 
-const RESUMING_VERBS = new Set(
-  wordsOf(`is|has|will|dies|joins|signs|leaves|retires|are|have|could|may|want|wants|remain|remains|
-    agree|agrees|set|expected|hope|hopes|plan|plans`),
-);
-
-/** The length of ", 23," or ", who left in May," after a name. */
-function asideLength(tokens: readonly Token[], at: number): number {
-  const mark = tokens[at]?.key;
-  if (keysAt(tokens, at, 3) === ', NUMBER ,' || keysAt(tokens, at, 3) === '( NUMBER )') return 3;
-  if (mark !== ',' && mark !== '-') return 0;
-  const aside = tokens.slice(at + 1, at + LONGEST_ASIDE);
-  const close = aside.findIndex(({ key }) => key === mark);
-  // In a list of stories, what stands between two commas is another story.
-  const describes = !!phraseAt(aside, close - 1, ROLES) && close <= LONGEST_APPOSITION;
-  const isStory = aside[0]?.type === 'PERSON' || (aside[0]?.type === 'CLUB' && !describes);
-  return close > 0 && !isStory && RESUMING_VERBS.has(aside[close + 1]?.key ?? '') ? close + 2 : 0;
-}
-
 function withClub(figure: Figure, clubs: Side[]): Figure {
   if (clubs.length === 1) return { ...figure, club: clubs[0] };
   // The Scotland captain is not his club's captain.
-  return figure.positionKo === CAPTAIN ? { ...figure, positionKo: undefined } : { ...figure };
+  return figure.position === 'captain' ? { ...figure, position: undefined } : { ...figure };
 }
 
 function namePerson(named: Figure, figure: Figure, former: boolean): Figure {
   // "Former Leeds midfielder X" tells nothing new of a manager.
-  if (named.jobKo && former && !figure.jobKo) return named;
-  const jobKo = figure.jobKo ?? (figure.positionKo ? undefined : named.jobKo);
-  return { ...named, ...figure, name: named.name, jobKo };
+  if (named.job && former && !figure.job) return named;
+  const job = figure.job ?? (figure.position ? undefined : named.job);
+  return { ...named, ...figure, name: named.name, job, anybody: undefined };
 }
 
 const DEAL_NOUNS = new Set(
@@ -105,9 +92,20 @@ const AFTER_FALSE_ROLES = new Set(
 );
 const JOINED_BY_AND = new Set(['CLUB', 'COUNTRY', 'former', 'ex']);
 
+/** A name that the glossary lacks, before a role, may be a club, a town or a nickname. It is passed over. */
+function isUnknownTeam(tokens: readonly Token[], at: number): boolean {
+  const next = isCapitalised(tokens[at + 1]) ? at + 2 : at + 1;
+  return (
+    at > 0 &&
+    isCapitalised(tokens[at]) &&
+    !isCapitalised(tokens[next]) &&
+    !!phraseAt(tokens, next, ROLES)
+  );
+}
+
 /** "Former Leeds and Wales goalkeeper X" is one person, and "the Wales goalkeeper" one role. */
 const foldPerson: Folder = (tokens, at) => {
-  const figure: Figure = { name: null };
+  const figure: Figure = { name: null, ...(tokens[at]?.indefinite && { anybody: true }) };
   const clubs: Side[] = [];
   let former = false;
   /** A club or country describes a person only through a possessive or a role after it. */
@@ -122,10 +120,8 @@ const foldPerson: Folder = (tokens, at) => {
       // In "Leeds' Bloggs move" it is the move that is Leeds'.
       if (dangling || (before === "'s" && DEAL_NOUNS.has(keysAt(tokens, end + 1, 1)))) break;
       const person = namePerson(token.value, withClub(figure, clubs), former);
-      return {
-        token: typed('PERSON', person),
-        length: end - at + 1 + asideLength(tokens, end + 1),
-      };
+      const aged = [', NUMBER ,', '( NUMBER )'].includes(keysAt(tokens, end + 1, 3));
+      return { token: typed('PERSON', person), length: end - at + (aged ? 4 : 1) };
     }
     const idiom = AFTER_FALSE_ROLES.has(keysAt(tokens, end + 1, 1));
     const role = idiom ? null : phraseAt(tokens, end, ROLES);
@@ -135,15 +131,21 @@ const foldPerson: Folder = (tokens, at) => {
       Object.assign(figure, role?.entry ?? { age: age?.age });
       length = role?.length ?? age?.length ?? 1;
       dangling = false;
-      best = { token: typed('ROLE', withClub(figure, clubs)), length: end + length - at };
+      const aged = keysAt(tokens, end + length, 3) === ', NUMBER ,';
+      // Alone, "a loanee" is a cue for a loan, and must stay in sight.
+      if (token.key !== 'loanee')
+        best = {
+          token: typed('ROLE', withClub(figure, clubs)),
+          length: end + length - at + (aged ? 3 : 0),
+        };
     } else if (token.type === 'CLUB') {
       if (before === 'CLUB' || (best && before !== 'and' && !former && !figure.age)) break;
       if (former) figure.formerClub ??= token.value;
       else clubs.push(token.value);
       dangling = true;
     } else if (token.type === 'MONEY' && tokens[end + 1]?.key === 'rated') length = 2;
-    else if (token.type === 'COUNTRY') figure.countryKo ??= token.value;
-    else if (token.type === 'COMPETITION' && before === 'COUNTRY') length = 1;
+    else if (token.type === 'COUNTRY') figure.country ??= token.value;
+    else if (token.type === 'COMPETITION' && (before === 'COUNTRY' || before === "'s")) length = 1;
     else if (token.key === 'former' || token.key === 'ex') former = true;
     else if (token.key === "'s" && (before === 'CLUB' || before === 'COUNTRY')) dangling = false;
     else if (token.key === 'and') {
@@ -154,7 +156,7 @@ const foldPerson: Folder = (tokens, at) => {
       // "Leeds and Hull striker X" may be a club, and then another club's striker.
       if (!former && before === 'CLUB' && tokens[end + 1]?.type === 'CLUB') break;
     } else {
-      length = phraseAt(tokens, end, DESCRIPTIONS)?.length ?? 0;
+      length = phraseAt(tokens, end, DESCRIPTIONS)?.length ?? Number(isUnknownTeam(tokens, end));
       if (length === 0) break;
     }
     end += length;
@@ -162,12 +164,14 @@ const foldPerson: Folder = (tokens, at) => {
   return best;
 };
 
-/** "Leeds, who finished ninth, want X" is about Leeds. */
-const foldClubAside: Folder = (tokens, at) => {
+const AFTER_NATIONAL = new Set([...FINITE_VERBS, ...wordsOf("as|to|'s|.|,|was|had|on|from")]);
+
+/** "The Italian has signed" describes a person. */
+const foldNational: Folder = (tokens, at) => {
   const token = tokens[at];
-  if (token?.type !== 'CLUB' || !['who', 'whose', 'which'].includes(keysAt(tokens, at + 2, 1)))
-    return null;
-  return { token, length: 1 + asideLength(tokens, at + 1) };
+  return token?.type === 'COUNTRY' && token.demonym && AFTER_NATIONAL.has(keysAt(tokens, at + 1, 1))
+    ? { token: typed('ROLE', { name: null, country: token.value }), length: 1 }
+    : null;
 };
 
 /** "Four and a half" is one number. */
@@ -181,7 +185,7 @@ const foldHalf: Folder = (tokens, at) => {
 const foldContraction: Folder = (tokens, at) => {
   if (keysAt(tokens, at - 1, 2) !== "he 's") return null;
   const key = /ed$|^been$/.test(keysAt(tokens, at + 1, 1)) ? 'has' : 'is';
-  return { token: { type: 'word', key, value: key }, length: 1 };
+  return { token: word(key), length: 1 };
 };
 
 const foldPronoun: Folder = (tokens, at) =>
@@ -208,7 +212,7 @@ export function foldNames(tokens: Token[], glossary: Glossary): Token[] {
     foldUnlistedClub,
     foldClub,
     foldPerson,
-    foldClubAside,
+    foldNational,
     foldContraction,
     foldPronoun,
   ];

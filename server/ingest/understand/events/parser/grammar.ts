@@ -1,4 +1,4 @@
-import type { Facts } from '../event';
+import type { Facts } from './facts';
 import { compilePattern, type Node, type Phrases } from './pattern';
 
 interface CompiledRule {

@@ -1,4 +1,4 @@
-import type { Facts } from '../event';
+import type { Facts } from './facts';
 import { ANYWHERE, type Grammar } from './grammar';
 import type { Node } from './pattern';
 import type { Token } from './tokens';
@@ -12,7 +12,7 @@ export interface Parse {
 /** Bounds the work on a sentence that can be read in very many ways. */
 const MOST_PARSES = 48;
 const NO_PARSES: readonly Parse[] = [];
-const LIST_FACTS = new Set<keyof Facts>(['otherClubs', 'otherPeople', 'scorers']);
+const LIST_FACTS = new Set<keyof Facts>(['otherClubs', 'otherPeople', 'scorers', 'rivals']);
 const TENSES = { present: {}, past: { past: true }, ing: { ongoing: true } } as const;
 const FORMS_OF_BE = new Set(['is', 'are', 'was', 'were', 'be', 'been', 'being']);
 
@@ -39,6 +39,12 @@ function longest(parses: Parse[]): Parse[] {
   if (parses.length <= MOST_PARSES) return parses;
   return parses.sort((a, b) => b.end - a.end).slice(0, MOST_PARSES);
 }
+
+const factCount = ({ facts }: Parse): number => Object.keys(facts).length;
+
+/** The longest reading; of equals, the one that says most. */
+export const best = (parses: readonly Parse[]): Parse | undefined =>
+  parses.toSorted((a, b) => b.end - a.end || factCount(b) - factCount(a))[0];
 
 /** Finds every reading of a phrase at a position in one sentence, and remembers each. */
 export class Parser {

@@ -1,4 +1,4 @@
-import type { Facts } from '../event';
+import type { Facts } from './facts';
 
 /**
  * A pattern, and the facts that a match states. In a pattern:
@@ -11,6 +11,18 @@ import type { Facts } from '../event';
 export type Rule = string | [pattern: string, facts: Facts];
 export type Phrases = Record<string, Rule[]>;
 
+/** One rule for each value of a fact, from the pattern that states it. A list's words state themselves. */
+export function by<F extends keyof Facts>(
+  field: F,
+  patterns: Partial<Record<Facts[F] & string, string>> | readonly (Facts[F] & string)[],
+  shared: Facts = {},
+): Rule[] {
+  const pairs = Array.isArray(patterns)
+    ? patterns.map((word) => [word, word])
+    : Object.entries(patterns);
+  return pairs.map(([value, pattern]) => [pattern, { ...shared, [field]: value }]);
+}
+
 export type Node =
   | { op: 'token'; key: string; field?: keyof Facts }
   | { op: 'verb'; forms: ReadonlyMap<string, VerbForm> }
@@ -20,48 +32,22 @@ export type Node =
 
 type VerbForm = 'present' | 'past' | 'ing';
 
-const IRREGULAR_PASTS: Record<string, string[]> = {
-  beat: ['beaten'],
-  become: ['became'],
-  begin: ['began', 'begun'],
-  break: ['broke', 'broken'],
-  bring: ['brought'],
-  buy: ['bought'],
-  choose: ['chose', 'chosen'],
-  come: ['came'],
-  draw: ['drew'],
-  fall: ['fell', 'fallen'],
-  fight: ['fought'],
-  get: ['got'],
-  give: ['gave', 'given'],
-  hold: ['held'],
-  keep: ['kept'],
-  leave: ['left'],
-  lose: ['lost'],
-  make: ['made'],
-  meet: ['met'],
-  pay: ['paid'],
-  say: ['said'],
-  see: ['saw', 'seen'],
-  sell: ['sold'],
-  send: ['sent'],
-  sink: ['sank', 'sunk'],
-  speak: ['spoke', 'spoken'],
-  stand: ['stood'],
-  strike: ['struck'],
-  sweep: ['swept'],
-  take: ['took', 'taken'],
-  tear: ['tore', 'torn'],
-  tell: ['told'],
-  undergo: ['underwent', 'undergone'],
-  win: ['won'],
-  withdraw: ['withdrew', 'withdrawn'],
-};
+const IRREGULAR_PASTS = new Map(
+  `beat beaten, become became, begin began begun, break broke broken, bring brought, buy bought,
+  choose chose chosen, come came, draw drew, fall fell fallen, fight fought, get got, give gave given,
+  hold held, keep kept, leave left, lose lost, make made, meet met, pay paid, say said, see saw seen,
+  sell sold, send sent, sink sank sunk, speak spoke spoken, stand stood, strike struck, sweep swept,
+  take took taken, tear tore torn, tell told, undergo underwent undergone, win won,
+  withdraw withdrew withdrawn`
+    .split(/,\s+/)
+    .map((forms) => forms.split(' '))
+    .map(([verb, ...pasts]) => [verb, pasts]),
+);
 
 /** Spellings that English does not use, such as "signned", match nothing and do no harm. */
 function inflect(verb: string): Map<string, VerbForm> {
   const stems = [verb, verb.replace(/e$/, ''), verb + verb.slice(-1), verb.replace(/y$/, 'i')];
-  const pasts = IRREGULAR_PASTS[verb] ?? stems.map((stem) => `${stem}ed`);
+  const pasts = IRREGULAR_PASTS.get(verb) ?? stems.map((stem) => `${stem}ed`);
   return new Map<string, VerbForm>([
     ...pasts.map((past) => [past, 'past'] as const),
     ...stems.map((stem) => [`${stem}ing`, 'ing'] as const),

@@ -1,6 +1,7 @@
 import type { Glossary } from '@/server/ingest/glossary/entries';
 import { perGlossary } from '@/server/ingest/glossary/per-glossary';
-import { DAYS, MONTHS, wordsOf } from '../phrases/vocabulary';
+import { MONTHS, WEEKDAYS } from '../kinds';
+import { wordsOf } from '../phrases/vocabulary';
 import { phraseAt, plainTokens, typed, type Folder, type Token } from './tokens';
 
 const keyOf = (name: string): string =>
@@ -14,8 +15,10 @@ const placesOf = perGlossary(({ countries, clubs }: Glossary) => {
     (one) => !grounds.some((two) => two.key === one.key && two.club !== one.club),
   );
   return new Map<string, Token>([
-    ...countries.flatMap(({ demonyms, shortKo }) =>
-      demonyms.map((word) => [keyOf(word), typed('COUNTRY', shortKo)] as const),
+    ...countries.flatMap((country) =>
+      country.demonyms.map(
+        (word) => [keyOf(word), { ...typed('COUNTRY', country), demonym: true }] as const,
+      ),
     ),
     ...unshared.map(
       ({ key, club }) => [key, typed('GROUND', { name: club.name, entry: club })] as const,
@@ -23,7 +26,7 @@ const placesOf = perGlossary(({ countries, clubs }: Glossary) => {
   ]);
 });
 
-const isCapitalised = (token?: Token): boolean =>
+export const isCapitalised = (token?: Token): boolean =>
   token?.type === 'word' && /^\p{Lu}/u.test(token.value);
 
 /** "Brazilian" is a country, and "Elland Road" its club's ground. */
@@ -40,7 +43,8 @@ const BEFORE_A_CLUB = new Set(
   ),
 );
 const NOT_CLUBS = new Set([
-  ...Object.keys({ ...DAYS, ...MONTHS }),
+  ...WEEKDAYS,
+  ...MONTHS,
   ...wordsOf('fa|uefa|fifa|europe|london|saudi|africa|asia|america'),
 ]);
 const LONGEST_NAME = 4;

@@ -1,7 +1,8 @@
-import type { Competition } from '@/server/ingest/glossary/entries';
+import type { Competition, Country } from '@/server/ingest/glossary/entries';
 import type { Mention, Sentence } from '@/server/ingest/understand/reading';
 import type { Figure, Side, Sum } from '../event';
-import { MANAGER, NUMBER_WORDS, SILENT_WORDS, TIME_UNITS, wordsOf } from '../phrases/vocabulary';
+import type { Day } from '../kinds';
+import { NUMBER_WORDS, SILENT_WORDS, TIME_UNITS, wordsOf } from '../phrases/vocabulary';
 
 interface TokenValues {
   CLUB: Side;
@@ -10,14 +11,14 @@ interface TokenValues {
   PERSON: Figure;
   /** A person described but not named. */
   ROLE: Figure;
-  COUNTRY: string;
+  COUNTRY: Country;
   COMPETITION: Competition;
   OUTLET: null;
   MONEY: Sum;
   /** "Could rise to £60m". */
   CEILING: Sum;
   NUMBER: number;
-  ORDINAL: null;
+  ORDINAL: number;
   YEAR: number;
   /** Two small numbers around a dash: a score or a range. */
   PAIR: [number, number];
@@ -25,11 +26,22 @@ interface TokenValues {
 }
 type TokenType = keyof TokenValues;
 
-export type Token = { quoted?: boolean } & (
-  | { [T in TokenType]: { type: T; key: T; value: TokenValues[T] } }[TokenType]
-  /** `key` is the word in lower case, or the punctuation mark. */
-  | { type: 'word'; key: string; value: string }
-);
+interface Marks {
+  quoted?: boolean;
+  /** "A" or "an" stood before it. */
+  indefinite?: boolean;
+  /** A country's adjective: "Italian". */
+  demonym?: boolean;
+  /** The day that was named after it. Days may stand anywhere, so no rule has to expect them. */
+  day?: Day;
+}
+
+export type Token = Marks &
+  (
+    | { [T in TokenType]: { type: T; key: T; value: TokenValues[T] } }[TokenType]
+    /** `key` is the word in lower case, or the punctuation mark. */
+    | { type: 'word'; key: string; value: string }
+  );
 
 /** Gives one token for the `length` tokens at `at`, or null to leave them. */
 export type Folder = (
@@ -41,7 +53,7 @@ export function typed<T extends TokenType>(type: T, value: TokenValues[T]): Toke
   return { type, key: type, value } as Token;
 }
 
-const word = (key: string, value = key): Token => ({ type: 'word', key, value });
+export const word = (key: string, value = key): Token => ({ type: 'word', key, value });
 
 /** The last token of every sentence. */
 export const END = '.';
@@ -51,21 +63,17 @@ const LONGEST_PHRASE = 6;
 const PIECE =
   /(?<season>20\d\d[-/–]\d\d(?:\d\d)?\b)|(?<pair>\b\d\d?[-–]\d\d?\b)|\d+(?:[.,]\d+)*(?:(?:st|nd|rd|th)\b)?|[@#]\w+|n't|'(?:s|ve|re|ll)\b|y\/o|\p{L}{1,6}(?=n't)|[\p{L}\p{M}]+|(?<=\s)[-–—](?=\s)|[–—]|\.{2,}|[,;:!?…|()"'%+&~/]/gu;
 
-const SPELLINGS: Record<string, string> = {
-  "n't": 'not',
-  "'ve": 'have',
-  "'re": 'are',
-  "'ll": 'will',
-  wo: 'will',
-  gonna: 'will',
-  '&': 'and',
-  '–': '-',
-  '—': '-',
-  '|': '-',
-  '…': '-',
-  '...': '-',
-  '..': '-',
-};
+const SPELLINGS = new Map([
+  ...Object.entries({
+    "n't": 'not',
+    "'ve": 'have',
+    "'re": 'are',
+    "'ll": 'will',
+    wo: 'will',
+    '&': 'and',
+  }),
+  ...['–', '—', '|', '…', '...', '..'].map((mark) => [mark, '-'] as const),
+]);
 
 function pieceToken({ 0: text, groups }: RegExpExecArray): Token {
   const lower = text.toLowerCase();
@@ -73,10 +81,10 @@ function pieceToken({ 0: text, groups }: RegExpExecArray): Token {
   if (groups?.pair) return typed('PAIR', text.split(/[-–]/).map(Number) as [number, number]);
   if (/^(19|20)\d\d$/.test(text)) return typed('YEAR', Number(text));
   if (/^\d+(\.\d+)?$/.test(text)) return typed('NUMBER', Number(text));
-  if (/^\d+(st|nd|rd|th)$/.test(text)) return typed('ORDINAL', null);
+  if (/^\d+(st|nd|rd|th)$/.test(text)) return typed('ORDINAL', parseInt(text));
   if (NUMBER_WORDS.includes(lower)) return typed('NUMBER', NUMBER_WORDS.indexOf(lower) + 1);
   if (text.startsWith('@')) return typed('OUTLET', null);
-  return word(Object.hasOwn(SPELLINGS, lower) ? (SPELLINGS[lower] ?? lower) : lower, text);
+  return word(SPELLINGS.get(lower) ?? lower, text);
 }
 
 export function plainTokens(text: string, afterName = false): Token[] {
@@ -94,17 +102,11 @@ function mentionTokens(mention: Mention, text: string): Token[] {
     }
     case 'person': {
       const { name, entry } = mention;
-      const known = entry && {
-        nameKo: entry.nameKo,
-        shortKo: entry.shortKo,
-        listedClubId: entry.clubId ?? undefined,
-        ...(entry.role === 'manager' && { jobKo: MANAGER }),
-        ...(entry.role === 'other' && { neverPlays: true as const }),
-      };
-      return [typed('PERSON', { name, ...known }), ...possessive];
+      const job = entry?.role === 'manager' ? 'manager' : undefined;
+      return [typed('PERSON', { name, entry: entry ?? undefined, job }), ...possessive];
     }
     case 'country':
-      return [typed('COUNTRY', mention.country.shortKo), ...possessive];
+      return [typed('COUNTRY', mention.country), ...possessive];
     case 'competition':
       return [typed('COMPETITION', mention.competition)];
     case 'reporter':
@@ -114,17 +116,22 @@ function mentionTokens(mention: Mention, text: string): Token[] {
   }
 }
 
-/** "A month" is one month. Other articles, and adverbs that change no fact, go. */
+/** "A month" is one month. Other articles, and words that change no fact, go. */
 function withoutSilentWords(tokens: Token[]): Token[] {
+  let indefinite = false;
   return tokens.flatMap((token, index) => {
-    const counted = token.key === 'a' && TIME_UNITS.has(tokens[index + 1]?.key ?? '');
-    if (counted) return [typed('NUMBER', 1)];
-    const onceAgain = token.key === 'once' && tokens[index + 1]?.key === 'again';
-    return onceAgain || SILENT_WORDS.has(token.key) ? [] : [token];
+    const article = token.key === 'a' || token.key === 'an';
+    if (article && TIME_UNITS.has(tokens[index + 1]?.key ?? '')) return [typed('NUMBER', 1)];
+    indefinite ||= article;
+    if (SILENT_WORDS.has(token.key) || (token.key === 'once' && tokens[index + 1]?.key === 'again'))
+      return [];
+    const kept = indefinite ? { ...token, indefinite } : token;
+    indefinite = false;
+    return [kept];
   });
 }
 
-const LONGEST_SCARE_QUOTE = 4;
+const LONGEST_SCARE_QUOTE = 5;
 
 /** A headline quotes a few words that it only passes on: Leeds 'agree' deal. They are read, and marked. */
 function withoutScareQuotes(tokens: Token[]): Token[] {
@@ -153,7 +160,7 @@ export function tokenize({ text: original, mentions }: Sentence): Token[] {
     position = mention.end;
   }
   tokens.push(...plainTokens(text.slice(position), position > 0));
-  return [...withoutScareQuotes(withoutSilentWords(tokens)), word(END)];
+  return [...withoutSilentWords(withoutScareQuotes(tokens)), word(END)];
 }
 
 /** How many tokens the longest of these phrases covers at `at`, with its entry. */

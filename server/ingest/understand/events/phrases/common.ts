@@ -1,83 +1,75 @@
-import type { Phrases } from '../parser/pattern';
-import { DAYS, koreanRules, MONTHS } from './vocabulary';
+import { MONTHS } from '../kinds';
+import { by, type Phrases, type Rule } from '../parser/pattern';
 
-/** What every subject shares: who acts, how certain it is, when, and who says so. */
+const GOSSIP = { gossip: true, hedged: true } as const;
+const RELAYED = { hedged: true, relayed: true } as const;
+
+/** What every subject shares: who acts, how certain it is, and who says so. */
 export const common: Phrases = {
-  statement: ['<report>? <clause> <source>*', '<fragment> <source>*', '<source> <source>*'],
+  statement: ['<report>* <clause> <source>*', '<fragment> <source>*', '<source> <source>*'],
+  /** The other files add to `clubPart` what a club does, and to `ownPart` what a person does or undergoes. */
+  clause: ['<clubs> <clubPart>', '<subject> <ownPart>'],
 
   /** A label before the news, such as "Jo Bloggs transfer news:" or "EXCL |". */
   opening: [
     '<label> (,? <label>)* (:|-|!|,|.) <teller>?',
     '<label>* <subjectLabel> <label>* (:|-) (<label> (:|-))?',
     '<teller>',
-    'more on (<subjectLabel>|<label>|and)* (story|deal)? (revealed earlier? today)? (.|:)',
-    ['football? (gossip|transfer rumours) :', { gossip: true, hedged: true }],
+    'more on (<subjectLabel>|<label>|and|this|that)* deal? revealed? (.|:)',
     ['official (and|,)? confirmed', { official: true }],
     [
-      '(plus|(mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays) top stories include) :',
-      { gossip: true, hedged: true },
+      `(plus|(mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays)? top stories include) :|
+       (latest|headlines) (from CLUB? (papers|newspapers)|transfer news and headlines) (as|with|:)`,
+      GOSSIP,
     ],
-    [
-      '(latest|headlines) (from CLUB? (papers|newspapers)|transfer news and headlines) (as|with|:)',
-      { gossip: true, hedged: true },
-    ],
-    ['football transfer gossip :', { gossip: true, hedged: true }],
-    '(exclusive? (story|news)|current? plan) (from <lately>)? ,? confirmed? :',
-    'more on (this|that) :',
   ],
   label: [
-    'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|talk',
-    'transfer|transfers|football|injury|contract|ROLE|report|reports|sources|YEAR|SEASON|deadline day|future|playoffs|roundup|round up',
+    'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|talk|ft|full time|result',
+    'transfer|transfers|football|injury|contract|ROLE|sources|YEAR|SEASON|deadline day|future|roundup|round up|sacked|exit',
+    ['report|reports', RELAYED],
     ['official', { official: true }],
     ['here we go confirmed?', { hereWeGo: true }],
-    ['gossip|(paper|papers) talk|papers|rumours', { gossip: true, hedged: true }],
+    ['gossip|(paper|papers) talk|papers|rumours', GOSSIP],
   ],
   subjectLabel: [
     'PERSON:topic ((to|and) CLUB)?',
     'CLUB:topicClub',
-    'CLUB (v|vs) CLUB',
+    'CLUB (v|vs) CLUB|COUNTRY',
     'COMPETITION:competition',
   ],
   teller: ['excl|exclusive|breaking', ['understand', { hedged: true }]],
 
   report: [
     [
-      'CLUB:announcer <aux> can? <pleased>? (confirm~|announce~|reveal~|say~) that?',
+      '(CLUB:announcer|we) <aux> can? <pleased>? (confirm~|announce~|reveal~|say~) that?',
       { official: true },
     ],
-    ['we <aux> can? <pleased>? (confirm|announce) that?', { official: true }],
     'PERSON:speaker <aux> (confirm~|reveal~|announce~) that?',
-    ['PERSON:speaker <aux> (say~|insist~|admit~) that?', { asserted: true }],
+    ['PERSON:speaker (<aux> (say~|insist~|admit~) that?|: ")', { asserted: true }],
     [
-      '(OUTLET news? (understands|has been told|reports)|sources say|it is understood) that?',
+      '(OUTLET news? (understands|has been told|reports)|sources say|it is understood) that?|according to (OUTLET|reports) ,?',
       { hedged: true },
     ],
-    ['according to (OUTLET|reports) ,?', { hedged: true }],
-    'meanwhile ,?|as it stands|told',
-    '(as (expected|planned|revealed|reported)|<lately>|elsewhere|separately|in addition) ,?',
+    '(meanwhile|told|elsewhere|separately|in addition|last week) ,?|scans (confirm~|reveal~) that?|COUNTRY (outlet|newspaper)',
   ],
   pleased: ['(delighted|pleased|thrilled|excited|proud|happy) to'],
   source: [
     ['(,|-|!)? here we go', { hereWeGo: true }],
-    '(,|-|!)? here we go ,? (soon|expected|coming|to follow)',
-    '(,|-)? (done deal|all done|(exclusive? story|plan) confirmed|as (expected|planned))',
-    '(,|-)? as exclusively? (revealed|reported) (earlier? today|earlier|yesterday|last week)?',
-    ',? as OUTLET (and? OUTLET)* (reports|report|reported|called|revealed)',
-    ',? (via|per|with|after|post)? OUTLET (and? OUTLET)*',
+    '(,|-|and)? (done deal|all done|(exclusive? story|plan)? confirmed|no changes|no doubts|decision made|never in doubt)|"',
+    ',? (as OUTLET (and? OUTLET)* (reports|report|reported|called|revealed)|(via|per|with|after|post)? OUTLET (and? OUTLET)*)',
     [
-      ',? (OUTLET news? (understands|has been told)|sources (tell|have told) OUTLET|according to (OUTLET|reports)|sources say)',
+      `,? (OUTLET news? (understands|has been told)|sources (tell|have told|say) OUTLET?|according to OUTLET|
+        it has been confirmed to OUTLET news?)`,
       { hedged: true },
     ],
-    [', it has been confirmed to OUTLET news?', { hedged: true }],
-    ['- (report|reports)|, according to reports', { hedged: true, relayed: true }],
     [
-      "-? (paper|papers) talk (and football transfer? gossip)?|- (monday|tuesday|wednesday|thursday|friday|saturday|sunday) 's? gossip",
-      { gossip: true, hedged: true },
+      '(-|:|,) (report|reports|sources) .?|,? (according to (COUNTRY? reports|reports in COUNTRY)|reportedly)',
+      RELAYED,
     ],
-    [', CLUB:announcer (have|has)? (confirm~|announce~)', { official: true }],
+    ['-? (paper|papers) talk (and football transfer? gossip)?|- gossip', GOSSIP],
+    [', (CLUB:announcer|club) (have|has)? (confirm~|announce~)', { official: true }],
     ', (PERSON:speaker has? (confirm~|reveal~)|(confirms|reveals) PERSON:speaker)',
-    [', (PERSON:speaker says|says PERSON:speaker)', { asserted: true }],
-    '(,|-|and)? (no changes|no doubts|decision made|confirmed|never in doubt|as revealed here)',
+    [', (PERSON:speaker says|says PERSON:speaker)|- PERSON:speaker .', { asserted: true }],
   ],
 
   clubs: [
@@ -85,144 +77,114 @@ export const common: Phrases = {
     'CLUB:club (board|bosses|chiefs|officials|hierarchy)',
     'they|we|((north|west|south|east)? london|COMPETITION|COUNTRY)? club',
   ],
+  otherClubs: ['CLUB:rivals ((, CLUB:rivals)* ,? and CLUB:rivals)?'],
   who: ['PERSON:person', 'ROLE:person'],
   /** "Leeds target X" and "Leeds-bound X" are just X. */
   people: [
     '<who>',
     'PERSON:person (, PERSON:otherPeople)* and PERSON:otherPeople',
-    'CLUB (and CLUB)? (target|linked|bound) PERSON:person',
-    'CLUB (and CLUB)? transfer target PERSON:person',
-    '(long term|top|priority|main|summer|january) target PERSON:person',
-    ['CLUB (and CLUB)? target', { person: { name: null } }],
+    '(CLUB (and CLUB)? (transfer? target|linked|bound)|(long term|top|priority|main|summer|january) target) PERSON:person',
   ],
-  subject: ["((CLUB 's?)? (new|next|january|summer) signing)? <people> ,?"],
+  subject: [
+    "((CLUB 's?)? (new|next|january|summer) signing)? <people> ,?",
+    '(congratulations|good luck) to PERSON:person ,? who',
+  ],
 
   aux: [
     '(is|are|remain|remains|keep|keeps|continue~ to)?',
-    ['(has|have) been?', { perfect: true }],
+    ['(has|have) since? been?', { perfect: true }],
   ],
-  mood: ['<aux> <hedge>? (<wrapper> (be|have)?)?', "'s <wrapper> be?"],
+  mood: ['<aux> <hedge>? (<wrapper> be?)?', "'s (<wrapper> be?)?"],
   hedge: [
-    ['(reportedly|apparently) <aux>', { hedged: true, relayed: true }],
+    ['(reportedly|apparently) <aux>', RELAYED],
     [
-      '(understood|believed|said|thought|reported|rumoured|appear|appears) to (be|have been?)?|(believe|feel) they are',
+      '(understood|believed|said|thought|reported|rumoured|appear~|seem~) to (be|have been?)?|(look|looks) to have|(believe|feel) they are',
       { hedged: true },
     ],
   ],
-  wrapper: [
-    [
-      'will|to|(all? set|on track|poised|due|about|going|scheduled|primed|on course) (to|for)',
-      { mood: 'set' },
-    ],
-    [
-      '(expected|likely|(look|looks) (set|likely)|tipped|expect~|in line) to|will likely',
-      { mood: 'expected' },
-    ],
-    ['(look|looks) set for', { mood: 'expected' }],
-    [
-      '(close|closer|(move~|edge~|get~) (close|closer)) to|on (verge|brink) of|near~',
-      { mood: 'close' },
-    ],
-    [
-      'close~ in on|closing on|in process of|finalising|finalizing|NUMBER? step away from',
-      { mood: 'close' },
-    ],
-    ['(could|may|might) (be set (to|for))?', { mood: 'could' }],
-    [
-      '(ready|preparing|prepare|prepares) to|prepare|prepares|preparing|readying|line~ up',
-      { mood: 'preparing' },
-    ],
-    ['(plan|plans|planning|intend|intends) to?', { mood: 'planning' }],
-    [
-      '(looking|look|looks|trying|pushing|push|pushes|working|aiming|aim|seeking|attempting|racing|work|step~ up efforts|intent|advancing|advance) (to|for|on)|seek|seeks|seeking',
-      { mood: 'trying' },
-    ],
-    ['plot|plots|plotting', { mood: 'trying' }],
-    [
-      'consider|considers|considering|weigh~ up?|explore|explores|exploring|mull~ over?|ponder~|(explore|exploring) options to',
-      { mood: 'considering' },
-    ],
-    [
-      '(want|wants|hope|hopes|hoping|keen|eager|determined|desperate|would like) to|hopeful of|(indicate~|express~) desire to',
-      { mood: 'wanting' },
-    ],
-    ['(willing|prepared|open|happy) to|only? open~ (door|doors) to', { mood: 'willing' }],
-    [
-      '(confident|optimistic) (of|to|about|that? they (will|can))|(feel|believe) they can',
-      { mood: 'confident' },
-    ],
-    ["(decide~|choose~|opt~) to|'s current? decision is to", { mood: 'decided' }],
-    ['((do|does|did)? not|never|no longer) been?', { mood: 'not' }],
-    ['not yet been?|yet to', { mood: 'notYet' }],
-    ['will not|not going to|(decide~|opt~) (not to|against)', { mood: 'willNot' }],
-    ['(unlikely|not (expected|likely)) to', { mood: 'unlikely' }],
-    [
-      '(do|does)? not (plan|planning|intend|looking) to|no current? (plan|plans|intention) (to|of) (trying to)?|rule~ out',
-      { mood: 'noPlan' },
-    ],
-    [
-      '((do|does) not want|reluctant|unwilling|not (willing|prepared|keen)) to',
-      { mood: 'unwilling' },
-    ],
-    [
-      'not (working|advancing|pushing) (on|to|for)|not (considering|exploring|pursuing)',
-      { mood: 'notTrying' },
-    ],
-    ['refuse~ to', { mood: 'unwilling' }],
-    [
-      '(will|(set|expected|ready|going) to) (try|attempt|push|look) (to|for)|(make~ push|push~ hard|moving|battling|fighting|bidding|hurrying|pressing ahead) to|insist~ (to|on|for)|(step~ up|intensify~|accelerate~|continue~) (efforts|attempts|bid|push|plans) to',
-      { mood: 'trying' },
-    ],
-    [
-      '(edge~|inch~|move~) (towards|toward|nearer to)|(nearing|approaching) completion of|on cusp of|(hours|days|inches) (away)? from|putting (final|finishing) touches (to|on)',
-      { mood: 'close' },
-    ],
-    ['ready for|gear~ up (to|for)|(get~|getting) ready to', { mood: 'preparing' }],
-    [
-      'contemplate~|assess~|evaluate~|think~ (about|of)|look~ into|(discuss~|explore~|consider~) (possibility|idea|option) of|tempted (to|by)',
-      { mood: 'considering' },
-    ],
-    [
-      'would love to|(has|have) (heart|sights) set on|hopeful (to|over|that? they (will|can))',
-      { mood: 'wanting' },
-    ],
-    ['would (be (willing|prepared|open|happy) to|welcome|consider)', { mood: 'willing' }],
-    ['confident (in|over)|convinced (to|they (will|can))', { mood: 'confident' }],
-    ['make~ decision to', { mood: 'decided' }],
-    ['not (planning|plotting|preparing)|not thinking (of|about)', { mood: 'noPlan' }],
-    ['not (trying|pushing|aiming) to', { mood: 'notTrying' }],
-    ['no (desire|wish) to|not open to', { mood: 'unwilling' }],
-    ['could (try|look|attempt) to', { mood: 'could' }],
-    ['(growing|grow) in confidence (to|of|over)|growing confident (of|to)', { mood: 'confident' }],
-    ['progressing (to|on|with)|(focused|focusing) on', { mood: 'trying' }],
-    ['will refuse to', { mood: 'willNot' }],
-    [
-      '(make~ (it)? clear) ROLE (wants|would like) to|(signal~|state~|communicate~) (desire|wish|intention) to|set heart on',
-      { mood: 'wanting' },
-    ],
-  ],
-
-  day: koreanRules('dayKo', {
-    ...DAYS,
-    'this week': '이번 주',
-    'next week': '다음 주',
-    '(this|at|over) weekend': '이번 주말',
-    '(in|within) ((next|coming|upcoming) (NUMBER (/ NUMBER)?)?|NUMBER (/ NUMBER)?) (hours|hrs|h|days)|soon|shortly|imminently':
-      '곧',
-    'this (evening|morning|afternoon)': '오늘(현지 시간)',
+  wrapper: by('mood', {
+    set: 'will|to|(all? set|on track|poised|due|about|going|scheduled|primed|on course) (to|for)',
+    expected:
+      '(expected|likely|(look|looks) (set|likely)|tipped|expect~|in line) to|will likely|(look|looks) set for',
+    close: `(close|closer|(move~|edge~|get~|inch~) (close|closer)) to|on (verge|brink|cusp) of|near~|close~ in? on|
+      in process of|finalising|finalizing|(NUMBER? step|hours|days) away? from|(edge~|inch~|move~) towards`,
+    could: '(could|may|might) (be set (to|for)|(try|look) to)?',
+    preparing:
+      '(ready|prepare|prepares|preparing|gear~ up) (to|for)|prepare|prepares|preparing|readying|line~ up',
+    planning: '(plan|plans|planning|intend|intends) to?',
+    trying: `(looking|look|looks|trying|pushing|push|pushes|working|work|aiming|aim|seeking|attempting|racing|intent|
+      advancing|advance|progressing|insist~|focused) (to|for|on)|seek|seeks|seeking|plot|plots|plotting|
+      (will|(set|expected|ready|going) to) (try|attempt|push|look) (to|for)|(make~ push|moving|battling|fighting) to|
+      (step~ up|intensify~|accelerate~|continue~) (efforts|attempts|bid|push|plans) to`,
+    considering: `consider|considers|considering|weigh~ up?|explore|explores|exploring|mull~ over?|ponder~|
+      (discuss~|explore~|consider~) (possibility of|idea of|options to)`,
+    wanting: `(want|wants|hope|hopes|hoping|keen|eager|determined|desperate|would (like|love)) to|hopeful (of|that? they (will|can))|
+      (indicate~|express~|signal~|state~) (desire|wish) to|(make~ it? clear) ROLE (wants|would like) to`,
+    willing:
+      '(would be)? (willing|prepared|open|happy) to|only? open~ (door|doors) to|would (welcome|consider)',
+    confident:
+      'growing? (confident|optimistic) (of|to|about|over|that? they (will|can))|(feel|believe) they can',
+    decided: '(decide~|choose~|opt~|make~ decision|(declare~|announce~) (intention|decision)) to',
+    not: '((do|does|did)? not|never|no longer) been?',
+    notYet: 'not yet been?|yet to',
+    willNot: 'will not|not going to|(decide~|opt~) (not to|against)',
+    unlikely: '(unlikely|not (expected|likely)) to',
+    noPlan: `(do|does)? not (plan|planning|intend|looking) to|no current? (plan|plans|intention) (to|of) (trying to)?|rule~ out|
+      not (planning|plotting|preparing)`,
+    notTrying:
+      'not (working|advancing|pushing|trying) (on|to|for)|not (considering|exploring|pursuing)',
+    unwilling:
+      '((do|does) not want|reluctant|unwilling|not (willing|prepared|keen|open)|refuse~|no (desire|wish)) to',
   }),
-  when: ['(on|for|later|earlier)? <day> (morning|afternoon|evening|night)?'],
-  /** A past so near that it is still news. */
-  lately: [
-    'yesterday|overnight|last (night|week)|earlier this week|in (recent|last) (NUMBER? (days|hours|h))|this (month|window)|at this stage|so far|for (time being|moment)',
+
+  seasonEnd: ['end of (this|current|SEASON)? COMPETITION? (season|campaign)'],
+  point: [
+    ...by('until', [...MONTHS, 'summer']),
+    ...by('until', {
+      seasonEnd: '<seasonEnd>',
+      internationalBreak:
+        "after (september|october|november|march|next|this month 's)? international break",
+      newYear: 'new year',
+      yearEnd: 'end of year',
+    }),
   ],
-  untilMonth: koreanRules('untilKo', { ...MONTHS, summer: '여름' }),
+  partOfMonth: by('untilPart', {
+    early: 'early|start of',
+    mid: 'mid|middle of',
+    late: 'late|end of',
+  }),
+  date: ['(NUMBER|<partOfMonth>)? <point> NUMBER? (of? YEAR:untilYear)?', 'YEAR:untilYear'],
   until: [
-    '(until|till|through|to) (<untilMonth> of?)? YEAR:untilYear',
-    'until <untilMonth>',
-    [
-      '(until end|for (rest|remainder)) of (this|SEASON)? (season|campaign)',
-      { untilKo: '시즌 종료' },
-    ],
+    '(until|till) <date>|(through|to) (<point> of?)? YEAR:untilYear',
+    ['for (rest|remainder) of (this|SEASON)? (season|campaign)', { until: 'seasonEnd' }],
+  ],
+  unit: by('unit', {
+    day: 'day|days',
+    week: 'week|weeks',
+    month: 'month|months',
+    year: 'year|years',
+    season: 'seasons',
+    match: 'game|games|match|matches',
+  }),
+  bound: by('bound', {
+    upTo: 'up to',
+    about: 'about|around|almost|nearly',
+    atLeast: 'at least|minimum of',
+    over: 'more than|over',
+    under: 'less than|under',
+    further: 'another|further|extra|additional',
+  }),
+  count: [
+    '<bound>? (next|only)? NUMBER:count <unit>',
+    ['<bound>? month', { count: 1, unit: 'month' }],
+    ['<bound>? decade', { count: 10, unit: 'year' }],
+    ['another <unit>', { count: 1, bound: 'further' }],
+    '(between|about|around)? (NUMBER:count (to|and|or) NUMBER:countTo|PAIR:range) <unit>',
+  ],
+  nth: [
+    'ORDINAL:nth',
+    ...'top second third fourth fifth sixth seventh'
+      .split(' ')
+      .map((word, at): Rule => [word, { nth: at + 1 }]),
   ],
 };

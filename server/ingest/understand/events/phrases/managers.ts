@@ -1,136 +1,128 @@
-import type { Phrases } from '../parser/pattern';
-import { ofPerson } from './notices';
+import { by, type Phrases } from '../parser/pattern';
 
 const HIRES = { kind: 'appointment', lead: 'buyer' } as const;
 const TAKES_JOB = { kind: 'appointment', lead: 'person' } as const;
+const OF_MANAGER = { kind: 'notice', lead: 'person' } as const;
 
-/** Managers and officials arriving and leaving, and deaths. */
+/** Managers and officials arriving, holding on and leaving. */
 export const managers: Phrases = {
-  asJob: [
-    '(as|to become|to be)? ROLE:role ((of|at) (CLUB:to|GROUND:to))?',
-    "as PERSON:predecessor 's? (successor|replacement)",
-    'to (replace|succeed) PERSON:predecessor (as ROLE:role)?',
+  asSuccessor: [
+    `as (potential|possible|ideal|long term)* (PERSON:predecessor 's? (successor|replacement)|(replacement for|successor to) PERSON:predecessor)|
+     to (replace|succeed) PERSON:predecessor`,
   ],
-  backing: ['(full|immediate|public|total)? (support|backing|confidence|faith)'],
+  asJob: ['(as|to become|to be) ROLE:role ((of|at) <newClub>)?', '<asSuccessor>'],
+  post: ['role|post|job|position'],
+  vacancy: [
+    [
+      '(vacant|permanent)? (CLUB:to ROLE? (job|role)|ROLE:role (<post>|vacancy) (at CLUB:to)?)|managerial (<post>|vacancy)',
+      { kind: 'appointment' },
+    ],
+  ],
   board: ["(CLUB:club|club)? 's? (hierarchy|board|owners|ownership|bosses|chiefs)|CLUB:club"],
-  post: ['(role|post|job|position)'],
-  vacancy: [['CLUB:to (ROLE? job|ROLE role)|ROLE:role (job|role|vacancy)', TAKES_JOB]],
+  becoming: [
+    `(become|becoming|be named|be appointed as?|(take|taking) over as|return to (CLUB:to|club) as) ROLE:role|(take|taking)? <vacancy>|
+     (take|taking) (over|charge) (at|of) CLUB:to|(replace|replacing|succeed|succeeding) PERSON:predecessor (as ROLE:role|at CLUB:to)?`,
+  ],
 
   aim: [
-    ['(<deal> <across>? to)? (appoint|appointing|hire|hiring|name) <who> <asJob>?', HIRES],
-    ['(appointment of <who>|<who> appointment) <asJob>?', HIRES],
-    ['<who> (as|to become) ROLE:role', HIRES],
-    ['<deal> <inPrinciple>? for <who> to (take over|become) <asJob>', HIRES],
-  ],
-  act: [
-    ['(re? appoint~|hire~) <who> <asJob>?', HIRES],
-    ['(name~|unveil~) <who> <asJob>', HIRES],
-    ['(confirm~|announce~) <who> as (second|third|fourth) ROLE:role', HIRES],
-    ['(sack~|dismiss~|fire~|axe~) <who> (as ROLE:role)?', { kind: 'sacking', lead: 'seller' }],
-    ['part~ (ways|company) with <who>', { kind: 'exit', lead: 'seller' }],
-    ['replace~ PERSON:predecessor with <who> (as ROLE:role)?', HIRES],
-  ],
-  wish: [
-    ['(become|becoming|be named|be appointed as?|take over as) ROLE:role', TAKES_JOB],
-    ['(take|taking) (over|charge) (at|of) CLUB:to', TAKES_JOB],
     [
-      '(replace|replacing|succeed|succeeding) PERSON:predecessor (as ROLE:role|at CLUB:to)',
-      TAKES_JOB,
-    ],
-    ['return to (CLUB:to|club) as ROLE:role', TAKES_JOB],
-    '(take|taking)? <vacancy>',
-  ],
-  ownAct: [
-    [
-      '(take~|placed in|put in) (interim|caretaker|temporary) charge (at|of) CLUB:to',
-      { ...TAKES_JOB, role: { name: null, jobKo: '임시 감독' } },
-    ],
-    ['(appointed|named|announced|confirmed|unveiled) <asJob>', TAKES_JOB],
-    ['(join~|return~ to) CLUB:to as ROLE:role', TAKES_JOB],
-    ['take~ (over|charge) ((at|of) CLUB:to|as ROLE:role)', TAKES_JOB],
-    [
-      '(replace~|succeed~) PERSON:predecessor ((as|to become) ROLE:role|at (CLUB:to|GROUND:to))',
-      TAKES_JOB,
-    ],
-    ['sign~ (<dealWord>* (contract|deal)) (as|to become) ROLE:role', TAKES_JOB],
-    [
-      '(sacked|dismissed|fired|axed|relieved of duties) (by CLUB:from)? (as ROLE:role)?',
-      { kind: 'sacking' },
-    ],
-    [
-      '(step~ down|stand~ down|resign~) (from <post>)? (as ROLE:role (of (CLUB:from|club))?|(at|from) CLUB:from)?',
-      { kind: 'resignation' },
-    ],
-    ['(leave~|depart~) (CLUB:from? <post>)? as ROLE:role', { kind: 'exit' }],
-    [
-      '(leave~|depart~) (ROLE:role <post> (at CLUB:from)?|CLUB:from <post>|<post> (at|with) CLUB:from)',
-      { kind: 'exit' },
-    ],
-    ['is no longer ROLE:role', { kind: 'exit' }],
-  ],
-  clause: [
-    [
-      '<subject> <aux> in <talksNoun> (over|about) <dealWord>* (CLUB:to return|return to CLUB:to)',
-      { ...TAKES_JOB, step: 'talks' },
-    ],
-    [
-      '<subject> <aux> in advanced <talksNoun> (over|to make) <dealWord>* (CLUB:to return|return to CLUB:to)',
-      { ...TAKES_JOB, step: 'advancedTalks' },
-    ],
-    [
-      '<subject> <aux> (retain~|has|keep~|given|receive~|get~) <backing> (of|from|by) <board>',
-      ofPerson('backed'),
-    ],
-    ['<subject> <aux> (backed|given vote of confidence) by <board>', ofPerson('backed')],
-    [
-      '<board> <aux> ((stand~|stick~) (by|with)|back|backs|(keep~|retain~) faith (in|with)|in full support of) <who>',
-      ofPerson('backed'),
-    ],
-    [
-      "<who> 's (CLUB:club)? (job|position) <aux> (safe|secure|not (under immediate? threat|at risk))",
-      ofPerson('backed'),
-    ],
-    [
-      '<subject> <aux> under (increasing|growing|mounting|intense|serious|severe) pressure (at CLUB:club)?',
-      ofPerson('underPressure'),
-    ],
-    [
-      'pressure <aux> (grow~|mount~|build~|increase~) on <who> (at CLUB:club)?',
-      ofPerson('underPressure'),
-    ],
-    [
-      '<subject> <aux> ((face|faces|facing) (sack|axe)|on (brink|verge) of (sack|being sacked)|fighting (for|to save) CLUB:club? job) (at CLUB:club)?',
-      ofPerson('jobAtRisk'),
-    ],
-    [
-      "<who> 's (CLUB:club)? (job|position) <aux> (under serious? threat|at risk|on line|in jeopardy)",
-      ofPerson('jobAtRisk'),
-    ],
-    ['<subject> <aux> interviewed (for <vacancy>|by CLUB:to)', { ...TAKES_JOB, step: 'talksHeld' }],
-    [
-      '<subject> <aux> (rule~ (himself|self) out of|not interested in) <vacancy>',
-      { ...TAKES_JOB, step: 'interest', mood: 'not' },
-    ],
-    [
-      '<clubs> <mood> <sharedProgress> with <who> (over|about) (becoming ROLE:role|ROLE:role (job|role|vacancy)|(succeeding|replacing) PERSON:predecessor (as ROLE:role)?)',
+      '(<dealTo>? (appoint|appointing|hire|hiring|name)|appointment of|return of) <who> ROLE:role?',
       HIRES,
     ],
     [
-      '<subject> <aux> (emerge~ as)? (favourite|frontrunner|front runner|leading (candidate|contender)) (for|to) <wish>',
-      { ...TAKES_JOB, step: 'leadingRace' },
+      '(convince|persuade)? <who> (as|to become) ROLE:role|<dealTo>? (make|making) <who> ROLE:role',
+      HIRES,
     ],
+    ['<deal> <inPrinciple>? for <who> to (take over|become ROLE:role)', HIRES],
+    ['(sack|sacking of?|dismiss|dismissing) <who>', { kind: 'sacking', lead: 'seller' }],
+  ],
+  act: [
     [
-      '<subject> <aux> ((emerge~ as)? (early|strong|serious|surprise|shock)? (candidate|contender)|(among|NUMBER of) (early|leading|main)? (candidates|contenders|names) (in frame)?|in (frame|running|contention)|on shortlist|under consideration|being considered) (for|to) <wish>',
-      { ...TAKES_JOB, step: 'shortlisted' },
+      '(re? appoint~|hire~) <who> ROLE:role?|(name~|unveil~) <who> as? ROLE:role|replace~ PERSON:predecessor with <who>',
+      HIRES,
     ],
+    ['(sack~|dismiss~|fire~|axe~) <who>', { kind: 'sacking', lead: 'seller' }],
+    ['part~ (ways|company) with <who>', { kind: 'exit', lead: 'seller' }],
+  ],
+  clubStep: [
+    ['(<sharedProgress> with <who> (over|about|on|to)|<pursuit> <who> (for|to)) <becoming>', HIRES],
     [
-      '(CLUB (scoring|record|(cup|title) winning))? <subject> has? (dies|died) (,? (aged|age) NUMBER:ageAtDeath|at (age of)? NUMBER:ageAtDeath)?',
-      { kind: 'death', lead: 'person' },
-    ],
-    [
-      '<subject> <aux> (pull~|drop~) out of (running|race) (for|to) <wish>',
-      { ...TAKES_JOB, step: 'withdrew' },
+      '(approach~|contact~|sound~ out) <who> (over|about|for|to) <becoming>',
+      { ...HIRES, step: 'contact' },
     ],
   ],
-  fragment: ['<who> (replaces|succeeds|will replace) PERSON:predecessor'],
+  wish: [['<dealTo>? <becoming>', TAKES_JOB]],
+  ownAct: [
+    [
+      `(appointed|named|announced|confirmed|unveiled) as? ROLE:role ((of|at) CLUB:to)?|(join~|return~ to) CLUB:to as ROLE:role|
+       take~ (over|charge) ((at|of) CLUB:to|as ROLE:role)|(replace~|succeed~) PERSON:predecessor ((as|to become) ROLE:role|at <newClub>)|
+       sign~ <deal> (as|to become) ROLE:role`,
+      TAKES_JOB,
+    ],
+    [
+      '(take~|placed in|put in) (interim|caretaker|temporary) charge (at|of) CLUB:to',
+      { ...TAKES_JOB, role: { name: null, job: 'interim' } },
+    ],
+    ...by('kind', {
+      sacking: '(sacked|dismissed|fired|axed|relieved of duties) (by CLUB:from)?',
+      resignation:
+        '(step~ down|stand~ down|resign~) (from <post>)? ((at|from) CLUB:from|as ROLE:role of <oldClub>)?',
+      exit: `(leave~|depart~) ((CLUB:from? <post>)? as ROLE:role|(ROLE:role <post>|<post> as ROLE:role) (at CLUB:from)?|CLUB:from <post>|<post> (at|with) CLUB:from)|
+        part~ (ways|company) with CLUB:from`,
+    }),
+  ],
+  ownStep: [
+    [
+      'was (sacked|dismissed|axed) (by CLUB:from)?',
+      { kind: 'sacking', lead: 'person', step: 'done', past: true },
+    ],
+    [
+      '(remain~|stay~ on?|continue~) (as? ROLE:role|in charge (at|of) CLUB:club) (next season)?',
+      { kind: 'stay', lead: 'person', step: 'done' },
+    ],
+    ['offered <vacancy>', { ...TAKES_JOB, step: 'bidReceived' }],
+    [
+      '(distance~ himself from|not interested in) <vacancy>',
+      { ...TAKES_JOB, step: 'linked', mood: 'denied' },
+    ],
+    [
+      '<sharedProgress> with CLUB:to (over|about|to) <becoming>|<sharedProgress> (over|about) <dealWord>* (CLUB:to return|return to CLUB:to)',
+      TAKES_JOB,
+    ],
+    ...by(
+      'step',
+      {
+        leadingRace:
+          '(emerge~ as)? (favourite|frontrunner|front runner|leading (candidate|contender)|first choice) (for|to) <becoming>',
+        shortlisted: `((emerge~ as)? (early|strong|serious|surprise|shock)? (candidate|contender)|in (frame|running|contention)|on shortlist|
+          (among|NUMBER of) (early|leading|main)? (candidates|contenders|names) (in frame)?|under consideration|being considered) (for|to) <becoming>`,
+        withdrew:
+          '((pull~|drop~) out of <race> (for|to)|rule~ himself out of (<race> (for|to))?) <becoming>',
+      },
+      TAKES_JOB,
+    ),
+    ...by(
+      'step',
+      {
+        backed:
+          '(retain~|has|keep~|given|receive~) full? (support|backing|confidence) (of|from|by) <board>|backed by <board>',
+        underPressure:
+          'under (increasing|growing|mounting|serious|severe) pressure (at CLUB:club)?',
+        jobAtRisk:
+          '(face~ (sack|axe)|on (brink|verge) of (CLUB:club? sack|being sacked)|fighting (for|to save) CLUB:club? job) (at CLUB:club)?',
+      },
+      OF_MANAGER,
+    ),
+  ],
+  clause: [
+    [
+      '<board> <aux> ((plan|intend|set)? to|will)? ((stand~|stick~) (by|with)|back|backs|(keep~|retain~) faith (in|with)) <who>',
+      { ...OF_MANAGER, step: 'backed' },
+    ],
+    [
+      "<who> 's CLUB:club? (job|position|future as ROLE:role) <aux> (under serious? threat|at risk|on line|in jeopardy)",
+      { ...OF_MANAGER, step: 'jobAtRisk' },
+    ],
+  ],
+  fragment: ['<who> (replaces|succeeds|will (replace|succeed)) PERSON:predecessor'],
 };

@@ -1,240 +1,250 @@
-import type { Phrases } from '../parser/pattern';
-import { BUYS, DEALS, MOVES, SELLS } from './sides';
+import { by, type Phrases } from '../parser/pattern';
+import { BUYS, DEALS, LEAVES, MOVES, SELLS, WITH_PLAYER } from './sides';
 
-/** Transfers and loans: what is aimed at, and what is done. */
+const KEEPS = { kind: 'stay', lead: 'party', step: 'done' } as const;
+
+/** Transfers, loans and departures: what is aimed at, and what is done. */
 export const moves: Phrases = {
   /** A price before a name, as in "£15m Jo Bloggs", is a valuation and not a fee. */
   wanted: ["MONEY? <people> ('s? signature)?"],
-  signing: ['(sign|signing|re sign|re signing|land|landing|buy|buying|bring in|recruit) <wanted>'],
+  dealTo: ['<deal> <inPrinciple>? <across>? to'],
   nthSigning: [
     '(first|second|third|fourth|fifth|latest|new|next|club record|record|summer|january)* signing (of (summer|window))?',
   ],
+  move: ['<dealWord>* (move|transfer|switch)'],
+  newClub: ['CLUB:to|GROUND:to'],
+  oldClub: ['CLUB:from|GROUND:from|COMPETITION? club'],
+  ownClub: ['CLUB:club|GROUND:club|COMPETITION? club'],
+
   aim: [
-    ['(<deal> <inPrinciple>? <across>? to)? <signing>', BUYS],
-    ['<deal> for <who> to join', BUYS],
-    ['<who> as new signing', BUYS],
-    ['<dealWord>* (signing|capture|arrival|addition) of <people>', BUYS],
-    ['<dealWord>* (move|moving|swoop|raid) for <wanted>', BUYS],
-    ['<dealWord>* <who> (signing|swoop)', BUYS],
-    ['(<deal>|<dealWord>* (deals|return)) <inPrinciple>? <across>? (for|of|over) <wanted>', DEALS],
-    ['<dealWord>* <who> <dealWord>* (move|transfer)', DEALS],
-    ["<dealWord>* <who> 's? loan (deal|move)?", { ...DEALS, basis: 'loan' }],
-    ['<dealWord>* <who> deal', { kind: 'unclearDeal', lead: 'party' }],
-    ['(<deal> <across>? to)? (sell|selling|offload|cash in on) <people> (to CLUB:to)?', SELLS],
-    ['<dealWord>* (sale of <people>|<who> sale) (to CLUB:to)?', SELLS],
-    ["<who> 's? exit", SELLS],
-    ['<deal> for <who> to join CLUB:to', SELLS],
     [
-      '(<deal> <across>? to)? (bring|bringing|take|taking|lure|luring) <wanted> back? (to (club|GROUND:to|CLUB:to|COMPETITION)|in)',
+      '(<dealTo>|(club|transfer)* record to)? (re? (sign|signing)|land|landing|buy|buying|bring in|recruit|acquire|snap up) <wanted>|bring <wanted> in',
+      BUYS,
+    ],
+    ['<deal> for <who> to join|<who> as new signing|<dealTo> make <who> <nthSigning>', BUYS],
+    [
+      '<dealWord>* ((signing|capture|arrival|addition|availability) of|(move|moving|swoop|raid) for) <wanted>',
+      BUYS,
+    ],
+    ['(pay|paying) CLUB:from? MONEY:fee <addOns>? (for|to sign) <who>', BUYS],
+    [
+      '<dealTo>? (bring|bringing|take|lure) <wanted> back? to (club|<newClub>|COMPETITION)',
       { ...BUYS, vague: true },
     ],
     [
-      '(<deal> <across>? to)? (acquire|acquiring|secure (signing|signature|services) of|snap up|poach|prise) <wanted> away?',
-      BUYS,
+      '((all|final)? (terms|details) of)? <deal> <inPrinciple>? <across>? (for|of|over) <wanted>',
+      DEALS,
     ],
-    ['<deal> <across>? to make <who> <nthSigning>', BUYS],
-    ['<dealWord>* <who> fee', DEALS],
-    ['<dealWord>* (loan|transfer|purchase) of <people>', DEALS],
-    ['(<deal> to)? (loan|loaning) <who> out? to CLUB:to', { ...SELLS, basis: 'loan' }],
-    ['(loan|loaning) (out <who>|<who> out)', { ...SELLS, basis: 'loan' }],
+    ['<dealWord>* (<who> (<move>|fee)|(loan|transfer|purchase) of <people>)', DEALS],
+    ["<dealWord>* <who> 's? loan (deal|move)?", { ...DEALS, basis: 'loan' }],
+    [
+      '((all|final)? (terms|details) of)? <dealWord>* <who> (deal|contract)',
+      { kind: 'unclearDeal', lead: 'party' },
+    ],
+    ['<dealTo>? (sell|selling|offload|cash in on) <people> (to CLUB:to)?', SELLS],
+    [
+      "<dealWord>* (sale of <people>|<who> 's? (sale|exit)) (to CLUB:to)?|<deal> for <who> to join CLUB:to",
+      SELLS,
+    ],
+    [
+      '<dealTo>? (loan|loaning) (out <who>|<who> out|<who> out? to CLUB:to)',
+      { ...SELLS, basis: 'loan' },
+    ],
   ],
   act: [
-    ['(re? sign~|land~|buy~|bring~ in|snap~ up|recruit~) MONEY:fee? <people>', BUYS],
-    ['(sell~|offload~) <people> (to CLUB:to)?', SELLS],
-    ['(loan~ out?|send~) <who> (out on loan|on loan)? to CLUB:to', { ...SELLS, basis: 'loan' }],
+    [
+      '(re? sign~|land~|buy~|bring~ in|snap~ up|recruit~) MONEY:fee? <people>|make~ <who> <nthSigning>',
+      BUYS,
+    ],
+    ['(sell~|offload~|cash~ in on) <people> (to CLUB:to)?|allow <who> to join CLUB:to', SELLS],
+    ['(loan~ out?|send~) <who> (out? on loan)? to CLUB:to', { ...SELLS, basis: 'loan' }],
     ['(let <who>|allow <who> to) (leave|go) club?', { kind: 'exit', lead: 'seller' }],
-    ['release~ <people>', { kind: 'release', lead: 'seller' }],
     [
-      'recall~ <who> from loan spell? ((at|with) CLUB:partner)?',
-      { kind: 'recall', lead: 'seller' },
-    ],
-    [
-      '(recall~|(activate~|trigger~) clause to recall) <who> (from CLUB:partner (loan spell?)?)?',
-      { kind: 'recall', lead: 'seller' },
-    ],
-    [
-      '(confirm~|announce~) (departure|exit) of <who>',
+      "(confirm~|announce~) ((departure|exit) of <who>|<who> 's? departure)",
       { kind: 'exit', lead: 'seller', official: true },
     ],
+    ['release~ <people>', { kind: 'release', lead: 'seller' }],
+    ["terminate~ (<who> 's? contract|contract of <who>)", { kind: 'termination', lead: 'seller' }],
     [
-      "make~ <who> 's? (signing|move|deal|loan (move|deal)?)? permanent",
+      '(recall~|(activate~|trigger~) clause to recall) <who> (from (loan spell? ((at|with) CLUB:partner)?|CLUB:partner (loan spell?)?))?',
+      { kind: 'recall', lead: 'seller' },
+    ],
+    [
+      `((trigger~|activate~|exercise~) MONEY:fee? (option|clause) to)? make~ <who> 's? (signing|loan? (move|deal)|loan)? permanent|
+       (trigger~|activate~|exercise~) MONEY:fee? ((buy option clause?|buy clause|option to buy) (for|on|to sign)|option to (sign|buy)) <who>`,
       { ...BUYS, basis: 'permanent' },
     ],
-    ['(trigger~|activate~|exercise~) (option|clause) to (sign|buy) <who>', BUYS],
-    ["terminate~ (<who> 's? contract|contract of <who>)", { kind: 'termination', lead: 'seller' }],
-    ['make~ <who> <nthSigning>', BUYS],
-    ['(take~|bring~) <who> on loan', { ...BUYS, basis: 'loan' }],
-    ['cash~ in on <people>', SELLS],
-    [
-      '(bolster~|strengthen~|boost~) (attack|squad|midfield|defence|options) (with <dealWord>* (signing|addition|arrival) of|by signing) <people>',
-      BUYS,
-    ],
-    ['(lend~) <who> to CLUB:to', { ...SELLS, basis: 'loan' }],
   ],
-  wish: [
-    ['<dealWord>* CLUB:to loan return', { ...MOVES, basis: 'loan' }],
+  clubStep: [
+    ['<sharedProgress> (for|over|about) <wanted>', DEALS],
     [
-      '(<deal> to)? (join|joining|rejoin|sign for|signing for|(move|moving|heading) to) CLUB:to',
-      MOVES,
-    ],
-    ['<dealWord>* (GROUND:to <dealWord>* (move|switch)|(move|switch) to GROUND:to)', MOVES],
-    ['<dealWord>* (move|moving|transfer) to (COUNTRY:abroadKo|COMPETITION:competition)', MOVES],
-    ['<dealWord>* COUNTRY:abroadKo move', MOVES],
-    ['<dealWord> <dealWord>* (move|transfer)|move away', MOVES],
-    ['<dealWord>* (move|transfer|switch) (from CLUB:from)? to CLUB:to', MOVES],
-    ['<dealWord>* loan (move|switch)? to CLUB:to', { ...MOVES, basis: 'loan' }],
-    ['<dealWord>* CLUB:to <dealWord>* (move|transfer|switch)', MOVES],
-    ['<dealWord>* CLUB:to loan', { ...MOVES, basis: 'loan' }],
-    ['<dealWord>* (move|transfer|switch) from CLUB:from', MOVES],
-    [
-      '(leave|leaving|on way out of) (CLUB:from|GROUND:from|COMPETITION? club)?|(CLUB:from|GROUND:from)? (exit|departure)',
-      { kind: 'exit' },
-    ],
-    ['(stay|staying|remain|remaining) ((at|with) (CLUB:club|GROUND:club|club))?', { kind: 'stay' }],
-    ['<dealWord>* (move|transfer|switch) away from (CLUB:from|GROUND:from|club)', { kind: 'exit' }],
-    ['<dealWord>* COMPETITION:competition (move|switch|transfer)', MOVES],
-    [
-      '(make|making|complete|completing|seal|sealing) <dealWord>* (move|switch|transfer) (from CLUB:from)? to (CLUB:to|GROUND:to)',
-      MOVES,
-    ],
-    ['(join|joining|move to) CLUB:to over CLUB (and CLUB)?', MOVES],
-    ['<dealWord>* (second|another|new)? loan spell (at|with) CLUB:to', { ...MOVES, basis: 'loan' }],
-  ],
-  ownAct: [
-    ['(join~|rejoin~|sign~ (for|in at)|(moves|moved|switches) to) CLUB:to', MOVES],
-    ['make~ <dealWord>* ((CLUB:to|GROUND:to) (move|switch)|(move|switch) to CLUB:to)', MOVES],
-    ['sign~ contract as ROLE:role', MOVES],
-    ['(join|joins|joined) <term> <term>*', MOVES],
-    [
-      '(travel~|fly~|flies|arrive~|on way) ((to|in) (CLUB|COUNTRY|manchester|london)|from COUNTRY|today|tonight|tomorrow)* (in order)? to (join CLUB:to|sign in at CLUB:to|become ROLE:role|complete move (to CLUB:to)?|undergo medical at CLUB:to)',
-      { ...MOVES, mood: 'set' },
+      "<sharedProgress> (<length>? contract)? with <who> ('s? (agent|agents|representatives|camp))?",
+      WITH_PLAYER,
     ],
     [
-      '(arrive~|travel~|fly~|on way) ((to|in) (COUNTRY|CLUB|manchester|london)|<when>)* (ahead of|for) <wish>',
-      { mood: 'set' },
+      '<inTalks> <talksWord>* <who> talks <across>?',
+      { kind: 'unclearDeal', lead: 'party', step: 'talks' },
     ],
-    ['leave~ (CLUB:from|club) (for|to join|and join~) CLUB:to', MOVES],
-    ['(sign~ in? <when>? as|become~|(confirmed|announced|unveiled) as) ROLE:role', MOVES],
-    ['(sign~|join~) <term>* from CLUB:from', MOVES],
-    ['(leave~|depart~|quit~) (CLUB:from|club)', { kind: 'exit' }],
+    ['<sharedProgress> with <who> (over|about|on) <move>', BUYS],
     [
-      '(stay~|remain~) ((at|with) (CLUB:club|club))|commit~ future to (CLUB:club|club)',
-      { kind: 'stay' },
-    ],
-    ['released by CLUB:from', { kind: 'release' }],
-    ['recalled (by CLUB:from)? from loan spell? ((at|with) CLUB:partner)?', { kind: 'recall' }],
-    [
-      'retire~ (from (professional)? football)? (aged NUMBER|at age of NUMBER)?',
-      { kind: 'retirement' },
-    ],
-    [
-      '(announce~|confirm~) retirement (from (professional)? football)? (aged NUMBER|at age of NUMBER)?',
-      { kind: 'retirement' },
-    ],
-    ['make~ loan move (from CLUB:from)? to CLUB:to permanent', { ...MOVES, basis: 'permanent' }],
-    ['return~ to CLUB:club from CLUB:partner with recall clause activated', { kind: 'recall' }],
-    ['(on way out of|allowed to leave) (CLUB:from|club)', { kind: 'exit', ongoing: true }],
-    ['(sign~|join~) on loan', { ...MOVES, basis: 'loan' }],
-    ['(return~|go~ back|goes back) to CLUB:to (on <deal>|on loan|for MONEY:fee)', MOVES],
-    ['open~ (door|doors) to CLUB:to move?', { ...MOVES, mood: 'willing' }],
-    ['leave~ (for|to join) CLUB:to', MOVES],
-    ["become~ CLUB:to 's? <nthSigning>", MOVES],
-    ['(pledge~) future to CLUB:club', { kind: 'stay' }],
-    [
-      '(heads|head|goes) (out)? to CLUB:to on loan|loaned out? to CLUB:to',
-      { ...MOVES, basis: 'loan' },
-    ],
-  ],
-
-  clause: [
-    ['<clubs> <mood> <sharedProgress> (for|over|about) <wanted> <term>*', DEALS],
-    [
-      '<clubs> <mood> <sharedProgress> with <who> <term>*',
-      { kind: 'unclearDeal', lead: 'party', direct: true },
-    ],
-    [
-      '<clubs> <mood> <sharedProgress> with <who> (over|about|on) <dealWord>* (move|transfer) <term>*',
-      BUYS,
-    ],
-    ['<clubs> <mood> agree~ personal terms with <who> <term>*', { ...BUYS, step: 'personalTerms' }],
-    [
-      '<clubs> <aux> (insist~|say~|tell~ CLUB) that? <who> is not for sale <term>*',
-      { ...SELLS, step: 'notForSale' },
-    ],
-    ['<clubs> <mood> listen to offers for <who> <term>*', { ...SELLS, step: 'done' }],
-    ['<subject> <aux> not for sale <term>*', { ...MOVES, step: 'notForSale' }],
-    ['<subject> <mood> (hand~ in|submit~) transfer request', { ...MOVES, step: 'requested' }],
-    [
-      '<subject> <mood> agree~ personal terms with CLUB:to <term>*',
-      { ...MOVES, step: 'personalTerms' },
-    ],
-    [
-      '<subject> <mood> <sharedProgress> with CLUB:club <term>*',
-      { kind: 'unclearDeal', lead: 'person' },
-    ],
-    ['<subject> <mood> <medicalAct> <when>? (ahead of <wish>)? <term>*', MOVES],
-    [
-      '<subject> <mood> (undergo|have)? CLUB:to <medicalNoun> <term>*',
-      { ...MOVES, step: 'medical' },
-    ],
-    [
-      '<clubs> <aux> consider <who> (not (available)? for sale|untouchable) <term>*',
-      { ...SELLS, step: 'notForSale' },
-    ],
-    [
-      '<clubs> <mood> agree~ <dealWord>* contract with <who> to join <term>*',
+      '(agree~|(reach~)? <agreement> on) personal terms with <who>|(reach~)? <agreement> with <who> on personal terms',
       { ...BUYS, step: 'personalTerms' },
     ],
-    ['<subject> <mood> sold to CLUB:to <term>*', { ...MOVES, step: 'done' }],
     [
-      '<subject> <aux> (told ROLE)? can leave (CLUB:from|club) <term>*',
-      { kind: 'exit', lead: 'person', step: 'done', mood: 'could' },
+      "(book~|schedule~|arrange~) (<medical> for <who>|<who> 's? <medical>)",
+      { ...BUYS, step: 'medical', mood: 'set' },
     ],
+    ["block~ <who> 's? <move> to CLUB:to", { ...SELLS, step: 'blocked' }],
     [
-      '<subject> <mood> <sharedProgress> with CLUB:to (about|over) (joining (COMPETITION? club)?|<deal>) <term>*',
-      MOVES,
-    ],
-    [
-      "<clubs> <mood> <sharedProgress> with <who> 's? (agent|agents|representatives|camp) <term>*",
-      { kind: 'unclearDeal', lead: 'party', direct: true },
-    ],
-    [
-      '<clubs> <aux> <wrapper> (keep hold of|keep|hold on to|retain) <who> <term>*',
-      { kind: 'stay', lead: 'party', step: 'done' },
-    ],
-    [
-      "<clubs> <aux> (to|will)? block <who> 's? (exit|move|sale) <term>*",
+      `((insist~|say~|tell~ (CLUB|clubs|suitors)|make~ it? clear|adamant) that? <who> (is|remains)|(consider~|see|view) <who> as?) <unsold>|
+       (block~|close~ (door|doors) (to|on)) (<who> 's? (exit|move|sale)|(exit|move|sale) (for|of) <people>)|resist any? offers for <who>`,
       { ...SELLS, step: 'notForSale' },
     ],
     [
-      '<subject> <aux> wants out (of CLUB:from)?',
-      { kind: 'exit', lead: 'person', step: 'done', mood: 'wanting' },
+      '(want|wants) <people> to <staying>|(do|does) not want to lose <who>',
+      { ...KEEPS, mood: 'wanting' },
     ],
-    ['<subject> <aux> say~ yes to CLUB:to <term>*', { ...MOVES, step: 'personalTerms' }],
+    ['(expect|expects) <people> to <staying>', { ...KEEPS, mood: 'expected' }],
     [
-      '<subject> <aux> (given|granted) permission to (undergo|have) (CLUB:to <medicalNoun>|<medicalNoun> (at|with) (CLUB:to|GROUND:to))',
-      { ...MOVES, step: 'medical', mood: 'set' },
-    ],
-    [
-      '<clubs> <aux> (to|will)? block (exit|exits|move|sale) (for|of) <people> <term>*',
-      { ...SELLS, step: 'notForSale' },
+      '(confident|optimistic|convinced) that? <who> will <staying>',
+      { ...KEEPS, mood: 'confident' },
     ],
     [
-      '<subject> <mood> (arrive|travel|fly) <when>? (to (CLUB:to|manchester|london))? <when>? for <medicalNoun> <term>*',
-      { ...MOVES, step: 'medical' },
+      `(would (listen to|consider)|open to (listening to)?) (offers|bids) for <people>|make~ <who> available (for (transfer|sale))?|
+       (open to|open~ (door|doors) to) (<people> (leaving|departure)|letting <who> (leave|go))`,
+      { ...SELLS, step: 'done', mood: 'willing' },
     ],
-    ['<subject> <aux> (will|set to) be ROLE:role <when>', { ...MOVES, step: 'done', mood: 'set' }],
+  ],
+  clubPart: [
     [
-      '<subject> <mood> agree~ terms on <deal> (at|with) CLUB:club <term>*',
-      { kind: 'unclearDeal', lead: 'person', step: 'agreed' },
-    ],
-    [
-      '<subject> <aux> (undergone|had) <medicalNoun> ((at|with) CLUB:to|before completing <wish>|ahead of <wish>) <term>*',
-      { ...MOVES, step: 'medicalTaken' },
+      '<aux> <wrapper> (keep|keeping|retain|hold on to) (hold of)? <people> (at <ownClub>)? <term>*',
+      KEEPS,
     ],
     [
-      '<subject> <mood> <sharedProgress> with CLUB:to (about|over) (returning to (GROUND|club)|return) <term> <term>*',
+      '<aux> <wrapper> (listen to|consider) (offers|bids) for <people> <term>*',
+      { ...SELLS, step: 'done', mood: 'could' },
+    ],
+    [
+      '<aux> (will|to|(set|willing|ready|prepared) to) (listen to|consider) (offers|bids) for <people> <term>*',
+      { ...SELLS, step: 'done', mood: 'willing' },
+    ],
+  ],
+  unsold: ['not available? for sale|untouchable|off (limits|market)|going nowhere'],
+  staying: ['(stay~|remain~) ((at|with) <ownClub>)?'],
+
+  wish: [
+    ['<dealTo>? (join|joining|rejoin|(sign|signing) for|(move|moving|heading) to) CLUB:to', MOVES],
+    [
+      '(make|making|complete|completing|seal|sealing)? <move> (from CLUB:from)? to <newClub>',
       MOVES,
+    ],
+    [
+      '<dealWord>* ((<newClub>|COMPETITION:competition) <move>|COUNTRY:country move)|<dealWord> <move>|<move> from CLUB:from',
+      MOVES,
+    ],
+    ['(<move>|moving|return) to (COUNTRY:country|COMPETITION:competition)', MOVES],
+    [
+      '<dealWord>* (CLUB:to loan return?|loan to CLUB:to|loan spell (at|with) CLUB:to)',
+      { ...MOVES, basis: 'loan' },
+    ],
+    [
+      '(leave|leaving|depart|quit) (<oldClub>|<post>)?|(<move> away from|on way out of) <oldClub>|(CLUB:from|GROUND:from)? <dealWord>* (exit|departure)',
+      { kind: 'exit' },
+    ],
+    ['<staying>|CLUB:club stay', { kind: 'stay' }],
+  ],
+  ownAct: [
+    [
+      '(join~|rejoin~|sign~ (for|in at)|(moves|moved|switches|sold) to) CLUB:to|(leave~ <oldClub>? (for|to (join|rejoin)|and join~)) CLUB:to',
+      MOVES,
+    ],
+    [
+      'make~ (<dealWord>* <newClub> <move>|<move> to CLUB:to)|return~ to CLUB:to (on <deal>|for MONEY:fee)',
+      MOVES,
+    ],
+    ['(join|joins|joined) <term>|(sign~|join~) <term>* from CLUB:from', MOVES],
+    [
+      "(sign~ (in|contract)? as|(confirmed|announced|unveiled) as) ROLE:role|become~ CLUB:to 's? <nthSigning>",
+      MOVES,
+    ],
+    ['become~ ROLE:role', MOVES],
+    ['(heads|goes|loaned) out? to CLUB:to (on loan)?', { ...MOVES, basis: 'loan' }],
+    ['make~ loan move (from CLUB:from)? to CLUB:to permanent', { ...MOVES, basis: 'permanent' }],
+    [
+      '(leave~|depart~|quit~) <oldClub>|end~ NUMBER year (stay|spell|career|reign) (at|with) <oldClub>|(announce~|confirm~) (CLUB:from (exit|departure)|(exit|departure) from CLUB:from)',
+      { kind: 'exit' },
+    ],
+    ['(stay~|remain~) (at|with) <ownClub>|(commit~|pledge~) future to <ownClub>', { kind: 'stay' }],
+    ['released by CLUB:from', { kind: 'release' }],
+    [
+      '(retire~|(announce~|confirm~) retirement) (from professional? football)? (aged NUMBER|at (age of)? NUMBER)?',
+      { kind: 'retirement' },
+    ],
+  ],
+  ownStep: [
+    ['<sharedProgress> with CLUB:club', { kind: 'unclearDeal', lead: 'person' }],
+    ['<sharedProgress> with CLUB:to (about|over) (joining (COMPETITION? club)?|<deal>)', MOVES],
+    ['<medicalAct> (ahead of <wish>)?', MOVES],
+    ...by(
+      'step',
+      {
+        personalTerms:
+          '(agree~ personal terms with|say~ yes to) CLUB:to|(reach~)? <agreement> with CLUB:to on personal terms',
+        medical:
+          '(<journey> ,? (for|ahead of|(in order)? to)|(given|granted) permission to) (undergo|have|complete)? <medicalAt> (ahead of <wish>)?',
+        notForSale: '(considered|deemed)? not for sale',
+        requested: '(hand~ in|submit~) transfer request',
+        chose: `(choose~|pick~|accept~) CLUB:to ((over|ahead of) <otherClubs>|as (next|new|preferred)? (destination|club))|
+          (give~ green light to|accept~) (CLUB:to 's? (move|proposal|offer)|move to CLUB:to)|give~ green light to CLUB:to`,
+        refused:
+          '(reject~|turn~ down|snub~) (CLUB:to (bid|offer|proposal|approach)?|<bid> from CLUB:to)',
+      },
+      MOVES,
+    ),
+    [
+      '<journey> ,? ((in order)? to (complete|seal|finalise)?|for|ahead of|(as|and) ROLE will) (<wish>|sign in at CLUB:to|become ROLE:role)|(heading|headed) (for|to) CLUB:to <term>',
+      { ...MOVES, step: 'done', mood: 'set' },
+    ],
+    [
+      '(only wants|prefer~|favours|prioritise~|give~ priority to) CLUB:to (move|switch)?',
+      { ...MOVES, step: 'done', mood: 'wanting' },
+    ],
+    [
+      '((told ROLE)? can|(free|allowed|available) to) leave <oldClub>?',
+      { ...LEAVES, step: 'done', mood: 'could' },
+    ],
+    [
+      'wants out (of CLUB:from)?|(tell~|inform~) CLUB:from of (desire|wish|intention) to leave',
+      { ...LEAVES, step: 'done', mood: 'wanting' },
+    ],
+    [
+      'face~ uncertain (CLUB:club future|future at <ownClub>)',
+      { kind: 'stay', lead: 'person', step: 'inDoubt' },
+    ],
+  ],
+  journey: [
+    '(travel~|fly~|flies|arrive~|land~|on way|in) ((to|in|at|from)? (CLUB|COUNTRY|GROUND|uk|manchester|london|turin|milano|rome|madrid|paris|istanbul)|right)*',
+  ],
+  medical: ['medical (test|tests|checks)?'],
+  medicalAt: [
+    '<medical> ((at|with) <newClub>|as ROLE:role|and contract? signing)*|CLUB:to <medical>',
+  ],
+  medicalAct: by('step', {
+    medical: '(undergo|have|take|complete)? <medicalAt>',
+    medicalUnderWay: '(undergoing|having|completing) <medicalAt>',
+    medicalTaken: '(undergoes|undergone|underwent|had) <medicalAt>',
+    medicalPassed: '(passes|passed|completes|completed) <medicalAt>',
+    medicalFailed: 'fail~ <medicalAt>',
+  }),
+
+  clause: [
+    [
+      'PERSON:backer <aux> ((want|wants) <people> to <staying>|(wants|hopes|keen|determined|desperate) to keep <people> (at <ownClub>)?) <term>*',
+      { ...KEEPS, mood: 'wanting' },
+    ],
+    [
+      "<who> 's? CLUB:club? (long term)? future (at <ownClub>)? <aux> (appears|looks)? (uncertain|unclear|in doubt|in balance|up in air)",
+      { kind: 'stay', lead: 'person', step: 'inDoubt' },
     ],
   ],
 };

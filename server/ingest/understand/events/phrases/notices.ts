@@ -1,106 +1,91 @@
-import type { Facts } from '../event';
-import type { Phrases } from '../parser/pattern';
-import type { NoticeStep } from '../season';
-import { koreanRules, MONTHS } from './vocabulary';
+import { by, type Phrases } from '../parser/pattern';
 
-export const ofPerson = (step: NoticeStep): Facts => ({ kind: 'notice', lead: 'person', step });
-export const ofClub = (step: NoticeStep): Facts => ({ kind: 'notice', lead: 'party', step });
+const NOTICE = { kind: 'notice' } as const;
 
-/** National squads, captains, records, fixtures, and where a season leaves a club. */
+/** Charges and fines, national squads, awards, and where a season leaves a club. A charge is never a verdict. */
 export const notices: Phrases = {
-  nation: ["COUNTRY:abroadKo 's?"],
+  body: by('body', {
+    fa: 'fa|football association',
+    uefa: 'uefa',
+    fifa: 'fifa',
+    referees: 'pgmol|pgmo',
+  }),
+  authority: ['(by|from) <body>', ['(by|from) COMPETITION:competition', { body: 'league' }]],
+  breach: ["(breaching|breaking|breach of|breaches of) (fa|uefa|european)? 's?"],
+  offence: by('offence', {
+    misconduct: 'misconduct|acting in improper manner|improper conduct',
+    violence: 'violent conduct',
+    betting: '<breach> (betting|gambling) rules|(betting|gambling) (breaches|offences)',
+    finance: '<breach> (financial|spending|psr|squad cost) rules|(financial|psr) breaches',
+    agents: '<breach> agent (rules|regulations)',
+    control: 'failing to control players',
+    doping: 'doping',
+  }),
+  sanctionDetail: [
+    '<authority>',
+    '(for|with|over|after) (alleged|allegedly)? <offence>',
+    'and (MONEY:fine fine|fined MONEY:fine)',
+  ],
+  sanction: by('step', {
+    charged:
+      '(charged <sanctionDetail>|(handed|hit with) <body> <offence>? charge) <sanctionDetail>*',
+    fined:
+      '(fined MONEY:fine?|(handed|given|hit with|receive~) MONEY:fine <body>? fine) <sanctionDetail>*',
+  }),
+  verdict: by('verdict', {
+    redCard: 'straight? red card|sending off',
+    ban: '(NUMBER (game|match))? (ban|suspension)',
+  }),
+  theirVerdict: ["<who> 's? <verdict>"],
+
+  nation: ["COUNTRY:country 's?"],
   callWord: [
     ['first|maiden', { firstTime: true }],
-    'senior|shock|surprise|late|latest|NUMBER ROLE|international|<nation>',
+    'senior|shock|surprise|late|latest|NUMBER ROLE|<nation>',
   ],
-  nationalSquad: [
-    '<callWord>* (COMPETITION:competition)? (squad|team) <callDetail>*',
-    "PERSON 's (first|latest)? <nation> squad <callDetail>*",
-  ],
+  nationalSquad: ["(PERSON 's)? <callWord>* COMPETITION:competition? (squad|team) <callDetail>*"],
   callDetail: [
     ['for first time', { firstTime: true }],
-    "for (upcoming|next month 's|<untilMonth> 's?)? (COMPETITION|COUNTRY (and COUNTRY)?)? (qualifiers|qualifier|friendlies|friendly|games|matches|fixtures|internationals) ((against|with) COUNTRY (and COUNTRY)?)?",
-    'for COMPETITION:competition',
-    'by (PERSON|<nation>)',
+    'for (upcoming|<point>)? COMPETITION? (qualifiers|friendlies|friendly|games|matches) ((against|with) COUNTRY (and COUNTRY)?)?|by (PERSON|<nation>)',
   ],
-  date: [
-    '(monday|tuesday|wednesday|thursday|friday|saturday|sunday)? ,? (NUMBER:dayOfMonth <month>|<month> NUMBER:dayOfMonth)',
-  ],
-  month: koreanRules('monthKo', MONTHS),
-  fixture: [
-    "CLUB:club (v|vs|and) CLUB:opponent 's? <tie>? COMPETITION? <game>?",
-    "CLUB:club 's? <tie>? (home|away)? <game> (against|with|at|to|v|vs) CLUB:opponent",
-  ],
-  record: koreanRules('recordKo', {
-    'youngest ROLE:role (in COMPETITION:competition history|to (play|appear|feature) in COMPETITION:competition)':
-      '최연소 출전',
-    "youngest COMPETITION:competition ROLE:role|COMPETITION:competition 's youngest ROLE:role":
-      '최연소 출전',
-    'youngest (scorer|goalscorer) in COMPETITION:competition history': '최연소 득점',
-    "youngest COMPETITION:competition (scorer|goalscorer)|COMPETITION:competition 's youngest (scorer|goalscorer)":
-      '최연소 득점',
+  award: ["(<point> 's?)? COMPETITION:competition? 's? <prize> of <period> award? (for <point>)?"],
+  prize: ['ROLE:role', ['goal', { prize: 'goal' }]],
+  period: by('period', { month: 'month', season: 'season|year' }),
+
+  ownPart: [['<mood> (<sanction>|<ownNotice>)', NOTICE]],
+  ownNotice: by('step', {
+    avoidedBan:
+      '(avoid~|escape~) (further|additional|extended) fa? (ban|punishment|action|suspension) <authority>?',
+    calledUp: `(receive~|get~|earn~|win~|handed|given) <callWord>* (call up|recall) ((to|for) <nationalSquad>|<callDetail>*)|
+      ((called up|recalled|added|drafted) (to|into|for)|(named|included) in|called into) <nationalSquad>|(called up|recalled) (by|for) <nation> <callDetail>*`,
+    notCalledUp: '(left out of|(omitted|dropped|axed) from|miss~ out on) <nationalSquad>',
+    leftCountry:
+      '(retire~|announce~ retirement) from (international football|<nation> duty)|announce~ (international|<nation>) retirement',
+    award: '(named|voted|win~) <award>',
+    died: '(dies|died) (,? (aged|age) NUMBER:count|at (age of)? NUMBER:count)?',
+  }),
+  clubPart: [['<mood> (<sanction>|<clubNotice>)', NOTICE]],
+  clubNotice: by('step', {
+    deducted:
+      '((deducted|docked) NUMBER:count (point|points)|(handed|given|hit with) NUMBER:count point deduction) <sanctionDetail>*',
+    appealLost:
+      '(lose~|fail~ (with|in)) (appeal (against|over|to overturn) <theirVerdict>|<theirVerdict> appeal)',
+    complained:
+      '(lodge~|make~|submit~|file~) (formal|official)? (complaint (to|with) <body>|<body> complaint)|(complain~ to|contact~|raise~ concerns with) <body>',
+    champions: `(win~|clinch~|lift~|retain~|secure~|seal~) (first|<nth>)? COMPETITION:competition (title|trophy)|
+      (win~|lift~|retain~) COMPETITION:competition|crowned COMPETITION:competition champions`,
+    relegated: 'relegated (from COMPETITION|to COMPETITION)?',
+    promoted:
+      '(promoted|(win~|secure~|seal~|clinch~|earn~) promotion) back? to COMPETITION:competition',
+    qualified:
+      "qualify~ for (next season 's)? COMPETITION:competition|(secure~|seal~|clinch~) COMPETITION:competition (qualification|football|place|spot)",
   }),
   clause: [
     [
-      '<subject> <mood> (receive~|get~|earn~|win~|handed|given) <callWord>* call up ((to|for) <nationalSquad>|<callDetail>*)',
-      ofPerson('calledUp'),
+      '<theirVerdict> <aux> (overturned|rescinded) (<authority>|on appeal)*',
+      { ...NOTICE, step: 'appealWon' },
     ],
-    [
-      '<subject> <mood> ((called up|recalled|added|drafted) (to|into|for)|(named|included|selected|picked) in|called into|return~ to) <nationalSquad>',
-      ofPerson('calledUp'),
-    ],
-    ['<subject> <mood> (called up|recalled) (by|for) <nation> <callDetail>*', ofPerson('calledUp')],
-    [
-      '<subject> <mood> (earn~|handed|given|get~|win~) <nation> recall <callDetail>*',
-      ofPerson('calledUp'),
-    ],
-    ['<subject> <mood> replace~ PERSON in <nationalSquad>', ofPerson('calledUp')],
-    ['<nation> <mood> (call~ up|recall~) <people> <callDetail>*', ofPerson('calledUp')],
-    [
-      '<subject> <mood> (left out of|(omitted|dropped|axed) from|miss~ out on) <nationalSquad>',
-      ofPerson('notCalledUp'),
-    ],
-    [
-      '<subject> <mood> ((retire~|(announce~|confirm~) retirement) from (international football|<nation> duty)|(announce~|confirm~) (international|<nation>) retirement)',
-      ofPerson('leftCountry'),
-    ],
-
-    ['<subject> <mood> (remain~|stay~ on?|continue~) as? ROLE:role', ofPerson('staysCaptain')],
-    ['<subject> <mood> stripped of CLUB:club? captaincy', ofPerson('lostCaptaincy')],
-    ['<subject> <aux> (nominated|shortlisted) for <award>', ofPerson('nominated')],
-    ['<subject> <aux> become~ <record>', ofPerson('setRecord')],
-
-    ['<fixture> <mood> (postponed|called off)', ofClub('postponed')],
-    [
-      '<fixture> <mood> ((moved|switched|rescheduled|rearranged|brought forward|pushed back) (to|for)) <date>',
-      ofClub('rescheduled'),
-    ],
-    [
-      "CLUB:club 's? majority? (owners|ownership) <aux> inject~ further? MONEY:investment (of new? (capital|funding))? (into club)?",
-      ofClub('invested'),
-    ],
-
-    [
-      'CLUB:club <aux> ((win~|clinch~|lift~|retain~|secure~|seal~) (first|second|third|ORDINAL)? COMPETITION:competition (title|trophy)|(win~|lift~|retain~) COMPETITION:competition|crowned COMPETITION:competition champions)',
-      ofClub('champions'),
-    ],
-    [
-      'CLUB:club <aux> relegated (from COMPETITION:competition|to COMPETITION)?',
-      ofClub('relegated'),
-    ],
-    [
-      'CLUB:club <aux> (promoted|(win~|secure~|seal~|clinch~|earn~) promotion) back? to COMPETITION:competition',
-      ofClub('promoted'),
-    ],
-    [
-      "CLUB:club <aux> (qualify~ for (next season 's)? COMPETITION:competition|(secure~|seal~|clinch~) COMPETITION:competition (qualification|football|place|spot))",
-      ofClub('qualified'),
-    ],
-  ],
-  background: [
-    [
-      'over|about|regarding|due to|because of|without (providing|giving|explanation)',
-      { kind: 'notice' },
-    ],
+    ['<nation> <aux> (call~ up|recall~) <people> <callDetail>*', { ...NOTICE, step: 'calledUp' }],
+    ['<body> <aux> charge~ (<subject>|<clubs>) <sanctionDetail>*', { ...NOTICE, step: 'charged' }],
   ],
 };

@@ -1,48 +1,45 @@
-import type { Phrases } from '../parser/pattern';
-import { FRIENDLY, koreanRules } from './vocabulary';
+import { by, type Phrases } from '../parser/pattern';
 
-const WON = { kind: 'result', outcome: 'won' } as const;
-const LOST = { kind: 'result', outcome: 'lost' } as const;
-const DREW = { kind: 'result', outcome: 'drew' } as const;
+const WON = { outcome: 'won' } as const;
+const LOST = { outcome: 'lost' } as const;
+const DREW = { outcome: 'drew' } as const;
 
-/** Results and scorers. `club` is the side that the outcome is told for. */
+const CUP_DRAW = { kind: 'cupDraw' } as const;
+
+/** Results, scorers and cup draws. `club` is the side that the outcome is told for. */
 export const results: Phrases = {
   colour: [
-    'dramatic|late|comfortable|deserved|narrow|thrilling|stunning|superb|emphatic|convincing|vital',
-    'crucial|precious|impressive|battling|hard fought|shock|famous|miserable|dominant|routine|nervy',
-    'brilliant|fine|early|stoppage time|injury time|last gasp|(first|second) half|deflected|heavy',
-    '(first|second|third|fourth|fifth) (straight|successive|consecutive)?|another|big|huge|chaotic|important|tense|decisive|classy',
-    'NUMBER ROLE|stubborn|sorry|wasteful|ruthless|clinical|entertaining|frustrating|much needed',
-    'creditable|gritty|nervous|scrappy|memorable|remarkable|controversial|resounding|thumping|easy|valuable|priceless|morale boosting|welcome|statement|historic|surprise',
-    'damaging|humiliating|dismal|disappointing|costly|drab|dour|dull|pulsating|breathless|frantic|feisty|spirited|gutsy|commanding|slender|last minute|added time',
-    'improving|in form|high flying|bottom|rock bottom|beleaguered|toothless|hapless|woeful|rampant|resilient|depleted|much changed|under strength|experimental|youthful|unbeaten|second string',
+    `late|comfortable|deserved|narrow|thrilling|superb|emphatic|convincing|vital|precious|impressive|battling|fought|shock|famous|
+     miserable|dominant|routine|nervy|brilliant|fine|early|(stoppage|injury|added) time|last gasp|(first|second) half|deflected|heavy|
+     (first|second|third|fourth|fifth) <inRow>?|another|big|chaotic|tense|classy|NUMBER ROLE|stubborn|sorry|wasteful|ruthless|clinical|
+     entertaining|frustrating|creditable|gritty|scrappy|memorable|controversial|resounding|thumping|easy|valuable|priceless|statement|
+     historic|surprise|damaging|humiliating|dismal|disappointing|costly|drab|dour|pulsating|frantic|spirited|commanding|slender|
+     improving|in form|high flying|rock? bottom|toothless|hapless|woeful|rampant|resilient|depleted|much changed|under strength|youthful|unbeaten`,
   ],
   resultWord: [
     '<colour>',
     'PAIR:score',
-    'COMPETITION:competition',
-    '<round>',
+    '<tie>|<round>|<leg>',
     ['home', { venue: 'home' }],
     ['away', { venue: 'away' }],
     ['comeback', { comeback: true }],
   ],
-  round: koreanRules('roundKo', {
-    'first leg': '1차전',
-    'second leg': '2차전',
-    'third round': '3라운드',
-    'fourth round': '4라운드',
-    'fifth round': '5라운드',
-    'quarter (final|finals)': '8강',
-    'semi (final|finals)': '4강',
-    final: '결승',
-    'play off round?|playoff': '플레이오프',
-    '(play off|playoff) first leg': '플레이오프 1차전',
-    '(play off|playoff) second leg': '플레이오프 2차전',
-    'pre season friendly?|friendly': FRIENDLY,
+  round: by('round', {
+    third: 'third round',
+    fourth: 'fourth round',
+    fifth: 'fifth round',
+    quarterFinal: 'quarter (final|finals)|quarters',
+    semiFinal: 'semi (final|finals)|semis',
+    final: 'final',
+    playOff: 'play off round?|playoff',
+    friendly: 'pre season friendly?|friendly',
   }),
-  playOffLeg: koreanRules('roundKo', {
-    'first leg of COMPETITION:competition (play off|playoff)': '플레이오프 1차전',
-  }),
+  leg: [
+    ['first leg', { leg: 1 }],
+    ['second leg', { leg: 2 }],
+  ],
+  stage: ['<round>|(last|round of) NUMBER:round'],
+  tie: ["COMPETITION:competition 's? <stage>?", '<stage> of COMPETITION:competition'],
   us: ['<colour>* CLUB:club have?'],
   them: ["(<colour>|COMPETITION|PERSON 's|former (club|side))* CLUB:opponent side?"],
   atThem: [
@@ -54,13 +51,10 @@ export const results: Phrases = {
   withThem: ['(with|against|by) <them>', '<atThem>'],
   setting: [
     'PAIR:score',
-    'in COMPETITION:competition <round>? (clash|tie|match|game|opener|league phase)?',
-    'in <colour>* <round> (of COMPETITION:competition <round>?|clash|tie|match|game)?',
-    'in <playOffLeg>',
+    'in <colour>* ((<leg> of)? <tie>|<round>|<leg>) <leg>? (clash|tie|match|game|opener|league phase)?',
     ['at home', { venue: 'home' }],
     ['away (from home)?', { venue: 'away' }],
     'at GROUND:ground',
-    'on (monday|tuesday|wednesday|thursday|friday|saturday|sunday) night?|today|tonight',
     '(thanks to|with|through|courtesy of) <goals>',
   ],
   matchDetail: ['<setting>', '(over|against) <them>', '<atThem>'],
@@ -78,9 +72,8 @@ export const results: Phrases = {
     ['<colour>* goalless (draw|stalemate)', { ...DREW, score: [0, 0] }],
   ],
   beat: [
-    'beat~|defeats|thrash~|hammer~|crush~|edge~ past?|see~ off|stun~|sink~|overcome|overcame|rout~',
-    '(ease~|cruise~|sweep~|brush~) (past|aside)|outclass~|demolish~|thump~|dispatch~|(battle~|scrape~|breeze~|power~|stroll~|squeeze~|roll~|storm~) past',
-    'down|downs|downed|trounce~|dismantle~|overpower~|humble~|batter~|blow away|blew away|roll~ over|edge~ out|swat~ aside',
+    `beat~|defeats|thrash~|hammer~|crush~|edge~ (past|out)?|roll~ over|swat~ aside|see~ off|stun~|sink~|overcome|overcame|rout~|outclass~|demolish~|thump~|dispatch~|
+     (ease~|cruise~|sweep~|brush~|battle~|scrape~|breeze~|power~|stroll~|squeeze~|storm~) (past|aside)|down|downs|downed|dismantle~|overpower~|humble~`,
   ],
   rally: [
     [
@@ -94,27 +87,22 @@ export const results: Phrases = {
   ],
 
   scorerList: ['PERSON:scorers ((, PERSON:scorers)* ,? and PERSON:scorers)?'],
+  goal: [
+    `(<colour>|(left|right) footed|long range|solo|curling|ORDINAL minute|debut|professional|CLUB|COMPETITION)*`,
+  ],
   goals: [
     '<colour>* (goal|goals|strike|strikes|headers) (from|by) <scorerList>',
-    'NUMBER PERSON:scorers goals',
-    "PERSON:scorers 's? (<colour>|unerring|(left|right) footed|long range|solo|curling|ORDINAL minute|debut|professional|CLUB|COMPETITION)* (goal|strike|header|finish|effort)",
-    '(double|brace) (from|by) PERSON:twoGoals',
-    'hat trick (from|by) PERSON:hatTrick',
-    'winner (from|by) PERSON:winningGoal',
-    "PERSON:scorers 's ORDINAL minute (goal|strike|header|penalty)",
-    "PERSON:winningGoal 's ORDINAL minute winner",
-    "<scorerList> 's? <colour>* (goal|goals|strike|strikes|header|penalty|stunner|free kick|equaliser|leveller|opener|volley|wonder goal|screamer)",
-    "PERSON:twoGoals 's? <colour>* (double|brace)",
-    "PERSON:hatTrick 's? <colour>* hat trick",
-    "PERSON:winningGoal 's? <colour>* winner",
+    "<colour>* <scorerList> 's? <goal> (goal|goals|strike|strikes|header|finish|effort|penalty|stunner|free kick|equaliser|leveller|opener|volley|screamer)",
+    "(double|brace) (from|by) PERSON:twoGoals|PERSON:twoGoals 's? <colour>* (double|brace)",
+    "hat trick (from|by) PERSON:hatTrick|PERSON:hatTrick 's? <colour>* hat trick",
+    "winner (from|by) PERSON:winningGoal|PERSON:winningGoal 's? <goal> winner",
   ],
   scoring: [
-    '<scorerList> score~ (<colour>* ORDINAL? CLUB? (goal|penalty|header|equaliser)|late|opener|in (injury|stoppage) time|in ORDINAL minute)?',
-    '<scorerList> (was|were)? (on target|on scoresheet)',
-    '<scorerList> (equalise~|open~ scoring|net~|(head~|fire~|slot~|curl~|tap~) (home|in)|hit~ <colour>* goal|(power~|fire~) in <colour>* goal)',
+    '<scorerList> (score~ (<goal> ORDINAL? CLUB? (goal|penalty|header|equaliser)|late|opener|in (injury|stoppage) time|in ORDINAL minute)?|(was|were)? on (target|scoresheet))',
+    '<scorerList> (equalise~|open~ scoring|net~|(head~|fire~|slot~|curl~|tap~) (home|in))',
     'PERSON:twoGoals (score~|strike~|net~|hit~|bag~|grab~) (twice|<colour>* (double|brace))',
     'PERSON:hatTrick (score~|net~|hit~) <colour>* hat trick',
-    'PERSON:winningGoal (score~|net~|hit~|head~|grab~|strike~|fire~) (<colour>|ORDINAL minute)* (winner|winning goal|only goal)',
+    'PERSON:winningGoal (score~|net~|hit~|head~|grab~|strike~|fire~) <goal> (winner|winning goal|only goal)',
   ],
   told: [
     ['<us> <rally>? <beat> <them> <setting>*', WON],
@@ -134,12 +122,13 @@ export const results: Phrases = {
   ],
   /** What a result did for a side. It is not written. */
   advance: [
-    "(end~|extend~|maintain~|continue~|snap~|stretch~|preserve~) (CLUB 's)? <runWord>* (run|streak|start|form|record|lead) <runDetail>*",
-    '(move~|climb~|went|go) up? (to|into)? (top|second|third|fourth|fifth) ((in|of) (COMPETITION:competition|table))?',
-    'return~ to winning ways|get~ back to winning ways|bounce~ back|ease~ pressure on PERSON',
-    '(move~|climb~) (out of (relegation zone|bottom NUMBER)|NUMBER points clear (at top (of (COMPETITION|table))?)?)',
-    'start~ life under PERSON',
-    '(reach~|book~ place in|(move~|ease~|cruise~) into) (COMPETITION (quarter|semi)? (final|finals)|last NUMBER)',
+    `(end~|extend~|maintain~|continue~|stretch~) (CLUB 's)? (<colour>|NUMBER (game|match|%)|winless|losing|winning|perfect|home|away)* (run|streak|start|form|record|lead)
+      (to (season|NUMBER (games|points))|(in|at top of) (COMPETITION|table)|under PERSON)*`,
+    `<climb>|(return~|get~ back) to winning ways|bounce~ back|ease~ pressure on PERSON|start~ life under PERSON|
+     (move~|climb~) (out of (relegation zone|bottom NUMBER)|NUMBER points clear (at top)?)|(reach~|book~ place in|(move~|ease~|cruise~) into) (<tie>|<stage>)`,
+  ],
+  climb: [
+    '(move~|climb~|go|goes|went|going|rise|rose|return~|(send~|lift~|take~|put~|move~) (CLUB|them)) (back|up)* (to|into)? <nth> (place|spot)? ((in|of) (COMPETITION|table))?',
   ],
   gift: [
     '<earn> <us> <result>',
@@ -147,37 +136,84 @@ export const results: Phrases = {
     '(fire~|inspire~|help~|lead~|led|edge~|steer~|guide~|power~|propel~|lift~|send~) <us> to <result>',
     ['(condemn~|consign~) <us> to <result>', LOST],
   ],
-  clause: [
-    ['<scoreLine>', { kind: 'result' }],
+  scoreLine: [
+    [
+      'CLUB:club <aet>? PAIR:score CLUB:opponent <aet>? (\\( PAIR:shootOut on? (pens|penalties) \\))? ((:|-)? <postMatch>)?',
+      { venue: 'home' },
+    ],
+  ],
+  aet: [['\\( aet \\)', { extraTime: true }]],
+  postMatch: [
+    "PERSON:interviewee 's? post match (interview|reaction|press conference) (and reaction)? .",
+  ],
+
+  /** What is searched for inside a match report's sentences. Either side may be left unsaid. */
+  toldResult: [
     '<told>',
-    ['<shootOutWin>', { kind: 'result' }],
-    '<scoring> as <told>',
-    "<scoring> in <us> 's <result>",
+    '<gift>',
     '<us> <advance> with <result>',
-    '<scorerList> (fire~|fired) <us> to <result>',
-    '(<goals>|<scoring> to) <gift>',
-    ['<us> knock~ <them> out of COMPETITION:competition with <result>', { kind: 'result' }],
-    ['<scoring> in <result> for <us>', { kind: 'result' }],
-    'PERSON gave <us> <result>',
-    '<scoring> to inspire <outcome> for <us> <matchDetail>*',
-    '<play> <play>* to? <gift>',
-    "<play> <play>* in <us> 's <result>",
-    'PERSON (stars|shines|strikes) as <told>',
+    '<us> <advance> by <wins>',
+    "<us> 's <result>",
+    '<rally>? <earn>? <result> (for <us> <matchDetail>*)?',
+    ['PAIR:score CLUB:club (win|victory) <setting>* <overThem> <setting>*', WON],
+    '<outcome> <setting>* for <us> <matchDetail>*',
+    '<rally>? <wins>',
+    ['<rally>? win~ PAIR:score <setting>* (<overThem> <setting>*)?', WON],
+    ['inflict~ <resultWord>* defeat on <them> <setting>*', WON],
+    ['lose~ PAIR:score <setting>* <toThem> <setting>*', LOST],
+    ['(beaten|thrashed) PAIR:score <setting>* <toThem> <setting>*', LOST],
+    ['draw~ PAIR:score <setting>* <withThem> <setting>*', DREW],
   ],
-  /** Words that tell how the goals came. They are passed over, so they name no scorer. */
-  play: [
-    '<colour>',
-    "PERSON|ROLE|NUMBER|ORDINAL|'s|,|and|plus|from|by|in|of|with|off|on|before|either side",
-    'goal|goals|own|strike|strikes|header|headers|penalty|penalties|finish|volley|effort|free kick',
-    'double|brace|hat trick|winner|opener|equaliser|stunner|second|pass|cross|assist|save|solo',
-    'minute|minutes|half time|substitute|bench|debut|scored|struck|headed|netted|twice|target',
-    'was|were|came|got|curling|wonderful|spectacular|only|each',
+  wins: [['<beat> <them> <setting>*', WON]],
+  shootOutWin: [
+    ['<us>? (<beat>|knock~ out) <them> <byPenalties>', { onPenalties: true }],
+    ['<us> win~ (<round>|<round>? (tie|match|game))? <byPenalties>', { onPenalties: true }],
+    [
+      '<us> (<earn>|win~) PAIR:shootOut? penalty? (shootout|shoot out) (win|victory)? <overThem>',
+      { onPenalties: true },
+    ],
   ],
-  runWord: [
-    '<colour>|NUMBER (game|match|%)|winless|losing|winning|unbeaten|perfect|strong|poor|home|away|good',
+  byPenalties: [
+    'PAIR:shootOut? (on (penalties|pens)|in penalty? (shootout|shoot out)) <setting>* (after <colour>* PAIR:score draw)?',
   ],
-  runDetail: [
-    'of NUMBER (games|matches|defeats|wins) (without win)?|to (season|NUMBER (games|matches|points))',
-    '(in|at top of) (COMPETITION|table)|under PERSON',
+
+  toldGoal: ['<scoring>', '<goals>', '<scorerList> fire~ <colour>* CLUB (to|past)'],
+  occasionOfMatch: [
+    'COMPETITION:competition (<stage>|<stage>? (win|victory|defeat|loss|draw|<game>|thriller))',
+    [
+      '(win~|lift~|clinch~|claim~) COMPETITION:competition (title|trophy|.|,|as|with|after|by|for)',
+      WON,
+    ],
+  ],
+  aftermath: [
+    '(reach~|into|(place|spot) in|through to|(advance~|progress~) to) (<tie>|<stage>)',
+    '<climb> (.|,|with|after|as|thanks|and|by)',
+    ['(after|in) extra time', { extraTime: true }],
+  ],
+
+  /** The word "draw" must be there, or it is a preview of a tie that was long known. */
+  meets: [
+    '(face|play|meet|get|take on|handed|paired with|draw|draws|drawn (against|with|to (face|play))) <them> (tie|test|clash)?',
+    ['(host|v|vs|drawn? at home (to|against)|drawn to host) <them>', { venue: 'home' }],
+    ['(visit|(travel|go) to|drawn? away (to|at)|(face|handed) trip to) <them>', { venue: 'away' }],
+  ],
+  /** `otherClubs` holds the further ties, two clubs to each. */
+  furtherTie: [
+    '(,|and|as|,? while) CLUB:otherClubs (will|to)? (v|vs|face|play|meet|get|host|visit|(travel|go|away) to) CLUB:otherClubs',
+  ],
+  clause: [
+    [
+      '<scoreLine>|<shootOutWin>|((<scoring>|PERSON (stars|shines|strikes)) as)? <told>|<us> <advance> with <result>',
+      { kind: 'result' },
+    ],
+    [
+      "(<goals>|<scoring> to|<scorerList>) <gift>|<scoring> in (<us> 's <result>|<result> for <us>)",
+      { kind: 'result' },
+    ],
+    [
+      'CLUB:club (will|to|<aux>) <meets> in <tie> ((after|following)? draw)? <furtherTie>*',
+      CUP_DRAW,
+    ],
+    ['<tie> draw (:|-) CLUB:club (will|to)? <meets> (in <stage>)? <furtherTie>*', CUP_DRAW],
   ],
 };

@@ -1,57 +1,81 @@
-import type { Phrases } from '../parser/pattern';
-import { wordsOf } from './vocabulary';
+import { WEEKDAYS } from '../kinds';
+import { by, type Phrases } from '../parser/pattern';
+import { setOf } from './vocabulary';
 
-/** What may stand after a clause and go unwritten. Anything else there means it was misread. */
+/** What stands between clauses, and what may stand inside one without changing it. */
 export const surroundings: Phrases = {
-  /** Begins another statement, which is read too. */
-  joint: ['(,|-)? (and|but|while|with|\\+|plus)', ',|-|;|:|!'],
-  /** Begins background, which is never read: it may tell of another year or another person. */
-  background: [
-    '(,|-)? (after|following|amid|despite|as|ahead of|in wake of|before|having|who|which|where|when|in (bid|attempt) to)',
-    'to (boost|bolster|strengthen|solve|add|fill|replace|be informed|get deal done|seal deal|cover|aid|fund|raise|ease|improve|provide|kick off|begin|join CLUB in|take (break|time)|reunite|underline|succeed|pave way|continue (midfield|summer|squad))',
+  /** Where a clause may end and another start. What a `past` link opens is background. */
+  link: [
+    '(,|-|:|;|!) (and|but|while|with|as|plus|however ,?|although|though)?',
+    'and|but|while|with|as|\\+|plus|however ,?|although|though|before|ahead of|when|because',
+    `to (boost|bolster|strengthen|solve|add|fill|replace|be informed|get|seal|cover|aid|fund|raise|ease|
+      improve|provide|kick off|begin|take|reunite|succeed|pave way|end|go|move|keep|extend|maintain|pile|
+      reach|claim|lift|set up|book|advance|climb|put|secure|earn|save|lead|address|repair|continue)`,
     [
-      'to (end|go|move|leave|keep|extend|maintain|pile|reach|claim|stay|lift|make|top|set up|book|advance|climb|put|continue|ease|seal|secure|earn)',
-      { kind: 'result' },
-    ],
-    ',? (and|but|while|with|\\+)|,|-|:|;|!|\\(',
-    'in (boost|blow|search|first signing)|on back of|for (first|second|third) time',
-    [
-      'during|playing|sustained|suffered|picked up|in (CLUB|COUNTRY|COMPETITION)',
-      { kind: 'injury' },
+      '(,|-)? (after|following|amid|despite|having|who|whose|which|where|in wake of|on back of)|\\(',
+      { past: true },
     ],
   ],
+  andMore: ['(plus|and) more .'],
+
   /** Openings that look like an event and are not one. */
   trap: [
-    '<clubs> <mood> (consider|considers|see|view|want|wants) <who> as (key|important|crucial|vital|part|future)',
-    '<subject> <mood> leave~ CLUB with (NUMBER|no|little|plenty|work|mountain|questions|problem|big|huge|uphill|dilemma|decision)',
+    '<clubs> <mood> (consider|considers|see|view|want|wants) <who> as (key|vital|part|future)',
+    '<subject> <mood> leave~ CLUB with (NUMBER|no|little|plenty|work|much|mountain|questions|problem|big|uphill|dilemma|decision)',
+    'PERSON to CLUB (transfer|move|deal)? :',
+    // Time already missed is no forecast.
+    '<subject> (has|have|had) been (out|sidelined|absent|unavailable) (of action)? (for|since|with)',
+  ],
+
+  remark: [
+    "(on|later|earlier)? <day> (morning|afternoon|evening|night|'s)?",
+    ',? as (revealed|reported|anticipated|expected|planned) (here|earlier? today|earlier|yesterday|(on|last) <day>|last week|NUMBER (days|weeks) ago)? ,?',
+    '(in|over) (recent|last|past) (few|NUMBER (/ NUMBER)?)? (days|hours|h|weeks)|yesterday|overnight|last night',
+    'at (this stage|moment)|as (it stands|things stand|of today)|so far|for (time being|moment)|right away',
+    'on deadline day|before transfer? deadline|last (minute|ditch)|long awaited|high profile|much needed|big money',
+    'here we go ,? (soon|expected|coming|to follow)',
+  ],
+  day: [
+    ...by('day', [...WEEKDAYS, 'today', 'tonight', 'tomorrow']),
+    ...by('day', {
+      today: 'this (evening|morning|afternoon)',
+      thisWeek: 'this week',
+      nextWeek: 'next week',
+      weekend: '(this|at|over) weekend',
+      soon: '(in|within) ((next|coming|upcoming) (NUMBER (/ NUMBER)?)?|NUMBER (/ NUMBER)?) (hours|hrs|h)|in (next|coming) days|soon|shortly|imminently',
+    }),
   ],
 };
 
-/** After a clause, these make it a condition, an opinion or history. */
-export const UNSETTLING_WORDS = new Set(
-  wordsOf(`if|unless|should|provided|providing|depending|whether|case|says|said|say|claims|claim|believes|
-    believe|thinks|insists|urges|demand|demands|predicts|suggests|demanded|joked|jokes|reckons|tips|warns|ago|otd|anniversary|
-    true|untrue|wrongly|nonsense|false|fake|denied|denies|deny|quiz|archive`),
-);
+/** Unread, these make a whole sentence a supposition or a memory. */
+export const CONDITION_WORDS = setOf(`if|unless|should|provided|providing|depending|whether|case|
+  imagine|respectively|ago|otd|anniversary|quiz|archive`);
 
-/** After a clause that reports progress, these may take it back. */
-export const REVERSING_WORDS = new Set(
-  wordsOf(
-    'but|although|though|however|collapse|collapses|collapsed|hijack|hijacked|subject|pending',
-  ),
-);
+export const SPEECH_WORDS =
+  setOf(`says|said|say|insists|admits|claims|claim|believes|believe|thinks|
+  hails|praises|slams|criticises|salutes|interview|reaction|urges|warns|explains|defends|reveals|laments|
+  blames|demand|demands|demanded|predicts|suggests|joked|jokes|reckons|tips`);
 
 /** A headline with one of these is a feature or an opinion, whatever its first sentence recalls. */
-export const FEATURE_WORDS = new Set(
-  wordsOf(
-    '?|why|how|what|inside|explained|analysis|quiz|archive|podcast|remembering|remembered|preview',
+export const FEATURE_WORDS = setOf(`?|why|how|what|inside|explained|analysis|quiz|archive|podcast|
+  remembering|remembered|preview`);
+
+/** An unread phrase straight after a clause. */
+export const LOOSE_END = {
+  openers: setOf(
+    'in|on|at|for|to|by|under|since|during|this|next|within|thanks|due|via|over|about',
   ),
-);
-
-export const SPEECH_WORDS = new Set(
-  wordsOf(`says|said|insists|admits|claims|believes|hails|praises|slams|criticises|salutes|interview|
-    reaction|urges|warns|explains|defends|reveals|laments|blames`),
-);
-
-/** An opening line with one of these says something, so the next line is not the main point. */
-export const NOT_IN_TEASERS = new Set(wordsOf('"|?|off|never|no|YEAR'));
+  /** The clause needs one of these: "Leeds want X for derby" is no transfer. */
+  proofs: setOf(`sign|signs|signed|signing|bid|bids|offer|offers|proposal|transfer|move|deal|loan|
+    medical|swoop|contract|extension|race|shortlist|list|names|options|targets|candidates|enquiry|approach|
+    sell|sale|fee|terms|interested|interest|linked|sack|sacked|appoint|appointed|ruled|surgery|fined|
+    charged|ban|banned|sent|squad|off|training|complaint|concerns|pgmol|pgmo|charges|injury`),
+  /** These may set a condition, date the clause, or make it another kind of deal. Cues are checked apart. */
+  hazards:
+    setOf(`without|or|only|instead|rather|than|event|condition|return|exchange|swap|part|stay|
+    remain|leave|exit|extend|extension|renew|terminate|release|trial|tour|camp|women|become|ROLE|staff|
+    role|job|ambassador|sponsor|is|are|was|were|has|have|had|will|would|be|been|doubt|jeopardy|hold|risk|
+    tatters|threat|balance|limbo|ice|off|end|ends|blocked|dashed|vain|dead|last|past|previous|principle|
+    YEAR|SEASON|future|option|obligation|clause|ons|free|verbal|pre|back|basis|season|prediction|
+    simulation|experiment|dream|scan`),
+};

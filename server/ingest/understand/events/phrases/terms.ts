@@ -1,21 +1,20 @@
-import type { Phrases } from '../parser/pattern';
-import { koreanRules } from './vocabulary';
+import { MONTHS } from '../kinds';
+import { by, type Phrases } from '../parser/pattern';
+
+const LOAN = { basis: 'loan' } as const;
 
 /** The terms of a deal: money, length, loans and clauses. They may come in any order. */
 export const terms: Phrases = {
   /** Before a noun: "a club-record £40m five-year deal". */
   dealWord: [
     '<feeWord>',
-    '<length>',
+    '<length> ,?',
     '<window>',
-    'MONEY:weeklyWage (per|NUMBER) week',
-    ['(straight|dry|initial|paid)? loan', { basis: 'loan' }],
-    ['season long', { seasonLong: true, basis: 'loan' }],
+    ['(straight|dry|initial|paid)? loan (to buy)?|temporary', LOAN],
+    ['season long', { term: 'season', basis: 'loan' }],
     ['permanent', { basis: 'permanent' }],
     ['free', { price: 'free' }],
-    '(long|short) term|big money|shock|surprise|sensational|stunning|huge|major|mammoth|statement',
-    'blockbuster|ambitious|audacious|late|potential|possible|proposed|double|lucrative|bumper|deadline day',
-    ['loan to buy', { basis: 'loan' }],
+    'short term|shock|surprise|major|big|statement|late|potential|possible|proposed|double|dream|bargain|deadline day',
   ],
   feeWord: [
     'MONEY:fee <addOns>?',
@@ -27,11 +26,11 @@ export const terms: Phrases = {
   deal: [
     '<dealWord>* (deal|deals|move|transfer|switch|package|contract|contracts) <worth>?',
     '<feeWord>* fee <worth>?',
-    ['<dealWord>* loan spell?', { basis: 'loan' }],
+    ['<dealWord>* loan spell?', LOAN],
   ],
   worth: [
     '(worth|of|at|around|totalling|valued at)? MONEY:fee <addOns>? (total? package)? (,? including <extras>)?',
-    '(that|which)? CEILING:ceiling',
+    ',? (that|which)? CEILING:ceiling',
     [
       '(believed|understood|reported|thought) to be worth? MONEY:fee <addOns>?',
       { feeReported: true },
@@ -39,121 +38,101 @@ export const terms: Phrases = {
   ],
   addOns: [
     [
-      '(fee|fixed fee?|guaranteed payment?)? (,|,? (plus|\\+|and|with)) (further|additional)? MONEY:addOns (in|of)? <extras>',
+      `(fee|fixed fee?|guaranteed payment?)? (,|,? (plus|\\+|and|with)) (further|additional)? MONEY:addOns (in|of)? <extras>|
+       (plus|\\+) MONEY:addOns|fee? ,? (plus|\\+) <extras>`,
       { hasAddOns: true },
     ],
-    ['(plus|\\+) MONEY:addOns', { hasAddOns: true }],
-    ['fee? ,? (plus|\\+) <extras>', { hasAddOns: true }],
   ],
-  extras: ['(achievable|potential|possible|performance related)? (add ons|bonuses|variables)'],
+  extras: [
+    '(achievable|potential|possible|performance related)? (add ons|bonuses|variables) (not guaranteed)?',
+  ],
 
   length: [
     'initial? NUMBER:years (year|years|yr|y)',
     'initial? NUMBER:months (month|months)',
-    ['NUMBER:years \\+ NUMBER (year|yr|y)', { extraYear: true }],
-    ['NUMBER:years year \\+ option', { extraYear: true }],
+    ['NUMBER:years (\\+ NUMBER (year|yr|y)|year \\+ option)', { extraYear: true }],
+    ['long term', { term: 'long' }],
+    'MONEY:weeklyWage (per|NUMBER) week',
   ],
-  window: koreanRules('windowKo', { january: '1월', summer: '여름', winter: '겨울', july: '7월' }),
+  window: by('timing', ['january', 'summer', 'winter']),
+  startMonth: by('timing', MONTHS),
+  onExpiry: [
+    '(when|once|after) CLUB? current? (contract|deal) (expires|ends|runs out)|(at end|(on|upon|following) expiry) of CLUB? (contract|deal)',
+  ],
+  timing: [
+    '(in|for|this|during) (this|upcoming|coming)? <window> (of? YEAR:timingYear)? (transfer? window)?',
+    '(in|on|from|for) NUMBER? <startMonth> NUMBER? YEAR:timingYear?',
+    ...by('timing', {
+      nextSummer: 'next summer',
+      seasonEnd: '(at|after) <seasonEnd>|(when|once) season ends',
+      expiry: '<onExpiry>',
+      immediate: 'with immediate effect',
+    }),
+  ],
 
-  buyClause: [
-    [
-      '(option|right) to (buy|purchase|make (deal|move|it) permanent)|(buy|purchase) option clause? (not mandatory)?',
-      { buyClause: 'option' },
-    ],
-    [
+  buyClause: by('buyClause', {
+    option:
+      '(option|right) to (buy|purchase|make (deal|move|it) permanent)|(buy|purchase) option clause? (not mandatory)?|buy clause',
+    obligation:
       'obligation to (buy|purchase)|(buy|purchase) obligation|mandatory buy (option|clause)',
-      { buyClause: 'obligation' },
-    ],
-  ],
+    conditional: 'conditional obligation to buy',
+    none: 'no (buy option|option|option to buy|buy) clause?',
+  }),
   clauseOfDeal: [
     '<buyClause> (,? (for|at|worth|of|set at) reported? MONEY:buyFee)? included?',
     'MONEY:buyFee <buyClause>',
-    ['no (buy option|option|option to buy|buy) clause? included?', { buyClause: 'none' }],
     ['(NUMBER:sellOnPercent (%|per cent|percent))? sell on clause? included?', { hasSellOn: true }],
     [
-      'option (of|for|to extend (by|for)) (further|additional|another|extra)? (NUMBER? (year|season)|NUMBER months)',
+      'option (of|for|to extend (by|for)) (further|additional|another|extra|\\+)? (NUMBER? (year|season)|NUMBER months)|NUMBER (year|yr) option',
       { extraYear: true },
     ],
-    ['MONEY:loanFee loan fee', { basis: 'loan' }],
-    ['conditional obligation to buy', { buyClause: 'conditional' }],
-    ['option (for|of) \\+ NUMBER (year|season)', { extraYear: true }],
+    ['MONEY:loanFee loan fee', LOAN],
     'MONEY:releaseClause release clause',
-    ['MONEY:buyFee buy clause', { buyClause: 'option' }],
-    ['NUMBER (year|yr) option', { extraYear: true }],
   ],
 
   term: [
     'from CLUB:from',
     'with CLUB:partner',
     '(for|in|on|as) <deal>',
-    ['for MONEY:loanFee loan fee', { basis: 'loan' }],
-    '(at|on) (GROUND|merseyside|tyneside)',
-    'for reported? MONEY:fee <addOns>? fee?',
-    ['for club record MONEY:fee', { clubRecord: true }],
+    [
+      'for MONEY:loanFee loan fee|on (loan|temporary basis)|as (possible|potential)? loan (target|option|signing|solution)',
+      LOAN,
+    ],
+    '(for (club record|reported)?)? MONEY:fee <addOns>? (package|fee)?',
     '<worth>',
-    ', (that|which)? CEILING:ceiling',
-    ['on loan', { basis: 'loan' }],
-    ['for (duration of)? SEASON? (season|campaign)', { seasonLong: true }],
+    ['for (duration of)? SEASON? (season|campaign)', { term: 'season' }],
     ['on permanent basis|permanently', { basis: 'permanent' }],
     ['(on|for) free|as free agent', { price: 'free' }],
-    ',? ((understood|believed) to be)? (valid|running)? <until>',
-    '(that|which) (runs|will run|(will keep|keeps) ROLE at (club|CLUB)) <until>',
-    ',? (with|plus|and|\\+|including|which includes) <clauseOfDeal>',
-    ',? ((including|with) <extras>|<extras> included)',
-    '(in|for) <window> (transfer? window)?',
-    ['this january', { windowKo: '1월' }],
-    'in (transfer)? window',
-    'this summer',
-    ['next summer', { windowKo: '다음 여름' }],
-    'next year',
-    '<when>',
-    'with immediate effect|<lately>',
-    '(for|from) (summer YEAR|next season (SEASON|NUMBER / NUMBER)?|season SEASON)',
-    '(at end of|when) (CLUB? contract expires?|season)',
-    'MONEY:fee <addOns>? (package|fee)',
-    ',? (subject to|pending) <condition>',
-    'after (leaving|being released by) CLUB',
-    'as ROLE:role',
-    ['as new signing', {}],
-    'by mutual (consent|agreement)',
     [',? (for|on) undisclosed terms', { price: 'undisclosed' }],
-    'at end of (contract|deal)',
-    'as (possible|potential|top|main|priority) (target|option)',
-    ['as (possible|potential)? loan (target|option|signing|solution)', { basis: 'loan' }],
-    ['on temporary (basis|move|switch|deal)', { basis: 'loan' }],
-    'for ROLE (position|role)',
+    ',? ((understood|believed) to be|(that|which) (runs|will run|(will keep|keeps) ROLE at (club|CLUB|GROUND)))? (valid|running)? <until>',
+    ',? ((with|plus|and|\\+|including|which includes) <clauseOfDeal>|(including|with) <extras>|<extras> included)',
+    '<timing>',
+    ',? (subject to|pending) <condition>',
+    '<asJob>',
+    `(at|on) (GROUND|merseyside|tyneside)|in transfer? window|this (month|window)|last week|next year|as new signing|
+     (for|from) next season SEASON?|by mutual (consent|agreement)|for ROLE (position|role)|
+     as (possible|potential|top|main|priority) (target|option)`,
   ],
-  condition: koreanRules('conditionKo', {
-    'international clearance': '국제 이적 승인',
-    'work permit|visa': '워크퍼밋 발급',
-    'work permit (and|/) international clearance': '워크퍼밋 발급과 국제 이적 승인',
-    medical: '메디컬',
-    'personal terms and medical|medical and personal terms': '개인 합의와 메디컬',
-    'personal terms': '개인 합의',
-    'usual? regulatory (processes|approval)': '등록',
+  statedLoan: [
+    '(on|as) <dealWord>* loan|loan (move|deal|with|until|confirmed)|(straight|season long) loan',
+  ],
+  condition: by('condition', {
+    clearance: 'international clearance',
+    permit: '(work permit|visa) ((and|/) international clearance)?',
+    medical: 'medical',
+    personalTerms: 'personal terms',
   }),
 
   /** Terms with no verb, or with only the deal as subject: "Loan until June", "The fee is £9m". */
   fragment: [
     '<deal> <aux> (agreed|confirmed)? <term>* (agreed|confirmed|included)?',
     'MONEY:fee <addOns>? (fixed|guaranteed)? <term>*',
-    '<deal> (is|will be) (<worth>|valid <until>|for <length>|on loan) <term>*',
-    '<deal> (runs|will run|lasts) (<until>|for <length>) <term>*',
+    "(<deal> (for <who>)?|it|this|agreement) (is|'s|will be|<aux> expected to be|runs|will run|lasts) (for? <deal>|for <length>|<term>) <term>*",
     '<deal> (includes|will include|features|has) (<clauseOfDeal>|MONEY:fee <addOns>) <term>*',
-    '(agreement|deal) (is|will be)? valid? <until>',
-    "(it|this) (is|'s|will be) <deal> <term>*",
-    '<clauseOfDeal> <term>*',
-    '<who> <mood> earn MONEY:weeklyWage (per|NUMBER) week',
+    '(<clauseOfDeal>|no <extras>) <term>*',
+    ["(it (is|'s))? not loan (deal|move)?", { basis: 'permanent' }],
     '<who> <mood> (sign~|pen~|agree~|join~ on) <dealWord>* <length> (deal|contract) ((at|with) (CLUB:to|COMPETITION? club))? <term>*',
-    '<clubs> will pay CLUB? (club record)? MONEY:fee <addOns>? (for <who>)?',
-    '<who> <mood> (join~|arrive~|move~) <term> <term>*',
-    '<deal> (is|will be) for? <deal> <term>*',
-    'salary covered (by CLUB)?',
-    ['(proposal|bid|offer) (worth|of)? MONEY:fee <addOns>? <term>*', { step: 'bid' }],
-    '<deal> (is|will be|<aux> expected to be|set to be) MONEY:fee <addOns>? <term>*',
-    '<deal> agreed with <who>',
-    'CLUB:from <mood> receive MONEY:fee <addOns>? <term>*',
-    '(CLUB:club|they) (have|will have|hold) <buyClause> ((for|at) MONEY:buyFee)?',
-    '<deal> for <who> (is|will be)? <worth> <term>*',
+    '<who> <mood> (join~|arrive~|move~|come~ in) (at (CLUB|GROUND))? <term> <term>*',
+    '(<clubs> will pay CLUB?|CLUB:from <mood> receive) (club record)? MONEY:fee <addOns>? (for <who>)? <term>*',
   ],
 };
