@@ -17,7 +17,7 @@ const MOST_PIXELS: Partial<Record<string, number>> = {
 };
 
 /** A picture's bytes are held from its download until it has been encoded. */
-const inHand = atMost(4);
+const inHand = atMost(3);
 /** A progressive JPEG takes 150 MB to unpack, and one of the four threads that also read our files. */
 const decoding = atMost(1);
 

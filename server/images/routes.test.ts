@@ -51,7 +51,7 @@ test('many pictures at once are all served, a few at a time', async () => {
   for (let n = 0; n < 12; n += 1) items.push(await itemWith(`${site.url}/many?n=${n}`));
   const replies = await Promise.all(items.map(({ get }) => get()));
   assert.deepEqual(new Set(replies.map(({ status }) => status)), new Set([200]));
-  assert.ok(most <= 4, `${most} were fetched at once`);
+  assert.ok(most <= 3, `${most} were fetched at once`);
 });
 
 test('a source that does not allow pictures has none', async () => {
