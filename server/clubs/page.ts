@@ -1,78 +1,81 @@
 import { subYears } from 'date-fns/subYears';
-import { and, desc, eq, getTableColumns, gt, gte, type SQL, sql } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/pg-core';
+import { type SQL, sql } from 'drizzle-orm';
 import type { ClubPage, ClubRow } from '@/contract/schemas/lookup';
 import type { Context } from '../context';
-import { type DevelopmentRow, developments, listings } from '../db/schema/stories';
+import { developments } from '../db/schema/stories';
 import { Refusal } from '../http/refusal';
 import { clubRef } from '../ingest/glossary';
 import { matchesAround } from '../matches/queries';
 import { personRefOf } from '../people/ids';
 import { partyRefOf } from '../stories/labels';
 import type { Shelf } from '../stories/lists';
-import { heaviestFirst, newestFirst, summariesOf } from '../stories/present';
+import { findSummaries, heaviestFirst, newestFirst, type Told } from '../stories/present';
 import { previousWindowClosed } from './window';
 
 const MOST_ROWS = 30;
 
-type Shelved = DevelopmentRow & { shelf: Shelf };
-
-function shelvedAt({ db, clock }: Context, clubId: string, since: Date): Promise<Shelved[]> {
-  const now = clock();
-  const goesOn = gt(developments.lapsesAt, now);
-  const shelf = (name: Shelf, from: Date, condition?: SQL) =>
-    db
-      .select({ ...getTableColumns(developments), shelf: sql<Shelf>`${name}::text` })
-      .from(listings)
-      .innerJoin(developments, eq(developments.leadItemId, listings.itemId))
-      .where(and(eq(listings.list, `${name}:${clubId}`), gte(listings.sortAt, from), condition))
-      .orderBy(desc(listings.sortAt))
-      .limit(MOST_ROWS);
-  return unionAll(
-    shelf('in', since),
-    shelf('out', since),
-    shelf('ongoing', since, goesOn),
-    shelf('absent', subYears(now, 1), goesOn),
-  );
+/** Picks the newest developments of each of a club's lists. One that has lapsed is left out. */
+function shelvedAt(clubId: string, since: Date, now: Date): SQL {
+  const starts = { in: since, out: since, ongoing: since, absent: subYears(now, 1) };
+  const lists = Object.entries(starts).map(([shelf, start]) => ({
+    list: `${shelf}:${clubId}`,
+    start,
+  }));
+  return sql`${developments.id} = any(array(
+    select shelved.id
+    from jsonb_to_recordset(${JSON.stringify(lists)}::text::jsonb) as shelf(list text, start timestamptz),
+      lateral (select told.id from listings join developments told on told.lead_item_id = item_id
+        where listings.list = shelf.list and sort_at >= shelf.start
+          and coalesce(told.lapses_at > ${now}, true)
+        order by sort_at desc limit ${MOST_ROWS}) shelved))`;
 }
 
-/** A player with several suitors, or one who is both hurt and banned, has one row. */
-function oncePerPerson(rows: Shelved[]): Shelved[] {
-  const people = rows.map(({ subject }) => subject!.replace(/^\w+:/, ''));
-  return rows.filter((_, at) => people.indexOf(people[at]!) === at);
+function placeOf(
+  { step, facts }: Told,
+  clubId: string,
+): { shelf: Shelf; direction: ClubRow['direction'] } {
+  if (facts!.matter !== 'move') return { shelf: 'absent', direction: null };
+  const direction = facts!.to?.id === clubId ? 'in' : 'out';
+  return { shelf: step === 'done' || step === 'left' ? direction : 'ongoing', direction };
 }
 
 export async function clubPageOf(context: Context, id: string): Promise<ClubPage> {
   const glossary = context.glossary();
   const club = glossary.clubsById.get(id);
   if (!club) throw new Refusal('not_found', 'No club has this id');
-  const since = previousWindowClosed(context.clock());
-  const shelved = await shelvedAt(context, id, since);
-  const summaries = await summariesOf(context, shelved);
+  const now = context.clock();
+  const since = previousWindowClosed(now);
+  const [shelved, matches] = await Promise.all([
+    findSummaries(context, shelvedAt(id, since, now)),
+    matchesAround(context, id),
+  ]);
 
-  const rowsOn = (shelf: Shelf, order: typeof newestFirst): ClubRow[] =>
-    oncePerPerson(shelved.filter((row) => row.shelf === shelf).sort(order)).flatMap((row) => {
-      const development = summaries.get(row.id);
-      if (!development) return [];
+  /** A player with several suitors, or one who is both hurt and banned, has one row. */
+  function rowsOn(shelf: Shelf, order: typeof newestFirst): ClubRow[] {
+    const rows = new Map<string, ClubRow>();
+    const own = shelved.filter(({ row }) => placeOf(row, id).shelf === shelf);
+    for (const { row, summary } of own.sort((a, b) => order(a.row, b.row))) {
       const { person, to, from } = row.facts!;
-      const direction = shelf === 'absent' ? null : to?.id === id ? 'in' : 'out';
-      return {
-        ...personRefOf(person!, glossary),
+      const named = personRefOf(person!, glossary);
+      if (rows.has(named.id)) continue;
+      const { direction } = placeOf(row, id);
+      const otherClub = direction && partyRefOf(direction === 'in' ? from : to, glossary);
+      rows.set(named.id, {
+        ...named,
         threadId: row.threadId!,
         direction,
-        otherClub: direction && partyRefOf(direction === 'in' ? from : to, glossary),
-        development,
-      };
-    });
+        otherClub,
+        development: summary,
+      });
+    }
+    return [...rows.values()];
+  }
 
   return {
-    ...clubRef(club),
-    name: club.name,
-    since: since.toISOString(),
+    ...{ ...clubRef(club), name: club.name, since: since.toISOString(), ...matches },
     in: rowsOn('in', newestFirst),
     out: rowsOn('out', newestFirst),
     ongoing: rowsOn('ongoing', heaviestFirst),
     absent: rowsOn('absent', heaviestFirst),
-    ...(await matchesAround(context, id)),
   };
 }

@@ -15,7 +15,8 @@ import { openingsOf, tailsOf, wordsOf } from './words';
  */
 const PERIOD_DAYS = [1, 16, 256];
 const FIRST_DAY = Date.UTC(2020, 0) / millisecondsInDay;
-const MOST_NAME_WORDS = 6;
+/** A byline may be of any length, and an index cannot hold one. */
+const MOST_NAME_LETTERS = 60;
 
 const INDEXED = {
   ...itemColumns('id', 'status', 'sortAt', 'titleKo', 'summaryKo', 'originalTitle'),
@@ -74,7 +75,7 @@ function namesIn(items: Indexed[]): Name[] {
     }
   }
   const keysOf = (name: string | null): string[] =>
-    tailsOf(wordsOf(name ?? '').slice(0, MOST_NAME_WORDS));
+    tailsOf(wordsOf((name ?? '').slice(0, MOST_NAME_LETTERS)));
   return [...named.values()].flatMap((each) =>
     // The empty key keeps a name that has no letters at all.
     [...keysOf(each.name), ...keysOf(each.nameKo), ''].map((key) => ({ ...each, key })),

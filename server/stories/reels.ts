@@ -10,7 +10,7 @@ import { type DevelopmentRow, developments } from '../db/schema/stories';
 import { beyondCursor, cursorAt, pageOf } from '../http/paging';
 import { indexBy } from '../ingest/glossary/per-glossary';
 import { newsById } from '../news/present';
-import { describe, heaviestFirst, isStanding, summariesOf } from './present';
+import { describe, findSummaries, heaviestFirst, isStanding } from './present';
 
 /** For each issue. A long saga's quotes and features would otherwise have no end. */
 const MOST_EVENTS = 8;
@@ -96,7 +96,9 @@ export async function reelsPage(context: Context, query: ReelsQuery): Promise<Li
     context,
     candidates.flat().map(({ leadItemId }) => leadItemId),
   );
-  const steps = await summariesOf(context, [...new Set([...earlier.values()].flat())]);
+  const earlierIds = [...earlier.values()].flat().map(({ id }) => id);
+  const summaries = await findSummaries(context, among(developments.id, earlierIds));
+  const steps = new Map(summaries.map(({ summary }) => [summary.id, summary]));
 
   const items = page.items.flatMap(({ issueId, at, teamIds }, place) => {
     const shown = candidates[place]!.filter(({ leadItemId }) => leads.has(leadItemId));
