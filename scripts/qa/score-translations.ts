@@ -8,7 +8,6 @@
  */
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { decodeHTML } from 'entities';
 import { loadGlossary } from '@/server/ingest/glossary';
 import { readPost } from '@/server/ingest/understand/read-post';
 import type { Sentence } from '@/server/ingest/understand/reading';
@@ -55,13 +54,11 @@ const tallies = new Map<string, Tally>();
 for (const line of lines) {
   const { en, title, fault, ...fields } = JSON.parse(line) as Record<string, string | null>;
   const source = sourceOf(sentenceOf(en ?? title ?? '', en ? 'body' : 'headline'), glossary);
-  for (const [field, recorded] of Object.entries(fields)) {
-    if (!recorded || !/[가-힣]/.test(recorded)) continue;
+  for (const [field, reply] of Object.entries(fields)) {
+    if (!reply || !/[가-힣]/.test(reply)) continue;
     const name = fault ? `${field}, faulty` : field;
     const tally = tallies.get(name) ?? { pairs: 0, refusals: [], polite: [], endings: new Set() };
     tallies.set(name, tally);
-    // Google's API escapes its text for HTML.
-    const reply = decodeHTML(recorded);
     const { korean, fault: refusal } = judge({ text: reply, cutOff: false }, source);
     tally.pairs += 1;
     if (refusal) tally.refusals.push(`${refusal}\n    ${source.text}\n    ${korean}`);

@@ -20,7 +20,7 @@ const USUAL_SENSE = new Map<string, Sure>([
 ]);
 /** Endings that make a verb or an adjective of any word, so that no dictionary lists them all. */
 const MAKES_A_VERB =
-  /.(?:되|받|시키|당하)$|[싸커라러파빠뻐와]지$|[아어여워해져쳐려겨](?:지|주|보|보이|가|오|내|놓|두)$/;
+  /.(?:되|받|시키|당하)$|[싸커켜껴라러파빠뻐와]지$|(?:[야고]|싶어)하$|[아어여워해져쳐려겨](?:지|주|보|보이|가|오|내|놓|두)$/;
 const MAKES_AN_ADJECTIVE = /.(?:스럽|롭|답|같|싶|듯하)$/;
 /** 않다 and 못하다, and 하다 after ~기도, conjugate like the word that they lean on. */
 const LEANS_ON = {

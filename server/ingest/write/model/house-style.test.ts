@@ -49,6 +49,7 @@ for (const [english, reply, styled] of [
     '그가 득점했습니다.\n\n우리는 이겼습니다.',
     '그가 득점했다. 우리는 이겼다.',
   ],
+  ['He said "we won".', '그는 &quot;이겼습니다&quot;라고 했습니다.', '그는 "이겼습니다"라고 했다.'],
   ['Leeds need a bank loan.', '리즈는 은행 대출이 필요합니다.', '리즈는 은행 대출이 필요하다.'],
   ['Fulham sacked their manager.', '풀햄은 매니저를 해고했다.', '풀럼은 감독을 경질했다.'],
 ] as const) {

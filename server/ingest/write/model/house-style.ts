@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from 'entities';
 import { findAmounts } from '@/server/ingest/understand/mentions/amounts';
 import { amountInKorean } from '../korean';
 import { withPlainEndings } from '../korean/endings';
@@ -15,9 +16,9 @@ const QUOTATION_MARKS = /["“”‘]|(?<!\p{L})'/u;
 /** As in 벨라스케스(Velasquez) or 한(漢), but not an acronym or an aside of the original's own. */
 const GLOSS = /(?<=[가-힣]) ?\((?=[^()]*[a-z\p{Script=Han}])([^()\d가-힣]+)\)/gu;
 
-/** A model may give each half of a long sentence its own line, and space its stops oddly. */
+/** A model may write HTML entities, give each half of a sentence a line, and space its stops oddly. */
 const tidied = (reply: string): string =>
-  reply
+  decodeHTMLStrict(reply)
     .normalize('NFC')
     .replace(/[^\S\n]+/g, ' ')
     .trim()

@@ -85,6 +85,8 @@ function formsOf(written: string, value: number, after: string): number[] {
   if (/^(?:19|20)\d\d$/.test(written)) forms.push(value % 100);
   if (/^\d+\.\d+$/.test(written)) forms.push(...written.split('.').map(Number));
   if (/^[- ]and[- ]a[- ]half/.test(after)) forms.push(value + 0.5);
+  const sharedScale = /^[-–][\d.]+ (\w+)/.exec(after)?.[1];
+  if (sharedScale && SCALES.has(sharedScale)) forms.push(valueOf(`${written} ${sharedScale}`));
   if (/^[- ]decades/.test(after)) forms.push(value * 10);
   if (/^[- ]centuries/.test(after)) forms.push(value * 100);
   if (/^[- ]dozen/.test(after)) forms.push(value * 12);

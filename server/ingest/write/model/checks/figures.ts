@@ -15,7 +15,7 @@ const LONGEST_LIST = 4;
 const HALVES_KO = { am: /(?:오후|저녁) ?(\d+)/g, pm: /(?:오전|새벽|아침) ?(\d+)/g };
 
 function lostNumber(text: string, kept: KoreanNumber[]): string | undefined {
-  const values = new Set(kept.map(({ value }) => value));
+  const values = new Set(kept.flatMap(({ value, upTo }) => [value, upTo]));
   const isPlain = (written: string, start: number): boolean =>
     /^\d[\d,]*$/.test(written) &&
     !/[\w.:,]/.test(text.charAt(start - 1)) &&

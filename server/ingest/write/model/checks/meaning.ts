@@ -12,7 +12,7 @@ const SURVIVES_AS: Partial<Record<CueKind, RegExp>> = {
   ),
   hedge:
     /수[도는가]? ?(?:있|없)|수도|가능|전망|예정|예상|추[정측]|보[인도여이입]|알려|전해|여겨|파악|생각|믿|따르면|듯|같|것|겠|[인는]지도|[을할될일]지도|모[르른릅]|못|임박|근접|가[까깝]|앞두|앞둔|눈앞|직전|막바지|곧|유력|고려|검토|고민|거론|관측|소문|루머|설(?![가-힣])|설[이에은]|혐의|의혹|주장|준비|계획|기대|위기|우려|[다라]고|[할될을]까|[할될]지|\?/,
-  loan: /임대|임시|일시|대[출여]|빌[려리린렸]|차[용입]/,
+  loan: /임대|임시|일시|대[출여]|빌[려리린릴렸]|차[용입]/,
 };
 /** A cue's words in a phrase that denies or hedges nothing. */
 const IDIOM =
@@ -23,7 +23,7 @@ const IDIOM_KO =
   /(?:얼마|머지|오래)[가-힣 ]{0,7}(?:않|안 [되돼])|(?:뿐|뿐만|만이?) 아니|(?:밖에|[림짐김낌임]|터무니|어이|어처구니|상관|관계|다름|나위|셀 수|여지가?|틀림) ?없|못지않|잊[지을] (?:못|수 없)|지 ?않[으는]면 안/g;
 /** A negative that the sentence asserts. One that only describes a noun is often a word's own. */
 const ASSERTS_NOT_KO =
-  /(?:지[는도]? ?(?:않|못)|없)(?:[다고았었했한하습으지](?![가-힣]*(?:도록|게)(?![가-힣]))|[는은을할] ?(?:다|것|거|듯|전망|예정|상태))|(?<![가-힣]|지[는도]? )(?:안|못) ?[했한하된됐되]|아니(?:[다었며고]|라[고는며])|아닙|아닌 것|(?<![가-힣])부인(?:[하했한할합]|$)|거[절부]|무산/g;
+  /(?:지[는도]? ?(?:않|못)|없)(?:[다고았었했한하습으지](?![가-힣]*(?:도록|게)(?![가-힣]))|[는은을할] ?(?:다|것|거|듯|전망|예정|상태))|(?<![가-힣]|[지치][는도]? )(?:안|못) ?[했한하된됐되]|아니(?:[다었며고]|라[고는며])|아닙|아닌 것|(?<![가-힣])부인(?:[하했한할합]|$)|거[절부]|무산/g;
 const DESCRIBES_KO = /지[는도]? ?못한(?= (?!것|상태|듯))/g;
 /** English with no cue in it that Korean still says with a negative: "rarely" is 거의 없다. */
 const NEGATIVE_SENSE = new RegExp(
@@ -34,8 +34,8 @@ const NEGATIVE_SENSE = new RegExp(
     i(?:n|m|l|r)(?:eligible|active|sufficient|adequate|ability|accura\w+|complete|consistent|correct|conclusive|visible|valid|evitabl\w|credibl\w|appropriate|frequent\w*|expensive|effective|possible|legal\w*|relevant|regular|mune|different|accessible)
     declin\w+|miss\w*|lack\w*|(?:is|be).out(?!.of)|(?:rul\w+|left|leaves?|leaving|run\w*|ran|froze\w*|sits?|sat).out|out.(?:for|until|injured|with)
     omit\w*|exclu\w+|dropped|stop\w*|ceas\w+|avoid\w*|block\w*|prevent\w*|prohibit\w*|forbid\w*|bann?\w*|barred|keeps?.\w+.from
-    snub\w*|resist\w*|oppos\w+|reluctan\w+|doubts?|absen\w+|sidelined|ignor\w+|struggl\w+|remains?|still|far.from
-    rather|instead|held|short|drought|wrong|quiet|silent|despite|until|unless|too|empty|blank|zero|beyond|hard|difficult`
+    snub\w*|resist\w*|oppos\w+|reluctan\w+|doubts?|absen\w+|sidelined|ignor\w+|struggl\w+.to|remains?|still|far.from
+    rather|instead|held|short|drought|wrong|quiet|silent|unless|too|empty|blank|zero|beyond|hard|difficult`
     .trim()
     .replace(/\s+/g, '|')})\\b`,
   'gi',
@@ -54,7 +54,7 @@ function negativesAllowedBy(english: string): number {
   const spans = cues.map(({ index, words }) => ({ start: index, end: index + words.length }));
   const count = cues.length + (without(english, spans).match(NEGATIVE_SENSE)?.length ?? 0);
   // "Not A or B" may take a negative for each.
-  return count && count + (english.match(/\b(?:or|and)\b|,/g)?.length ?? 0);
+  return count && count + (english.match(/\bor\b/g)?.length ?? 0);
 }
 
 const negativesIn = (korean: string): number =>

@@ -102,9 +102,12 @@ function differByALetter(one: string, other: string): boolean {
   );
 }
 
+/** A longer word's Korean may read as a name and a particle, as 코모로 does. */
 function isSpeltLike({ name, aliases }: Named, stranger: string): boolean {
   const lastWords = [name, ...aliases].map((form) => foldName(form).split(' ').at(-1) ?? '');
-  return lastWords.some((word) => !SHARED_BY_CLUBS.has(word) && differByALetter(word, stranger));
+  return lastWords
+    .filter((word) => word.length > 3 && !SHARED_BY_CLUBS.has(word))
+    .some((word) => stranger.startsWith(word) || differByALetter(word, stranger));
 }
 
 function addedName(source: Source, korean: string, names: KoreanName[]): string | undefined {

@@ -15,6 +15,8 @@ export interface Party {
   after: string;
   /** For each time that the Korean names it, the Korean up to the next name. */
   afterKo: string[];
+  /** Its first place among the Korean's names, or -1. */
+  placeKo: number;
 }
 
 export function partiesOf({ text, mentions, glossary }: Source, korean: string): Party[] {
@@ -33,6 +35,7 @@ export function partiesOf({ text, mentions, glossary }: Source, korean: string):
       end,
       before: text.slice(named[at - 1]?.end ?? 0, start),
       after: text.slice(end, named[at + 1]?.start),
+      placeKo: names.findIndex((name) => isOf(name, entry)),
       afterKo: names.flatMap((name, place) =>
         isOf(name, entry) ? korean.slice(name.end, names[place + 1]?.start) : [],
       ),
@@ -40,9 +43,11 @@ export function partiesOf({ text, mentions, glossary }: Source, korean: string):
   });
 }
 
+export const TITLE_KO = /^ (?:감독|선수|구단)(?=[가-힣,])/;
+
 /** Whether what follows the party's Korean name, past a title such as 감독, ever fits the mark. */
 export function isMarked({ afterKo }: Party, mark: RegExp): boolean {
-  return afterKo.some((words) => mark.test(words.replace(/^ (?:감독|선수|구단)(?=[가-힣,])/, '')));
+  return afterKo.some((words) => mark.test(words.replace(TITLE_KO, '')));
 }
 
 export const SUBJECT = /^(?:[이가은는] |, )/;

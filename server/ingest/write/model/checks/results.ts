@@ -46,7 +46,7 @@ const AFTER_NAME_KO: Record<Outcome, RegExp> = {
   ),
 };
 const AFTER_SCORE_KO: Record<Outcome, RegExp> = {
-  won: new RegExp(`^(?:으?로)? ?(?:${WON_KO}|앞[서섰선])`),
+  won: new RegExp(`^(?:으?로)? ?(?:[가-힣 ]{1,5}[게히] )?(?:${WON_KO}|앞[서섰선])`),
   lost: new RegExp(`^(?:으?로)? ?(?:${LOST_KO}|뒤[지졌진]|끌려)`),
 };
 const OPPOSITE = { won: 'lost', lost: 'won' } as const;

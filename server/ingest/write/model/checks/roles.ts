@@ -1,6 +1,6 @@
 import type { Source } from '../source';
 import { DESCRIBES } from './names';
-import { isMarked, partiesOf, type Party, SUBJECT } from './parties';
+import { isMarked, partiesOf, type Party, SUBJECT, TITLE_KO } from './parties';
 
 const OBJECT = /^(?:[을를]|에게?) /;
 const OBLIQUE = /^(?:[을를의]|에게?|에서|으?로(?:부터)?) /;
@@ -14,6 +14,14 @@ const STARTS_A_CLAUSE =
 /** Verbs that Korean may tell from the other side: "A lose to B" as B가 A를 꺾었다. */
 const HAS_A_CONVERSE =
   /\b(?:los[et]s?|f[ae]lls?|receiv\w+|gets?|got|faces?|meets?|plays?|hosts?|trails?|owes?|impress\w*|interests?|attracts?|suffers?|(?:is|are|was|were|been) \w+ed|\d+[-–]\d+)\b/i;
+const TOPIC = /^[은는] /;
+const SPEAKS =
+  /^,? (?:ha[sv]e? )?(?:sa(?:ys?|id)|reports?|claims?|reveal\w+|told|believes?|insists?|admits?|writes)\b/;
+const SPEAKS_NEXT =
+  /[,'"”’] (?:sa(?:ys|id)|reveals|claims|insists|admits|writes|according to)\b| [-–|] /;
+const SPEAKS_KO = /^[이가] (?:\S*[^고\s] )?(?:말|밝|전[했한]|주장|덧붙|인정|설명|강조|보도)/;
+/** The other is the agent, the source, or one of a pair or a list. */
+const MAY_LEAD = /\b(?:by|from|for)\b[^,]*$|^(?:,| and| vs?| or)? $|[:;]/;
 const AGENT = /^ (?:(?:is|are|was|were|has been|have been) )?\w+(?:ed|en) by $/;
 const PASSIVE_KO = /당[하했한]|받[았는은]|[됐된되졌]|패[하했한배]/;
 
@@ -42,6 +50,21 @@ function usurperOf(subject: Party, others: Party[], text: string): Party | undef
   });
 }
 
+/**
+ * The one whom the Korean opens with as its topic, when the original opens with another. A speaker
+ * may come first in either language, and two who act together in either order.
+ */
+function topicThief(subject: Party, others: Party[], text: string): Party | undefined {
+  if (isMarked(subject, TOPIC) || isMarked(subject, SPEAKS_KO) || subject.placeKo < 0) return;
+  return others.find((other) => {
+    const between = text.slice(subject.end, other.start);
+    if (other.kind !== subject.kind || other.placeKo >= subject.placeKo) return false;
+    const isSpeaker = SPEAKS_NEXT.test(between) || SPEAKS.test(other.after);
+    const mayLead = isSpeaker || MAY_LEAD.test(between) || HAS_A_CONVERSE.test(between);
+    return !mayLead && TOPIC.test(other.afterKo[0]?.replace(TITLE_KO, '') ?? '');
+  });
+}
+
 /** "A was beaten by B", told as A가 B를 꺾었다. */
 function isTurnedPassive(subject: Party, agent: Party, korean: string): boolean {
   const isActive = isMarked(agent, /^[을를] /) && !PASSIVE_KO.test(korean);
@@ -60,6 +83,8 @@ export function roleFault(source: Source, korean: string): string | null {
   if (!subject || parties[0]?.start !== 0 || /^['’]/.test(subject.after)) return null;
   const [next] = others;
   const usurper =
-    next && isTurnedPassive(subject, next, korean) ? next : usurperOf(subject, others, source.text);
+    next && isTurnedPassive(subject, next, korean)
+      ? next
+      : (usurperOf(subject, others, source.text) ?? topicThief(subject, others, source.text));
   return usurper ? `${subject.entry.name} and ${usurper.entry.name} changed places` : null;
 }
