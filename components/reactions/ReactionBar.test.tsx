@@ -3,7 +3,7 @@ import { Share } from 'react-native';
 import { CardCounts } from '@/components/news/CardCounts';
 import { aNewsItem } from '@/components/testing/news';
 import { answerApi, renderInApp } from '@/components/testing/render';
-import { changeCommentCount, noteCounts } from '@/hooks/stores/counts';
+import { noteCounts, setCommentCount } from '@/hooks/stores/counts';
 import { useSession } from '@/hooks/stores/session';
 import { useToast } from '@/hooks/stores/toast';
 import { ApiError } from '@/lib/api/client';
@@ -95,7 +95,7 @@ test('an earlier reaction is shown, and is gone after signing out, late replies 
 
 test('a list that was on its way does not undo a count, and a later one replaces it', async () => {
   const { item } = await showBar();
-  act(() => changeCommentCount(item.id, 1));
+  act(() => setCommentCount(item.id, 3));
   act(() => noteCounts([item]));
   expect(screen.getByRole('button', { name: '댓글 3' })).toBeVisible();
   act(() => jest.advanceTimersByTime(4000));
