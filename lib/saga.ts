@@ -1,4 +1,4 @@
-import type { Thread } from '@/contract/schemas/lookup';
+import type { PersonPage, Thread } from '@/contract/schemas/lookup';
 import type { Development, DevelopmentSummary } from '@/contract/schemas/news';
 import type { Matter } from '@/contract/steps';
 
@@ -21,4 +21,15 @@ export function timelineOf(threads: Thread[]): Development[] {
   return threads
     .flatMap(({ developments }) => developments)
     .sort((a, b) => b.at.localeCompare(a.at));
+}
+
+/** How many waiting reports were posted after all that the timeline holds. They may overturn it. */
+export function newerWaitingCount({
+  threads,
+  waiting,
+}: Pick<PersonPage, 'threads' | 'waiting'>): number {
+  const latest = timelineOf(threads)[0]?.at;
+  return latest
+    ? waiting.filter(({ postedAt }) => postedAt !== null && postedAt > latest).length
+    : 0;
 }

@@ -21,7 +21,7 @@ export default function PersonPage(): ReactElement {
             subject={{ kind: 'person', id, name: posterName(person) }}
             detail={originalName(person)}
           />
-          <PersonStanding threads={threads} />
+          <PersonStanding threads={threads} waiting={waiting} />
           <PersonTimeline developments={timelineOf(threads)} />
           <WaitingReports reports={waiting} />
           <SectionHeading title={PERSON.news} />

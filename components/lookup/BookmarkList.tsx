@@ -10,6 +10,7 @@ import { SPACE } from '@/constants/metrics';
 import { BOOKMARKS } from '@/constants/strings/lookup';
 import { doubtItems } from '@/hooks/rereadItems';
 import { type Bookmark, removeBookmark, useBookmarks } from '@/hooks/stores/bookmarks';
+import { useRestored } from '@/hooks/stores/savedStore';
 
 function Row({ id, item }: Bookmark): ReactElement {
   if (item) return <NewsCard item={item} />;
@@ -25,8 +26,11 @@ function Row({ id, item }: Bookmark): ReactElement {
 
 export function BookmarkList(): ReactElement {
   const { bookmarks } = useBookmarks();
+  const restored = useRestored(useBookmarks);
   // They may have changed while the app was closed.
-  useEffect(() => doubtItems(useBookmarks.getState().bookmarks.map(({ id }) => id)), []);
+  useEffect(() => {
+    if (restored) doubtItems(useBookmarks.getState().bookmarks.map(({ id }) => id));
+  }, [restored]);
   return (
     <FlashList
       data={bookmarks}

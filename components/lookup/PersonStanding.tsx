@@ -2,15 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/metrics';
 import { PERSON } from '@/constants/strings/lookup';
-import type { Thread } from '@/contract/schemas/lookup';
-import { standingsOf } from '@/lib/saga';
+import type { PersonPage } from '@/contract/schemas/lookup';
+import { newerWaitingCount, standingsOf } from '@/lib/saga';
 import { StepRow } from './StepRow';
 
 /** Each suitor with its furthest step and fee, the injury and its length, and any other matter. */
-export function PersonStanding({ threads }: { threads: Thread[] }): ReactElement | null {
-  const standings = standingsOf(threads);
+export function PersonStanding(
+  person: Pick<PersonPage, 'threads' | 'waiting'>,
+): ReactElement | null {
+  const standings = standingsOf(person.threads);
+  const newer = newerWaitingCount(person);
   if (standings.length === 0) return null;
   return (
     <Card flush role="region" aria-label={PERSON.standing}>
@@ -29,8 +33,14 @@ export function PersonStanding({ threads }: { threads: Thread[] }): ReactElement
           divided={index > 0}
         />
       ))}
+      {newer > 0 && (
+        <Notice icon="hourglass-half" title={PERSON.newerWaiting(newer)} style={styles.notice} />
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ title: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md } });
+const styles = StyleSheet.create({
+  notice: { borderRadius: 0 },
+  title: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+});

@@ -96,9 +96,10 @@ test('a search leads to a person', async () => {
   });
 });
 
-test('a saved item shows without the server', async () => {
-  answerApi({});
+test('a saved item shows at once, and is then corrected', async () => {
+  answerApi({ 'GET /news/copies': page({ ...item, titleKo: '고친 제목' }) });
   addBookmark(item);
   renderInApp(<SavedPage />);
   expect(await screen.findByText(item.titleKo)).toBeOnTheScreen();
+  expect(await screen.findByText('고친 제목', {}, { timeout: 10_000 })).toBeOnTheScreen();
 });

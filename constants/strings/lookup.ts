@@ -24,6 +24,7 @@ export const PERSON = {
     discipline: '징계',
     match: '경기',
   } satisfies Record<Matter, string>,
+  newerWaiting: (count: number): string => `이보다 새로운 보도 ${count}건이 번역을 기다리고 있어요`,
   timeline: '타임라인',
   followedBy: (names: string): string => `후속 보도 ${names}`,
   earlier: (count: number): string => `이전 ${count}건 더 보기`,

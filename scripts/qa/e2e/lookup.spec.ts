@@ -50,6 +50,7 @@ test("a saga's standing is one tap from its item, and follows a change", async (
     /첼시.*4,000만 파운드.*제안 거절/s,
   ]);
   await expect(region(page, '타임라인')).toContainText('Early Bird 첫 보도 · 후속 보도 Late Riser');
+  await expect(region(page, '현재 상황')).toContainText('새로운 보도 1건');
   await expect(page.getByText('Marsh speaks').last()).toBeVisible();
   await expectAccessible(page);
   await report(server, deal('done', { fee: 55 }));
@@ -62,7 +63,14 @@ test("a club's page lists its window and who is out, and each row opens its repo
 }) => {
   await storeSaga(server);
   await report(server, deal('talks', { person: 'Rui Teles' }));
-  await report(server, fitness('out', { person: SAKA, injury: 'hamstring', length: 21 }));
+  const highlight = {
+    kind: 'injury',
+    person: '사카',
+    club: null,
+    injury: '햄스트링',
+    timeOut: '3주',
+  } as const;
+  await report(server, fitness('out', { person: SAKA, length: 21 }), { highlight });
   await page.goto('club/arsenal');
   await expect(region(page, '영입')).toContainText(/Ade Marsh.*풀럼에서/s);
   await expect(region(page, '진행 중')).toContainText('Rui Teles');
