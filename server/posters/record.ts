@@ -1,7 +1,7 @@
 import type { RecordCount } from '@/contract/steps';
 import type { Member } from '../stories/members';
 import type { Outline } from '../stories/outline';
-import { reachOf, UNNAMED_LANE } from '../stories/threads/deals';
+import { reachOf, UNNAMED_LANE } from '../stories/threads/course';
 import { timeOf } from '../stories/threads/turn';
 
 export interface Credit {

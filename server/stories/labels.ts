@@ -66,6 +66,12 @@ const LABELS_BY_MATTER: Partial<Record<Matter, Partial<typeof LABELS>>> = {
   },
 };
 
+/** These would read as facts, so a rumour of one ends in 설. */
+const SAID_AS_RUMOUR: EventStep[] = [
+  ...(['bid', 'bid_rejected', 'bid_accepted', 'agreed', 'personal_terms', 'medical'] as const),
+  ...(['off', 'staying', 'leaving', 'left', 'sacked'] as const),
+];
+
 const FEE_BOUNDS = {
   exact: ['', ''],
   upTo: ['최대 ', ''],
@@ -81,7 +87,10 @@ export function labelOf(step: EventStep | null, facts: Facts | null): string | n
     if (announced) return loan ? '임대 오피셜' : '오피셜';
     if (loan) return '임대 완료';
   }
-  return LABELS_BY_MATTER[matter]?.[step] ?? LABELS[step];
+  const label = LABELS_BY_MATTER[matter]?.[step] ?? LABELS[step];
+  return facts.rumoured && SAID_AS_RUMOUR.includes(step)
+    ? `${label.replace(/ 예정$/, '')}설`
+    : label;
 }
 
 export function partyRefOf(party: Party | null | undefined, glossary: Glossary): PartyRef | null {

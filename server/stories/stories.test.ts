@@ -135,6 +135,25 @@ test('each step of a deal notifies, and the track shows how far it has come', as
   ]);
 });
 
+test('a rumour says that it is one, and the real thing is news again', async () => {
+  const person = 'Ugo Whisper';
+  const interest = await tell(deal('interest', { person, to: 'chelsea' }), {
+    postedAt: minutesAgo(900),
+  });
+  const rumour = await tell(deal('agreed', { person, hedged: true }), {
+    postedAt: minutesAgo(800),
+  });
+  assert.deepEqual(await cardsOf(person), [
+    [
+      [rumour.id, '구단 합의설', '관심'],
+      [interest.id, '관심'],
+    ],
+  ]);
+  const real = await tell(deal('agreed', { person }), HARBOUR);
+  assert.deepEqual(await cardsOf(person), [[[real.id, '구단 합의', '구단 합의설', '관심']]]);
+  assert.deepEqual(notified(real), [true]);
+});
+
 test('a step that is published after the one that overtook it notifies nobody', async () => {
   await tell(deal('done', { person: 'Jo Tardy' }));
   assert.deepEqual(

@@ -1,6 +1,19 @@
-import { type Advance, ADVANCES, type EventStep } from '@/contract/steps';
+import type { EventStep } from '@/contract/steps';
 import type { DealHappening, DealProgress } from '@/server/ingest/understand/happening';
 import { retoldBid } from './bids';
+import {
+  courseOf,
+  type DealReport,
+  type DealTurn,
+  isBidding,
+  isClosing,
+  isClubsDeal,
+  isParting,
+  isRumour,
+  laneOf,
+  OWN_LANE,
+  reachOf,
+} from './course';
 import {
   DAY,
   HOUR,
@@ -8,20 +21,11 @@ import {
   openedAt,
   type Opening,
   partyKey,
-  type Report,
   type Rules,
   silenceBefore,
   timeOf,
-  type Turn,
   WEIGHT,
 } from './turn';
-
-type DealTurn = Turn<DealHappening>;
-type DealReport = Report<DealHappening>;
-
-/** The lane of what a player or his own club does, and that of a suitor whom no report names. */
-export const OWN_LANE = '(own)';
-export const UNNAMED_LANE = '(unnamed)';
 
 const THREAD_SILENCE = 60 * DAY;
 const LANE_SILENCE = 30 * DAY;
@@ -48,54 +52,6 @@ const STEPS: Record<Exclude<DealProgress, 'stance'>, [EventStep, weight: number]
   left: ['left', WEIGHT.completed],
   sacked: ['sacked', WEIGHT.completed],
 };
-
-export const isClosing = (step: EventStep): boolean => ['off', 'denied', 'staying'].includes(step);
-const isParting = (step: EventStep): boolean => step === 'left' || step === 'sacked';
-const isBidding = (step: EventStep): step is 'bid' | 'bid_rejected' =>
-  step === 'bid' || step === 'bid_rejected';
-
-/** How far a step shows that a deal has come. -1 for one that is no advance. */
-export function reachOf(step: EventStep): number {
-  return ADVANCES.indexOf(step === 'bid_rejected' ? 'bid' : (step as Advance));
-}
-
-/** The clubs have agreed, whatever the player has. */
-export const isClubsDeal = ({ step }: Opening): boolean =>
-  reachOf(step) >= reachOf('agreed') && step !== 'personal_terms';
-
-/** A lane's turns since it last started afresh. */
-export function courseOf<Each extends Opening>(turns: Each[], lane: string): Each[] {
-  const own = turns.filter((turn) => turn.lane === lane);
-  return own.slice(
-    Math.max(
-      own.findLastIndex(({ restarts }) => restarts),
-      0,
-    ),
-  );
-}
-
-/** "The move is off" names no club, and means the one that was about to sign him. */
-function impliedLane(turns: DealTurn[]): string {
-  const serious = turns.filter(({ late, step }) => !late && reachOf(step) >= reachOf('talks'));
-  const lanes = [...new Set(serious.map(({ lane }) => lane))];
-  const leading = lanes.filter((lane) =>
-    courseOf(turns, lane).some(({ step }) => reachOf(step) >= reachOf('bid')),
-  );
-  return [leading, lanes].find((found) => found.length === 1)?.[0] ?? UNNAMED_LANE;
-}
-
-function laneOf(report: DealReport, turns: DealTurn[]): string {
-  const { matter, step, to, from } = report.happening;
-  if (matter === 'contract') return OWN_LANE;
-  const isOwnAct = ['leaving', 'left', 'sacked'].includes(step) || (step === 'staying' && !to);
-  if (matter === 'job') {
-    const club = isOwnAct ? (from ?? to) : to;
-    return club ? partyKey(club) : (turns.at(-1)?.lane ?? UNNAMED_LANE);
-  }
-  if (isOwnAct) return OWN_LANE;
-  if (to) return partyKey(to);
-  return step === 'interest' || step === 'talks' ? UNNAMED_LANE : impliedLane(turns);
-}
 
 function openingOf(report: DealReport, lane: string, course: DealTurn[]): Opening {
   const { hereWeGo, hedged, step: progress } = report.happening;
@@ -124,6 +80,15 @@ function completionOf(turns: DealTurn[]): DealTurn | undefined {
   return done && latestNews(courseOf(turns, done.lane)) === done ? done : undefined;
 }
 
+/** The club's own word is news when a lone reporter ran more than a day ahead of it. */
+function isAnnouncement(report: DealReport, done: DealTurn): boolean {
+  const [{ sourceKey }] = done.reports;
+  const wasAhead = done.reports.every(
+    (each) => each.sourceKey === sourceKey && !each.happening.announced,
+  );
+  return report.happening.announced && wasAhead && timeOf(report) - openedAt(done) > DAY;
+}
+
 function afterCompletion(
   report: DealReport,
   opening: Opening,
@@ -133,7 +98,7 @@ function afterCompletion(
   const { step, lane, weight } = opening;
   if (step === 'left' && report.happening.matter === 'move') return done;
   if (lane === done.lane) {
-    if (step === 'done') return done;
+    if (step === 'done') return isAnnouncement(report, done) ? opening : done;
     return step === 'off' || step === 'denied' || isParting(step)
       ? opening
       : behind(opening, course);
@@ -172,10 +137,15 @@ function advance(report: DealReport, opening: Opening, course: DealTurn[]): Deal
       turn.step === 'personal_terms' && isBetweenClubs ? -1 : reachOf(turn.step),
     ),
   );
-  const same = course.find((turn) => turn.step === step);
+  const same = course.findLast((turn) => turn.step === step);
   const hereWeGo = course.find((turn) => turn.step === 'here_we_go');
   if (step === 'agreed' && hereWeGo && !same) return hereWeGo;
-  if (step !== 'here_we_go' && reachOf(step) < furthest) return behind(opening, course);
+  if (step !== 'here_we_go' && reachOf(step) < furthest) {
+    // No outlet is days slow with a rejection: the agreement was reported too soon.
+    const isSetback =
+      step === 'bid_rejected' && !same && silenceBefore(report, course.filter(isClubsDeal)) > DAY;
+    return isSetback ? { ...opening, restarts: true } : behind(opening, course);
+  }
   if (!isBidding(step)) return same ?? opening;
   const retold = retoldBid(
     report,
@@ -183,6 +153,15 @@ function advance(report: DealReport, opening: Opening, course: DealTurn[]): Deal
     course.filter((turn) => isBidding(turn.step)),
   );
   return retold === 'overtaken' ? { ...opening, late: true } : (retold ?? opening);
+}
+
+/** Yesterday's rumour of a deal makes neither the deal itself, nor a step short of it, old news. */
+function heededBy(report: DealReport, turns: DealTurn[]): DealTurn[] {
+  if (report.happening.hedged) return turns;
+  const isFresh = (turn: DealTurn): boolean => timeOf(report) - openedAt(turn) <= SLOW_OUTLET;
+  return turns.filter(
+    (turn) => !isRumour(turn) || isFresh(turn) || (turn.weight <= WEIGHT.talks && !turn.late),
+  );
 }
 
 export const DEAL_RULES: Rules<DealHappening> = {
@@ -197,9 +176,10 @@ export const DEAL_RULES: Rules<DealHappening> = {
   place(report, turns) {
     const lane = laneOf(report, turns);
     const known = courseOf(turns, lane);
-    const course = silenceBefore(report, known) > LANE_SILENCE ? [] : known;
-    const opening = { ...openingOf(report, lane, course), restarts: course.length === 0 };
-    const done = completionOf(turns);
+    const restarts = silenceBefore(report, known) > LANE_SILENCE;
+    const course = restarts ? [] : heededBy(report, known);
+    const opening = { ...openingOf(report, lane, course), restarts };
+    const done = completionOf(heededBy(report, turns));
     const echo = done && afterCompletion(report, opening, course, done);
     if (echo) return echo;
     const isFarewell =

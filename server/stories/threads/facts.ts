@@ -8,7 +8,7 @@ import type {
   Party,
 } from '@/server/ingest/understand/happening';
 import { daysOut, isHurt, SEASON_DAYS } from './absences';
-import { courseOf, isClosing, OWN_LANE, reachOf } from './deals';
+import { courseOf, isClosing, isRumour, OWN_LANE, reachOf } from './course';
 import { DAY, firstSaid, heardAt, openedAt, partyKey, type Turn, WEIGHT } from './turn';
 
 /** With no further word, a pursuit or an absence is taken to be over after this many days. */
@@ -28,6 +28,7 @@ export interface Facts extends Partial<Pick<DealHappening, 'to' | 'fee' | 'loan'
   person: string | null;
   /** The club that he is at, or leaves. */
   from: Party | null;
+  rumoured?: boolean;
   track?: Track;
   match?: Pick<MatchHappening, 'clubs' | 'score' | 'shootOut'>;
 }
@@ -59,7 +60,9 @@ function trackOf(course: Turn[]): Track | undefined {
 function dealFacts(turns: Turn<DealHappening>[], at: number): Facts {
   const turn = turns[at]!;
   const { matter, person } = turn.reports[0].happening;
-  const course = courseOf(turns.slice(0, at + 1), turn.lane);
+  const course = courseOf(turns.slice(0, at + 1), turn.lane).filter(
+    (each) => each === turn || each.weight <= WEIGHT.talks || !isRumour(each),
+  );
   // A fee outlives its turn, but not the rejection of it.
   const priced = course.slice(
     course.slice(0, -1).findLastIndex(({ step }) => step === 'bid_rejected') + 1,
@@ -79,6 +82,7 @@ function dealFacts(turns: Turn<DealHappening>[], at: number): Facts {
     fee: lastSaid(terms, ({ fee }) => fee),
     loan: turn.reports.some(({ happening }) => happening.loan),
     announced: turn.reports.some(({ happening }) => happening.announced),
+    rumoured: isRumour(turn),
     track: matter === 'move' ? trackOf(course) : undefined,
   };
 }

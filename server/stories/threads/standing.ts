@@ -1,4 +1,4 @@
-import { isClosing, isClubsDeal } from './deals';
+import { isClosing, isClubsDeal, isRumour } from './course';
 import { DAY, heardAt, latestNews, openedAt, type Turn, WEIGHT } from './turn';
 
 /** A suitor who has not been heard of for this long no longer decides the story. */
@@ -22,7 +22,8 @@ export function standingsOf(turns: Turn[]): Map<Turn, Standing> {
   const hasFaded = (turn: Turn): boolean =>
     turn.step !== 'done' && openedAt(newest) - heardAt(turn) > FADES_AFTER;
   const deals = turns.filter(
-    (turn) => ends.get(turn.lane) === turn && isClubsDeal(turn) && !hasFaded(turn),
+    (turn) =>
+      ends.get(turn.lane) === turn && isClubsDeal(turn) && !isRumour(turn) && !hasFaded(turn),
   );
   const leader = deals.findLast(({ step }) => step === 'done') ?? deals.at(-1);
 
