@@ -3,7 +3,7 @@ export const PICTURE = {
   padding: 20,
   gap: 8,
   words: 33,
-  name: 40,
+  fewWords: 40,
   state: 24,
   /** With no figure under it. */
   stateAlone: 30,

@@ -8,6 +8,7 @@ import { matchesTags } from '@/lib/feed';
 import { planCatchUp, startOfCatchUp, unseenIn, type Seen } from '@/lib/reels/catchUp';
 import { fixturesOf, needsOpening, type Fixtures } from '@/lib/reels/night';
 import { savedStories, type Reel, type Story } from '@/lib/reels/reel';
+import { useFollows } from './stores/follows';
 import { useSavedContent } from './stores/savedContent';
 import { useRestored } from './stores/savedStore';
 import { seenAmong, useSeenStories } from './stores/seenStories';
@@ -73,7 +74,7 @@ function useNewVisit(focused: boolean, onVisit: () => void): void {
 /** The catch-up for one filter. Mount it afresh for another. */
 export function useCatchUp(team: TeamId | undefined, focused: boolean): CatchUp {
   const [round, setRound] = useState<Round | null>(null);
-  const restored = useRestored(useSeenStories);
+  const restored = [useRestored(useSeenStories), useRestored(useFollows)].every(Boolean);
   const recent = useRecentStories(team, { watched: focused && restored, backTo: round?.start });
   const { data: fresh, error, refetch } = recent;
   const unreachable = !useOnline() || error !== null;

@@ -4,6 +4,7 @@ import type { TeamId } from '@/contract/teams';
 import { inReadingOrder, stepsBefore, successorsIn, unseenIn } from '@/lib/reels/catchUp';
 import { dealPages, END, OPENING, pageOf, reachedAt, type Page } from '@/lib/reels/deck';
 import type { Reel, Story } from '@/lib/reels/reel';
+import { useFollows } from './stores/follows';
 import { useMyTeam } from './stores/session';
 import type { Round } from './useCatchUp';
 import { useOlderReels, type OlderReels } from './useOlderReels';
@@ -24,8 +25,6 @@ export interface ReelPages {
   goOn: () => void;
 }
 
-const NOTHING_FOLLOWED = (): boolean => false;
-
 /** Follows corrections to these cards' items. A card that is not among them is given as it is. */
 function useItemOf(reels: Reel[]): ReelPages['itemOf'] {
   const items = useMemo(() => reels.map(({ item }) => item), [reels]);
@@ -45,12 +44,13 @@ export function useReelPages(
   fresh: Story[] | undefined,
 ): ReelPages {
   const myTeam = useMyTeam();
+  const follows = useFollows((saved) => saved.follows);
   const current = useMemo(() => successorsIn(fresh ?? []), [fresh]);
   const catchUp = useMemo(() => {
-    const tastes = { asked: round.asked, myTeam, isFollowed: NOTHING_FOLLOWED };
+    const tastes = { asked: round.asked, myTeam, follows };
     const cards = inReadingOrder(round.planned, tastes).map((reel) => pageOf(reel, current(reel)));
     return round.opening ? [OPENING, ...cards] : cards;
-  }, [round, current, myTeam]);
+  }, [round, current, myTeam, follows]);
 
   const [{ index, reached }, setPlace] = useState({ index: 0, reached: [catchUp[0] ?? END] });
   const [continued, setContinued] = useState(false);

@@ -23,6 +23,8 @@ import { ReelGround } from './ReelGround';
 const PANEL = { least: 130, roomy: 250 };
 const HEADLINE_HEIGHT = 44;
 const MOST_HEADLINES = 5;
+/** The words around the count, in ems of the count. */
+const WORDS_EMS = 1.5;
 const TALLY = { badge: 34, width: 62 };
 
 interface Props {
@@ -51,8 +53,9 @@ export function OpeningCard({ reels, team, fixtures, frame, onBegin }: Props): R
     Math.min(Math.max(Math.floor((spare - SPACE.xl) / HEADLINE_HEIGHT), 0), MOST_HEADLINES),
   );
   const roomy = spare >= 0;
-  const count = PICTURE.digits * (roomy ? 1.5 : 0.8);
   const inner = frame.width - 2 * (SPACE.lg + PICTURE.padding);
+  const countEms = WORDS_EMS + String(reels.length).length / 2;
+  const count = Math.min(PICTURE.digits * (roomy ? 1.5 : 0.8), inner / countEms);
 
   return (
     <View testID="opening" style={[styles.card, { paddingTop: frame.top + SPACE.xs }]}>

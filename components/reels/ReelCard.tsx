@@ -22,6 +22,7 @@ interface Props {
   item: NewsItem;
   earlier: DevelopmentSummary[];
   seenBefore: Seen;
+  change: string | null;
   frame: Frame;
   /** The server's news is a sample, and the card must say so. */
   sample: boolean;
@@ -30,21 +31,16 @@ interface Props {
 
 /** One development on one screen. Poster, time and link are in the same place on every card. */
 export const ReelCard = memo(function ReelCard(props: Props): ReactElement {
-  const { item, earlier, seenBefore, frame, sample, onAction } = props;
+  const { item, earlier, seenBefore, change, frame, sample, onAction } = props;
   const [footHeight, measureFoot] = useMeasuredHeight(USUAL_FOOT);
   const sideways = useRef<SidewaysHandle>(null);
   const picture = pictureOf(item);
-  const story = {
-    item,
-    earlier,
-    seenBefore,
-    frame: { ...frame, height: frame.height - footHeight },
-  };
+  const story = { item, picture, earlier, frame: { ...frame, height: frame.height - footHeight } };
 
   const face = (
     <ReelFace
       {...story}
-      picture={picture}
+      change={change}
       sample={sample}
       onLike={() => onAction('like', item)}
       onMore={() => onAction(item.development.sourceCount > 1 ? 'sources' : 'detail', item)}
@@ -61,7 +57,13 @@ export const ReelCard = memo(function ReelCard(props: Props): ReactElement {
           key={item.id}
           ref={sideways}
           width={frame.width}
-          aside={<StepsPage {...story} onBack={() => sideways.current?.show('main')} />}>
+          aside={
+            <StepsPage
+              {...story}
+              seenBefore={seenBefore}
+              onBack={() => sideways.current?.show('main')}
+            />
+          }>
           {face}
         </Sideways>
       )}

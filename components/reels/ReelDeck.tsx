@@ -22,6 +22,7 @@ import { useReelInView } from '@/hooks/useReelInView';
 import { useReelPages } from '@/hooks/useReelPages';
 import { useSampleMode } from '@/hooks/useSampleMode';
 import { online } from '@/lib/connection';
+import { changeSince } from '@/lib/reels/catchUp';
 import { END } from '@/lib/reels/deck';
 import { CaughtUpCard } from './CaughtUpCard';
 import { isNarrow, type Frame } from './frame';
@@ -90,7 +91,15 @@ export function ReelDeck({ team, round, catchUp, screen, focused, filter }: Prop
         if (!item)
           return <EmptyState icon="eye-slash" title={DETAIL.withdrawn} hint={REELS.goneHint} />;
         const card = { item, earlier: deck.stepsBefore(page.reel), seenBefore: round.seenBefore };
-        return <ReelCard {...card} frame={frame} sample={sample} onAction={act} />;
+        return (
+          <ReelCard
+            {...card}
+            change={changeSince(page.reel, round.seenBefore)}
+            frame={frame}
+            sample={sample}
+            onAction={act}
+          />
+        );
       }
       case 'opening': {
         const reels = planned.map((reel) => ({ ...reel, item: itemOf(reel) ?? reel.item }));

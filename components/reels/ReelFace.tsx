@@ -1,17 +1,18 @@
 import { Image } from 'expo-image';
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SPACE } from '@/constants/metrics';
 import { DETAIL } from '@/constants/strings/news';
-import type { Picture } from '@/contract/picture';
+import { paintOfPicture, type Picture } from '@/contract/picture';
 import type { DevelopmentSummary, NewsItem } from '@/contract/schemas/news';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
+import { usePalette } from '@/hooks/usePalette';
 import { useServerImage } from '@/hooks/useServerImage';
-import type { Seen } from '@/lib/reels/catchUp';
 import { bodyOf, fitCard, wordsOf } from '@/lib/reels/fitCard';
 import { stopsOf } from '@/lib/reels/track';
 import { isNarrow, type Frame } from './frame';
+import { LinkedNames } from './LinkedNames';
 import { ReelPicture } from './pictures/ReelPicture';
 import { ReelKicker } from './ReelKicker';
 import { StepBefore } from './steps/StepBefore';
@@ -25,7 +26,8 @@ interface Props {
   item: NewsItem;
   picture: Picture;
   earlier: DevelopmentSummary[];
-  seenBefore: Seen;
+  /** What has changed since the reader last saw this story. */
+  change: string | null;
   /** The room above the card's credit. */
   frame: Frame;
   sample: boolean;
@@ -36,10 +38,11 @@ interface Props {
 
 /** The story itself: its picture, which stands for the title, and its summary. */
 export function ReelFace(props: Props): ReactElement {
-  const { item, picture, earlier, seenBefore, frame, sample, onLike, onMore, onSteps } = props;
+  const { item, picture, earlier, change, frame, sample, onLike, onMore, onSteps } = props;
   const [kickerHeight, measureKicker] = useMeasuredHeight(USUAL_KICKER);
   const photo = useServerImage(item.highlight ? null : item.imageUrl);
   const tappedAt = useRef(0);
+  const palette = usePalette();
 
   const words = wordsOf(item);
   const [before] = earlier;
@@ -55,6 +58,15 @@ export function ReelFace(props: Props): ReactElement {
     fontScale: frame.fontScale,
   });
   const body = bodyOf(words, fit.reason);
+
+  const linked = (text: string, color: string): ReactNode =>
+    item.people.length === 0 ? (
+      text
+    ) : (
+      <LinkedNames people={item.people} color={color}>
+        {text}
+      </LinkedNames>
+    );
 
   function tap(): void {
     const double = Date.now() - tappedAt.current < DOUBLE_TAP_MS;
@@ -75,6 +87,7 @@ export function ReelFace(props: Props): ReactElement {
           picture={picture}
           fit={fit.picture}
           tracked={fit.track}
+          words={picture.words && linked(picture.words, `${paintOfPicture(picture).ink}80`)}
           photo={
             fit.photo && (
               <Image
@@ -93,7 +106,7 @@ export function ReelFace(props: Props): ReactElement {
       <View onLayout={measureKicker} style={styles.kicker}>
         <ReelKicker
           item={item}
-          lastSeen={earlier.find(({ id }) => seenBefore.has(id))}
+          change={change}
           drawn={fit.picture !== null && picture.banner !== null}
           narrow={isNarrow(frame)}
           sample={sample}
@@ -103,12 +116,12 @@ export function ReelFace(props: Props): ReactElement {
       </View>
       {!fit.picture && (
         <AppText role="heading" aria-level={2} variant="heading" numberOfLines={fit.limits?.title}>
-          {words.title}
+          {linked(words.title, palette.action)}
         </AppText>
       )}
       {body !== '' && fit.limits?.summary !== 0 && (
         <AppText variant={fit.summary} numberOfLines={fit.limits?.summary} style={styles.summary}>
-          {body}
+          {linked(body, palette.action)}
         </AppText>
       )}
       {before && fit.stepRow && (

@@ -8,7 +8,8 @@ import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { SIZE, SPACE } from '@/constants/metrics';
 import { CATEGORY_NAMES, NEWS } from '@/constants/strings/news';
 import { REELS, STEPS } from '@/constants/strings/reels';
-import type { DevelopmentSummary, NewsItem } from '@/contract/schemas/news';
+import type { NewsItem } from '@/contract/schemas/news';
+import { dotted } from '@/lib/byline';
 
 const ROW_HEIGHT = 24;
 
@@ -29,8 +30,7 @@ function Way({
 
 interface Props {
   item: NewsItem;
-  /** The last step of this story that the reader saw on an earlier visit. */
-  lastSeen: DevelopmentSummary | undefined;
+  change: string | null;
   /** The picture already says HERE WE GO. */
   drawn: boolean;
   /** Leaves out what the card can do without. */
@@ -43,9 +43,8 @@ interface Props {
 
 /** Above the summary: what has changed or what it is about, its marks, and the ways to more. */
 export function ReelKicker(props: Props): ReactElement {
-  const { item, lastSeen, drawn, narrow, sample, steps, onMore } = props;
-  const { label, sourceCount } = item.development;
-  const change = lastSeen?.label && label && STEPS.since(lastSeen.label, label);
+  const { item, change, drawn, narrow, sample, steps, onMore } = props;
+  const { sourceCount } = item.development;
   return (
     <View style={styles.row}>
       <View style={styles.marks}>
@@ -59,9 +58,9 @@ export function ReelKicker(props: Props): ReactElement {
       </View>
       {steps && (
         <Way
-          text={String(steps.count)}
+          text={STEPS.brief(steps.count)}
           icon="history"
-          aria-label={STEPS.show}
+          aria-label={dotted(STEPS.brief(steps.count), STEPS.show)}
           onPress={steps.onSteps}
         />
       )}

@@ -20,12 +20,12 @@ export const REELS = {
 export const STEPS = {
   title: '지금까지의 흐름',
   before: '이전 단계',
-  since: (was: string, now: string): string =>
-    `지난번 이후: ${was === now ? `다시 ${now}` : `${was} → ${now}`}`,
+  since: (change: string): string => `지난번 이후: ${change}`,
+  again: (step: string): string => `다시 ${step}`,
   count: (count: number): string => `흐름 ${count}단계`,
+  brief: (count: number): string => `흐름 ${count}`,
   show: '이전 단계 보기',
   back: '소식으로 돌아가기',
-  now: '지금',
   seen: '읽음',
   all: '전체 보기',
 } as const;

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { aReelIssue } from '@/components/reels/testing';
 import { aNewsItem } from '@/components/testing/news';
 import {
+  changeSince,
   inReadingOrder,
   olderReels,
   planCatchUp,
@@ -62,15 +63,15 @@ test('the order is: asked for, my team, followed, events, more sources, newer', 
     reel('newer', 1),
     reel('sources', 3, { sourceCount: 4 }),
     reel('event', 4, { development }),
-    reel('followed', 5),
+    reel('followed', 5, { people: [{ id: 'hong', name: 'Hong', nameKo: null }] }),
     reel('mine', 6, { teamIds: ['arsenal'] }),
     reel('asked', 7),
   ];
-  const isFollowed = ({ id }) => id === 'followed';
+  const follows = [{ kind: 'person' as const, id: 'hong', name: 'Hong' }];
   const ordered = inReadingOrder(reels, {
     asked: new Set(['asked']),
     myTeam: 'arsenal',
-    isFollowed,
+    follows,
   });
   expect(idsOf(ordered)).toBe('asked mine followed event sources newer older');
 });
@@ -81,6 +82,22 @@ test('an unread card gives way to what overtook it, and a read one loses a hidde
   expect(current(bid).id).toBe('signed');
   expect(idsOf(stepsBefore(bid, current(bid)))).toBe('talks');
   expect(current(reel('other')).id).toBe('other');
+});
+
+test("a returning story says what changed, and one club's step does not follow another's", () => {
+  const step = (id, name, label) => ({ id, label, suitor: { name } });
+  const earlier = [step('rival', '토트넘', '협상'), step('own', '첼시', '제안')];
+  const change = (label: string, ...seen: string[]) => {
+    const development = { ...aNewsItem().development, label };
+    return changeSince(
+      { ...reel('now', 0, { development }), suitor: '첼시', earlier },
+      new Set(seen),
+    );
+  };
+  expect(change('오피셜', 'rival', 'own')).toBe('지난번 이후: 제안 → 오피셜');
+  expect(change('오피셜', 'rival')).toBe('지난번 이후: 첼시 오피셜');
+  expect(change('제안', 'own')).toBe('지난번 이후: 다시 제안');
+  expect(change('오피셜')).toBeNull();
 });
 
 test('older news leaves out the stories of the catch-up', () => {

@@ -1,5 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { STEPS } from '@/constants/strings/reels';
 import type { TeamId } from '@/contract/teams';
+import { isFollowedItem, type Follow } from '@/lib/follows';
 import { uniqueBy, type Reel, type Story } from './reel';
 
 /** A catch-up covers a day, and for a reader who has been away longer, up to three. */
@@ -47,15 +49,15 @@ export interface Tastes {
   /** The developments that the reader asked for, by the pill or on the end card. */
   asked: ReadonlySet<string>;
   myTeam: TeamId | null;
-  isFollowed: (item: Reel['item']) => boolean;
+  follows: Follow[];
 }
 
 /** What was asked for, my team, what I follow, events, more sources, and then the newer. */
-export function inReadingOrder(reels: Reel[], { asked, myTeam, isFollowed }: Tastes): Reel[] {
+export function inReadingOrder(reels: Reel[], { asked, myTeam, follows }: Tastes): Reel[] {
   const claims = ({ id, item, at }: Reel): number[] => [
     Number(asked.has(id)),
     Number(myTeam !== null && item.teamIds.includes(myTeam)),
-    Number(isFollowed(item)),
+    Number(isFollowedItem(follows, item)),
     Number(item.development.step !== null),
     item.sourceCount,
     at,
@@ -80,6 +82,16 @@ export function successorsIn(stories: Story[]): (reel: Reel) => Reel {
 export function stepsBefore(reel: Reel, successor: Reel): Reel['earlier'] {
   if (successor.id === reel.id) return successor.earlier;
   return successor.earlier.slice(successor.earlier.findIndex(({ id }) => id === reel.id) + 1);
+}
+
+/** What has changed since the last step that the reader saw. One club's step follows no other's. */
+export function changeSince({ item, suitor, earlier }: Reel, seen: Seen): string | null {
+  const { label } = item.development;
+  const known = earlier.filter(({ id }) => seen.has(id));
+  if (!label || known.length === 0) return null;
+  const was = known.find((step) => !suitor || step.suitor?.name === suitor)?.label;
+  if (!was) return STEPS.since(suitor ? `${suitor} ${label}` : label);
+  return STEPS.since(was === label ? STEPS.again(label) : `${was} → ${label}`);
 }
 
 /** Every other story, where it stands, newest first. More `stories` only add to its end. */

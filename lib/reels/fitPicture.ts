@@ -12,6 +12,7 @@ export interface Space {
 const SMALLEST_WORDS = 17;
 const DIGIT_WIDTH = 0.47;
 const BANNER_WIDTH = 0.55;
+const FEW_WORDS_EMS = 20;
 const MOST_TIES = 5;
 const WIDEST_SHIELD = 0.37;
 /** Below this scale a club's name stands beside its shield, not under it. */
@@ -68,7 +69,10 @@ function sized(picture: Picture, space: Space, scale: number, withEmblem: boolea
     (banner ? banner.length * BANNER_WIDTH + 1.3 : 0) + widthInEms(state ?? topic ?? '') + 1;
   const sizes = {
     words: Math.max(
-      within(isName ? PICTURE.name : PICTURE.words, Math.max(...unbroken.map(widthInEms)) + 0.1),
+      within(
+        widthInEms(words ?? '') <= FEW_WORDS_EMS ? PICTURE.fewWords : PICTURE.words,
+        Math.max(...unbroken.map(widthInEms)) + 0.1,
+      ),
       Math.round(SMALLEST_WORDS * space.fontScale),
     ),
     state: within(topic ? PICTURE.note : figure ? PICTURE.state : PICTURE.stateAlone, stamps),

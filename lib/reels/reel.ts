@@ -10,6 +10,8 @@ export interface Reel {
   at: number;
   /** Its lead item. */
   item: NewsItem;
+  /** The club that he would join. */
+  suitor: string | undefined;
   /** The steps before it in its thread, newest first. */
   earlier: DevelopmentSummary[];
 }
@@ -23,11 +25,12 @@ export interface Story {
 
 export function storyOf(issue: ReelIssue): Story {
   const { issueId, issueTeamIds, movedAt, developments, ...deciding } = issue;
-  const reels = developments.map(({ id, at, item, earlier }) => ({
+  const reels = developments.map(({ id, at, item, suitor, earlier }) => ({
     id,
     issueId,
     at: Date.parse(at),
     item: item ?? deciding,
+    suitor: suitor?.name,
     earlier,
   }));
   return { movedAt: Date.parse(movedAt), reels };
@@ -44,7 +47,10 @@ export function savedStories(newestFirst: NewsItem[]): Story[] {
     met.add(id);
     const item = newestFirst.find((saved) => saved.id === development.leadItemId) ?? newest;
     const at = Date.parse(newest.postedAt ?? newest.publishedAt);
-    byIssue.set(issueId, { movedAt: at, reels: [{ id, issueId, at, item, earlier: [] }] });
+    byIssue.set(issueId, {
+      movedAt: at,
+      reels: [{ id, issueId, at, item, suitor: undefined, earlier: [] }],
+    });
   }
   return [...byIssue.values()];
 }

@@ -1,74 +1,25 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Frame } from '@/components/reels/frame';
+import { Panel } from '@/components/reels/pictures/Panel';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
-import { NEWS } from '@/constants/strings/news';
+import { SIZE, SPACE } from '@/constants/metrics';
 import { STEPS } from '@/constants/strings/reels';
+import { paintOfPicture, type Picture } from '@/contract/picture';
 import type { DevelopmentSummary, NewsItem } from '@/contract/schemas/news';
-import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
-import { themedStyles } from '@/hooks/usePalette';
-import { creditOf, dotted, type Credited } from '@/lib/byline';
 import type { Seen } from '@/lib/reels/catchUp';
-import { postedAgo, type Posted } from '@/lib/time';
+import { STEP_ROW, StepRow, type Step } from './StepRow';
 
-const DOT = 10;
-/** A row's height with its title on one line, and on up to two. */
-const ROW = { tight: 52, roomy: 84 };
-const AROUND_ROWS = SIZE.touch + SPACE.lg;
-
-interface RowProps {
-  report: Credited & Posted & Pick<NewsItem, 'id' | 'titleKo'>;
-  step: Pick<DevelopmentSummary, 'label' | 'sourceCount'>;
-  mark: string | false;
-  place: { first: boolean; last: boolean };
-  roomy: boolean;
-}
-
-function StepRow({
-  report,
-  step: { label, sourceCount },
-  mark,
-  place,
-  roomy,
-}: RowProps): ReactElement {
-  const styles = useStyles();
-  const open = useOpen('/news/[id]');
-  const others = roomy && sourceCount > 1 && NEWS.otherSources(sourceCount - 1);
-  return (
-    <Touchable onPress={() => open(report.id)} style={styles.row}>
-      <View style={styles.rail}>
-        <View style={[styles.line, place.first && styles.hidden]} />
-        <View style={[styles.dot, place.first && styles.now]} />
-        <View style={[styles.line, place.last && styles.hidden]} />
-      </View>
-      <View style={styles.words}>
-        <View style={styles.facts}>
-          <AppText variant="accent" tone={place.first ? 'action' : 'ink'}>
-            {label}
-          </AppText>
-          <AppText variant="small" tone="secondary" numberOfLines={1} style={styles.shrinks}>
-            {dotted(postedAgo(report, useNow()), creditOf(report).name, others)}
-          </AppText>
-          {roomy && mark && <Tag label={mark} tone={place.first ? 'action' : 'secondary'} />}
-        </View>
-        <AppText variant={roomy ? 'body' : 'caption'} numberOfLines={roomy ? 2 : 1}>
-          {report.titleKo}
-        </AppText>
-      </View>
-      <Icon name="angle-right" tone="secondary" />
-    </Touchable>
-  );
-}
+const AROUND_ROWS = SIZE.touch + SPACE.xl;
+const LEAST_ROWS = 2;
 
 interface Props {
   item: NewsItem;
+  picture: Picture;
   earlier: DevelopmentSummary[];
   seenBefore: Seen;
   frame: Frame;
@@ -76,70 +27,65 @@ interface Props {
 }
 
 /** The story's steps, newest first, as many as fit. The item's page has them all. */
-export function StepsPage({ item, earlier, seenBefore, frame, onBack }: Props): ReactElement {
-  const styles = useStyles();
+export function StepsPage(props: Props): ReactElement {
+  const { item, picture, earlier, seenBefore, frame, onBack } = props;
   const open = useOpen('/news/[id]');
-  const steps = [
-    { report: item, step: item.development, mark: STEPS.now },
-    ...earlier.map((step) => ({
-      report: step.lead,
-      step,
-      mark: seenBefore.has(step.id) && STEPS.seen,
-    })),
+  const { ink } = paintOfPicture(picture);
+  const steps: Step[] = [
+    {
+      ...item.development,
+      lead: item,
+      club: picture.kind === 'headline' ? null : picture.club,
+      seen: false,
+    },
+    ...earlier.map((step) => ({ ...step, club: step.suitor?.club, seen: seenBefore.has(step.id) })),
   ];
   const room = (frame.height - frame.top - AROUND_ROWS) / frame.fontScale;
-  const roomy = steps.length * ROW.roomy <= room;
-  const shown = steps.slice(0, Math.max(Math.floor(room / ROW.tight), 2));
+  const shown = steps.slice(0, Math.max(Math.floor(room / STEP_ROW.tight), LEAST_ROWS));
   return (
-    <Card testID="steps" style={[styles.card, { marginTop: frame.top + SPACE.xs }]}>
+    <Panel
+      testID="steps"
+      club={picture.club}
+      halted={picture.halted}
+      style={[styles.panel, { marginTop: frame.top + SPACE.xs }]}>
       <View style={styles.head}>
-        <IconButton icon="angle-left" label={STEPS.back} onPress={onBack} />
-        <AppText variant="heading" numberOfLines={1} style={styles.words}>
+        <Touchable aria-label={STEPS.back} onPress={onBack} style={styles.target}>
+          <Icon name="angle-left" size="large" color={ink} />
+        </Touchable>
+        <AppText variant="heading" numberOfLines={1} style={[styles.fill, { color: ink }]}>
           {STEPS.title}
         </AppText>
-        <Touchable onPress={() => open(item.id)} style={styles.all}>
-          <AppText variant="accent" tone="action">
+        <Touchable onPress={() => open(item.id)} style={[styles.target, styles.all]}>
+          <AppText variant="accent" style={{ color: ink }}>
             {STEPS.all}
           </AppText>
         </Touchable>
       </View>
-      {shown.map((row, at) => (
-        <StepRow
-          key={row.report.id}
-          {...row}
-          place={{ first: at === 0, last: at === steps.length - 1 }}
-          roomy={roomy}
-        />
-      ))}
-    </Card>
+      <Card flush style={styles.rows}>
+        {shown.map((step, at) => (
+          <StepRow
+            key={step.lead.id}
+            step={step}
+            newest={at === 0}
+            oldest={at === steps.length - 1}
+            roomy={steps.length * STEP_ROW.roomy <= room}
+          />
+        ))}
+      </Card>
+    </Panel>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  card: {
-    flex: 1,
-    overflow: 'hidden',
-    marginHorizontal: SPACE.lg,
-    paddingTop: SPACE.xs,
-    paddingBottom: SPACE.xs,
-    paddingLeft: SPACE.md,
-    borderRadius: RADIUS.lead,
-  },
-  head: { flexDirection: 'row', alignItems: 'center', marginLeft: -SPACE.md },
-  all: { minHeight: SIZE.touch, minWidth: SIZE.touch, justifyContent: 'center' },
-  row: {
-    flexGrow: 1,
-    maxHeight: ROW.roomy + SPACE.md,
-    flexDirection: 'row',
+const styles = StyleSheet.create({
+  panel: { flex: 1, marginHorizontal: SPACE.lg },
+  head: { flexDirection: 'row', alignItems: 'center', marginVertical: 2 },
+  target: {
+    minHeight: SIZE.touch,
+    minWidth: SIZE.touch,
     alignItems: 'center',
-    gap: SPACE.md,
+    justifyContent: 'center',
   },
-  rail: { alignSelf: 'stretch', width: 2 * DOT, alignItems: 'center' },
-  line: { flex: 1, width: 2, backgroundColor: palette.track },
-  hidden: { opacity: 0 },
-  dot: { width: DOT, height: DOT, borderRadius: DOT, backgroundColor: palette.secondary },
-  now: { width: 1.6 * DOT, height: 1.6 * DOT, backgroundColor: palette.action },
-  words: { flex: 1 },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 2 },
-  shrinks: { flexShrink: 1 },
-}));
+  all: { paddingHorizontal: SPACE.lg },
+  fill: { flex: 1 },
+  rows: { marginHorizontal: SPACE.sm, paddingVertical: 2 },
+});

@@ -212,7 +212,7 @@ test('offline, the reels come from the saved feed and nothing can be posted', as
   server,
   context,
 }) => {
-  await storeTransfer(server, { titleKo: '첼시, 홍길동에 관심', postedAt: minutesAgo(300) });
+  await storeTransfer(server, { sourceName: 'Harbour Sport', postedAt: minutesAgo(300) });
   await storeTransfer(server);
   await storeNumbered(server, 1);
   await page.goto('feed');
@@ -222,9 +222,9 @@ test('offline, the reels come from the saved feed and nothing can be posted', as
   await expectReel(page, TRANSFER);
   await expect(place(page)).toContainText('1 / 2');
   await expect(page.getByTestId('reels-screen').getByRole('status')).toContainText('저장된 내용');
-  await expect(page.getByRole('button', { name: '좋아요 0개' })).toBeDisabled();
-  await expect(page.getByRole('button', { name: '댓글 0개' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: /^좋아요 0/ })).toBeDisabled();
+  await expect(page.getByRole('button', { name: /^댓글 0/ })).toBeDisabled();
   await context.setOffline(false);
-  await expect(page.getByRole('button', { name: '좋아요 0개' })).toBeEnabled();
+  await expect(page.getByRole('button', { name: /^좋아요 0/ })).toBeEnabled();
   await expectReel(page, TRANSFER);
 });

@@ -50,7 +50,7 @@ test('a signing returns as 오피셜, a slow outlet changes nothing, and each st
   await reel(page)
     .getByRole('button', { name: /이전 단계/ })
     .click();
-  await steps.getByRole('button', { name: /^제안.*Touchline Post.*읽음/ }).click();
+  await steps.getByRole('button', { name: /^제안 읽음.*Touchline Post/ }).click();
   await expect(page).toHaveURL(new RegExp(`/news/${bid.id}$`));
 
   await page.goto('reels');
@@ -104,9 +104,9 @@ test('a repeat joins the same card, which keeps its like and its comment', async
   const [member, other] = [await server.member(), await server.member()];
   await signInAs(page, member);
   await page.goto('reels');
-  await page.getByRole('button', { name: '좋아요 0개' }).click();
+  await page.getByRole('button', { name: /^좋아요 0/ }).click();
   await other.post('/comments', { targetType: 'news', targetId: lead.id, body: '드디어' });
-  await expect(page.getByRole('button', { name: '댓글 1개' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^댓글 1/ })).toBeVisible();
 
   const repeat = await tell('둘째 보도', deal('bid', { fee: 35 }), { sourceName: 'Harbour Sport' });
   await page.getByRole('button', { name: '출처 2곳' }).click();
@@ -118,8 +118,8 @@ test('a repeat joins the same card, which keeps its like and its comment', async
   await page.reload();
   await page.getByRole('button', { name: '지난 소식 계속 보기' }).click();
   await expectReel(page, '첫 보도');
-  await expect(page.getByRole('button', { name: '좋아요 1개' })).toBeVisible();
-  await expect(page.getByRole('button', { name: '댓글 1개' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^좋아요 1/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^댓글 1/ })).toBeVisible();
 });
 
 test('three reports of one match are one card, whoever each leads with', async ({
@@ -183,4 +183,24 @@ test('an open reel changes when it is corrected, and once hidden cannot be share
   await expect(page.getByTestId('reels').getByText('내려간 소식이에요')).toBeInViewport();
   await page.keyboard.press('ArrowDown');
   await expectReel(page, '셋째 소식');
+});
+
+test('a name on a reel opens his page, and following him brings his news forward', async ({
+  page,
+  server,
+}) => {
+  await storeStories(server, [
+    { titleKo: `${PERSON}의 하루`, people: [PERSON] },
+    { titleKo: '남의 소식' },
+    { titleKo: '그의 다른 소식', people: [PERSON], clubIds: ['everton'] },
+  ]);
+  await page.goto('reels');
+  await reel(page).getByRole('link', { name: PERSON }).click();
+  await expect(page).toHaveURL(/\/person\//);
+  await page.getByRole('button', { name: /팔로우/ }).click();
+  await page.goBack();
+  await expectReel(page, `${PERSON}의 하루`);
+  await expectAccessible(page);
+  await page.keyboard.press('ArrowDown');
+  await expectReel(page, '그의 다른 소식');
 });

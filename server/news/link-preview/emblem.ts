@@ -59,9 +59,10 @@ export function drawEmblem(emblem: Emblem, pen: Pen): string[] {
     }
     case 'clubs': {
       const [main, ...others] = emblem.clubs;
+      const { motif } = emblem;
       return [
-        main ? named(main, EMBLEM.width - 240, 240, pen) : '',
-        emblem.motif ? stroke(MOTIFS[emblem.motif], [main ? 30 : 280, MIDDLE - 110], 180, ink) : '',
+        main ? named(main, motif ? 30 : EMBLEM.width - 240, 240, pen) : '',
+        motif ? stroke(MOTIFS[motif], [EMBLEM.width - 180, MIDDLE - 110], 180, ink) : '',
         ...others.map((club, at) => shield(club, 110 - at * 120, MIDDLE + 30, 120, pen)),
       ];
     }

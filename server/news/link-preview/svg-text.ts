@@ -31,7 +31,7 @@ export function sizeFor(text: string, size: number, width: number, face?: Face):
 /** Breaks between words, and inside one only when it is wider than a line. */
 function wrap(text: string, size: number, width: number): string[] {
   const pieces = text
-    .split(/(?<=\s)/)
+    .split(/(?<=[\s-])/)
     .flatMap((word) => (widthOf(word.trim(), size) > width ? [...word] : word));
   const lines = [''];
   for (const piece of pieces) {
