@@ -6,7 +6,7 @@ import { useList } from '../lib/queries';
 import { ActionButton } from '../ui/ActionButton';
 import { Cards } from '../ui/Cards';
 import { SourcesForm } from './SourcesForm';
-import { TrialResult, useTrial } from './SourcesTrial';
+import { Reason, TrialResult, useTrial } from './SourcesTrial';
 
 function HealthTag({ paused, nextPollAt, failures, polledAt }: SourceState): ReactNode {
   if (paused) return <span className="tag">일시 중지</span>;
@@ -38,11 +38,7 @@ function SourceCard({ source }: { source: SourceState }): ReactNode {
         </div>
         <p className="hint">{address}</p>
         <p className="hint">{history(source)}</p>
-        {error && (
-          <p className="reason">
-            사유: <span lang="en">{error}</span>
-          </p>
-        )}
+        <Reason text={error} />
       </div>
       <div className="row">
         {!paused && (

@@ -8,7 +8,7 @@ import { useDraft } from '../ui/useDraft';
 import { TrialResult, useTrial } from './SourcesTrial';
 
 const BLANK = { name: '', address: '', timeZone: '' };
-const PICTURES = { no: '사진 쓰지 않음', yes: '사진 사용 허락받음' };
+const PICTURES = { no: '사진 없이', yes: '사진 사용 허락받음' };
 
 /** A source is tried before it can be added, and again after each change to it. */
 export function SourcesForm({ onClose }: { onClose: () => void }): ReactNode {
@@ -41,11 +41,7 @@ export function SourcesForm({ onClose }: { onClose: () => void }): ReactNode {
           placeholder="영문으로"
           {...field('name')}
         />
-        <Field
-          label="주소"
-          placeholder="RSS, 블루스카이 프로필, 텔레그램 채널"
-          {...field('address')}
-        />
+        <Field label="주소" placeholder="RSS, 블루스카이, 텔레그램" {...field('address')} />
         <p className="hint">
           텔레그램 채널은 이름에 기자의 X 아이디를 적어 주세요. 그 기자의 X 글 링크가 달린 메시지만
           가져와요.

@@ -25,10 +25,21 @@ export function useTrial(): Trial {
   };
 }
 
+/** The server's own words for why, which are English. */
+export function Reason(props: { text: string | null; className?: string }): ReactNode {
+  const { text, className = 'reason' } = props;
+  if (!text) return null;
+  return (
+    <p className={className}>
+      사유: <span lang="en">{text}</span>
+    </p>
+  );
+}
+
 function TriedPost(post: SourceTrial['posts'][number]): ReactNode {
   const { originalUrl, poster, postedAt, opening, outcome, titleKo, reason } = post;
   return (
-    <div>
+    <div className="inset">
       <div className="row">
         <span className={outcome === 'published' ? 'tag good' : 'tag'}>{OUTCOMES[outcome]}</span>
         <small>{`${poster} · ${postedAt ? showTime(postedAt) : '시각 미상'}`}</small>
@@ -43,11 +54,7 @@ function TriedPost(post: SourceTrial['posts'][number]): ReactNode {
           {opening}
         </a>
       </p>
-      {reason && (
-        <p className="hint">
-          사유: <span lang="en">{reason}</span>
-        </p>
-      )}
+      <Reason text={reason} className="hint" />
     </div>
   );
 }
@@ -58,18 +65,14 @@ export function TrialResult({ trial: { result, clear } }: { trial: Trial }): Rea
   const count =
     postCount > posts.length ? `${postCount}개 중 최근 ${posts.length}개` : `${postCount}개`;
   return (
-    <section aria-label="미리 보기" className="inset stack">
+    <section aria-label="미리 보기" className="stack">
       <div className="row spread">
         <strong>{error ? '읽을 수 없어요' : `글 ${count}`}</strong>
         <button type="button" onClick={clear}>
           접기
         </button>
       </div>
-      {error && (
-        <p className="reason">
-          사유: <span lang="en">{error}</span>
-        </p>
-      )}
+      <Reason text={error} />
       {posts.map((post) => (
         <TriedPost key={post.originalUrl} {...post} />
       ))}

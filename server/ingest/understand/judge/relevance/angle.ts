@@ -15,12 +15,12 @@ function isInLeague(entity: Entity, { clubIds, season }: League): boolean {
   return entity.kind === 'person' && !!entity.entry?.leagueSeasons.some((year) => year === season);
 }
 
-const [JULY, AUGUST] = [6, 7];
+const [JUNE, AUGUST] = [5, 7];
 
 /** In the summer window, last season's players are still the league's to a fan. */
 function isSummer({ reading }: Gist): boolean {
-  const month = reading.post.postedAt?.getUTCMonth();
-  return month === JULY || month === AUGUST;
+  const month = reading.post.postedAt?.getUTCMonth() ?? NaN;
+  return month >= JUNE && month <= AUGUST;
 }
 
 /** Why a post about men's football has no Premier League angle, or null when it has one. */
