@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import fc from 'fast-check';
 import { clubPage, personPage, posterPage } from '@/contract/schemas/lookup';
 import { RECORD_COUNTS } from '@/contract/steps';
 import { previousWindowClosed } from '../clubs/window';
@@ -90,6 +91,52 @@ test("one player's injury, new contract and two goals are three threads", async 
       ],
     ],
   );
+});
+
+test('what is stored is the same for any order of arrival, and after any hiding is undone', async () => {
+  const saga = (person) => [
+    ...[deal('bid', { person, fee: 30 }), deal('bid', { person }), deal('bidRejected', { person })],
+    ...[deal('agreed', { person, to: 'chelsea' }), deal('off', { person, to: 'chelsea' })],
+    ...[
+      deal('done', { person }),
+      fitness('injured', { person, club: club('arsenal') }),
+      deal('talks', { person }),
+    ],
+  ];
+  const start = daysAgo(14).getTime();
+  const outcomes = [];
+  const places = [...saga('').keys()];
+  for (const [run, order] of [
+    places,
+    ...fc.sample(fc.shuffledSubarray(places, { minLength: 8 }), { seed: 20, numRuns: 3 }),
+  ].entries()) {
+    const person = `Runner ${run}`;
+    const items = [];
+    for (const at of order) {
+      const fields = {
+        postedAt: new Date(start + at * 40 * 3_600_000),
+        sourceName: `Paper ${at % 3}`,
+        titleKo: `보도 ${at}`,
+      };
+      items.push(await report(server, saga(person)[at], fields));
+    }
+    for (const status of ['hidden', 'published'] as const)
+      await server.changeItem(items[3].id, { status });
+    const { threads } = await get(`/people/runner-${run}`);
+    outcomes.push(
+      threads.map(({ standing, developments }) => [
+        standing.suitors.map(({ suitor, label }) => `${suitor.name} ${label}`),
+        developments.map(({ step, deciding, late, reports }) => [
+          step,
+          deciding,
+          late,
+          reports.map(({ titleKo, first }) => [titleKo, first]),
+        ]),
+      ]),
+    );
+  }
+  assert.deepEqual(outcomes[0][0][0], ['아스날 오피셜', '첼시 무산']);
+  for (const outcome of outcomes) assert.deepEqual(outcome, outcomes[0]);
 });
 
 test("a person's items come in pages", async () => {

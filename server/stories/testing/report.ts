@@ -2,8 +2,6 @@ import type { NewsRow } from '@/server/db/schema/news';
 import type { Happening } from '@/server/ingest/understand/happening';
 import type { TestServer } from '@/server/testing/server';
 
-export const HOUR = 3_600_000;
-
 function clubsOf(happening: Happening): string[] {
   const parties =
     happening.matter === 'match'
