@@ -1,6 +1,6 @@
 import { SAVED_FEED_ITEMS } from '@/contract/limits';
 import type { List } from '@/contract/schemas/common';
-import type { NewsFilter, NewsItem, Poster } from '@/contract/schemas/news';
+import type { NewsFilter, NewsItem } from '@/contract/schemas/news';
 
 type Tagged = Pick<NewsItem, 'teamIds' | 'category'>;
 
@@ -8,17 +8,14 @@ export function matchesTags(item: Tagged, { team, category }: NewsFilter): boole
   return (!team || item.teamIds.includes(team)) && (!category || item.category === category);
 }
 
-export function findPoster({ byline }: NewsItem, id: string): Poster | undefined {
-  return [...byline.authors, byline.outlet].find((poster) => poster?.id === id) ?? undefined;
-}
-
 /** The server's filter, for the saved copy. Only the server knows what a record counts. */
 export function matchesFilter(item: NewsItem, filter: NewsFilter): boolean {
   const { poster, person, record } = filter;
+  const { authors, outlet } = item.byline;
   return (
     !record &&
     matchesTags(item, filter) &&
-    (!poster || Boolean(findPoster(item, poster))) &&
+    (!poster || [...authors, outlet].some((one) => one?.id === poster)) &&
     (!person || item.people.some(({ id }) => id === person))
   );
 }

@@ -2,6 +2,7 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { TIME } from '@/constants/strings/time';
 import { KOREA_OFFSET_MS } from '@/contract/korea';
+import type { IssueCluster } from '@/contract/schemas/news';
 
 type Moment = string | number | Date;
 
@@ -73,6 +74,12 @@ export function timeAgo(moment: Moment, now: Moment): string {
 export function postedAgo({ postedAt, postedDateOnly }: Posted, now: Moment): string {
   if (!postedAt) return TIME.unknown;
   return postedDateOnly ? calendarDate(new Date(postedAt), now) : timeAgo(postedAt, now);
+}
+
+/** When an issue's newest report was posted. */
+export function newestAgo({ latest, latestAt }: IssueCluster, now: Moment): string {
+  const postedDateOnly = latest.postedDateOnly && latest.postedAt === latestAt;
+  return postedAgo({ postedAt: latestAt, postedDateOnly }, now);
 }
 
 /** `1월 6일`, with the year when it is not this one. */

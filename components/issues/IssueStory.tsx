@@ -24,7 +24,7 @@ export function IssueStory({ issue, saved }: Props): ReactElement {
   const unsaved =
     issue.itemIds.length + issue.waitingCount - issue.items.length - issue.waiting.length;
   // One that is newer than the Korean may overturn it, so it comes before the story so far.
-  const waiting = <WaitingReports reports={issue.waiting} />;
+  const newer = issue.waiting.filter(({ position }) => position > issue.latest.position);
   return (
     <>
       <NewsHeading title={issue.titleKo} item={item}>
@@ -40,7 +40,7 @@ export function IssueStory({ issue, saved }: Props): ReactElement {
       <AppText variant="small" tone="secondary">
         {NEWS.disclaimer}
       </AppText>
-      {issue.newerWaiting && waiting}
+      <WaitingReports reports={newer} newer />
       <StorySoFar developments={issue.developments} />
       <IssuePolls clusterId={issue.id} />
       <SectionHeading title={ISSUES.reports(issue.itemIds.length)} />
@@ -52,7 +52,7 @@ export function IssueStory({ issue, saved }: Props): ReactElement {
           {ISSUES.unsaved(unsaved)}
         </AppText>
       )}
-      {!issue.newerWaiting && waiting}
+      <WaitingReports reports={issue.waiting.slice(newer.length)} />
     </>
   );
 }

@@ -10,10 +10,13 @@ import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/metrics';
-import { NEWS } from '@/constants/strings/news';
+import { ISSUES, NEWS } from '@/constants/strings/news';
 import type { IssueCluster } from '@/contract/schemas/news';
+import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { themedStyles, usePalette } from '@/hooks/usePalette';
+import { dotted, standingLabel } from '@/lib/byline';
+import { newestAgo } from '@/lib/time';
 import { NewerWaiting } from './IssueFacts';
 
 /** The top issue, told by the report of its deciding development. */
@@ -22,6 +25,11 @@ export function LeadIssue({ issue }: { issue: IssueCluster }): ReactElement {
   const { hotTint, card } = usePalette();
   const open = useOpen('/clusters/[id]');
   const { item, sourceCount } = issue.deciding;
+  const now = useNow();
+  const standing = dotted(
+    sourceCount < issue.sourceCount && standingLabel(issue),
+    issue.latest.id !== item.id && ISSUES.latest(newestAgo(issue, now)),
+  );
   return (
     <Card role="article" flush style={styles.card}>
       <LinearGradient
@@ -38,15 +46,20 @@ export function LeadIssue({ issue }: { issue: IssueCluster }): ReactElement {
           <View style={styles.tags}>
             <Tag label={NEWS.sources(issue.sourceCount)} tone="hot" icon="fire" />
             <NewsMarks item={item} />
-            {issue.newerWaiting && <NewerWaiting />}
           </View>
           <ClubBadges clubs={item.clubs} size={40} />
         </View>
+        {standing !== '' && (
+          <AppText variant="accent" tone="hot" style={styles.standing}>
+            {standing}
+          </AppText>
+        )}
         <AppText variant="title">{issue.titleKo}</AppText>
         <AppText tone="secondary" style={styles.summary}>
           {item.summaryKo}
         </AppText>
         <StageTrack item={item} />
+        {issue.newerWaiting && <NewerWaiting />}
       </Touchable>
       <View style={styles.byline}>
         <Byline item={item} otherSources={sourceCount - 1} />
@@ -58,6 +71,7 @@ export function LeadIssue({ issue }: { issue: IssueCluster }): ReactElement {
 const useStyles = themedStyles((palette) => ({
   card: { borderRadius: RADIUS.lead, borderColor: palette.hotBorder },
   story: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  standing: { marginBottom: -SPACE.sm },
   summary: { marginBottom: SPACE.xs },
   top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },

@@ -10,14 +10,17 @@ interface Props {
   reports: WaitingReport[];
   /** Lists only the newest so many. The heading counts them all. */
   most?: number;
+  /** They are newer than all of the story's Korean. */
+  newer?: boolean;
 }
 
 /** The waiting reports of one story, as a section of its page. */
-export function WaitingReports({ reports, most }: Props): ReactElement | null {
+export function WaitingReports({ reports, most, newer }: Props): ReactElement | null {
   if (reports.length === 0) return null;
+  const title = (newer ? WAITING.newer : WAITING.counted)(reports.length);
   return (
-    <View role="region" aria-label={WAITING.mark} style={styles.section}>
-      <SectionHeading title={WAITING.counted(reports.length)} />
+    <View role="region" aria-label={title} style={styles.section}>
+      <SectionHeading title={title} />
       {reports.slice(0, most).map((report) => (
         <WaitingCard key={report.id} report={report} />
       ))}

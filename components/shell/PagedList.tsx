@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSkeletons } from '@/components/news/CardSkeletons';
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +9,7 @@ import { ErrorState, LoadingState } from '@/components/ui/States';
 import { SPACE } from '@/constants/metrics';
 import { COMMON } from '@/constants/strings/common';
 import { FEED } from '@/constants/strings/news';
+import { useOnline } from '@/hooks/useOnline';
 import type { Paging } from '@/lib/api/paging';
 import { SampleNote } from './SampleNote';
 import { SavedBanner } from './SavedBanner';
@@ -27,7 +28,7 @@ interface Props<Row> extends ListProps<Row> {
 
 function ListEnd({ paging }: { paging: Paging }): ReactElement {
   const { answered, error, more, loadMore } = paging;
-  if (more === 'available' || (!answered && !error)) return <LoadingState />;
+  if (more === 'available' || more === 'busy' || (!answered && !error)) return <LoadingState />;
   const failed = more === 'failed';
   return (
     <View style={styles.end}>
@@ -43,6 +44,20 @@ function ListEnd({ paging }: { paging: Paging }): ReactElement {
 export function PagedList<Row>(props: Props<Row>): ReactElement {
   const { rows, keyOf, renderRow, paging, empty, ...list } = props;
   const { answered, error, refreshing, refresh } = paging;
+
+  // The list tells of its end once for each set of rows, and the next page may not be known by then.
+  const [rowsAtEnd, setRowsAtEnd] = useState<Row[]>();
+  const wantsMore = rowsAtEnd === rows && paging.more === 'available';
+  const loadMore = useEffectEvent(paging.loadMore);
+  useEffect(() => {
+    if (wantsMore) loadMore();
+  }, [wantsMore]);
+  const online = useOnline();
+  const retry = useEffectEvent(() => paging.more === 'failed' && paging.loadMore());
+  useEffect(() => {
+    if (online) retry();
+  }, [online]);
+
   const unanswered = error ? <ErrorState error={error} onRetry={refresh} /> : <CardSkeletons />;
   return (
     <>
@@ -51,7 +66,7 @@ export function PagedList<Row>(props: Props<Row>): ReactElement {
         data={rows}
         keyExtractor={keyOf}
         renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
-        onEndReached={paging.loadMore}
+        onEndReached={() => setRowsAtEnd(rows)}
         onEndReachedThreshold={1.5}
         refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={() => refresh()} />}
         ListHeaderComponent={SampleNote}

@@ -15,7 +15,7 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('expo-notifications', () => ({}));
-jest.mock('@/hooks/useOfflineUpkeep');
+jest.mock('@/hooks/useNewsUpkeep');
 jest.mock('@/lib/connection', () => ({
   ...jest.requireActual('@/lib/connection'),
   keepConnected: () => undefined,

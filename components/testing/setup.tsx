@@ -42,5 +42,7 @@ beforeEach(async () => {
     mutations: { ...mutations, gcTime: Infinity },
   });
   queryClient.clear();
+  const { useItemCopies } = jest.requireActual('@/hooks/stores/itemCopies');
+  useItemCopies.setState(useItemCopies.getInitialState());
   await AsyncStorage.clear();
 });

@@ -84,7 +84,8 @@ export const ISSUES = {
   more: '다음 순위 보기',
   reports: (count: number): string => `보도 ${count}건`,
   toldBy: (step: string | null, sources: number): string =>
-    `${step ?? '이 소식'} ${sources}곳 보도`,
+    `${step ?? '이 소식'} 보도 ${sources}곳`,
+  latest: (time: string): string => `최근 보도 ${time}`,
   newerWaiting: '새 보도 번역 대기',
   unsaved: (count: number): string =>
     `나머지 보도 ${count}건은 저장되지 않아, 연결되면 볼 수 있어요.`,
@@ -98,6 +99,7 @@ export const ISSUES = {
 export const WAITING = {
   mark: '번역 대기',
   counted: (count: number): string => `번역 대기 ${count}건`,
+  newer: (count: number): string => `번역 대기 중인 새 보도 ${count}건`,
   link: (count: number): string => `번역 대기 ${count > 999 ? '999+' : count}`,
   explanation: '아직 한국어로 옮기지 못한 보도예요. 누르면 원문이 열려요.',
   empty: '번역을 기다리는 보도가 없어요',

@@ -6,7 +6,8 @@ export interface Paging {
   answered: boolean;
   /** Why the first page has not come. */
   error: Error | null;
-  more: 'available' | 'failed' | 'none';
+  /** `busy` while a call is under way, during which `loadMore` does nothing. */
+  more: 'available' | 'busy' | 'failed' | 'none';
   loadMore: () => void;
   refreshing: boolean;
   /** A failure is shown, and leaves the list as it was. */
@@ -15,11 +16,11 @@ export interface Paging {
 
 export function pagingOf(query: UseInfiniteQueryResult): Omit<Paging, 'refreshing' | 'refresh'> {
   const answered = query.data !== undefined;
-  const moreFailed = query.isFetchNextPageError && !query.isFetching;
+  const next = query.isFetching ? 'busy' : query.isFetchNextPageError ? 'failed' : 'available';
   return {
     answered,
     error: answered ? null : query.error,
-    more: moreFailed ? 'failed' : query.hasNextPage ? 'available' : 'none',
+    more: query.hasNextPage ? next : 'none',
     loadMore() {
       if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
     },

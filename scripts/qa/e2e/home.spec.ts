@@ -98,11 +98,13 @@ test('an issue shows what decides it and how many say so, and can be shared', as
   const { clusterId } = (await server.guest.get(`/news/${signing.id}`)).body;
   await storePoll(server.context, { clusterId, question: '4,000만 파운드, 적정가일까?' });
   await page.goto('');
-  await expect(cards(page)).toHaveText([/출처 3곳.*아스날.*영입.*Touchline Post.*외 1곳/]);
+  await expect(cards(page)).toHaveText([
+    /출처 3곳.*보도 2곳.*최근 보도.*아스날.*영입.*Touchline Post.*외 1곳/,
+  ]);
   await expect(cards(page)).not.toContainText('관심');
 
   await page.getByRole('button', { name: signing.titleKo }).click();
-  await expect(page.getByRole('main')).toContainText(/출처 3곳.*2곳 보도/);
+  await expect(page.getByRole('main')).toContainText(/출처 3곳.*보도 2곳/);
   await expect(page.getByRole('region', { name: '이 이슈의 흐름' })).toContainText(
     /관심 · 토트넘.*늦은 보도.*아스날.*현재 상황/,
   );
