@@ -12,28 +12,31 @@ import type { Shelf } from '../stories/lists';
 import { findSummaries, heaviestFirst, newestFirst, type Told } from '../stories/present';
 import { previousWindowClosed } from './window';
 
-const MOST_ROWS = 30;
+const MOST_ROWS: Record<Shelf, number> = { in: 15, out: 30, ongoing: 12, linked: 12, absent: 12 };
+
+type Section = Exclude<Shelf, 'linked'>;
 
 /** Picks the newest developments of each of a club's lists. One that has lapsed is left out. */
 function shelvedAt(clubId: string, since: Date, now: Date): SQL {
-  const starts = { in: since, out: since, ongoing: since, absent: subYears(now, 1) };
-  const lists = Object.entries(starts).map(([shelf, start]) => ({
+  const lists = Object.entries(MOST_ROWS).map(([shelf, most]) => ({
     list: `${shelf}:${clubId}`,
-    start,
+    start: shelf === 'absent' ? subYears(now, 1) : since,
+    most,
   }));
   return sql`${developments.id} = any(array(
     select shelved.id
-    from jsonb_to_recordset(${JSON.stringify(lists)}::text::jsonb) as shelf(list text, start timestamptz),
+    from jsonb_to_recordset(${JSON.stringify(lists)}::text::jsonb)
+        as shelf(list text, start timestamptz, most int),
       lateral (select told.id from listings join developments told on told.lead_item_id = item_id
         where listings.list = shelf.list and sort_at >= shelf.start
           and coalesce(told.lapses_at > ${now}, true)
-        order by sort_at desc limit ${MOST_ROWS}) shelved))`;
+        order by sort_at desc limit shelf.most) shelved))`;
 }
 
 function placeOf(
   { step, facts }: Told,
   clubId: string,
-): { shelf: Shelf; direction: ClubRow['direction'] } {
+): { shelf: Section; direction: ClubRow['direction'] } {
   if (facts!.matter !== 'move') return { shelf: 'absent', direction: null };
   const direction = facts!.to?.id === clubId ? 'in' : 'out';
   return { shelf: step === 'done' || step === 'left' ? direction : 'ongoing', direction };
@@ -51,7 +54,7 @@ export async function clubPageOf(context: Context, id: string): Promise<ClubPage
   ]);
 
   /** A player with several suitors, or one who is both hurt and banned, has one row. */
-  function rowsOn(shelf: Shelf, order: typeof newestFirst): ClubRow[] {
+  function rowsOn(shelf: Section, order: typeof newestFirst): ClubRow[] {
     const rows = new Map<string, ClubRow>();
     const own = shelved.filter(({ row }) => placeOf(row, id).shelf === shelf);
     for (const { row, summary } of own.sort((a, b) => order(a.row, b.row))) {

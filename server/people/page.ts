@@ -51,10 +51,8 @@ function developmentsAbout(db: Database, id: string): Promise<DevelopmentRow[]> 
 const summaryOf = ({ deciding, late, reports, ...summary }: Development): DevelopmentSummary =>
   summary;
 
-export async function personPageOf(context: Context, id: string): Promise<PersonPage> {
-  const { db, glossary } = context;
-  const person = personRefOf(await nameOf(context, id), glossary());
-  const rows = (await developmentsAbout(db, id)).sort(newestFirst);
+async function threadsAbout(context: Context, id: string): Promise<Thread[]> {
+  const rows = (await developmentsAbout(context.db, id)).sort(newestFirst);
   const byThread = [...indexBy(rows, ({ threadId }) => [threadId!]).values()];
   const standingFirst = (own: DevelopmentRow[]): DevelopmentRow[] =>
     own.toSorted((a, b) => Number(isStanding(b)) - Number(isStanding(a)) || heaviestFirst(a, b));
@@ -67,7 +65,7 @@ export async function personPageOf(context: Context, id: string): Promise<Person
   const shown = (own: DevelopmentRow[]): Development[] =>
     own.flatMap((row) => byId.get(row.id) ?? []);
 
-  const threads = byThread.flatMap((own): Thread[] => {
+  return byThread.flatMap((own): Thread[] => {
     const [deciding] = shown(standingFirst(own));
     if (!deciding) return [];
     const suitors = own.filter(
@@ -81,6 +79,14 @@ export async function personPageOf(context: Context, id: string): Promise<Person
       { id: deciding.threadId!, matter: deciding.matter!, standing, developments: shown(own) },
     ];
   });
-  const waiting = await findWaiting(context, newestOn(db, `awaited:${id}`, PAGE_SIZE), PAGE_SIZE);
-  return { ...person, threads, waiting };
+}
+
+export async function personPageOf(context: Context, id: string): Promise<PersonPage> {
+  const { db, glossary } = context;
+  const [name, threads, waiting] = await Promise.all([
+    nameOf(context, id),
+    threadsAbout(context, id),
+    findWaiting(context, newestOn(db, `awaited:${id}`, PAGE_SIZE), PAGE_SIZE),
+  ]);
+  return { ...personRefOf(name, glossary()), threads, waiting };
 }

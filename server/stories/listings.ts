@@ -4,6 +4,7 @@ import { creditsIn } from '../posters/record';
 import type { Listing, ListName } from './lists';
 import type { Member } from './members';
 import type { Outline } from './outline';
+import { WEIGHT } from './threads/turn';
 
 const on = (item: Member, lists: ListName[]): Listing[] =>
   lists.map((list) => ({ list, sortAt: item.sortAt, itemId: item.id }));
@@ -16,7 +17,8 @@ export function waitingListings(item: Member): Listing[] {
   ]);
 }
 
-function shelvesOf({ id, step, facts, standsAs, endsLane, lapsesAt }: DevelopmentRow): ListName[] {
+function shelvesOf(row: DevelopmentRow): ListName[] {
+  const { id, step, facts, weight, standsAs, endsLane, lapsesAt } = row;
   if (!facts?.person || !endsLane) return [];
   const [to, from] = [facts.to?.id, facts.from?.id];
   const shelves = (...names: (ListName | null | undefined | false | '')[]): ListName[] =>
@@ -24,8 +26,9 @@ function shelvesOf({ id, step, facts, standsAs, endsLane, lapsesAt }: Developmen
   if (facts.matter !== 'move') return shelves(lapsesAt && from && `absent:${from}`);
   if (step === 'done') return shelves(to && `in:${to}`, from && `out:${from}`);
   if (standsAs !== id) return [];
-  if (step === 'left') return shelves(from && `out:${from}`);
-  return lapsesAt ? shelves(to && `ongoing:${to}`, from && `ongoing:${from}`) : [];
+  if (step === 'left') return shelves(!facts.rumoured && from && `out:${from}`);
+  const shelf = weight > WEIGHT.talks ? 'ongoing' : 'linked';
+  return lapsesAt ? shelves(to && `${shelf}:${to}`, from && `${shelf}:${from}`) : [];
 }
 
 /** A match is in the threads of everyone whom a report of it is about. */

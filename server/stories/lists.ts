@@ -4,7 +4,8 @@ import { among, type Database } from '../db/database';
 import { newsItems } from '../db/schema/news';
 import { listings, listSizes } from '../db/schema/stories';
 
-export type Shelf = 'in' | 'out' | 'ongoing' | 'absent';
+/** Mere interest is kept apart from what is `ongoing`, so that rumours never crowd out a bid. */
+export type Shelf = 'in' | 'out' | 'ongoing' | 'linked' | 'absent';
 
 export type ListName =
   /** Waiting reports: all, a team's, and a person's. */
