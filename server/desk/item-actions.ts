@@ -6,9 +6,9 @@ import { newsItems } from '../db/schema/news';
 import { found, Refusal } from '../http/refusal';
 import { type Change, changeNews } from '../ingest/publish/change';
 import { readStored, type Story } from '../ingest/publish/draft';
+import { pairStories } from '../ingest/publish/pair-stories';
 import { leaveToDesk, place } from '../ingest/publish/place';
 import { dequeue, enqueue, WAITING_FOR_MODEL } from '../ingest/publish/queue';
-import { pairStories } from '../ingest/publish/revise';
 import {
   closeReports,
   hasKorean,

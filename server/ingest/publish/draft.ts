@@ -47,9 +47,11 @@ function storiesOf({ config }: Reader, understanding: Understanding): Story[] {
     canTranslate &&
     isWholePost &&
     sentencesToTranslate(understanding).some((text) => !copy.originalSentences.includes(text));
-  const others = understanding.others
-    .map((other) => ({ understanding: other, copy: writeCopy(other), canGrow: false }))
-    .filter((other) => other.copy !== null);
+  const others = understanding.others.map((other) => ({
+    understanding: other,
+    copy: writeCopy(other),
+    canGrow: false,
+  }));
   return [{ understanding, copy, canGrow }, ...others];
 }
 

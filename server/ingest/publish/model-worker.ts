@@ -9,9 +9,9 @@ import type { Translation, Translator } from '../write/translator';
 import { changeNews } from './change';
 import { readStored } from './draft';
 import { recordModelState } from './model-state';
+import { pairStories } from './pair-stories';
 import { leaveToDesk, place } from './place';
 import { claimJob, isTooOld, LEASE_MS, renewLease } from './queue';
-import { pairStories } from './revise';
 import { excuseAttempts, isOverruled, releaseJob, settleJob } from './settle-job';
 
 const TICK_MS = 200;

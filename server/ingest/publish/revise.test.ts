@@ -162,3 +162,51 @@ test('every change that readers can see names its item, and no other change does
   ];
   for (const [names, change] of steps) assert.equal(await toldOf(change), names, String(change));
 });
+
+const WHARTON = 'Chelsea are interested in Crystal Palace midfielder Adam Wharton. (Daily Example)';
+const ROGERS = 'Arsenal have made a £70m bid for Aston Villa forward Morgan Rogers. (Mock Gazette)';
+const SCOTT = 'Liverpool are in talks to sign Bournemouth midfielder Alex Scott. (Daily Example)';
+const column = (...stories) => ({
+  title: 'Football gossip: the morning papers',
+  text: stories.join('\n'),
+});
+
+test("a column gives an item for each story, with the post's poster, time and link", async () => {
+  const { items } = await published(column(WHARTON, ROGERS));
+  const [first, second] = await Promise.all(
+    (await items()).map(async ({ id }) => (await guest.get(`/news/${id}`)).body),
+  );
+  const origin = ({ byline, postedAt, originalUrl, sourcePostId, gossip }) => [
+    byline,
+    postedAt,
+    originalUrl,
+    sourcePostId,
+    gossip,
+  ];
+  assert.deepEqual(origin(second), origin(first));
+  assert.deepEqual([first.gossip, first.teamIds, second.teamIds], [true, ['chelsea'], ['arsenal']]);
+  assert.equal(await context.db.$count(modelJobs, eq(modelJobs.itemId, first.id)), 0);
+});
+
+test("a column's items follow their own stories as these are added, moved and taken out", async () => {
+  const { id, edit, items } = await published(column(WHARTON, ROGERS));
+  const [, rogers] = await items();
+  await moderator.put(`/items/${rogers.id}`, MODERATORS);
+  const after = async (...stories) => {
+    await edit(column(...stories));
+    return (await items()).map(({ people, status, engine }) => `${people[0]} ${status} ${engine}`);
+  };
+  const all = [
+    'Adam Wharton published writer',
+    'Morgan Rogers published moderator',
+    'Alex Scott published writer',
+  ];
+  assert.deepEqual(await after(SCOTT, ROGERS), all.with(0, 'Adam Wharton hidden writer'));
+  assert.deepEqual(await after(ROGERS, SCOTT, WHARTON), all);
+  assert.equal((await guest.get(`/news/${id}`)).body.commentCount, 1);
+  const raised = await after(ROGERS.replace('70', '75'), SCOTT, WHARTON);
+  assert.deepEqual(raised, all.with(1, 'Morgan Rogers published writer'));
+
+  await changeNews(context, (change) => withdrawPost(change, id, 'It was deleted'));
+  assert.ok((await items()).every(({ status }) => status === 'hidden'));
+});

@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
-import { sourcePosts, type SourcePostRow } from '@/server/db/schema/ingest';
+import { sourcePosts } from '@/server/db/schema/ingest';
 import { newsItems, type NewsRow } from '@/server/db/schema/news';
 import { readPost } from '../understand/read-post';
 import type { Sentence } from '../understand/reading';
@@ -8,36 +9,9 @@ import type { Change } from './change';
 import { type Draft, fromStored, readStored, type Story, subjectOf, toStored } from './draft';
 import { type Edit, isStillTrue, supersededBy } from './edits';
 import { creditFacts } from './item-facts';
+import { pairStories } from './pair-stories';
 import { leaveToDesk, place, takeDownKorean, withdrawItem, withdrawPost } from './place';
 import { hasKorean, lockItems, saveItem, type StoredItem } from './stored-items';
-
-type Likeness = (item: NewsRow, story: Story['understanding']) => boolean;
-
-const sameSubject: Likeness = (item, story) => subjectOf(item) === subjectOf(story);
-/** An item of 1.0.0 has no key until it is brought forward, and is its post's main story. */
-const sameKey: Likeness = (item, story) => (item.storyKey || 'main') === story.storyKey;
-
-/** An editor may put a new story at the top of a column, so whom it is about counts before its key. */
-const LIKENESSES: Likeness[] = [
-  (item, story) => sameSubject(item, story) && sameKey(item, story),
-  sameSubject,
-  sameKey,
-];
-
-/** Each item's story, by the item's id. */
-export function pairStories(items: NewsRow[], stories: Story[]): Map<string, Story> {
-  const pairs = new Map<string, Story>();
-  const unpaired = new Set(stories);
-  for (const isAlike of LIKENESSES) {
-    for (const item of items.filter(({ id }) => !pairs.has(id))) {
-      const story = [...unpaired].find(({ understanding }) => isAlike(item, understanding));
-      if (!story) continue;
-      pairs.set(item.id, story);
-      unpaired.delete(story);
-    }
-  }
-  return pairs;
-}
 
 function namesSubject({ people: [person], clubIds }: NewsRow, sentences: Sentence[]): boolean {
   return sentences
@@ -49,20 +23,26 @@ function namesSubject({ people: [person], clubIds }: NewsRow, sentences: Sentenc
     );
 }
 
-/** The writer fails closed, so once it cannot read a post, what it read there before is in doubt. */
-function survives(
-  item: NewsRow,
-  story: Story | undefined,
-  edit: Edit,
-  post: SourcePostRow,
-): boolean {
-  if (item.originalSentences.some((text) => post.superseded.includes(text))) return false;
-  const isUnchanged = (sentence: Sentence, at: number): boolean =>
-    sentence.text === edit.before[at]?.text;
-  if (item.engine === 'writer' && !story?.copy && !edit.after.every(isUnchanged)) return false;
-  const [was, is] = [item.happening, story?.understanding.happening];
+/** Whether the item's Korean is still true of the edited post. */
+function survives({ item, post }: StoredItem, story: Story | undefined, edit: Edit): boolean {
+  const { originalSentences, happening: was } = item;
+  const is = story?.understanding.happening;
   if (was && is && (was.matter !== is.matter || was.step !== is.step)) return false;
-  return isStillTrue(item.originalSentences, edit);
+  // The writer fails closed. It vouches for what it reads as before, and doubts what it no longer can.
+  if (isDeepStrictEqual(story?.copy?.originalSentences, originalSentences)) return true;
+  const isEdited = edit.after.some(({ text }, at) => text !== edit.before[at]?.text);
+  const isLost = item.engine === 'writer' ? !story?.copy : was && !is;
+  if (isLost && isEdited) return false;
+  const isSuperseded = originalSentences.some((text) => post.superseded.includes(text));
+  return !isSuperseded && isStillTrue(originalSentences, edit);
+}
+
+/** For an item whose story can no longer be read in its post. */
+async function setAside(change: Change, earlier: StoredItem, { after }: Edit): Promise<void> {
+  // Another story may be the main one now.
+  const stored = await saveItem(change, earlier, { storyKey: subjectOf(earlier.item) });
+  if (namesSubject(stored.item, after)) await leaveToDesk(change, stored);
+  else await withdrawItem(change, stored, 'An edit took its story out of the post');
 }
 
 async function followEdit(
@@ -78,12 +58,10 @@ async function followEdit(
   );
   for (const earlier of items) {
     const story = pairs.get(earlier.item.id);
-    const isUntrue = hasKorean(earlier.item) && !survives(earlier.item, story, edit, post);
+    const isUntrue = hasKorean(earlier.item) && !survives(earlier, story, edit);
     const stored = isUntrue ? await takeDownKorean(change, earlier, story?.copy ?? null) : earlier;
     if (understanding.skipReason !== null) continue;
-    if (story) await place(change, stored, story);
-    else if (namesSubject(stored.item, edit.after)) await leaveToDesk(change, stored);
-    else await withdrawItem(change, stored, 'An edit took its story out of the post');
+    await (story ? place(change, stored, story) : setAside(change, stored, edit));
   }
   if (understanding.skipReason !== null) {
     const reason = `No longer league news after an edit: ${understanding.skipReason}`;
