@@ -38,7 +38,7 @@ export interface Span {
   unit?: 'day' | 'week' | 'month' | 'year' | 'season' | 'match';
   bound?: 'upTo' | 'about' | 'atLeast' | 'over' | 'under' | 'further';
   /** A length with no figure. */
-  spell?: 'weeks' | 'months' | 'long' | 'some' | 'season' | 'mostOfSeason' | 'startOfSeason';
+  spell?: 'weeks' | 'months' | 'long' | 'some' | 'season';
 }
 
 export interface Deadline {
@@ -63,6 +63,8 @@ export interface Adjunct extends Span, Deadline, Fixture {
   outcome?: Match['outcome'];
   /** A place in the table, or a count given as "fifth". */
   nth?: number;
+  /** A run of results counts league matches only. */
+  inLeague?: true;
   zone?: 'bottom' | 'relegation';
 }
 
@@ -144,7 +146,7 @@ export interface Absence extends Stated, Span, Deadline, Fixture {
   part?: Kinds.BodyPart;
   harm?: Kinds.Harm;
   suspected?: true;
-  missing?: 'internationals' | 'restOfTournament' | 'tour';
+  missing?: 'internationals' | 'restOfTournament';
   touchline?: true;
   offence?: Kinds.Offence;
   fine?: Sum;
@@ -179,14 +181,14 @@ export interface Match extends Stated, Fixture {
 export interface Notice extends Stated, Pick<Fixture, 'country' | 'competition'> {
   kind: 'notice';
   step: Kinds.NoticeStep;
-  body?: 'fa' | 'uefa' | 'fifa' | 'league' | 'referees';
+  body?: 'fa' | 'uefa' | 'league' | 'referees';
   offence?: Kinds.Offence;
   fine?: Sum;
   /** Points deducted, or an age at death. */
   count?: number;
-  verdict?: 'redCard' | 'ban';
   firstTime?: true;
-  prize?: 'player' | 'manager' | 'goal';
+  /** What an award is for being. */
+  role?: Figure;
   period?: 'month' | 'season';
   until?: Kinds.Until;
 }

@@ -1,11 +1,19 @@
 import { differ, isDeal, sameSide, type Deal, type NewsEvent, type Side } from './event';
-import { isDeparture, isHalted, isNegative, phaseOf, rankOf, type DealKind } from './kinds';
+import {
+  isDeparture,
+  isHalted,
+  isNegative,
+  phaseOf,
+  rankOf,
+  reaches,
+  type DealKind,
+} from './kinds';
 import type { Facts } from './parser/facts';
 import type { Passage } from './parser/passages';
 import { clubsIn, isParty } from './people';
 import { isRecalled, settle } from './settle';
 import { phaseReached } from './tags';
-import { feesDisagree, withTerms } from './terms';
+import { feesDisagree, take, withTerms, type Grown } from './terms';
 
 type Event = NewsEvent<Deal>;
 
@@ -16,8 +24,7 @@ function continues(facts: Facts, main: Deal, earlierClubs: Side[]): boolean {
     [...earlierClubs, facts.partner].flatMap((side) => (known(side) ? [] : side?.name)),
   );
   // An agreed move has a selling club, so one more club is no change of subject.
-  const isSeller =
-    rankOf(phaseOf(main.step)) >= rankOf('agreed') && !main.from && strangers.size === 1;
+  const isSeller = reaches(main.step, 'agreed') && !main.from && strangers.size === 1;
   const onTopic =
     (known(earlierClubs.at(-1)) && known(facts.partner)) || (isSeller && !isNegative(facts));
   return onTopic && known(facts.club) && known(facts.to) && !differ(facts.from, main.from);
@@ -82,143 +89,128 @@ function withStep(event: Event, claim: Deal): Event {
   return told || !claim.step ? event : { ...event, further: [...event.further, claim] };
 }
 
-/** Adds a clause about the same deal. Where the two differ on how sure it is, the less sure one stands. */
-function withSameDeal(event: Event, clear: Deal, other: Facts, isLead: boolean): Event | null {
-  const sameStep = other.step === clear.step;
-  if (contradicts(clear, other, isLead) || (isLead && sameStep && feesDisagree(clear, other)))
-    return null;
-  const isSigning = other.step === 'done' && !isNegative(other);
-  const outdone = clear.step === 'wonRace' && !other.mood && (isSigning || other.step === 'agreed');
-  const onlyAgreed =
-    isLead &&
-    clear.step === 'done' &&
-    other.step === 'agreed' &&
-    !clear.official &&
-    clear.kind === 'move';
-  const official = sameStep || outdone ? (clear.official ?? other.official) : clear.official;
-  const main = withTerms(
-    {
-      ...clear,
-      ...((outdone || (onlyAgreed && !clear.mood)) && {
-        step: other.step as Deal['step'],
-        mood: other.mood,
-      }),
-      // What a club has announced is not put in doubt by its starting later.
-      ...(sameStep &&
-        !clear.perfect &&
-        !(official && !isDeparture(clear.kind)) && {
-          mood:
-            isLead && clear.mood === 'set'
-              ? (other.mood ?? clear.mood)
-              : (clear.mood ?? other.mood),
-        }),
-      ...(sameStep && { perfect: clear.perfect ?? other.perfect }),
-      official,
-      hereWeGo: clear.hereWeGo ?? other.hereWeGo,
-      hedged: official ? clear.hedged : (clear.hedged ?? (sameStep ? other.hedged : undefined)),
-    },
-    other,
-  );
-  const { kind, person, to, from } = main;
-  const isHistory =
-    isSigning ||
-    phaseOf(main.step) === 'off' ||
-    (isHalted(other) &&
-      other.qualifier === 'first' &&
-      !sameStep &&
-      main.qualifier !== 'first' &&
-      phaseOf(main.step) !== 'bid');
+/** Where two clauses tell one step, the less sure one stands. What is done or announced is not put in doubt. */
+function withCertainty(main: Deal, other: Facts, isLead: boolean): Deal {
+  const official = main.official ?? other.official;
+  const isFixed = main.perfect ?? (official && !isDeparture(main.kind));
+  const lessSure =
+    isLead && main.mood === 'set' ? (other.mood ?? 'set') : (main.mood ?? other.mood);
+  const hedged = official ? main.hedged : (main.hedged ?? other.hedged);
+  return {
+    ...main,
+    official,
+    hedged,
+    mood: isFixed ? main.mood : lessSure,
+    perfect: main.perfect ?? other.perfect,
+  };
+}
+
+/** "Win the race" says less than the signing behind it, and a headline's "sign" more than its lead's "agree". */
+function corrects(main: Deal, { step, mood }: Facts, isLead: boolean): boolean {
+  if (main.step === 'wonRace') return !mood && (step === 'done' || step === 'agreed');
+  const isFlatSigning =
+    main.kind === 'move' && main.step === 'done' && !main.mood && !main.official;
+  return isLead && isFlatSigning && step === 'agreed';
+}
+
+function withSameDeal(event: Event, deal: Deal, other: Facts, isLead: boolean): Event | null {
+  const clash = isLead && other.step === deal.step && feesDisagree(deal, other);
+  if (clash || contradicts(deal, other, isLead)) return null;
+  const stepped = corrects(deal, other, isLead) ? take(deal, other, ['step', 'mood']) : deal;
+  const held = other.step === stepped.step ? withCertainty(stepped, other, isLead) : stepped;
+  const main = withTerms({ ...held, hereWeGo: held.hereWeGo ?? other.hereWeGo }, other);
+  const isEarlierBid =
+    other.qualifier === 'first' &&
+    isHalted(other) &&
+    main.qualifier !== 'first' &&
+    main.step !== 'bid';
+  const isHistory = isEarlierBid || phaseOf(main.step) === 'off';
+  if (isHistory || (other.step === 'done' && !isNegative(other))) return { ...event, main };
   // A club's refusal to sell needs its subject. Other steps are told without one.
-  const step = (
+  const { kind, person, to, from } = main;
+  const step =
     other.step === 'done' && other.lead
       ? other
-      : { ...other, kind, person, to, from, lead: undefined }
-  ) as Deal;
-  return isHistory ? { ...event, main } : withStep({ ...event, main }, step);
+      : { ...other, kind, person, to, from, lead: undefined };
+  return withStep({ ...event, main }, step as Deal);
 }
 
-function withFragment(event: Event, facts: Facts, earlierClubs: Side[]): Event | null | undefined {
+function withFragment(event: Event, facts: Facts, earlierClubs: Side[]): Grown<Deal> {
   const { main } = event;
-  const { step, mood, partner, qualifier } = facts;
+  const { step, mood, partner: club } = facts;
   if (continues(facts, main, earlierClubs)) {
-    const seller = step === 'agreed' && differ(partner, main.to) ? partner : facts.from;
-    // "He will sign a four-year deal" has a tense of its own, which is not the deal's.
-    return withSameDeal(
-      event,
-      { ...main, from: main.from ?? seller },
-      step ? facts : { ...facts, mood: isNegative(facts) ? mood : undefined },
-      false,
-    );
+    const seller = step === 'agreed' && differ(club, main.to) ? club : facts.from;
+    // With no buyer named, "agreement reached" would not say with whom.
+    const isAdrift =
+      step && !isHalted(facts) && !main.to && (main.lead === 'seller' || isDeparture(main.kind));
+    return isAdrift
+      ? undefined
+      : withSameDeal(event, { ...main, from: main.from ?? seller }, facts, false);
   }
   // "No talks with Hull", where Hull is neither side of the move, rules out another suitor.
-  const outsider =
-    main.kind === 'move' &&
-    step === 'talks' &&
-    mood === 'not' &&
-    differ(partner, main.from) &&
-    differ(partner, main.to);
+  const isOutsider =
+    step === 'talks' && mood === 'not' && differ(club, main.from) && differ(club, main.to);
   const denial = {
-    kind: main.kind,
+    ...facts,
+    kind: 'move',
     person: main.person,
-    step,
-    mood,
-    qualifier,
     lead: 'buyer',
-    club: partner,
-    to: partner,
+    club,
+    to: club,
+    partner: undefined,
   };
-  return outsider ? withStep(event, denial as Deal) : undefined;
+  return isOutsider && main.kind === 'move' ? withStep(event, denial as Deal) : undefined;
 }
 
-/** The event with one more clause; undefined where the clause adds nothing, and null where it contradicts it. */
+const isSettled = ({ step, mood }: Deal): boolean =>
+  (step === 'agreed' || step === 'done') && (!mood || mood === 'set');
+
+/** Adds a clause about another club's deal for him, or about another matter of his. */
+function withOtherDeal(event: Event, claim: Deal, isOld: boolean): Grown<Deal> {
+  const { main, adjuncts } = event;
+  const { kind, step, to, otherClubs = [] } = claim;
+  const goesElsewhere = kind === 'stay' || kind === 'contract' || differ(to, main.to);
+  if (!isOld && main.kind === 'move' && isSettled(main) && isSettled(claim) && goesElsewhere)
+    return null;
+  if (to && claim.lead === 'buyer' && phaseOf(step) === 'interest' && !isNegative(claim))
+    return {
+      ...event,
+      adjuncts: [...adjuncts, { adjunct: 'suitors', rivals: [to, ...otherClubs] }],
+    };
+  const isCause =
+    !claim.past && kind === 'exit' && (step === 'requested' || claim.mood === 'wanting');
+  return isOld && !isCause ? undefined : withStep(event, claim);
+}
+
 export function growDeal(
   event: Event,
   passage: Passage,
   earlier: Passage[],
   isLead: boolean,
-): Event | null | undefined {
+): Grown<Deal> {
   const { main } = event;
-  const { facts } = passage;
-  if (!facts || (facts.speaker && facts.asserted)) return undefined;
+  const { facts, background } = passage;
+  if (!facts || (facts.speaker && facts.asserted) || (background && isHalted(facts)))
+    return undefined;
   if (!facts.kind)
     return withFragment(event, facts, clubsIn(earlier.flatMap(({ tokens }) => tokens)));
-  const isOld = (facts.past && !facts.perfect) || passage.background;
   if (isRecalled(facts) && facts.kind !== main.kind) return undefined;
 
   // During a move, an agreement with the player is not the one between the clubs.
-  const withPlayer =
-    main.kind === 'move' &&
-    facts.kind === 'unclearDeal' &&
-    facts.step === 'agreed' &&
-    (facts.direct ?? facts.lead === 'person');
-  if (withPlayer && main.lead === 'seller' && !main.to) return undefined;
-  const claim = settle({ ...facts, step: withPlayer ? 'personalTerms' : facts.step }, main.person);
-  if (!claim || !isDeal(claim)) return undefined;
-  const anotherDeal = differ(claim.to, main.to) || differ(claim.from, main.from);
-  const clear = anotherDeal ? null : clarify(main, claim);
-  if (clear)
-    return isOld && claim.step !== main.step && phaseOf(claim.step) !== 'agreed'
-      ? undefined
-      : withSameDeal(event, clear, claim, isLead);
+  const isWithPlayer = facts.kind === 'unclearDeal' && (facts.direct ?? facts.lead === 'person');
+  const isPersonal = main.kind === 'move' && isWithPlayer && facts.step === 'agreed';
+  const claim = settle(isPersonal ? { ...facts, step: 'personalTerms' } : facts, main.person);
+  if (!claim || !isDeal(claim) || (isPersonal && main.lead === 'seller' && !main.to))
+    return undefined;
 
-  const isSettled = (deal: Deal): boolean =>
-    ['agreed', 'done'].includes(phaseOf(deal.step)) &&
-    !isNegative(deal) &&
-    (!deal.mood || deal.mood === 'set');
-  const goesElsewhere =
-    claim.kind === 'stay' || claim.kind === 'contract' || differ(claim.to, main.to);
-  if (!isOld && main.kind === 'move' && isSettled(main) && isSettled(claim) && goesElsewhere)
-    return null;
-  const isSuitor =
-    claim.lead === 'buyer' && phaseOf(claim.step) === 'interest' && !isNegative(claim) && claim.to;
-  if (isSuitor)
-    return {
-      ...event,
-      adjuncts: [
-        ...event.adjuncts,
-        { adjunct: 'suitors', rivals: [isSuitor, ...(claim.otherClubs ?? [])] },
-      ],
-    };
-  // "The teenager" in another club's deal may be another player.
-  return isOld || (anotherDeal && !facts.person?.name) ? undefined : withStep(event, claim);
+  const isOld = background || (!!facts.past && !facts.perfect);
+  const isAnother = differ(claim.to, main.to) || differ(claim.from, main.from);
+  const deal = isAnother ? null : clarify(main, claim);
+  if (!deal) {
+    // "The teenager" in another club's deal may be another player.
+    const isUnsure = isAnother && !facts.person?.name && phaseOf(claim.step) !== 'interest';
+    return isUnsure ? undefined : withOtherDeal(event, claim, isOld);
+  }
+  const isOverTaken = isOld && claim.step !== main.step && claim.step !== 'agreed';
+  return isOverTaken ? undefined : withSameDeal(event, deal, claim, isLead);
 }

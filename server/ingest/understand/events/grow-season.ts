@@ -6,7 +6,7 @@ import { anyOf, type Token } from './parser/tokens';
 import { clubsIn } from './people';
 import { setOf } from './phrases/vocabulary';
 import { settle } from './settle';
-import { fill, holds, take, type Group } from './terms';
+import { fill, holds, take, type Group, type Grown } from './terms';
 
 const HARM: Group = ['part', 'harm', 'suspected'];
 const LENGTH: Group = [
@@ -22,13 +22,12 @@ const LENGTH: Group = [
 ];
 const TIME_OUT: Group = [...LENGTH, 'competition', 'round', 'opponent', 'country', 'missing'];
 const SANCTION: Group[] = [['offence'], ['body'], ['fine']];
-const RECOVERY = setOf('fit|back|spared');
+const RECOVERY = setOf('fit|back');
 
-/** The absence with one more clause; undefined where that adds nothing, and null where it contradicts it. */
 export function growAbsence(
   event: NewsEvent<Absence>,
   { facts, background }: Passage,
-): NewsEvent<Absence> | null | undefined {
+): Grown<Absence> {
   const { main, further } = event;
   const other = facts && settle(facts, main.person);
   if (other?.kind !== 'absence') return undefined;
@@ -68,10 +67,7 @@ export function growAbsence(
   };
 }
 
-export function growNotice(
-  event: NewsEvent<Notice>,
-  { facts }: Passage,
-): NewsEvent<Notice> | null | undefined {
+export function growNotice(event: NewsEvent<Notice>, { facts }: Passage): Grown<Notice> {
   const { main } = event;
   if (
     facts?.step !== main.step ||
@@ -130,5 +126,7 @@ export function checkNotice(main: Notice, tokens: Token[]): Notice | null {
   const lenient = tokens.some(
     (token, at) => isLenient(token) && tokens[at + 1]?.key !== 'transfer',
   );
-  return shared || lenient ? { ...main, fine: undefined } : main;
+  const offences = new Set(findPhrases('offence', tokens).map(({ facts }) => facts.offence));
+  const offence = main.offence ?? (offences.size === 1 ? [...offences][0] : undefined);
+  return { ...main, offence, fine: shared || lenient ? undefined : main.fine };
 }

@@ -1,7 +1,7 @@
 import type { DealProgress } from '../happening';
 
 type Trimmed<S> = S extends `${' ' | '\n'}${infer Rest}` ? Trimmed<Rest> : S;
-type Names<S, Found = never> = S extends `${infer First}|${infer Rest}`
+export type Names<S, Found = never> = S extends `${infer First}|${infer Rest}`
   ? Names<Rest, Found | Trimmed<First>>
   : Found | Trimmed<S>;
 
@@ -27,9 +27,9 @@ export const DEAL_STEPS = {
   bidAccepted: namesIn('bidAccepted|clauseTriggered'),
   agreed: namesIn('agreed|papersSigned'),
   personalTerms: namesIn('personalTerms'),
-  medical: namesIn('medical|medicalUnderWay|medicalTaken|medicalPassed'),
+  medical: namesIn('medical|medicalUnderWay|medicalPassed'),
   done: namesIn('done'),
-  off: namesIn('collapsed|withdrew|missedOut|refused|blocked|medicalFailed'),
+  off: namesIn('collapsed|withdrew|missedOut|refused|medicalFailed'),
 } satisfies Partial<Record<DealProgress, string[]>>;
 export type Phase = keyof typeof DEAL_STEPS;
 export type DealStep = (typeof DEAL_STEPS)[Phase][number];
@@ -41,11 +41,15 @@ export const phaseOf = (step?: string): Phase =>
 
 export const rankOf = (phase: Phase): number => PHASES.indexOf(phase);
 
-export type AbsenceStep = Names<`injured|out|doubtful|forcedOff|scan|setback|missedTraining|surgery|
-  training|fit|spared|scare|back|banned|suspended|sentOff|leftOut|withdrawn`>;
+/** Whether the step is at this phase or beyond it, and has not been called off. */
+export const reaches = (step: string | undefined, phase: Phase): boolean =>
+  phaseOf(step) !== 'off' && rankOf(phaseOf(step)) >= rankOf(phase);
 
-export type NoticeStep = Names<`charged|fined|deducted|appealLost|appealWon|avoidedBan|complained|
-  calledUp|notCalledUp|leftCountry|backed|underPressure|jobAtRisk|namedCaptain|award|died|
+export type AbsenceStep = Names<`injured|out|doubtful|forcedOff|scan|setback|missedTraining|surgery|
+  training|fit|scare|back|banned|suspended|sentOff|leftOut|withdrawn`>;
+
+export type NoticeStep = Names<`charged|fined|deducted|complained|
+  calledUp|notCalledUp|backed|underPressure|jobAtRisk|namedCaptain|award|died|
   champions|relegated|promoted|qualified`>;
 
 const NEGATIVE_MOODS = namesIn('not|notYet|willNot|unlikely|noPlan|notTrying|unwilling|denied');
@@ -78,22 +82,21 @@ export type Month = (typeof MONTHS)[number];
 export type Day =
   (typeof WEEKDAYS)[number] | Names<'today|tonight|tomorrow|thisWeek|nextWeek|weekend|soon'>;
 export type BodyPart = (typeof BODY_PARTS)[number];
-export type Harm = Names<'injury|knock|discomfort|illness|fracture|tear|dislocation|concussion'>;
+export type Harm = Names<'injury|knock|discomfort|illness|fracture|tear|concussion'>;
 export type Position = Names<`goalkeeper|defender|centreBack|fullBack|leftBack|rightBack|wingBack|
   midfielder|winger|forward|captain|prospect`>;
 export type Job =
   Names<`manager|interim|assistant|coach|goalkeepingCoach|setPieceCoach|sportingDirector|
   technicalDirector|footballChief|chiefExecutive|chairman|owner|coOwner`>;
 /** When a move or a departure takes effect. `expiry` is when his contract runs out. */
-export type Timing = Month | Names<'summer|nextSummer|winter|seasonEnd|expiry|immediate'>;
-export type Until = Month | Names<'summer|seasonEnd|internationalBreak|newYear|yearEnd'>;
+export type Timing = Month | Names<'summer|nextSummer|seasonEnd|expiry|immediate'>;
+export type Until = Month | Names<'summer|nextSummer|seasonEnd|internationalBreak|newYear'>;
 /** A number is the round of that many clubs. */
 export type Round =
   number | Names<`third|fourth|fifth|quarterFinal|semiFinal|final|playOff|friendly`>;
-export type Offence = Names<'misconduct|violence|betting|finance|agents|control|doping'>;
+export type Offence = Names<'misconduct|violence|betting|finance|agents|control'>;
 
 /** The closed set of things that say why, when, or against whom. */
-export type AdjunctKind =
-  Names<`medicalProblem|termsDispute|personalReasons|tenure|winless|defeats|fewWins|
-  afterResult|poorResults|standing|relegation|promotion|vacancy|suitors|rivals|expiry|oldExpiry|atExpiry|
+export type AdjunctKind = Names<`medicalProblem|personalReasons|tenure|winless|defeats|fewWins|
+  afterResult|poorResults|standing|relegation|promotion|vacancy|suitors|rivals|expiry|oldExpiry|earlierBid|timeLeft|courted|atExpiry|
   hurtInTraining|hurtOnDuty|hurtInMatch|outSince`>;

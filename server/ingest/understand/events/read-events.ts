@@ -99,6 +99,10 @@ function candidatesOf(parsed: ParsedPost): Candidate[] {
     if (!claim || (isColumn && !claim.person)) continue;
     const key = claim.person?.name ?? claim.club?.name;
     const first = byPerson.get(key);
+    if (
+      [...byPerson.values()].some((one) => one.claim.otherPeople?.some(({ name }) => name === key))
+    )
+      continue;
     const isOld = !!claim.past && !claim.perfect;
     const isTeased = source.sentence === teased?.sentence;
     if (
@@ -127,13 +131,11 @@ export function readEvents(reading: Reading, glossary: Glossary): Events {
   const { isColumn } = post;
   const candidates = candidatesOf(post);
   const [first] = candidates;
-  // "X sacked after Leeds draw" is about the sacking, but a match report is about its match.
-  const headed =
-    first?.source.sentence.role === 'headline' &&
-    first.source.link === '' &&
-    first.claim.kind !== 'notice';
-  const match = isColumn || headed ? null : (readCupDraw(post) ?? readResult(post));
-  if (match) return { stories: [match], isColumn, isDoubted: false };
+  // "X sacked after Leeds draw" is about the sacking.
+  const headed = first?.source.sentence.role === 'headline' && first.source.link === '';
+  const match = isColumn ? null : (readCupDraw(post) ?? readResult(post));
+  const winsCup = first?.claim.step === 'champions' && match?.main.round === 'final';
+  if (match && (!headed || winsCup)) return { stories: [match], isColumn, isDoubted: false };
   const stories = candidates.map(({ claim, source }) => readStory(post, claim, source));
   // The model takes a whole post, so a story in doubt takes the others with it, except in a column.
   const kept = isColumn || stories[0] ? stories.flatMap((story) => story ?? []) : [];

@@ -1,4 +1,4 @@
-import { isDeal, type Absence, type Deal, type NewsEvent, type Notice } from './event';
+import { isDeal, type Absence, type Deal, type Figure, type NewsEvent, type Notice } from './event';
 import { growDeal } from './grow-deal';
 import { checkAbsence, checkNotice, growAbsence, growNotice } from './grow-season';
 import { phaseOf } from './kinds';
@@ -8,7 +8,7 @@ import { anyOf, type Token } from './parser/tokens';
 import { canBe, scopeOf } from './people';
 import { setOf } from './phrases/vocabulary';
 import { readAdjuncts } from './read-adjuncts';
-import { withTrueFee } from './terms';
+import { withTrueFee, type Grown } from './terms';
 import { isInDoubt, withUnreadLoan } from './unread';
 
 type Told = Deal | Absence | Notice;
@@ -35,15 +35,17 @@ function checkDeal(main: Deal, tokens: Token[]): Deal | null {
   return kind === 'retirement' && has('international') ? null : main;
 }
 
-function grow(
-  event: NewsEvent<Told>,
-  passage: Passage,
-  post: ParsedPost,
-): NewsEvent<Told> | null | undefined {
+function grow(event: NewsEvent<Told>, passage: Passage, post: ParsedPost): Grown<Told> {
   const { main } = event;
   const { person, otherPeople } = passage.facts ?? {};
   if (person && main.person && !canBe(person, main.person)) return undefined;
-  if ((otherPeople ?? main.otherPeople) && person?.name !== main.person?.name) return undefined;
+  // What is said of one of several is not true of them all.
+  const names = (people: Figure[] = []): string => people.map(({ name }) => name).join();
+  if (
+    names(otherPeople) !== names(main.otherPeople) &&
+    (main.otherPeople ?? person?.name !== main.person?.name)
+  )
+    return undefined;
   if (main.kind === 'absence') return growAbsence(event as NewsEvent<Absence>, passage);
   if (main.kind === 'notice') return growNotice(event as NewsEvent<Notice>, passage);
   const earlier = post.passages.slice(0, post.passages.indexOf(passage));
@@ -83,8 +85,7 @@ export function readStory(post: ParsedPost, claim: Told, source: Passage): NewsE
       ...passage,
       tokens: passage.tokens.filter((token) => !spent.has(token)),
     }));
-  const isSure = (passage: Passage): boolean =>
-    sure.some(({ sentence, start }) => sentence === passage.sentence && start === passage.start);
+  const sureWords = new Set(sure.flatMap(({ tokens }) => tokens));
   const words = post.sentences.map(({ passages }) =>
     passages.filter((one) => possible.includes(one)).flatMap(({ tokens }) => tokens),
   );
@@ -92,7 +93,11 @@ export function readStory(post: ParsedPost, claim: Told, source: Passage): NewsE
 
   let main: Told | null = event.main;
   if (isDeal(main)) {
-    main = withUnreadLoan(main, unread, unread.filter(isSure));
+    main = withUnreadLoan(
+      main,
+      unread,
+      unread.filter(({ tokens }) => tokens.some((token) => sureWords.has(token))),
+    );
     main &&= withTrueFee(main, words);
     main &&= checkDeal(main, labelled);
   } else

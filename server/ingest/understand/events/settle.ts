@@ -63,7 +63,12 @@ function settleMove(deal: Deal, { role, vague }: Facts): Deal | null {
     return differ(from, person.club) ? null : { ...deal, from, to: deal.to ?? partner };
   }
   if (deal.lead !== 'buyer') {
-    const to = deal.to ?? role?.club ?? (differ(partner, person.club) ? partner : undefined);
+    const ownId = person.club?.entry?.id ?? person.entry?.clubId;
+    const isOwn =
+      sameSide(partner, person.club) ||
+      partner?.entry?.id === ownId ||
+      !(person.entry ?? person.club);
+    const to = deal.to ?? role?.club ?? (isOwn ? undefined : partner);
     const from = deal.from ?? person.club;
     return { ...deal, to, from: sameSide(from, to) ? undefined : from };
   }
@@ -83,7 +88,7 @@ function settleMove(deal: Deal, { role, vague }: Facts): Deal | null {
   return { ...deal, to, from: sameSide(from, to) ? undefined : from };
 }
 
-function settleDeparture(deal: Deal, { role }: Facts): Deal | null {
+function settleDeparture(deal: Deal, { role, vague }: Facts): Deal | null {
   const { kind, person } = deal;
   // A club recalls its player from another club, which is not the one that he belongs to.
   if (kind === 'recall') return { ...deal, from: deal.club, partner: deal.partner ?? deal.from };
@@ -92,6 +97,8 @@ function settleDeparture(deal: Deal, { role }: Facts): Deal | null {
   const job = role?.job ?? person.job;
   // A player is "dismissed" from the pitch, and "leaves as a legend" in a tribute.
   if ((role ?? kind === 'sacking') && !job) return null;
+  // With no club named, a player who "leaves" may be leaving the pitch.
+  if (vague && !job && !deal.mood) return null;
   const clubActs = from && (kind === 'sacking' || kind === 'release');
   return { ...deal, from, job, lead: clubActs ? 'seller' : deal.lead };
 }

@@ -21,6 +21,7 @@ import {
   type Side,
 } from './event';
 import { isDeparture, isNegative, phaseOf, rankOf, type Phase } from './kinds';
+import { setOf } from './phrases/vocabulary';
 
 /** Everything that tags, clusters and threads take from an event. */
 export interface Tags {
@@ -114,36 +115,13 @@ function matchHappening({ kind, club, opponent, score, onPenalties, shootOut }: 
   };
 }
 
-const DISCIPLINE: Record<string, DisciplineHappening['step'] | undefined> = {
-  ...{
-    banned: 'banned',
-    suspended: 'banned',
-    sentOff: 'sentOff',
-    charged: 'charged',
-    fined: 'fined',
-  },
-  ...{ deducted: 'deducted', appealLost: 'upheld', appealWon: 'cleared', avoidedBan: 'cleared' },
-};
-const FITNESS: Record<string, FitnessHappening['step'] | undefined> = {
-  ...{
-    out: 'out',
-    surgery: 'surgery',
-    doubtful: 'doubtful',
-    scare: 'doubtful',
-    missedTraining: 'doubtful',
-  },
-  ...{ training: 'returning', back: 'returning', fit: 'fit', spared: 'fit' },
+const DISCIPLINE = setOf('banned|sentOff|charged|fined|deducted');
+const FITNESS: Partial<Record<Absence['step'], FitnessHappening['step']>> = {
+  ...{ out: 'out', surgery: 'surgery', fit: 'fit', training: 'returning', back: 'returning' },
+  ...{ doubtful: 'doubtful', scare: 'doubtful', missedTraining: 'doubtful' },
 };
 const DAYS = { day: 1, week: 7, month: 30, year: 365, season: 365, match: 7 };
-const SPELL_DAYS = {
-  weeks: 14,
-  months: 60,
-  long: 60,
-  some: null,
-  season: 'season',
-  mostOfSeason: 'season',
-  startOfSeason: null,
-} as const;
+const SPELL_DAYS = { weeks: 14, months: 60, long: 60, some: null, season: 'season' } as const;
 
 function fitnessHappening(main: Absence): FitnessHappening {
   const { unit, count = main.range?.[0], spell } = main;
@@ -162,9 +140,9 @@ function happeningOf(event: NewsEvent): Happening | null {
   const { main } = event;
   if (isMatch(main)) return matchHappening(main);
   if (isDeal(main)) return dealHappening(event as NewsEvent<Deal>);
-  const step = DISCIPLINE[main.step];
+  const step = (main.step === 'suspended' ? 'banned' : main.step) as DisciplineHappening['step'];
   const person = main.person?.name ?? null;
-  if (step)
+  if (DISCIPLINE.has(step))
     return {
       matter: 'discipline',
       person,

@@ -1,7 +1,10 @@
-import type { Deal, Sum } from './event';
-import { isNegative, phaseOf, rankOf } from './kinds';
+import type { Claim, Deal, NewsEvent, Sum } from './event';
+import { isNegative, reaches } from './kinds';
 import type { Facts } from './parser/facts';
 import { anyOf, type Token } from './parser/tokens';
+
+/** A story with one more clause; undefined where that adds nothing, and null where it contradicts the story. */
+export type Grown<C extends Claim> = NewsEvent<C> | null | undefined;
 
 export type Group = (keyof Facts)[];
 
@@ -44,9 +47,7 @@ const PRICED_STEP: Group[] = [
 
 /** At these steps a sum is the price of the deal, and not a bid or a valuation. */
 const isPriced = ({ step }: Facts): boolean =>
-  !step ||
-  step === 'wonRace' ||
-  (rankOf(phaseOf(step)) >= rankOf('bidAccepted') && phaseOf(step) !== 'off');
+  !step || step === 'wonRace' || reaches(step, 'bidAccepted');
 
 /** Adds the terms that another clause gives for the same deal. Where they disagree, the first one stands. */
 export function withTerms(main: Deal, other: Facts): Deal {

@@ -98,7 +98,7 @@ const isSubject = anyOf(
 );
 const isProgress =
   anyOf(`MONEY|CEILING|YEAR|NUMBER|agreed|done|completed|confirmed|signed|sealed|place|ongoing|continue|underway|
-  started|start|begin|took|includes|option|clause|final|advanced|comes|follows|makes|means|marks|represents|sees`);
+  started|start|begin|took|includes|option|clause|final|advanced|comes|follows|makes|means|marks|represents|sees|fee|record|blow|boost|discussed`);
 const RELATIVE = setOf('who|where|(');
 const isDated = anyOf('YEAR|last|previously|had|earlier');
 const isPresent = anyOf('has|have|is|are|will|then');
@@ -106,7 +106,10 @@ const TURNS = setOf('but|however|although|though');
 
 /** How exposed a claim is: a wish stands whatever is in its way, and a step short of the end can be taken back. */
 function footingOf(main: Claim): 'loose' | 'pending' | 'finished' {
-  if (!isDeal(main)) return main.mood && main.mood !== 'set' ? 'pending' : 'finished';
+  if (!isDeal(main))
+    return (main.mood && main.mood !== 'set') || ('step' in main && main.step === 'backed')
+      ? 'pending'
+      : 'finished';
   if (main.step === 'done' && (!main.mood || main.official)) return 'finished';
   const isNear =
     main.step === 'done' && ['set', 'close', 'expected', 'decided'].includes(main.mood ?? '');
@@ -141,7 +144,14 @@ function castsDoubtOn(main: Claim, { tokens, background, link }: Passage): boole
   if (cues.has('undoing') && !isHalted(main) && (isOfMatter || (isDeal(main) && !isSettled)))
     return true;
   if (cues.has('negation') && (footing === 'pending' || isOfMatter)) return true;
+  if (
+    tokens.some(({ key }) => key === '?') &&
+    (words.length < SHORTEST_REMARK || words[0]?.key === 'or')
+  )
+    return true;
   if (isSettled) return false;
+  // "Signs when he turns 18" has not signed.
+  if (link === 'when' && isDeal(main) && footing === 'finished' && !main.perfect) return true;
   const isFlat = !main.mood && !main.hedged;
   if (
     cues.has('hedge') &&

@@ -1,17 +1,8 @@
 import { differ, type Deal, type Side } from '@/server/ingest/understand/events/event';
 import { phaseOf, type DealKind } from '@/server/ingest/understand/events/kinds';
 import { feeInKorean } from './deal-terms';
-import {
-  clubName,
-  clubsOf,
-  dayInKorean,
-  introduce,
-  namesOf,
-  personName,
-  sumInKorean,
-  timeInKorean,
-  type Register,
-} from './names';
+import * as say from './names';
+import type { Register } from './names';
 import { fill, type Slots } from './template';
 import { AGREEMENTS, BASES, JOBS, QUALIFIERS } from './words';
 
@@ -77,7 +68,7 @@ function personWords(deal: Deal, register: Register, club: Side | undefined): st
     // The sentence names the job itself, so it is not said twice.
     const jobIsNews =
       kind === 'resignation' || (deal.job && kind === 'appointment' && !person.formerClub);
-    return introduce(
+    return say.introduce(
       {
         ...person,
         job: jobIsNews && !club ? undefined : kind === 'appointment' ? person.job : job,
@@ -87,7 +78,7 @@ function personWords(deal: Deal, register: Register, club: Side | undefined): st
   }
   const titled = kind !== 'appointment' && kind !== 'resignation';
   return fill('{names}[ {job}]', {
-    names: namesOf([person, ...otherPeople], register === 'sentence' ? register : 'title'),
+    names: say.namesOf([person, ...otherPeople], register === 'sentence' ? register : 'title'),
     job: titled && job ? JOBS[job] : undefined,
   });
 }
@@ -110,7 +101,7 @@ export function dealSlots(deal: Deal, register: Register): Slots {
     register,
     comesFrom ? (kind === 'move' ? from : deal.person.club) : undefined,
   );
-  const isIntroduced = person !== personName(deal.person, register);
+  const isIntroduced = person !== say.personName(deal.person, register);
   const job = deal.job && JOBS[deal.job];
   const place = deal.country?.shortKo ?? deal.competition?.shortKo;
   const clubs = [
@@ -118,10 +109,10 @@ export function dealSlots(deal: Deal, register: Register): Slots {
     ...(bothSides ? [partner] : (deal.otherClubs ?? [])),
   ];
   const backer = fill('{name} {job}', {
-    name: personName(deal.backer, register),
+    name: say.personName(deal.backer, register),
     job: deal.backer?.job && JOBS[deal.backer.job],
   });
-  const time = timeInKorean(timing, deal.timingYear);
+  const time = say.timeInKorean(timing, deal.timingYear);
   const given: Slots = {
     person,
     name: personWords(deal, 'title', undefined),
@@ -129,29 +120,29 @@ export function dealSlots(deal: Deal, register: Register): Slots {
       person,
       job,
     }),
-    subject: lead === 'person' ? person : (backer ?? clubsOf(clubs, register)),
-    other: lead === 'person' ? clubName(to, register) : person,
-    to: clubName(to, register) ?? (kind === 'move' ? place : undefined),
-    from: clubName(from, register),
-    club: clubName(club, register),
-    left: arrived ? clubName(from, register) : undefined,
-    partner: clubName(partner, register),
-    across: clubName(across, register),
+    subject: lead === 'person' ? person : (backer ?? say.clubsOf(clubs, register)),
+    other: lead === 'person' ? say.clubName(to, register) : person,
+    to: say.clubName(to, register) ?? (kind === 'move' ? place : undefined),
+    from: say.clubName(from, register),
+    club: say.clubName(club, register),
+    left: arrived ? say.clubName(from, register) : undefined,
+    partner: say.clubName(partner, register),
+    across: say.clubName(across, register),
     suitors: fill('[{place} ]복수 구단', { place }),
     job,
     basis: deal.basis && BASES[deal.basis],
     loan: deal.basis === 'loan' ? BASES.loan : undefined,
     free: deal.price === 'free' && !deal.mood ? '자유계약' : undefined,
     fee: feeInKorean(deal, register),
-    clause: sumInKorean(deal.releaseClause),
+    clause: say.sumInKorean(deal.releaseClause),
     bid: deal.qualifier && QUALIFIERS[deal.qualifier],
     agreement: agreement && AGREEMENTS[agreement],
     agreed: agreement === 'inPrinciple' ? '원칙적으로' : agreement && AGREEMENTS[agreement],
-    day: dayInKorean(deal.day),
+    day: say.dayInKorean(deal.day),
     when: WHEN[timing as keyof typeof WHEN] ?? fill('{time}에', { time }),
     until:
       kind === 'stay'
-        ? fill('{time}까지', { time: timeInKorean(deal.until, deal.untilYear) })
+        ? fill('{time}까지', { time: say.timeInKorean(deal.until, deal.untilYear) })
         : undefined,
   };
   const [noun, stem = noun] = (lead && AIMS[kind][lead]) ?? [];

@@ -1,13 +1,7 @@
 import type { Deal } from '@/server/ingest/understand/events/event';
 import { isDeparture, isNegative, phaseOf } from '@/server/ingest/understand/events/kinds';
-import {
-  personName,
-  spanInKorean,
-  sumInKorean,
-  timeInKorean,
-  untilInKorean,
-  type Register,
-} from './names';
+import * as say from './names';
+import type { Register } from './names';
 import { fill, fillEach, type Slots } from './template';
 import { BUY_CLAUSES, CONDITIONS } from './words';
 
@@ -23,7 +17,7 @@ const flag = (condition: unknown, text: string): string | undefined =>
   condition ? text : undefined;
 
 export function lengthInKorean({ years, months, term }: Deal): string | undefined {
-  const span = spanInKorean({ count: years ?? months, unit: years ? 'year' : 'month' });
+  const span = say.spanInKorean({ count: years ?? months, unit: years ? 'year' : 'month' });
   return span ?? flag(term === 'season', '한 시즌');
 }
 
@@ -35,16 +29,16 @@ const hasPeriod = (deal: Deal): boolean =>
 export function periodInKorean(deal: Deal): string | undefined {
   const length = lengthInKorean(deal) ?? flag(deal.term === 'long', '장기');
   const counted = fill(deal.basis === 'loan' ? '{length} 임대' : '{length} 계약', { length });
-  return hasPeriod(deal) ? (untilInKorean(deal) ?? counted) : undefined;
+  return hasPeriod(deal) ? (say.untilInKorean(deal) ?? counted) : undefined;
 }
 
 /** The fee with its add-ons, which are never summed. */
 export function feeInKorean(deal: Deal, register: Register): string | undefined {
-  const fee = sumInKorean(deal.fee ?? deal.ceiling);
+  const fee = say.sumInKorean(deal.fee ?? deal.ceiling);
   if (!fee || !deal.hasAddOns) return fee;
   return fill('{fee}+옵션[ {addOns}]', {
     fee,
-    addOns: register === 'title' ? undefined : sumInKorean(deal.addOns),
+    addOns: register === 'title' ? undefined : say.sumInKorean(deal.addOns),
   });
 }
 
@@ -54,36 +48,43 @@ function termSlots(deal: Deal): Slots {
   const settled = !mood && (step === 'done' || step === 'agreed');
   const firm = settled || mood === 'set' || phaseOf(step) === 'medical';
   const arrives =
-    (kind === 'move' || kind === 'appointment') && step !== 'hasClause' && timing !== 'immediate';
+    (kind === 'move' || kind === 'appointment') &&
+    step !== 'hasClause' &&
+    timing !== 'immediate' &&
+    !deal.buyClause &&
+    !(loan && timing !== 'january');
   const time =
-    arrives && !(step === 'done' && !mood) ? timeInKorean(timing, deal.timingYear) : undefined;
+    arrives && !(step === 'done' && !mood) ? say.timeInKorean(timing, deal.timingYear) : undefined;
   return {
     feeName: `${firm ? (deal.feeReported ? '알려진 ' : '') : '거론되는 '}${loan || kind !== 'move' ? '계약 규모' : '이적료'}`,
-    fee: STEPS_WITH_SUM.has(step) ? undefined : sumInKorean(deal.fee ?? deal.ceiling),
-    addOns: sumInKorean(deal.addOns),
+    fee: STEPS_WITH_SUM.has(step) ? undefined : say.sumInKorean(deal.fee ?? deal.ceiling),
+    addOns: say.sumInKorean(deal.addOns),
     extras: flag(deal.hasAddOns, '옵션'),
-    ceiling: deal.fee && sumInKorean(deal.ceiling),
+    ceiling: deal.fee && say.sumInKorean(deal.ceiling),
     record: flag(deal.clubRecord, '구단 역대 최고액'),
     undisclosed: flag(deal.price === 'undisclosed', '이적료'),
     free: flag(
       deal.price === 'free' && !(step === 'done' && !mood),
       firm ? '자유계약이다' : '자유계약이 거론된다',
     ),
-    period: flag(hasPeriod(deal), loan ? '임대 기간' : '계약 기간'),
+    period: flag(hasPeriod(deal), `${firm ? '' : '거론되는 '}${loan ? '임대' : '계약'} 기간`),
     length: lengthInKorean(deal),
-    until: untilInKorean(deal),
-    longTerm: flag(deal.term === 'long' && hasPeriod(deal), '장기 계약'),
+    until: say.untilInKorean(deal),
+    longTerm: flag(
+      deal.term === 'long' && hasPeriod(deal),
+      firm ? '장기 계약이다' : '장기 계약이 거론된다',
+    ),
     extension: flag(deal.extraYear, '연장 옵션'),
     buyClause: deal.buyClause && BUY_CLAUSES[deal.buyClause],
     noBuyClause: flag(deal.buyClause === 'none', BUY_CLAUSES.option),
-    buyFee: sumInKorean(deal.buyFee),
-    loanFee: sumInKorean(deal.loanFee),
-    releaseClause: step === 'hasClause' ? undefined : sumInKorean(deal.releaseClause),
+    buyFee: say.sumInKorean(deal.buyFee),
+    loanFee: say.sumInKorean(deal.loanFee),
+    releaseClause: step === 'hasClause' ? undefined : say.sumInKorean(deal.releaseClause),
     sellOn: flag(deal.hasSellOn, '셀온 조항'),
     percent: deal.sellOnPercent?.toString(),
-    wage: sumInKorean(deal.weeklyWage),
+    wage: say.sumInKorean(deal.weeklyWage),
     condition: deal.condition && CONDITIONS[deal.condition],
-    predecessor: isDeparture(kind) ? undefined : personName(deal.predecessor, 'sentence'),
+    predecessor: isDeparture(kind) ? undefined : say.personName(deal.predecessor, 'sentence'),
     succession: kind === 'move' ? '대체자로 거론된다' : settled ? '후임이다' : '후임 자리다',
     timeName: firm ? '합류 시기' : '거론되는 시기',
     time: time && (timing === 'seasonEnd' || timing === 'expiry' ? `${time} 후` : time),
@@ -104,7 +105,7 @@ const CIRCUMSTANCES = ['{timeName}는 {time:이다}', '{predecessor}의 {success
 
 const OTHER_TERMS = [
   '[{buyFee}의 ]{buyClause:이} 포함됐다 | {noBuyClause}은 없다',
-  '{period}은 {until} {length:이다} | {period}은 {until}다 | {period}은 {length:이다} | {longTerm}이다',
+  '{period}은 {until} {length:이다} | {period}은 {until}다 | {period}은 {length:이다} | {longTerm}',
   '{extension}이 포함됐다',
   '임대료는 {loanFee:이다}',
   '바이아웃 금액은 {releaseClause:이다}',

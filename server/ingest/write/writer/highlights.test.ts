@@ -43,7 +43,7 @@ const DRAWN = {
   'Arsenal beat Everton 4-2 on penalties after a 1-1 draw.':
     'result,arsenal,everton,1,1,first,4-2,null',
   'Chelsea have reportedly agreed a deal to sign Adam Wharton.':
-    'move,아담 워튼,null,chelsea,null,false,합의설,false',
+    'move,아담 워튼,null,chelsea,null,false,영입 합의설,false',
 };
 
 for (const [post, expected] of Object.entries(DRAWN)) {

@@ -4,57 +4,41 @@ import type { Deal, Side } from '@/server/ingest/understand/events/event';
 import { isDeparture, isHalted, type DealKind } from '@/server/ingest/understand/events/kinds';
 import { isAnnounced } from '@/server/ingest/understand/events/tags';
 import { amountParts } from '../korean';
-import { STEPS } from './deal-steps';
 import { periodInKorean } from './deal-terms';
 import { tell } from './moods';
 import { personName } from './names';
-import { AGREEMENTS, BOUNDS } from './words';
+import { AGREEMENTS, BOUNDS, korean, LABELS } from './words';
 
 export const refOf = (side?: Side): ReturnType<typeof clubRef> | null =>
   side?.entry ? clubRef(side.entry) : null;
 
-const ACTS: Record<DealKind, string> = {
-  move: '이적',
-  unclearDeal: '계약',
-  contract: '재계약',
-  appointment: '선임',
-  stay: '잔류',
-  exit: '결별',
-  release: '방출',
-  termination: '계약 해지',
-  recall: '임대 복귀',
-  sacking: '경질',
-  resignation: '사임',
-  retirement: '은퇴',
-};
+const ACTS: Record<DealKind, string> =
+  korean(`move=이적|unclearDeal=계약|contract=재계약|appointment=선임|stay=잔류|exit=결별|
+  release=방출|termination=계약 해지|recall=임대 복귀|sacking=경질|resignation=사임|retirement=은퇴`);
+/** Labels that do not say by themselves that they are a move's. */
+const BARE_LABEL = /^(합의|관심|협상|논의|문의|제안|후보|무산|거절|포기|요청)$/;
 
 /** How far the deal has come, in a few words that claim no more than the title does. */
 function stateOf({ kind, step, mood, agreement, hedged, lead }: Deal): string | undefined {
+  const isMove = kind === 'move';
+  if (isMove && step === 'done' && !mood && !hedged) return '이적 완료';
   const act =
-    kind === 'move' && lead === 'seller'
-      ? '매각'
-      : kind === 'move' && lead === 'buyer' && mood
-        ? '영입'
-        : ACTS[kind];
-  const label = step === 'done' ? act : STEPS[step].label;
-  const noun = [
-    kind !== 'move' && step !== 'done' && act,
-    step === 'agreed' && agreement && AGREEMENTS[agreement],
-    label,
-  ]
+    isMove && lead === 'seller' ? '매각' : isMove && lead === 'buyer' ? '영입' : ACTS[kind];
+  const label = step === 'done' ? act : LABELS[step];
+  if (!label) return undefined;
+  const hasAct = step !== 'done' && (!isMove || BARE_LABEL.test(label));
+  const noun = [hasAct && act, step === 'agreed' && agreement && AGREEMENTS[agreement], label]
     .filter(Boolean)
     .join(' ');
-  if (!label) return undefined;
-  if (step === 'done' && kind === 'move' && mood === 'set' && lead !== 'seller')
-    return `${act} 임박`;
+  if (isMove && step === 'done' && mood === 'set' && lead !== 'seller') return `${act} 임박`;
   if (mood === 'not' && step !== 'done') return `${noun} 없음`;
-  const isFlat = !mood && (step === 'done' || step === 'agreed');
-  if (isFlat && hedged) return `${noun}설`;
-  if (isFlat && step === 'done' && kind === 'move') return '이적 완료';
-  return tell({ noun, stem: noun }, step === 'medical' ? (mood ?? 'set') : mood, {
-    title: {},
-    sentence: {},
-  })?.[0];
+  if (!mood && hedged && (step === 'done' || step === 'agreed')) return `${noun}설`;
+  return tell(
+    { noun, stem: noun, as: {} },
+    step === 'medical' ? (mood ?? 'set') : mood,
+    {},
+    {},
+  )?.[0];
 }
 
 function feeOf({ basis, fee, ceiling, hasAddOns }: Deal): Fee | null {

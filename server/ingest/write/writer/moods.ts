@@ -24,23 +24,46 @@ export interface Draft {
 }
 
 /** How one step is told. */
-export interface Wording {
-  /** As a noun, which is also its title: '{deal} 합의'. */
-  noun: string;
-  /** As a stem that takes 하다: '{deal}에 합의'. Without one, only `as` gives it a mood. */
+interface Wording {
+  /** As a noun, which is also its title, and as a stem that takes 하다. With these it takes any mood. */
+  noun?: string;
   stem?: string;
   /** Wordings that replace the general one for a mood, or for a plain `fact`. */
-  as?: Partial<Record<Mood | 'fact', Pair>>;
-  /** The step alone, as a reel labels it. */
-  label?: string;
+  as: Partial<Record<Mood | 'fact', Pair>>;
 }
 
-/** A step that is told only as a fact. */
-export const stated = (title: string, sentence: string, label?: string): Wording => ({
-  noun: title,
-  as: { fact: [title, sentence] },
-  label,
-});
+/** Something that is done to the subject, from the words before its verb, its past, and its future form. */
+function passive([noun = '', words = '', past, future]: string[]): Wording {
+  const lead = words.endsWith(']') ? words : `${words} `;
+  const told = (title: string, ending: string): Pair => [
+    `{noun} ${title}`,
+    `${lead}${future} ${ending}`,
+  ];
+  const likely = {
+    could: told('가능성', '가능성이 있다'),
+    unlikely: told('가능성 낮아', '가능성은 낮다'),
+  };
+  const coming = { set: told('예정', '예정이다'), expected: told('전망', '것으로 보인다') };
+  return { noun, as: { fact: ['{noun}', lead + past], ...likely, ...coming } };
+}
+
+/** Reads a table with rows of three shapes: `step: noun ‖ stem`, `step, mood: title ‖ sentence` and `step, passive: …`. */
+export function wordings([table = '']: TemplateStringsArray): ReadonlyMap<string, Wording> {
+  const steps = new Map<string, Wording>();
+  for (const [, step = '', mood, row = ''] of table.matchAll(/^ *([\w ]+)(?:, (\w+))?: (.+)$/gm)) {
+    const cells = row.split(' ‖ ') as Pair;
+    const known = steps.get(step) ?? { as: {} };
+    if (mood === 'passive') steps.set(step, passive(cells));
+    else
+      steps.set(
+        step,
+        mood
+          ? { ...known, as: { ...known.as, [mood]: cells } }
+          : { ...known, noun: cells[0], stem: cells[1] },
+      );
+  }
+  return steps;
+}
 
 const MOODS: Record<Mood | 'fact', Pair> = {
   fact: ['{noun}', '{stem}했다'],
@@ -69,17 +92,15 @@ const MOODS: Record<Mood | 'fact', Pair> = {
 
 /** The step in the given mood, without its subject; undefined where Korean has no wording for it. */
 export function tell(
-  wording: Wording,
+  wording: Wording | undefined,
   mood: Mood | undefined,
-  slots: { title: Slots; sentence: Slots },
+  forTitle: Slots,
+  forSentence: Slots,
 ): Pair | undefined {
-  const pair = wording.as?.[mood ?? 'fact'] ?? (wording.stem ? MOODS[mood ?? 'fact'] : undefined);
-  const [title, sentence] = [slots.title, slots.sentence].map((given, index) =>
-    fill(pair?.[index], {
-      ...given,
-      noun: fill(wording.noun, given),
-      stem: fill(wording.stem, given),
-    }),
+  const { noun, stem, as } = wording ?? {};
+  const pair = as?.[mood ?? 'fact'] ?? (stem ? MOODS[mood ?? 'fact'] : undefined);
+  const [title, sentence] = [forTitle, forSentence].map((slots, index) =>
+    fill(pair?.[index], { ...slots, noun: fill(noun, slots), stem: fill(stem, slots) }),
   );
   return title && sentence ? [title, sentence] : undefined;
 }

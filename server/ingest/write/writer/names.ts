@@ -106,12 +106,7 @@ export function spanInKorean({
 }: Span): string | undefined {
   const figures = (range ?? [count, countTo]).filter((figure) => figure !== undefined).join('~');
   if (!figures || !unit) return spell && SPELLS[spell];
-  const span =
-    unit === 'year'
-      ? figures
-          .replace(/^(\d+)(\.5)?$/, (_, years, half) => `${years}년${half ? ' 6개월' : ''}`)
-          .replace(/~\d+$/, '$&년')
-      : figures + UNITS[unit];
+  const span = (figures + UNITS[unit]).replace('.5년', '년 6개월');
   return fill(bound ? SPAN_BOUNDS[bound] : '{span}', { span });
 }
 

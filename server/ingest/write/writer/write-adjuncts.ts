@@ -1,18 +1,24 @@
 import { isDeal, type Adjunct, type NewsEvent } from '@/server/ingest/understand/events/event';
 import type { AdjunctKind } from '@/server/ingest/understand/events/kinds';
-import { clubName, clubsOf, personName, spanInKorean, timeInKorean, untilInKorean } from './names';
-import { fill } from './template';
+import {
+  clubName,
+  personName,
+  spanInKorean,
+  timeInKorean,
+  untilInKorean,
+  type Register,
+} from './names';
+import { fill, type Slots } from './template';
 
 /** Each adjunct as a sentence of its own. The most telling come first. */
 const SENTENCES: Record<AdjunctKind, string> = {
   medicalProblem: '메디컬에서 문제가 생겼다',
-  termsDispute: '조건을 두고 이견이 있었다',
   personalReasons: '개인 사정 때문이다',
   atExpiry: '계약 만료에 따른 것이다',
-  tenure: '{short} {inPost} | 이 팀에서 {span:을} 보냈다',
+  tenure: '부임 {brief} 만이다 | 재임 기간은 {inJob:이다} | 이 팀에서 {span:을} 보냈다',
   winless: '팀은 [{competition} ]{count}경기 동안 승리가 없었다',
-  defeats: '팀은 [{competition} ]{losses}연패에 빠졌다',
-  fewWins: '팀은 [{competition} ]{count}경기에서 {nth}승에 그쳤다',
+  defeats: '팀은 [{competition} ]{count}연패에 빠졌다',
+  fewWins: '팀은 [{competition} ]{count}경기에서 {wins}승에 그쳤다',
   relegation: '팀은 강등을 당했다',
   promotion: '팀은 앞서 승격을 이뤘다',
   afterResult: '앞서 {opponent}전에서 [{score:으로} ]{outcome}',
@@ -22,10 +28,13 @@ const SENTENCES: Record<AdjunctKind, string> = {
   hurtInMatch: '{opponent}전에서 다쳤다',
   hurtInTraining: '훈련 도중 다쳤다',
   outSince: '{time}부터 전력에서 빠져 있었다',
-  rivals: '경쟁 상대는 {rivals:이다}',
+  earlierBid: '앞선 제안은 거절됐다',
+  rivals: '{rivals:와} 경쟁을 벌여 왔다',
   suitors: '{rivals}의 관심도 받아 왔다',
+  courted: '{competition} 구단들의 관심을 받고 있다 | 다른 구단들의 관심을 받고 있다',
   vacancy: '{predecessor:이} 물러난 자리다',
   expiry: '현 계약은 {until}다',
+  timeLeft: '현 계약은 {span} 남았다',
   oldExpiry: '기존 계약은 {until}였다',
 };
 
@@ -34,60 +43,52 @@ const REPEATS: Partial<Record<AdjunctKind, AdjunctKind[]>> = {
   poorResults: ['winless', 'defeats', 'fewWins'],
   hurtInTraining: ['hurtOnDuty'],
   suitors: ['rivals'],
+  courted: ['suitors', 'rivals'],
   expiry: ['atExpiry'],
+  timeLeft: ['expiry', 'atExpiry'],
 };
 
-const SHORT_SPANS = new Set(['day', 'week', 'month']);
 const ZONES = { bottom: '최하위', relegation: '강등권' };
 
-function tell(adjunct: Adjunct, all: Adjunct[], isJob: boolean, after: string): string | undefined {
-  const { count, nth, bound, unit = 'year', score, zone } = adjunct;
-  const register = { after };
-  const alike = all.filter(
-    (other) =>
-      other.adjunct === adjunct.adjunct ||
-      REPEATS.suitors?.includes(other.adjunct) === (adjunct.adjunct === 'suitors' || null),
-  );
-  const rivals = [
-    ...new Map(
-      alike.flatMap((other) => other.rivals ?? []).map((side) => [side.name, side]),
-    ).values(),
-  ];
+function slotsOf(adjunct: Adjunct, isJob: boolean, register: Register): Slots {
+  const { count, nth, bound = 'about', unit, score, zone } = adjunct;
   const span = spanInKorean(adjunct);
-  const isShort = isJob && SHORT_SPANS.has(unit) && (!bound || bound === 'about');
-  const isNext = bound === 'further' && adjunct.until === 'summer';
-  return fill(SENTENCES[adjunct.adjunct], {
-    short: isShort ? `부임 ${span}` : isJob ? `재임 기간은` : undefined,
-    inPost: isShort ? '만이다' : fill('{span:이다}', { span }),
+  const isBrief = unit !== 'year' && unit !== 'season' && bound === 'about';
+  return {
     span,
-    count: count?.toString(),
-    nth: nth?.toString(),
-    losses: (count ?? nth)?.toString(),
-    competition: adjunct.competition?.shortKo,
+    brief: isJob && isBrief ? span : undefined,
+    inJob: isJob ? span : undefined,
+    count: (count ?? nth)?.toString(),
+    wins: nth?.toString(),
+    competition: adjunct.inLeague ? '리그' : adjunct.competition?.shortKo,
     opponent: clubName(adjunct.opponent, register) ?? adjunct.country?.shortKo,
     country: adjunct.country?.shortKo,
     score: score?.toSorted((a, b) => a - b).join('-'),
     outcome: adjunct.outcome === 'drew' ? '비겼다' : '졌다',
-    place: zone ? ZONES[zone] : nth ? `${nth}위` : undefined,
+    place: zone ? ZONES[zone] : nth?.toString().concat('위'),
     time: timeInKorean(adjunct.until),
-    until: isNext ? '다음 여름까지' : untilInKorean(adjunct),
-    rivals: clubsOf(rivals, register),
+    until: untilInKorean(adjunct),
     predecessor: personName(adjunct.predecessor, 'sentence'),
-  });
+  };
 }
 
 /** One sentence for each kind of adjunct that the story has. `lead` is the sentence that they follow. */
 export function adjunctSentences({ main, adjuncts }: NewsEvent, lead: string): string[] {
-  const has = (kind: AdjunctKind): boolean => adjuncts.some(({ adjunct }) => adjunct === kind);
-  const isJob = !!main.person?.job || ('job' in main && !!main.job);
-  return (Object.keys(SENTENCES) as AdjunctKind[]).flatMap((kind) => {
-    const isInLead =
-      isDeal(main) &&
-      (kind === 'vacancy' ? !!main.predecessor : kind === 'atExpiry' && main.timing === 'expiry');
-    const repeated = isInLead || REPEATS[kind]?.some(has);
-    const told = adjuncts
-      .filter(({ adjunct }) => adjunct === kind)
-      .map((one) => tell(one, adjuncts, isJob, lead));
-    return repeated ? [] : (told.toSorted((a = '', b = '') => b.length - a.length)[0] ?? []);
+  const deal = isDeal(main) ? main : undefined;
+  const isJob = !!(deal?.job ?? main.person?.job);
+  const inLead = [deal?.predecessor && 'vacancy', deal?.timing === 'expiry' && 'atExpiry'];
+  const ofKind = (kind: string): Adjunct[] => adjuncts.filter(({ adjunct }) => adjunct === kind);
+  return Object.entries(SENTENCES).flatMap(([kind, sentence]) => {
+    const isTold = (other: string): boolean => ofKind(other).length > 0;
+    if (inLead.includes(kind) || REPEATS[kind as AdjunctKind]?.some(isTold)) return [];
+    const clubs = ofKind(kind).flatMap(({ rivals = [] }) =>
+      rivals.map((side) => clubName(side, { after: lead })),
+    );
+    const rivals = [...new Set(clubs)].join(', ');
+    const told = ofKind(kind).flatMap(
+      (one) => fill(sentence, { ...slotsOf(one, isJob, { after: lead }), rivals }) ?? [],
+    );
+    // A headline and its lead often give the same thing, and the longer telling has the detail.
+    return told.toSorted((a, b) => b.length - a.length).slice(0, 1);
   });
 }

@@ -22,7 +22,7 @@ test('a headline and its body make one item, which names the sentences that it u
   assert.deepEqual(copy.originalSentences, [title, lead, medical]);
   assert.ok(copy.highlight?.kind === 'move');
   const { from, to, fee, state } = copy.highlight;
-  assert.deepEqual([from?.id, to.id, state], ['crystal-palace', 'chelsea', '합의']);
+  assert.deepEqual([from?.id, to.id, state], ['crystal-palace', 'chelsea', '영입 합의']);
   assert.deepEqual(fee, { qualifier: '기본', figure: '5,500', unit: '만 파운드' });
 });
 

@@ -4,11 +4,11 @@ import {
   isHalted,
   isNegative,
   phaseOf,
-  rankOf,
+  reaches,
 } from '@/server/ingest/understand/events/kinds';
 import { hasLeft, isAnnounced } from '@/server/ingest/understand/events/tags';
 import { dealSlots } from './deal-slots';
-import { STEPS } from './deal-steps';
+import { FURTHER_STEPS, STEPS } from './deal-steps';
 import {
   feeInKorean,
   lengthInKorean,
@@ -16,50 +16,64 @@ import {
   STEPS_WITH_SUM,
   termSentences,
 } from './deal-terms';
-import { furtherStep } from './further-steps';
 import { dealHighlight } from './highlights';
-import { stated, tell, withSubject, type Draft, type Pair } from './moods';
+import { tell, withSubject, type Draft, type Pair } from './moods';
 import { timeInKorean, untilInKorean, type Register } from './names';
 import { SPECIAL_STEPS } from './special-steps';
 import { fill } from './template';
 import { BASES, BUY_CLAUSES, POSITIONS } from './words';
 import { adjunctSentences } from './write-adjuncts';
 
-/** Announced now, and taking effect later. */
-const CONFIRMED = stated('{deal} 확정', '{deal:을} 확정했다');
+/** Some steps have no word for the deal itself, and must still say that it is a loan. */
+function asLoan(predicate: string): string {
+  if (predicate.includes(BASES.loan)) return predicate;
+  return predicate.includes('영입')
+    ? predicate.replace('영입', '임대 영입')
+    : `임대 건으로 ${predicate}`;
+}
 
 /** The deal as a title and a sentence, each with its subject. */
 function tellDeal(deal: Deal, register: Register): Pair | undefined {
-  const slots = { title: dealSlots(deal, 'title'), sentence: dealSlots(deal, register) };
+  const [title, sentence] = [dealSlots(deal, 'title'), dealSlots(deal, register)];
   const view = deal.direct && deal.kind === 'unclearDeal' ? 'direct' : deal.lead;
   const step = deal.kind === 'exit' && deal.step === 'done' && hasLeft(deal) ? 'gone' : deal.step;
-  const isSettled = isAnnounced(deal) && deal.mood && !isDeparture(deal.kind);
-  const wording = isSettled
-    ? CONFIRMED
-    : (SPECIAL_STEPS[`${deal.kind} ${view} ${step}`] ?? STEPS[deal.step]);
-  const told = slots.title.deal && tell(wording, isSettled ? undefined : deal.mood, slots);
-  const [short, long] = [slots.title.subject, slots.sentence.subject];
-  return told && short && long ? withSubject(told, short, long) : undefined;
+  // An arrival that is announced now and takes effect later is settled, and not imminent.
+  const isConfirmed = isAnnounced(deal) && deal.mood && !isDeparture(deal.kind);
+  const wording =
+    SPECIAL_STEPS.get(isConfirmed ? 'confirmed' : `${deal.kind} ${view} ${step}`) ??
+    STEPS.get(deal.step);
+  const told = title.deal && tell(wording, isConfirmed ? undefined : deal.mood, title, sentence);
+  if (!told || !title.subject || !sentence.subject) return undefined;
+  return withSubject(
+    [told[0], deal.basis === 'loan' ? asLoan(told[1]) : told[1]],
+    title.subject,
+    sentence.subject,
+  );
+}
+
+function tellFurther(deal: Deal, register: Register): Pair | undefined {
+  if (deal.lead) return tellDeal(deal, register);
+  const slots = dealSlots(deal, register);
+  const mood =
+    deal.mood === 'notYet' ? 'not' : (deal.mood ?? (deal.step === 'medical' ? 'set' : undefined));
+  return tell(FURTHER_STEPS.get(deal.step), mood, slots, slots);
 }
 
 /** Whether a further step only repeats the main one, or tells how it came about. */
 function addsNothing(step: Deal, main: Deal): boolean {
   const done = main.step === 'done' && !main.mood;
-  if (step.kind === 'exit' && !isNegative(step) && (done || main.from || main.basis === 'loan'))
+  if (step.kind === 'exit' && !isNegative(step) && step.step === 'done' && step.mood !== 'wanting')
     return true;
   if (step.lead || isHalted(step)) return false;
   const [told, reached] = [phaseOf(step.step), phaseOf(main.step)];
   const isPassed =
     !main.mood &&
-    rankOf(reached) >= rankOf('agreed') &&
-    rankOf(told) < rankOf('agreed') &&
+    reaches(main.step, 'agreed') &&
+    !reaches(step.step, 'personalTerms') &&
     told !== 'stance';
-  return (
-    done ||
-    isPassed ||
-    (step.mood === 'close' && main.mood === 'close') ||
-    (told === 'talks' && reached === 'talks')
-  );
+  const isAlike =
+    (step.mood === 'close' && main.mood === 'close') || (told === 'talks' && reached === 'talks');
+  return done || isPassed || isAlike;
 }
 
 /** "첼시, 팰리스 워튼 영입": the title with the club that the player would leave. */
@@ -91,7 +105,7 @@ export function writeDeal(event: NewsEvent<Deal>): Draft | null {
   const later = { after: lead };
   const steps = event.further
     .filter((step) => !addsNothing(step, main))
-    .map((step) => ({ step, pair: step.lead ? tellDeal(step, later) : furtherStep(step, later) }));
+    .map((step) => ({ step, pair: tellFurther(step, later) }));
   // A refusal that has no wording must not be dropped.
   if (steps.some(({ step, pair }) => !pair && isHalted(step))) return null;
   const pairs = (halted: boolean): Pair[] =>
@@ -115,7 +129,12 @@ export function writeDeal(event: NewsEvent<Deal>): Draft | null {
     !STEPS_WITH_SUM.has(main.step) &&
     (untilInKorean(main) ?? (title === plain && !loan)) &&
     periodInKorean(main);
-  const why = [...circumstances, ...adjunctSentences(event, lead)];
+  // A new contract's own terms come before anything else about it.
+  const own = main.kind === 'contract' ? others.splice(0, 1) : [];
+  const why = [...own, ...circumstances, ...adjunctSentences(event, lead)];
+  // The summary has room for little, so a fee that is in the title gives way to what is not.
+  const isFeeInTitle = fee && !main.hereWeGo && against.length === 0;
+  const telling = isFeeInTitle ? [...why.splice(0, 1), ...price] : [...price, ...why.splice(0, 1)];
   return {
     title,
     fullerTitle: withSeller(plain, main),
@@ -130,19 +149,12 @@ export function writeDeal(event: NewsEvent<Deal>): Draft | null {
       period,
       isDeparture(main.kind) && main.timing === 'seasonEnd' && `${timeInKorean(main.timing)} 후`,
     ].flatMap((tail) => tail || []),
-    lead:
-      loan && !lead.includes(BASES.loan)
-        ? lead
-            .replace(/(영입|이적|메디컬|개인 조건)/, '임대 $1')
-            .replace('임대 메디컬', '임대 이적 메디컬')
-            .replace('임대 개인', '임대 이적 개인')
-        : lead,
+    lead,
     more: [
       ...against.map(([, long]) => long),
-      ...price,
-      ...why.slice(0, 1),
+      ...telling,
       ...onward.map(([, long]) => long),
-      ...why.slice(1),
+      ...why,
       ...others,
     ],
     asides: steps.flatMap(({ step, pair }) => (step.lead && pair ? pair[1] : [])),

@@ -3,21 +3,9 @@ import type { Absence, NewsEvent, Notice } from '@/server/ingest/understand/even
 import { isNegative } from '@/server/ingest/understand/events/kinds';
 import { refOf } from './highlights';
 import { tell, withSubject, type Draft, type Pair } from './moods';
-import {
-  clubName,
-  clubsOf,
-  dayInKorean,
-  introduce,
-  namesOf,
-  personName,
-  roundInKorean,
-  spanInKorean,
-  sumInKorean,
-  timeInKorean,
-  untilInKorean,
-  type Register,
-} from './names';
-import { ABSENCES, NOTICES, SEASON_OVER } from './season-steps';
+import * as say from './names';
+import type { Register } from './names';
+import { SEASON_STEPS } from './season-steps';
 import { fill, fillEach, type Slots } from './template';
 import { BODIES, BODY_PARTS, HARMS, JOBS, MISSING, OFFENCES } from './words';
 import { adjunctSentences } from './write-adjuncts';
@@ -30,12 +18,12 @@ function absenceSlots(claim: Absence, register: Register): Slots {
   const named = fill('[{part} ]{harm}', { part, harm: claim.harm && HARMS[claim.harm] });
   // Out "until 2027" is back in 2027, where the Korean 2027년까지 would take in all of that year.
   const time =
-    spanInKorean(claim) ??
-    (untilYear && !until ? `최소 ${untilYear - 1}년 말까지` : untilInKorean(claim));
+    say.spanInKorean(claim) ??
+    (untilYear && !until ? `최소 ${untilYear - 1}년 말까지` : say.untilInKorean(claim));
   const occasion = fill('{opponent}전 | {competition}[ {round}] | {round}', {
-    opponent: clubName(claim.opponent, register) ?? claim.country?.shortKo,
+    opponent: say.clubName(claim.opponent, register) ?? claim.country?.shortKo,
     competition: claim.competition?.shortKo,
-    round: missing ? MISSING[missing] : roundInKorean(claim.round),
+    round: missing ? MISSING[missing] : say.roundInKorean(claim.round),
   });
   return {
     part,
@@ -49,20 +37,17 @@ function absenceSlots(claim: Absence, register: Register): Slots {
   };
 }
 
-const VERDICTS = { redCard: '퇴장 판정', ban: '출전 정지 징계' };
-
-function noticeSlots(claim: Notice & { role?: Notice['person'] }): Slots {
+function noticeSlots(claim: Notice): Slots {
   const competition = claim.competition?.shortKo;
-  const prize = claim.prize === 'goal' ? '골' : claim.role?.job ? '감독상' : '선수상';
+  const prize = claim.role?.job ? '감독상' : '선수상';
   const period = claim.period && (claim.period === 'month' ? '이달의' : '올해의');
   return {
     competition,
     count: claim.count?.toString(),
-    verdict: claim.verdict && VERDICTS[claim.verdict],
     first: claim.firstTime && '첫',
     firstly: claim.firstTime && '처음',
     award: fill('[{month} ][{competition} ]{period} {prize}', {
-      month: timeInKorean(claim.until),
+      month: say.timeInKorean(claim.until),
       competition,
       period,
       prize,
@@ -75,37 +60,34 @@ const slotsOf = (claim: Befalling, register: Register): Slots => ({
   country: claim.country?.shortKo,
   offence: claim.offence && OFFENCES[claim.offence],
   body: 'body' in claim && claim.body ? BODIES[claim.body] : undefined,
-  fine: sumInKorean(claim.fine),
-  day: dayInKorean(claim.day),
+  fine: say.sumInKorean(claim.fine),
+  day: say.dayInKorean(claim.day),
 });
 
 function tellClaim(claim: Befalling, register: Register, without: Slots = {}): Pair | undefined {
   const isOver = claim.kind === 'absence' && claim.step === 'out' && claim.spell === 'season';
-  const wording =
-    claim.kind === 'notice' ? NOTICES[claim.step] : isOver ? SEASON_OVER : ABSENCES[claim.step];
+  const wording = SEASON_STEPS.get(isOver ? 'seasonOver' : claim.step);
   // "Not ruled out" means that he may play, which no general mood says.
   if (isNegative(claim) && claim.mood !== 'willNot' && claim.mood !== 'unlikely') return undefined;
   const mood =
     claim.kind === 'absence' && claim.suspected && claim.step === 'out'
       ? (claim.mood ?? 'expected')
       : claim.mood;
-  return tell(wording, mood, {
-    title: { ...slotsOf(claim, 'title'), ...without },
-    sentence: { ...slotsOf(claim, register), ...without },
-  });
+  const [title, sentence] = [slotsOf(claim, 'title'), slotsOf(claim, register)];
+  return tell(wording, mood, { ...title, ...without }, { ...sentence, ...without });
 }
 
 function subjectOf(
   { step, person, otherPeople, club, otherClubs = [] }: Befalling,
   register: Register,
 ): string | undefined {
-  if (!person) return clubsOf([club, ...otherClubs], register);
-  if (step === 'died') return personName(person, 'sentence');
-  if (otherPeople) return namesOf([person, ...otherPeople], register);
-  if (register === 'sentence') return introduce(person, club);
+  if (!person) return say.clubsOf([club, ...otherClubs], register);
+  if (step === 'died') return say.personName(person, 'sentence');
+  if (otherPeople) return say.namesOf([person, ...otherPeople], register);
+  if (register === 'sentence') return say.introduce(person, club);
   const slots = {
-    name: personName(person, register),
-    club: clubName(club, register),
+    name: say.personName(person, register),
+    club: say.clubName(club, register),
     job: person.job && JOBS[person.job],
   };
   return fill('[{club} ]{name}[ {job}]', slots);
@@ -123,7 +105,7 @@ const SANCTIONS: Partial<Record<Befalling['step'], [sanction: string, extent: st
 function highlightOf(claim: Befalling): Highlight | null {
   const { step, mood, hedged } = claim;
   const slots = slotsOf(claim, 'title');
-  const [person, club] = [personName(claim.person, 'sentence') ?? null, refOf(claim.club)];
+  const [person, club] = [say.personName(claim.person, 'sentence') ?? null, refOf(claim.club)];
   const [sanction, extent] = (SANCTIONS[step] ?? []).map(
     (template) => fill(template, slots) || null,
   );
@@ -148,7 +130,7 @@ function highlightOf(claim: Befalling): Highlight | null {
   const injury = slots.harm ?? null;
   if (step === 'out' && slots.time && (!mood || mood === 'set') && !claim.suspected)
     return { kind: 'injury', person, club, injury, timeOut: slots.time };
-  const recovering = ['training', 'fit', 'back', 'spared'].includes(step) && !isNegative(claim);
+  const recovering = ['training', 'fit', 'back'].includes(step) && !isNegative(claim);
   return { kind: 'fitness', person, club, injury, state, recovering };
 }
 
@@ -166,7 +148,7 @@ export function writeSeason(event: NewsEvent<Befalling>): Draft | null {
   const slots = slotsOf(main, { after: lead });
   const unsaid = [
     main.step === 'banned' && '벌금 {fine}도 부과됐다',
-    slots.harm && !lead.includes(slots.part ?? slots.harm) && '{harm:을} 겪었다',
+    slots.part && !lead.includes(slots.part) && '{harm:을} 겪었다',
   ];
   return {
     title,

@@ -103,7 +103,7 @@ export function withAftermath(claim: Match, sentences: ParsedSentence[]): Match 
 }
 
 const looksElsewhere = anyOf(
-  'reach|reaches|into|to|for|ahead|before|after|from|since|up|book|books|of|towards|last',
+  'reach|reaches|into|to|for|ahead|before|after|from|since|up|book|books|of|towards|last|pain',
 );
 
 /** Adds the competition and the round, where the top of the post names one as the match's own. */
@@ -123,7 +123,7 @@ export function withStage(claim: Match, sentences: ParsedSentence[]): Match {
     (outcome && (!isFinal || /Premier|Championship/.test(competition.name)))
   )
     return claim;
-  const played = claim.round ?? (outcome ? 'final' : round);
+  const played = claim.round ?? (outcome ? 'final' : claim.reached ? undefined : round);
   return {
     ...claim,
     competition,

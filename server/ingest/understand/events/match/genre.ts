@@ -79,8 +79,6 @@ export function genreOf({ headline, lead }: ParsedPost, url: string): Genre | nu
   if (top.some(speaks) || top.some(({ tokens }) => tokens.some(({ type }) => type === 'YEAR')))
     return null;
   if (!headline) return 'account';
-  // "X injured as Leeds win" is about the injury.
-  if ((headline.passages[0]?.facts?.kind ?? 'result') !== 'result') return null;
   return tellsOfMatch(headline.tokens) && !isSigned(headline.tokens) ? 'plain' : null;
 }
 

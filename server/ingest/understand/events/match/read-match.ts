@@ -107,7 +107,7 @@ function resultOf(opening: Opening): Match | null {
 }
 
 /** The result that the post reports. A report tells it anywhere in its headline and first sentence. */
-export function readResult(post: ParsedPost): NewsEvent | null {
+export function readResult(post: ParsedPost): NewsEvent<Match> | null {
   const url = post.reading.post.originalUrl;
   const top = [post.headline, post.lead].flatMap((sentence) => sentence ?? []);
   const genre = genreOf(post, url);
@@ -130,7 +130,7 @@ export function readResult(post: ParsedPost): NewsEvent | null {
 const isDrawWord = anyOf('draw|drawn');
 
 /** The word "draw" must be there, or it is a preview of a tie that was long known. */
-export function readCupDraw({ headline, lead }: ParsedPost): NewsEvent | null {
+export function readCupDraw({ headline, lead }: ParsedPost): NewsEvent<Match> | null {
   const top = [headline, lead].flatMap((sentence) => sentence ?? []);
   const source = top
     .map(({ passages }) => passages[0])

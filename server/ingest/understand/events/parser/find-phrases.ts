@@ -5,6 +5,7 @@ import type { Token } from './tokens';
 /** A phrase found inside a sentence, with the words on either side of it. */
 export interface Found extends Parse {
   start: number;
+  words: Token[];
   before: Token[];
   after: Token[];
 }
@@ -19,6 +20,7 @@ export function findPhrases(name: string, tokens: Token[]): Found[] {
       found.push({
         ...parse,
         start,
+        words: tokens.slice(start, parse.end),
         before: tokens.slice(0, start),
         after: tokens.slice(parse.end),
       });

@@ -1,16 +1,10 @@
 import type { Facts } from './facts';
-import { compilePattern, type Node, type Phrases } from './pattern';
+import { compilePattern, type Node } from './pattern';
+import type { Phrases } from './rules';
 
 interface CompiledRule {
   nodes: Node[];
   facts: Facts;
-  /** A phrase for the rule's first words, which many rules share, and the tokens that can follow it. */
-  head?: { name: string; follows: ReadonlySet<string> };
-}
-
-function nameOf(node: Node): string | undefined {
-  if (node.op === 'phrase') return `<${node.name}>`;
-  return node.op === 'token' ? node.key : undefined;
 }
 
 /** Each phrase's rules, by the tokens that can begin them. ANYWHERE holds those that can be empty. */
@@ -21,10 +15,7 @@ export const ANYWHERE = '';
 export function compileGrammar(files: Phrases[]): Grammar {
   const rules = new Map<string, CompiledRule[]>();
   for (const [name, list] of files.flatMap((file) => Object.entries(file))) {
-    const compiled = list.map((rule) => {
-      const [pattern, facts] = typeof rule === 'string' ? [rule, {}] : rule;
-      return { nodes: compilePattern(pattern), facts };
-    });
+    const compiled = list.map(([pattern, facts]) => ({ nodes: compilePattern(pattern), facts }));
     rules.set(name, [...(rules.get(name) ?? []), ...compiled]);
   }
 
@@ -61,18 +52,5 @@ export function compileGrammar(files: Phrases[]): Grammar {
   for (const name of rules.keys()) indexed(name);
   // Reading every node once finds a misspelt phrase at start-up, not on the post that reaches it.
   for (const rule of [...rules.values()].flat()) rule.nodes.forEach(startsOf);
-  /** A rule's head is its first node, with a second that can be empty, as in "<subject> <mood>". */
-  function shareHead(rule: CompiledRule): void {
-    const twoNodes = rule.nodes[1]?.op === 'phrase' && startsOf(rule.nodes[1]).includes(ANYWHERE);
-    const nodes = rule.nodes.slice(0, twoNodes ? 2 : 1);
-    const names = nodes.map(nameOf);
-    const follows = firstKeys(rule.nodes.slice(nodes.length));
-    const costly = nodes.some(({ op }) => op === 'phrase');
-    if (!costly || names.includes(undefined) || follows.has(ANYWHERE)) return;
-    rule.head = { name: names.join(' '), follows };
-    rules.set(rule.head.name, [{ nodes, facts: {} }]);
-    indexed(rule.head.name);
-  }
-  [...rules.values()].flat().forEach(shareHead);
   return grammar;
 }

@@ -63,19 +63,8 @@ export class Parser {
     if (byPosition[at]) return byPosition[at];
     const parses: Parse[] = [];
     this.memory.set(name, byPosition);
-    for (const { nodes, facts, head } of rules) {
-      if (!head || this.canFollow(head.name, head.follows, at))
-        this.sequence(nodes, { end: at, facts }, parses);
-    }
+    for (const { nodes, facts } of rules) this.sequence(nodes, { end: at, facts }, parses);
     return (byPosition[at] = longest(parses));
-  }
-
-  /** Most rules fail at the word after their subject, which is quicker to see than to parse. */
-  private canFollow(head: string, follows: ReadonlySet<string>, at: number): boolean {
-    for (const { end } of this.phrase(head, at)) {
-      if (follows.has(this.tokens[end]?.key ?? ANYWHERE)) return true;
-    }
-    return false;
   }
 
   private sequence(nodes: Node[], start: Parse, into: Parse[]): void {

@@ -77,6 +77,14 @@ function clauseAt(parser: Parser, phrase: string, start: number): Parse | undefi
     const next = parser.tokens[parse.end]?.key;
     // "Appoint X as academy chief": a job that no rule knows is not another clause.
     if (next === 'as' && parse.facts.kind === 'appointment' && !parse.facts.role) return false;
+    // "Leaves Leeds with a problem" is no exit.
+    if (
+      next === 'with' &&
+      parse.facts.kind === 'exit' &&
+      !parse.facts.mood &&
+      !parse.facts.person?.job
+    )
+      return false;
     return next === END || !!linkAt(parser, parse.end) || endsLoosely(parser, start, parse);
   };
   return best(parser.phrase(phrase, start).filter((parse) => parse.end > start && mayEnd(parse)));
@@ -119,7 +127,7 @@ function factsOf(tokens: Token[], { facts }: Parse): Facts {
   return { ...facts, ...(day && { day }), ...passedOn };
 }
 
-const LONG_AGO = setOf('YEAR|last');
+const LONG_AGO = setOf('YEAR|last|before');
 const startsAfresh = anyOf('but|while|-|:|;|!|however|although|though');
 
 function split(sentence: Sentence, parser: Parser, from: number, isList: boolean): Passage[] {
@@ -131,15 +139,14 @@ function split(sentence: Sentence, parser: Parser, from: number, isList: boolean
     const link = linkAt(parser, start);
     const at = link?.end ?? start;
     const opening = tokens.slice(start, at);
-    // After a loose end, the words go on without a link and are no new clause.
-    const parse =
-      link || !last
-        ? best(
-            [clauseAt(parser, 'statement', at), elidedAt(parser, at, opener)].flatMap(
-              (one) => one ?? [],
-            ),
-          )
-        : undefined;
+    // After a loose end, or a "to" of purpose, the words are no new clause.
+    const parse = (link ? opening[0]?.key !== 'to' : !last)
+      ? best(
+          [clauseAt(parser, 'statement', at), elidedAt(parser, at, opener)].flatMap(
+            (one) => one ?? [],
+          ),
+        )
+      : undefined;
     const end = parse?.end ?? nextLink(parser, Math.max(at, start + 1));
     const closesLeadIn =
       opening[0]?.key === ',' && (isList || passages.every((one) => one.background));

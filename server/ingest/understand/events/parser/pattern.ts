@@ -1,28 +1,13 @@
 import type { Facts } from './facts';
 
 /**
- * A pattern, and the facts that a match states. In a pattern:
+ * The parts of a pattern:
  *
  *   word          that word            sign~          any form of the verb
  *   CLUB          a token of the type  CLUB:from      the same, kept as the fact `from`
  *   <fee>         another phrase       (a b|c)        either sequence
  *   x?  x*        optional, repeated   \+             a literal mark
  */
-export type Rule = string | [pattern: string, facts: Facts];
-export type Phrases = Record<string, Rule[]>;
-
-/** One rule for each value of a fact, from the pattern that states it. A list's words state themselves. */
-export function by<F extends keyof Facts>(
-  field: F,
-  patterns: Partial<Record<Facts[F] & string, string>> | readonly (Facts[F] & string)[],
-  shared: Facts = {},
-): Rule[] {
-  const pairs = Array.isArray(patterns)
-    ? patterns.map((word) => [word, word])
-    : Object.entries(patterns);
-  return pairs.map(([value, pattern]) => [pattern, { ...shared, [field]: value }]);
-}
-
 export type Node =
   | { op: 'token'; key: string; field?: keyof Facts }
   | { op: 'verb'; forms: ReadonlyMap<string, VerbForm> }

@@ -1,190 +1,156 @@
 import { MONTHS } from '../kinds';
-import { by, type Phrases, type Rule } from '../parser/pattern';
+import { each, rules } from '../parser/rules';
 
 const GOSSIP = { gossip: true, hedged: true } as const;
 const RELAYED = { hedged: true, relayed: true } as const;
 
 /** What every subject shares: who acts, how certain it is, and who says so. */
-export const common: Phrases = {
-  statement: ['<report>* <clause> <source>*', '<fragment> <source>*', '<source> <source>*'],
-  /** The other files add to `clubPart` what a club does, and to `ownPart` what a person does or undergoes. */
-  clause: ['<clubs> <clubPart>', '<subject> <ownPart>'],
-
-  /** A label before the news, such as "Jo Bloggs transfer news:" or "EXCL |". */
-  opening: [
-    '<label> (,? <label>)* (:|-|!|,|.) <teller>?',
-    '<label>* <subjectLabel> <label>* (:|-) (<label> (:|-))?',
-    '<teller>',
-    'more on (<subjectLabel>|<label>|and|this|that)* deal? revealed? (.|:)',
-    ['official (and|,)? confirmed', { official: true }],
-    [
-      `(plus|(mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays)? top stories include) :|
-       (latest|headlines) (from CLUB? (papers|newspapers)|transfer news and headlines) (as|with|:)`,
-      GOSSIP,
-    ],
-  ],
-  label: [
-    'exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|talk|ft|full time|result',
-    'transfer|transfers|football|injury|contract|ROLE|sources|YEAR|SEASON|deadline day|future|roundup|round up|sacked|exit',
-    ['report|reports', RELAYED],
-    ['official', { official: true }],
-    ['here we go confirmed?', { hereWeGo: true }],
-    ['gossip|(paper|papers) talk|papers|rumours', GOSSIP],
-  ],
-  subjectLabel: [
-    'PERSON:topic ((to|and) CLUB)?',
-    'CLUB:topicClub',
-    'CLUB (v|vs) CLUB|COUNTRY',
-    'COMPETITION:competition',
-  ],
-  teller: ['excl|exclusive|breaking', ['understand', { hedged: true }]],
-
-  report: [
-    [
-      '(CLUB:announcer|we) <aux> can? <pleased>? (confirm~|announce~|reveal~|say~) that?',
-      { official: true },
-    ],
-    'PERSON:speaker <aux> (confirm~|reveal~|announce~) that?',
-    ['PERSON:speaker (<aux> (say~|insist~|admit~) that?|: ")', { asserted: true }],
-    [
-      '(OUTLET news? (understands|has been told|reports)|sources say|it is understood) that?|according to (OUTLET|reports) ,?',
-      { hedged: true },
-    ],
-    '(meanwhile|told|elsewhere|separately|in addition|last week) ,?|scans (confirm~|reveal~) that?|COUNTRY (outlet|newspaper)',
-  ],
-  pleased: ['(delighted|pleased|thrilled|excited|proud|happy) to'],
-  source: [
-    ['(,|-|!)? here we go', { hereWeGo: true }],
-    '(,|-|and)? (done deal|all done|(exclusive? story|plan)? confirmed|no changes|no doubts|decision made|never in doubt)|"',
-    ',? (as OUTLET (and? OUTLET)* (reports|report|reported|called|revealed)|(via|per|with|after|post)? OUTLET (and? OUTLET)*)',
-    [
-      `,? (OUTLET news? (understands|has been told)|sources (tell|have told|say) OUTLET?|according to OUTLET|
-        it has been confirmed to OUTLET news?)`,
-      { hedged: true },
-    ],
-    [
-      '(-|:|,) (report|reports|sources) .?|,? (according to (COUNTRY? reports|reports in COUNTRY)|reportedly)',
-      RELAYED,
-    ],
-    ['-? (paper|papers) talk (and football transfer? gossip)?|- gossip', GOSSIP],
-    [', (CLUB:announcer|club) (have|has)? (confirm~|announce~)', { official: true }],
-    ', (PERSON:speaker has? (confirm~|reveal~)|(confirms|reveals) PERSON:speaker)',
-    [', (PERSON:speaker says|says PERSON:speaker)|- PERSON:speaker .', { asserted: true }],
-  ],
-
-  clubs: [
-    'CLUB:club ((, CLUB:otherClubs)* ,? and CLUB:otherClubs)? all?',
-    'CLUB:club (board|bosses|chiefs|officials|hierarchy)',
-    'they|we|((north|west|south|east)? london|COMPETITION|COUNTRY)? club',
-  ],
-  otherClubs: ['CLUB:rivals ((, CLUB:rivals)* ,? and CLUB:rivals)?'],
-  who: ['PERSON:person', 'ROLE:person'],
-  /** "Leeds target X" and "Leeds-bound X" are just X. */
-  people: [
-    '<who>',
-    'PERSON:person (, PERSON:otherPeople)* and PERSON:otherPeople',
-    '(CLUB (and CLUB)? (transfer? target|linked|bound)|(long term|top|priority|main|summer|january) target) PERSON:person',
-  ],
-  subject: [
-    "((CLUB 's?)? (new|next|january|summer) signing)? <people> ,?",
-    '(congratulations|good luck) to PERSON:person ,? who',
-  ],
-
-  aux: [
-    '(is|are|remain|remains|keep|keeps|continue~ to)?',
-    ['(has|have) since? been?', { perfect: true }],
-  ],
-  mood: ['<aux> <hedge>? (<wrapper> be?)?', "'s (<wrapper> be?)?"],
-  hedge: [
-    ['(reportedly|apparently) <aux>', RELAYED],
-    [
-      '(understood|believed|said|thought|reported|rumoured|appear~|seem~) to (be|have been?)?|(look|looks) to have|(believe|feel) they are',
-      { hedged: true },
-    ],
-  ],
-  wrapper: by('mood', {
-    set: 'will|to|(all? set|on track|poised|due|about|going|scheduled|primed|on course) (to|for)',
-    expected:
-      '(expected|likely|(look|looks) (set|likely)|tipped|expect~|in line) to|will likely|(look|looks) set for',
-    close: `(close|closer|(move~|edge~|get~|inch~) (close|closer)) to|on (verge|brink|cusp) of|near~|close~ in? on|
-      in process of|finalising|finalizing|(NUMBER? step|hours|days) away? from|(edge~|inch~|move~) towards`,
-    could: '(could|may|might) (be set (to|for)|(try|look) to)?',
-    preparing:
-      '(ready|prepare|prepares|preparing|gear~ up) (to|for)|prepare|prepares|preparing|readying|line~ up',
-    planning: '(plan|plans|planning|intend|intends) to?',
-    trying: `(looking|look|looks|trying|pushing|push|pushes|working|work|aiming|aim|seeking|attempting|racing|intent|
-      advancing|advance|progressing|insist~|focused) (to|for|on)|seek|seeks|seeking|plot|plots|plotting|
-      (will|(set|expected|ready|going) to) (try|attempt|push|look) (to|for)|(make~ push|moving|battling|fighting) to|
-      (step~ up|intensify~|accelerate~|continue~) (efforts|attempts|bid|push|plans) to`,
-    considering: `consider|considers|considering|weigh~ up?|explore|explores|exploring|mull~ over?|ponder~|
-      (discuss~|explore~|consider~) (possibility of|idea of|options to)`,
-    wanting: `(want|wants|hope|hopes|hoping|keen|eager|determined|desperate|would (like|love)) to|hopeful (of|that? they (will|can))|
-      (indicate~|express~|signal~|state~) (desire|wish) to|(make~ it? clear) ROLE (wants|would like) to`,
-    willing:
-      '(would be)? (willing|prepared|open|happy) to|only? open~ (door|doors) to|would (welcome|consider)',
-    confident:
-      'growing? (confident|optimistic) (of|to|about|over|that? they (will|can))|(feel|believe) they can',
-    decided: '(decide~|choose~|opt~|make~ decision|(declare~|announce~) (intention|decision)) to',
-    not: '((do|does|did)? not|never|no longer) been?',
-    notYet: 'not yet been?|yet to',
-    willNot: 'will not|not going to|(decide~|opt~) (not to|against)',
-    unlikely: '(unlikely|not (expected|likely)) to',
-    noPlan: `(do|does)? not (plan|planning|intend|looking) to|no current? (plan|plans|intention) (to|of) (trying to)?|rule~ out|
-      not (planning|plotting|preparing)`,
-    notTrying:
-      'not (working|advancing|pushing|trying) (on|to|for)|not (considering|exploring|pursuing)',
-    unwilling:
-      '((do|does) not want|reluctant|unwilling|not (willing|prepared|keen|open)|refuse~|no (desire|wish)) to',
-  }),
-
-  seasonEnd: ['end of (this|current|SEASON)? COMPETITION? (season|campaign)'],
-  point: [
-    ...by('until', [...MONTHS, 'summer']),
-    ...by('until', {
-      seasonEnd: '<seasonEnd>',
-      internationalBreak:
-        "after (september|october|november|march|next|this month 's)? international break",
-      newYear: 'new year',
-      yearEnd: 'end of year',
-    }),
-  ],
-  partOfMonth: by('untilPart', {
-    early: 'early|start of',
-    mid: 'mid|middle of',
-    late: 'late|end of',
-  }),
-  date: ['(NUMBER|<partOfMonth>)? <point> NUMBER? (of? YEAR:untilYear)?', 'YEAR:untilYear'],
-  until: [
-    '(until|till) <date>|(through|to) (<point> of?)? YEAR:untilYear',
-    ['for (rest|remainder) of (this|SEASON)? (season|campaign)', { until: 'seasonEnd' }],
-  ],
-  unit: by('unit', {
-    day: 'day|days',
-    week: 'week|weeks',
-    month: 'month|months',
-    year: 'year|years',
-    season: 'seasons',
-    match: 'game|games|match|matches',
-  }),
-  bound: by('bound', {
-    upTo: 'up to',
-    about: 'about|around|almost|nearly',
-    atLeast: 'at least|minimum of',
-    over: 'more than|over',
-    under: 'less than|under',
-    further: 'another|further|extra|additional',
-  }),
-  count: [
-    '<bound>? (next|only)? NUMBER:count <unit>',
-    ['<bound>? month', { count: 1, unit: 'month' }],
-    ['<bound>? decade', { count: 10, unit: 'year' }],
-    ['another <unit>', { count: 1, bound: 'further' }],
-    '(between|about|around)? (NUMBER:count (to|and|or) NUMBER:countTo|PAIR:range) <unit>',
-  ],
-  nth: [
-    'ORDINAL:nth',
-    ...'top second third fourth fifth sixth seventh'
-      .split(' ')
-      .map((word, at): Rule => [word, { nth: at + 1 }]),
-  ],
-};
+export const common = rules`
+  statement:
+    <report>* <clause> <source>*
+    <fragment> <source>*
+    <source> <source>*
+  # The other files add to clubPart what a club does, and to ownPart what a person does or undergoes.
+  clause:
+    <clubs> <clubPart>
+    <subject> <ownPart>
+  # A label before the news, such as "Jo Bloggs transfer news:" or "EXCL |".
+  opening:
+    <label> (,? <label>)* (:|-|!|,|.) <teller>?
+    <label>* <subjectLabel> <label>* (:|-) (<label> (:|-))?
+    <teller>
+    more on (<subjectLabel>|<label>|and|this|that)* deal? revealed? (.|:)
+    ${GOSSIP} (plus|(mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays)? top stories include) :|(latest|headlines) (from CLUB? (papers|
+        newspapers)|transfer news and headlines) (as|with|:)
+  label:
+    exc|excl|exclusive|breaking|news|new|latest|update|confirmed|story|done deal|understand|more|plan|talk|ft|full time|result
+    transfer|transfers|football|injury|contract|ROLE|sources|YEAR|SEASON|deadline day|future|roundup|round up|sacked|exit
+    ${RELAYED} report|reports
+    ${{ official: true }} official
+    ${{ hereWeGo: true }} here we go confirmed?
+    ${GOSSIP} gossip|(paper|papers) talk|papers|rumours
+  subjectLabel:
+    PERSON:topic ((to|and) CLUB)?
+    CLUB:topicClub
+    CLUB (v|vs) CLUB|COUNTRY
+    COMPETITION:competition
+  teller:
+    excl|exclusive|breaking
+    ${{ hedged: true }} understand
+  report:
+    ${{ official: true }} (CLUB:announcer|we) <aux> can? <pleased>? (confirm~|announce~|reveal~|say~) that?
+    PERSON:speaker <aux> (confirm~|reveal~|announce~) that?
+    ${{ asserted: true }} PERSON:speaker (<aux> (say~|insist~|admit~) that?|: ")
+    ${{ hedged: true }} (OUTLET news? (understands|has been told|reports)|sources say|it is understood) that?|according to (OUTLET|reports) ,?
+    (meanwhile|told|elsewhere|separately|in addition|last week) ,?|scans (confirm~|reveal~) that?|COUNTRY (outlet|newspaper)
+  pleased: (delighted|pleased|thrilled|excited|proud|happy) to
+  source:
+    ${{ hereWeGo: true }} (,|-|!)? here we go
+    (,|-|and)? (done deal|all done|(exclusive? story|plan)? confirmed|no changes|no doubts|decision made|never in doubt)|"
+    ,? (as OUTLET (and? OUTLET)* (reports|report|reported|called|revealed)|(via|per|with|after|post)? OUTLET (and? OUTLET)*)
+    ${{ hedged: true }} ,? (OUTLET news? (understands|has been told)|sources (tell|have told|say) OUTLET?|according to OUTLET|it has been confirmed
+        to OUTLET news?)
+    ${RELAYED} (-|:|,) (report|reports|sources) .?|,? (according to (COUNTRY? reports|reports in COUNTRY)|reportedly)
+    ${GOSSIP} -? (paper|papers) talk (and football transfer? gossip)?|- gossip
+    ${{ official: true }} , (CLUB:announcer|club) (have|has)? (confirm~|announce~)
+    , (PERSON:speaker has? (confirm~|reveal~)|(confirms|reveals) PERSON:speaker)
+    ${{ asserted: true }} , (PERSON:speaker says|says PERSON:speaker)|- PERSON:speaker .
+  clubs:
+    CLUB:club ((, CLUB:otherClubs)* ,? and CLUB:otherClubs)? all?
+    CLUB:club (board|bosses|chiefs|officials|hierarchy)
+    they|we|((north|west|south|east)? london|COMPETITION|COUNTRY)? club
+  otherClubs: CLUB:rivals ((, CLUB:rivals)* ,? and CLUB:rivals)?
+  who:
+    PERSON:person
+    ROLE:person
+  # "Leeds target X" and "Leeds-bound X" are just X.
+  people:
+    <who>
+    PERSON:person (, PERSON:otherPeople)* and PERSON:otherPeople
+    (CLUB (and CLUB)? (transfer? target|linked|bound)|(long term|top|priority|main|summer|january) target) PERSON:person
+  subject:
+    ((CLUB 's?)? (new|next|january|summer) signing)? <people> ,?
+    (congratulations|good luck) to PERSON:person ,? who
+  aux:
+    (is|are|remain|remains|keep|keeps|continue~ to)?
+    ${{ perfect: true }} (has|have) since? been?
+  mood:
+    <aux> <hedge>? (<wrapper> be?)?
+    's (<wrapper> be?)?
+  hedge:
+    ${RELAYED} (reportedly|apparently) <aux>
+    ${{ hedged: true }} (understood|believed|said|thought|reported|rumoured|appear~|seem~) to (be|have been?)?|(look|looks) to have|(believe|feel)
+        they are
+  wrapper:
+    ${{ mood: 'set' }} will|to|(all? set|on track|poised|due|about|going|scheduled|primed|on course) (to|for)
+    ${{ mood: 'expected' }} (expected|likely|(look|looks) (set|likely)|tipped|expect~|in line) to|will likely|(look|looks) set for
+    ${{ mood: 'close' }} (close|closer|(move~|edge~|get~|inch~) (close|closer)) to|on (verge|brink|cusp) of|near~|close~ in? on|in process of|
+        finalising|finalizing|(NUMBER? step|hours|days) away? from|(edge~|inch~|move~) towards
+    ${{ mood: 'could' }} (could|may|might) (be (set|forced) (to|for)|(try|look) to)?
+    ${{ mood: 'preparing' }} (ready|prepare|prepares|preparing|gear~ up) (to|for)|prepare|prepares|preparing|readying|line~ up
+    ${{ mood: 'planning' }} (plan|plans|planning|intend|intends) to?
+    ${{ mood: 'trying' }} (looking|look|looks|trying|pushing|push|pushes|working|work|aiming|aim|seeking|attempting|racing|intent|advancing|advance|
+        progressing|insist~|focused) (to|for|on)|seek|seeks|seeking|plot|plots|plotting|(will|(set|expected|ready|going) to) (try|attempt|push|look)
+        (to|for)|(make~ push|moving|battling|fighting) to|(step~ up|intensify~|accelerate~|continue~) (efforts|attempts|bid|push|plans) to
+    ${{ mood: 'considering' }} consider|considers|considering|weigh~ up?|explore|explores|exploring|mull~ over?|ponder~|(discuss~|explore~|consider~)
+        (possibility of|idea of|options to)
+    ${{ mood: 'wanting' }} (want|wants|hope|hopes|hoping|keen|eager|determined|desperate|would (like|love)) to|hopeful (of|that? they (will|can))|
+        (indicate~|express~|signal~|state~) (desire|wish) to|(make~ it? clear) ROLE (wants|would like) to
+    ${{ mood: 'willing' }} (would be)? (willing|prepared|open|happy) to|only? open~ (door|doors) to|would (welcome|consider)
+    ${{ mood: 'confident' }} growing? (confident|optimistic) (of|to|about|over|that? they (will|can))|(feel|believe) they can
+    ${{ mood: 'decided' }} (decide~|choose~|opt~|make~ decision|(declare~|announce~) (intention|decision)) to
+    ${{ mood: 'not' }} ((do|does|did)? not|never|no longer) been?
+    ${{ mood: 'notYet' }} not yet been?|yet to
+    ${{ mood: 'willNot' }} will not|not going to|(decide~|opt~) (not to|against)
+    ${{ mood: 'unlikely' }} (unlikely|not (expected|likely)) to
+    ${{ mood: 'noPlan' }} (do|does)? not (plan|planning|intend|looking) to|no current? (plan|plans|intention) (to|of) (trying to)?|rule~ out|not
+        (planning|plotting|preparing)
+    ${{ mood: 'notTrying' }} not (working|advancing|pushing|trying) (on|to|for)|not (considering|exploring|pursuing)
+    ${{ mood: 'unwilling' }} ((do|does) not want|reluctant|unwilling|not (willing|prepared|keen|open)|refuse~|no (desire|wish)) to
+  seasonEnd: end of (this|current|SEASON)? COMPETITION? (season|campaign)
+  point:
+    ${each('until', MONTHS)}
+    ${{ until: 'summer' }} summer
+    ${{ until: 'seasonEnd' }} <seasonEnd>
+    ${{ until: 'internationalBreak' }} after (september|october|november|march|next|this month 's)? international break
+    ${{ until: 'newYear' }} new year
+  partOfMonth:
+    ${{ untilPart: 'early' }} early|start of
+    ${{ untilPart: 'mid' }} mid|middle of
+    ${{ untilPart: 'late' }} late|end of
+  date:
+    (NUMBER|<partOfMonth>)? <point> NUMBER? (of? YEAR:untilYear)?
+    YEAR:untilYear
+  until:
+    (until|till) <date>|(through|to) (<point> of?)? YEAR:untilYear
+    ${{ until: 'seasonEnd' }} for (rest|remainder) of (this|SEASON)? (season|campaign)
+  unit:
+    ${{ unit: 'day' }} day|days
+    ${{ unit: 'week' }} week|weeks
+    ${{ unit: 'month' }} month|months
+    ${{ unit: 'year' }} year|years
+    ${{ unit: 'season' }} seasons
+    ${{ unit: 'match' }} game|games|match|matches
+  bound:
+    ${{ bound: 'upTo' }} up to
+    ${{ bound: 'about' }} about|around|almost|nearly
+    ${{ bound: 'atLeast' }} at least|minimum of
+    ${{ bound: 'over' }} more than|over
+    ${{ bound: 'under' }} less than|under
+    ${{ bound: 'further' }} another|further|extra|additional
+  count:
+    <bound>? (next|only)? NUMBER:count <unit>
+    ${{ count: 1, unit: 'month' }} <bound>? month
+    ${{ count: 10, unit: 'year' }} <bound>? decade
+    ${{ count: 1, bound: 'further' }} (another|extra|further) <unit>
+    (between|about|around)? (NUMBER:count (to|and|or) NUMBER:countTo|PAIR:range) <unit>
+  nth:
+    ORDINAL:nth
+    ${{ nth: 1 }} top
+    ${{ nth: 2 }} second
+    ${{ nth: 3 }} third
+    ${{ nth: 4 }} fourth
+    ${{ nth: 5 }} fifth
+    ${{ nth: 6 }} sixth
+    ${{ nth: 7 }} seventh
+`;

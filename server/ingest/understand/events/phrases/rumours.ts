@@ -1,115 +1,60 @@
-import { by, type Phrases } from '../parser/pattern';
+import { rules } from '../parser/rules';
 import { BUYS, MOVES } from './sides';
 
 /** Interest in a player, short of talks or a bid. */
-export const rumours: Phrases = {
-  /** Steps whose object is the player, and which only a suitor takes. */
-  pursuit: [
-    '<raceStep> (for|over|about|in|of|on)',
-    '<amongClubs> <pursuit>',
-    ...by('step', {
-      interest:
-        '(interested in|keen on) signing?|(with|to have)? <interest> in|(long term|big)? admirers of',
-      target: `eye|eyes|eyeing|target~|chase|chasing|pursue~|set sights on signing?|(move|moves|make~ move|swoop|push~|insist~) for|
-        (switch~|turn~) (attention|focus) to|earmark~|(in|step~ up|revive~|intensify~|accelerate~|continue~) (pursuit of|chase for)|
-        (not (give|giving|given)|refuse~ to give) up on`,
-      monitoring:
-        'monitor~|track~|scout~|watching|look~ at|keep~ close? (tabs|eye|watch) on|send~ scouts to (watch|follow|monitor)',
-      shortlisted: 'shortlist~',
-      topTarget: 'prioritise~',
-      linked: 'linked (with|to)|links (with|to)',
-      hijacking: "hijack~ (CLUB:rivals 's?)? ((<move>|<deal>) for|pursuit of)",
-      wonRace:
-        'beat~ <otherClubs> to (sign|MONEY:fee? signing of|signature of)?|win~ <race> (for|to sign)',
-      missedOut: 'miss~ out on',
-      offered: 'offered (chance|opportunity) to sign',
-    }),
-    ...by(
-      'mood',
-      {
-        wanting: 'want|wants',
-        considering: 'consider|considers|considering|explore|exploring|weigh~ up',
-        close: 'close~ in on|closing on',
-      },
-      { step: 'done' },
-    ),
-    ['no interest in', { step: 'interest', mood: 'not' }],
-    ['like|likes|appreciate|admire', { step: 'interest', vague: true }],
-    [
-      'turn~ to|line~ up|(go|going|come back) in? for|work~ on|launch~ bid to sign',
-      { step: 'target', vague: true },
-    ],
-  ],
-  amongClubs: [
-    `(among|amongst|NUMBER of|join~ (list of)?) (NUMBER|several|many|multiple|(number|host|group|list) of)? (top|european|COMPETITION|COUNTRY)*
-      (clubs|sides|teams|those) (who (are|have been?)|to have?)?|latest COMPETITION? (club|side|team) to?`,
-  ],
-  someClubs: [
-    `(NUMBER|several|multiple|many|host of|number of|more)? top? (COMPETITION:competition|COUNTRY:country|european)?
-      (clubs|sides|teams|heavyweights|quartet) all?|clubs (in|from) (COMPETITION:competition|COUNTRY:country)`,
-  ],
-  rank: by('step', {
-    topTarget:
-      '(main|top|priority|primary|leading|(number|no) NUMBER|first choice) <window>? transfer? target|priority',
-    target: '(key|realistic|major|long term)? <window>? transfer? (target|targets)',
-    shortlisted:
-      '(potential|possible) <window>? transfer? (target|signing|option)|realistic? <window>? transfer? option',
-  }),
-  list: [
-    'transfer? (shortlist|list|wishlist|wish list|radar|sights) (of (wide|potential|possible)? (options|targets|candidates))?',
-  ],
-  theirList: ["CLUB:club 's? <list>|<list> (of|at|for) <clubs>"],
-
-  clubStep: [
-    ["<pursuit> <wanted> ('s? contract? situation)?", BUYS],
-    ['(make~|identify~|see|view|consider|have|has) <who> as? <rank>', BUYS],
-    ...by(
-      'step',
-      {
-        shortlisted: `(add~|put|puts|place~|have|has|keep~|include~) <people> <term>* (high|top)? (to|on|in) <list>|
-          (identify~|see|view|earmark~|line~ up) <who> <asSuccessor>`,
-        interest: "among <who> 's? (suitors|admirers)",
-        contact:
-          "(contact~|approach~|meet~ with?) <who> 's? (agent|agents|representatives|camp)|make~ <who> contact",
-        hijacking: "hijack~ (CLUB:rivals 's?)? <dealWord>* <who> (move|deal|transfer)",
-      },
-      BUYS,
-    ),
-  ],
-  ownStep: [
-    ["(emerge~ as|become~)? (<rank> (for|of) <clubs>|CLUB:club 's? <rank>)", BUYS],
-    ...by(
-      'step',
-      {
-        target: 'being? (wanted|targeted|pursued|eyed|chased|lined up) by <clubs>',
-        interest:
-          '((attract~|draw~|subject of) <interest> from|interests|interesting|of interest to) <clubs>',
-        monitoring: 'being? (monitored|tracked|watched|scouted) by <clubs>',
-        shortlisted: `(<amongNames>|high)? (on|in) <theirList>|<amongNames> (for|being? (considered|monitored) by) <clubs>|
-          (among|NUMBER of) CLUB:club 's? (main|top|leading|priority)? <window>? transfer? (targets|options)`,
-        topTarget: '(top of|tops|heads) <theirList>',
-        offered: 'offered to <clubs>',
-      },
-      BUYS,
-    ),
-    ['being? linked (with|to) (return to)? CLUB:to', { ...MOVES, step: 'linked' }],
-    [
-      '((attract~|draw~) (<interest> from)?|interesting|(wanted|targeted|tracked) by|target for) <someClubs>|in demand',
-      { ...MOVES, step: 'courted' },
-    ],
-  ],
-  amongNames: [
-    '(among|NUMBER of) (main|top|leading|several|NUMBER)? (targets|options|candidates|names|players)',
-  ],
-  clause: [
-    [
-      `<someClubs> <aux> ((interested in|keen on) signing?|(want|keen|in <race>|vying) (to sign|for)?|chasing|monitoring|tracking|watching|
-        eye|eyeing|target|targeting|<interest> in|ask~ (about|for)) <who> <term>*`,
-      { ...MOVES, step: 'courted' },
-    ],
-    [
-      'PERSON:backer <aux> (targeting|targets|eyes|eyeing|(wants|keen|hopes|pushing) to sign) <wanted> <term>*',
-      { ...BUYS, step: 'target', vague: true },
-    ],
-  ],
-};
+export const rumours = rules`
+  # Steps whose object is the player, and which only a suitor takes.
+  pursuit:
+    ${{ step: 'contact', vague: true }} approach~|sound~ out
+    <raceStep> (for|over|about|in|of|on)
+    <amongClubs> <pursuit>
+    ${{ step: 'interest' }} (interested in|keen on) signing?|(with|to have)? <interest> in|(long term|big)? admirers of
+    ${{ step: 'target' }} eye|eyes|eyeing|target~|chase|chasing|pursue~|set sights on signing?|(move|moves|make~ move|swoop|push~|insist~) for|
+        (switch~|turn~) (attention|focus) to|earmark~|(in|step~ up|revive~|intensify~|accelerate~|continue~) (pursuit of|chase for)|(not (give|giving|
+        given)|refuse~ to give) up on
+    ${{ step: 'monitoring' }} monitor~|track~|scout~|watching|look~ at|keep~ close? (tabs|eye|watch) on|send~ scouts to (watch|follow|monitor)
+    ${{ step: 'shortlisted' }} shortlist~
+    ${{ step: 'hijacking' }} hijack~ (CLUB:rivals 's?)? ((<move>|<deal>) for|pursuit of)
+    ${{ step: 'wonRace' }} beat~ <otherClubs> to (sign|MONEY:fee? signing of|signature of)?|win~ <race> (for|to sign)
+    ${{ step: 'missedOut' }} miss~ out on
+    ${{ step: 'done', mood: 'wanting' }} want|wants
+    ${{ step: 'done', mood: 'considering' }} consider|considers|considering|explore|exploring|weigh~ up
+    ${{ step: 'done', mood: 'close' }} close~ in on|closing on
+    ${{ step: 'interest', mood: 'not' }} no interest in
+    ${{ step: 'interest', vague: true }} like|likes|appreciate|admire
+    ${{ step: 'target', vague: true }} turn~ to|line~ up|(go|going|come back) in? for|work~ on|launch~ bid to sign
+  amongClubs: (among|amongst|NUMBER of|join~ (list of)?) (NUMBER|several|many|multiple|(number|host|group|list) of)? (top|european|COMPETITION|
+        COUNTRY)* (clubs|sides|teams|those) (who (are|have been?)|to have?)?|latest COMPETITION? (club|side|team) to?
+  someClubs: (NUMBER|several|multiple|many|host of|number of|more)? top? (COMPETITION:competition|COUNTRY:country|european)? (clubs|sides|teams|
+        heavyweights|quartet) all?|clubs (in|from) (COMPETITION:competition|COUNTRY:country)
+  rank:
+    ${{ step: 'topTarget' }} (main|top|priority|primary|leading|(number|no) NUMBER|first choice) <window>? transfer? target|priority
+    ${{ step: 'target' }} (key|realistic|major|long term)? <window>? transfer? (target|targets)
+    ${{ step: 'shortlisted' }} (potential|possible) <window>? transfer? (target|signing|option)|realistic? <window>? transfer? option
+  list: transfer? (shortlist|list|wishlist|wish list|radar|sights) (of (wide|potential|possible)? (options|targets|candidates))?
+  theirList: CLUB:club 's? <list>|<list> (of|at|for) <clubs>
+  clubStep:
+    ${BUYS} <pursuit> <wanted> ('s? contract? situation)?
+    ${BUYS} (make~|identify~|see|view|consider|have|has) <who> as? <rank>
+    ${{ ...BUYS, step: 'shortlisted' }} (add~|put|puts|place~|have|has|keep~|include~) <people> <term>* (high|top)? (to|on|in) <list>|(identify~|see|
+        view|earmark~|line~ up) <who> <asSuccessor>
+    ${{ ...BUYS, step: 'interest' }} among <who> 's? (suitors|admirers)
+    ${{ ...BUYS, step: 'contact' }} (contact~|approach~|meet~ with?|make~ contact with) <who> 's? (agent|agents|representatives|camp)|make~ <who> contact
+  ownStep:
+    ${BUYS} (emerge~ as|become~)? (<rank> (for|of) <clubs>|CLUB:club 's? <rank>)
+    ${{ ...BUYS, step: 'target' }} being? (wanted|targeted|pursued|eyed|chased|lined up) by <clubs>
+    ${{ ...BUYS, step: 'interest' }} ((attract~|draw~|subject of) <interest> from|interests|interesting|of interest to) <clubs>
+    ${{ ...BUYS, step: 'monitoring' }} being? (monitored|tracked|watched|scouted) by <clubs>
+    ${{ ...BUYS, step: 'shortlisted' }} (<amongNames>|high)? (on|in) <theirList>|<amongNames> (for|being? (considered|monitored) by) <clubs>|(among|
+        NUMBER of) CLUB:club 's? (main|top|leading|priority)? <window>? transfer? (targets|options)
+    ${{ ...BUYS, step: 'topTarget' }} (top of|tops|heads) <theirList>
+    ${{ ...BUYS, step: 'offered' }} offered to <clubs>
+    ${{ ...MOVES, step: 'linked' }} being? linked (with|to) (return to)? CLUB:to
+    ${{ ...MOVES, step: 'courted' }} ((attract~|draw~) (<interest> from)?|interesting|(wanted|targeted|tracked) by|target for) <someClubs>|in demand
+  amongNames: (among|NUMBER of) (main|top|leading|several|NUMBER)? (targets|options|candidates|names|players)
+  clause:
+    ${{ ...MOVES, step: 'courted' }} <someClubs> <aux> ((interested in|keen on) signing?|(want|keen|in <race>|vying) (to sign|for)?|chasing|
+        monitoring|tracking|watching|eye|eyeing|target|targeting|<interest> in|ask~ (about|for)) <who> <term>*
+    ${{ ...BUYS, step: 'target', vague: true }} PERSON:backer <aux> (targeting|targets|eyes|eyeing|(wants|keen|hopes|pushing) to sign) <wanted>
+        <term>*
+`;

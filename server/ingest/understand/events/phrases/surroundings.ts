@@ -1,51 +1,44 @@
 import { WEEKDAYS } from '../kinds';
-import { by, type Phrases } from '../parser/pattern';
+import { each, rules } from '../parser/rules';
 import { setOf } from './vocabulary';
 
 /** What stands between clauses, and what may stand inside one without changing it. */
-export const surroundings: Phrases = {
-  /** Where a clause may end and another start. What a `past` link opens is background. */
-  link: [
-    '(,|-|:|;|!) (and|but|while|with|as|plus|however ,?|although|though)?',
-    'and|but|while|with|as|\\+|plus|however ,?|although|though|before|ahead of|when|because',
-    `to (boost|bolster|strengthen|solve|add|fill|replace|be informed|get|seal|cover|aid|fund|raise|ease|
-      improve|provide|kick off|begin|take|reunite|succeed|pave way|end|go|move|keep|extend|maintain|pile|
-      reach|claim|lift|set up|book|advance|climb|put|secure|earn|save|lead|address|repair|continue)`,
-    [
-      '(,|-)? (after|following|amid|despite|having|who|whose|which|where|in wake of|on back of)|\\(',
-      { past: true },
-    ],
-  ],
-  andMore: ['(plus|and) more .'],
-
-  /** Openings that look like an event and are not one. */
-  trap: [
-    '<clubs> <mood> (consider|considers|see|view|want|wants) <who> as (key|vital|part|future)',
-    '<subject> <mood> leave~ CLUB with (NUMBER|no|little|plenty|work|much|mountain|questions|problem|big|uphill|dilemma|decision)',
-    'PERSON to CLUB (transfer|move|deal)? :',
-    // Time already missed is no forecast.
-    '<subject> (has|have|had) been (out|sidelined|absent|unavailable) (of action)? (for|since|with)',
-  ],
-
-  remark: [
-    "(on|later|earlier)? <day> (morning|afternoon|evening|night|'s)?",
-    ',? as (revealed|reported|anticipated|expected|planned) (here|earlier? today|earlier|yesterday|(on|last) <day>|last week|NUMBER (days|weeks) ago)? ,?',
-    '(in|over) (recent|last|past) (few|NUMBER (/ NUMBER)?)? (days|hours|h|weeks)|yesterday|overnight|last night',
-    'at (this stage|moment)|as (it stands|things stand|of today)|so far|for (time being|moment)|right away',
-    'on deadline day|before transfer? deadline|last (minute|ditch)|long awaited|high profile|much needed|big money',
-    'here we go ,? (soon|expected|coming|to follow)',
-  ],
-  day: [
-    ...by('day', [...WEEKDAYS, 'today', 'tonight', 'tomorrow']),
-    ...by('day', {
-      today: 'this (evening|morning|afternoon)',
-      thisWeek: 'this week',
-      nextWeek: 'next week',
-      weekend: '(this|at|over) weekend',
-      soon: '(in|within) ((next|coming|upcoming) (NUMBER (/ NUMBER)?)?|NUMBER (/ NUMBER)?) (hours|hrs|h)|in (next|coming) days|soon|shortly|imminently',
-    }),
-  ],
-};
+export const surroundings = rules`
+  # Where a clause may end and another start. What a past link opens is background.
+  link:
+    (,|-|:|;|!) (and|but|while|with|as|plus|however ,?|although|though)?
+    and|but|while|with|as|\+|plus|however ,?|although|though|before|ahead of|when|because|in (boost|blow|search|bid to|attempt to|latest)
+    to (boost|bolster|strengthen|solve|add|fill|replace|be informed|get|seal|cover|aid|fund|raise|ease|improve|provide|kick off|begin|take|reunite|
+        succeed|pave way|end|go|move|keep|extend|maintain|pile|reach|claim|lift|set up|book|advance|climb|put|secure|earn|save|lead|address|repair|
+        continue)
+    ${{ past: true }} (,|-)? (after|following|amid|despite|having|who|whose|which|where|in wake of|on back of)|\(
+  andMore: (plus|and) more .
+  # Openings that look like an event and are not one.
+  trap:
+    <clubs> <mood> (consider|considers|see|view|want|wants) <who> as (key|vital|part|future)
+    PERSON to CLUB (transfer|move|deal)? :
+    # Time already missed is no forecast.
+    <subject> (has|have|had) been (out|sidelined|absent|unavailable) (of action)? (for|since|with)
+  remark:
+    (on|later|earlier)? <day> (morning|afternoon|evening|night|'s)?
+    ,? as (revealed|reported|anticipated|expected|planned) (here|earlier? today|earlier|yesterday|(on|last) <day>|last week|NUMBER (days|weeks) ago)?
+        ,?
+    (in|over) (recent|last|past) (few|NUMBER (/ NUMBER)?)? (days|hours|h|weeks)|yesterday|overnight|last night
+    at (this stage|moment)|as (it stands|things stand|of today)|so far|for (time being|moment)|right away
+    on deadline day|before transfer? (deadline|window (shuts|closes))|last (minute|ditch)|long awaited|high profile|much needed|big money
+    here we go ,? (soon|expected|coming|to follow)
+  day:
+    ${each('day', WEEKDAYS)}
+    ${{ day: 'today' }} today
+    ${{ day: 'tonight' }} tonight
+    ${{ day: 'tomorrow' }} tomorrow
+    ${{ day: 'today' }} this (evening|morning|afternoon)
+    ${{ day: 'thisWeek' }} this week
+    ${{ day: 'nextWeek' }} next week
+    ${{ day: 'weekend' }} (this|at|over) weekend
+    ${{ day: 'soon' }} (in|within) ((next|coming|upcoming) (NUMBER (/ NUMBER)?)?|NUMBER (/ NUMBER)?) (hours|hrs|h)|in (next|coming) days|soon|shortly|
+        imminently
+`;
 
 /** Unread, these make a whole sentence a supposition or a memory. */
 export const CONDITION_WORDS = setOf(`if|unless|should|provided|providing|depending|whether|case|
