@@ -9,6 +9,7 @@ import { gistOf, type Gist } from './judge/gist';
 import { quoteOf } from './judge/quote';
 import { relevanceOf } from './judge/relevance';
 import { topicOf } from './judge/topic';
+import { SKIP } from './lexicon/off-topic';
 import { readPost } from './read-post';
 import type { Understanding } from './understanding';
 
@@ -51,6 +52,9 @@ function storyOf(
 const standsAlone = (story: Understanding): boolean =>
   story.skipReason === null && writeCopy(story) !== null;
 
+const lacksAngle = ({ skipReason }: Understanding): boolean =>
+  skipReason === SKIP.otherLeague || skipReason === SKIP.international;
+
 export function understand(post: CollectedPost, glossary: Glossary): Understanding {
   const reading = readPost(post, glossary);
   const { stories, isColumn, isDoubted } = readEvents(reading, glossary);
@@ -58,6 +62,11 @@ export function understand(post: CollectedPost, glossary: Glossary): Understandi
   const understood = stories.map((event) => storyOf(gist, event, isColumn, glossary));
   const [main, ...others] =
     isColumn || understood.length > 1 ? understood.filter(standsAlone) : understood;
+  // The league's part may lie outside the event, as in "X renews as Arsenal keep watch". The model tells it whole.
+  if (understood.length > 0 && understood.every(lacksAngle)) {
+    const whole = storyOf(gist, null, isColumn, glossary);
+    if (whole.skipReason === null) return whole;
+  }
   // Outside a column, a first story that is league news and cannot be written goes to the model with the rest.
   const [first] = understood;
   if (!isColumn && first && main !== first && (!main || first.skipReason === null)) return first;
