@@ -18,8 +18,8 @@ const anyOf = (phrases: string): RegExp =>
 const CUES: Record<CueKind, RegExp> = {
   loan: anyOf(String.raw`loan(?:s|ed|ee|ing)?, borrow\w*, lend(?:s|ing)?, lent, temporar(?:y|ily)`),
   undoing: anyOf(String.raw`
-    den(?:y|ies|ied|ying|ial), reject\w*, refus\w+, rebuff\w*, turn(?:s|ed|ing)? (?:\w+ )?down,
-    knock(?:s|ed)? back, collaps\w+, (?:falls?|fell|fallen|falling) (?:through|apart),
+    den(?:y|ies|ied|ying|ial), reject\w*, refus\w+, rebuff\w*, turn(?:s|ed|ing)? (?:\w+ ){0,3}down,
+    knock(?:s|ed)? (?:\w+ ){0,2}back, collaps\w+, (?:falls?|fell|fallen|falling) (?:through|apart),
     (?:breaks?|broke|broken) (?:down|off), call(?:s|ed)? (?:\w+ ){0,2}off, (?:deal|move|transfer|is|are|now) (?:off|dead),
     cancel\w*, scrap(?:s|ped), abandon\w*, abort\w*, shelved, scupper\w*, hijack\w*, veto\w*,
     pull(?:s|ed|ing)? (?:out|(?:the )?plug), back(?:s|ed) out, walk(?:s|ed|ing)? away, withdr[ae]w\w*,

@@ -75,7 +75,7 @@ interface Stated {
   /** The clause's subject, where that is a club; otherwise the club that the event is at. */
   club?: Side;
   otherClubs?: Side[];
-  /** His own club, where the post names or tags it apart from the news. It is a tag, and never written. */
+  /** The club whose player or target he is, where the post names it apart from the news. It is a tag, and never written. */
   home?: Side;
   mood?: Kinds.Mood;
   day?: Kinds.Day;

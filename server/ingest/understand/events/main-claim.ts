@@ -48,8 +48,11 @@ function referentOf(
     facts.kind === 'move' && facts.lead === 'buyer' && !(facts.step === 'done' && !facts.mood);
   const vague = (seeks && !clues) || (words.some(isReplacement) && !facts.predecessor);
   const person = agreed ? led.person : vague ? undefined : topic;
-  // Whoever the sentence names apart is not the one that it only describes.
-  const namedApart = peopleIn(words).some(({ name }) => name === person?.name);
+  // Whoever the sentence names apart is not the one that it only describes, and "him" is the last one named.
+  const earlier = others.slice(0, others.indexOf(source)).flatMap(({ tokens }) => peopleIn(tokens));
+  const isElsewhere =
+    earlier.some(({ job }) => !job) || (post.isColumn && source.sentence.role === 'body');
+  const namedApart = isElsewhere || peopleIn(words).some(({ name }) => name === person?.name);
   return person && !namedApart && canBe(role, person) ? describe(person, [role]) : undefined;
 }
 
@@ -144,6 +147,7 @@ export function mainClaim(post: ParsedPost, source: Passage): Deal | Absence | N
   });
   const mentions = post.sentences.flatMap(({ tokens }) => peopleIn(tokens));
   const person = named && describe(named, [...mentions, ...roles]);
-  const home = person && !post.isColumn ? ownClubOf({ person }, post, sure) : undefined;
+  const home =
+    person && !post.isColumn ? (clause.home ?? ownClubOf({ person }, post, sure)) : undefined;
   return settle(withImpliedClub({ ...facts, person, home }, source, post), person);
 }

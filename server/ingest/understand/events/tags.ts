@@ -173,22 +173,31 @@ function categoryOf(main: Claim): Category {
     : 'player';
 }
 
+const entriesOf = (sides: (Side | undefined)[]): Club[] => [
+  ...new Set(sides.flatMap((side) => side?.entry ?? [])),
+];
+
 export function tagsOf(event: NewsEvent): Tags {
   const { main } = event;
   const happening = happeningOf(event);
   const deal = isDeal(main) ? main : undefined;
   const match = isMatch(main) ? main : undefined;
-  const sides = [
-    main.club,
-    deal?.to,
-    deal?.from,
-    deal?.partner,
-    match?.opponent,
-    ...(main.otherClubs ?? []),
-  ];
-  const suitors = event.further.flatMap((claim) =>
+  const others = event.further.flatMap((claim) =>
     isDeal(claim) && claim.lead && !isNegative(claim) ? [claim.to] : [],
   );
+  const sides = [
+    ...[
+      main.club,
+      deal?.to,
+      deal?.from,
+      deal?.partner,
+      match?.opponent,
+      ...(main.otherClubs ?? []),
+    ],
+    ...[main.person?.club, main.home, ...others],
+  ];
+  const rivals = event.adjuncts.flatMap((adjunct) => adjunct.rivals ?? []);
+  const own = entriesOf(sides);
   const star =
     match &&
     (match.hatTrick ??
@@ -201,13 +210,10 @@ export function tagsOf(event: NewsEvent): Tags {
     // A gossip column's rumour is no step of a story.
     stage: (deal?.kind === 'move' && !main.gossip && STAGES[happening?.step ?? '']) || 'none',
     people: [main.person ?? star ?? [], main.otherPeople ?? []].flat(),
-    clubs: [
-      ...new Set(
-        [...sides, main.person?.club ?? (deal?.from ? undefined : main.home), ...suitors].flatMap(
-          (side) => side?.entry ?? [],
-        ),
-      ),
-    ],
+    // A rival is the story's club only where no other is the league's.
+    clubs: own.some(({ leagueSeasons }) => leagueSeasons.length > 0)
+      ? own
+      : entriesOf([...sides, ...rivals]),
     announced: isAnnounced(main),
     hereWeGo: !!deal?.hereWeGo,
     happening,

@@ -97,3 +97,15 @@ test('where the headline cannot be read, its first sentence is written', () => {
   );
   assert.equal(itemsOf({ title: 'Why Saka matters so much', text })[0]?.copy, null);
 });
+
+test('"him" in a column is never the player in its headline', () => {
+  const items = itemsOf({
+    title: 'Adam Wharton: nothing new to tell - Paper Talk',
+    text: 'Plus: Fulham are ready to bid £9m for Marc Guiu, but Chelsea do not want to sell him',
+  });
+  assert.deepEqual(
+    items.map(({ people }) => people),
+    [['Marc Guiu']],
+  );
+  assert.match(items[0]?.copy?.detailKo ?? '', /매각을 원하지 않는다/);
+});

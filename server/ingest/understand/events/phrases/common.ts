@@ -67,9 +67,9 @@ export const common = rules`
   people:
     <who>
     PERSON:person (, PERSON:otherPeople)* and PERSON:otherPeople
-    (CLUB (and CLUB)? (transfer? target|linked|bound)|(long term|top|priority|main|summer|january) target) PERSON:person
+    (CLUB:home (and CLUB)? (transfer? target|linked|bound)|(long term|top|priority|main|summer|january) target) PERSON:person
   subject:
-    ((CLUB 's?)? (new|next|january|summer) signing)? <people> ,?
+    ((CLUB:home 's?)? (new|next|january|summer) signing)? <people> ,?
     (congratulations|good luck) to PERSON:person ,? who
   aux:
     (is|are|remain|remains|keep|keeps|continue~ to)?
