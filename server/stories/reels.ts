@@ -9,12 +9,13 @@ import { clusters } from '../db/schema/news';
 import { type DevelopmentRow, developments } from '../db/schema/stories';
 import { beyondCursor, cursorAt, pageOf } from '../http/paging';
 import { indexBy } from '../ingest/glossary/per-glossary';
+import { STORY_WINDOW_MS } from '../ingest/stories/group-stories';
 import { newsById } from '../news/present';
 import { describe, findSummaries, heaviestFirst, isStanding } from './present';
 
 /** For each issue. A long saga's quotes and features would otherwise have no end. */
-const MOST_EVENTS = 8;
-const MOST_WITHOUT_EVENT = 3;
+const MOST_EVENTS = 20;
+const MOST_WITHOUT_EVENT = 20;
 const MOST_EARLIER = 8;
 
 interface ReelsQuery {
@@ -54,11 +55,13 @@ function latestOfIssues(db: Database, { team, cursor, limit }: ReelsQuery) {
     .limit(limit + 1);
 }
 
-function candidatesAmong(rows: DevelopmentRow[]): DevelopmentRow[] {
+function candidatesAmong(rows: DevelopmentRow[], movedAt: Date): DevelopmentRow[] {
   const standings = rows.filter(isStanding).sort(heaviestFirst);
+  const isRecent = ({ at }: DevelopmentRow): boolean =>
+    movedAt.getTime() - at.getTime() <= STORY_WINDOW_MS;
   return [
     ...standings.filter(({ step }) => step !== null).slice(0, MOST_EVENTS),
-    ...standings.filter(({ step }) => step === null).slice(0, MOST_WITHOUT_EVENT),
+    ...standings.filter((row) => row.step === null && isRecent(row)).slice(0, MOST_WITHOUT_EVENT),
   ];
 }
 
@@ -88,7 +91,9 @@ export async function reelsPage(context: Context, query: ReelsQuery): Promise<Li
     .where(or(inIssues, sql`${developments.threadId} = any(array(${threadIds}))`));
   const byIssue = indexBy(rows, ({ issueId }) => [issueId]);
   const byThread = indexBy(rows, ({ threadId }) => (threadId ? [threadId] : []));
-  const candidates = page.items.map(({ issueId }) => candidatesAmong(byIssue.get(issueId) ?? []));
+  const candidates = page.items.map(({ issueId, at }) =>
+    candidatesAmong(byIssue.get(issueId) ?? [], at),
+  );
   const earlier = new Map(
     candidates.flat().map((row) => [row, earlierThan(row, byThread.get(row.threadId!))]),
   );

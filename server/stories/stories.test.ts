@@ -108,6 +108,13 @@ test('a story returns with each new development, and says what came before', asy
   assert.ok(notified(...told).every(Boolean));
 });
 
+test("all of an issue's latest quotes and features are offered, and not last week's", async () => {
+  const ids = [];
+  for (const hours of [150, 90, 30, 4, 3, 2, 1])
+    ids.unshift((await remark('Vic Talker', { postedAt: minutesAgo(hours * 60) })).id);
+  assert.deepEqual(await cardsOf('Vic Talker'), [ids.slice(0, 5).map((id) => [id, null])]);
+});
+
 test('each step of a deal notifies, and the track shows how far it has come', async () => {
   const steps = [
     ['bid'],
