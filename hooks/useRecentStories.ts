@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { List } from '@/contract/schemas/common';
 import type { TeamId } from '@/contract/teams';
 import { fetchReels } from '@/lib/api/reels';
-import { startOfCatchUp } from '@/lib/reels/catchUp';
+import { SPAN_MS, startOfCatchUp } from '@/lib/reels/catchUp';
 import { storyOf, type Story } from '@/lib/reels/reel';
 import { noteItems } from './stores/itemCopies';
 import { replaceOldMarks, seenAmong } from './stores/seenStories';
@@ -17,16 +17,21 @@ export async function fetchStories(
   return { items: stories, nextCursor };
 }
 
+function covers(stories: Story[], backTo: number): boolean {
+  const [newest, oldest] = [stories[0], stories.at(-1)];
+  if (!newest || !oldest) return false;
+  const start = Math.min(startOfCatchUp(stories, seenAmong(stories)), backTo);
+  return oldest.movedAt < Math.max(start, newest.movedAt - SPAN_MS.most);
+}
+
 async function fetchRecent(team: TeamId | undefined, backTo: number): Promise<List<Story>> {
   const items: Story[] = [];
   let nextCursor: string | null = null;
-  const isCovered = (): boolean =>
-    (items.at(-1)?.movedAt ?? Infinity) < Math.min(startOfCatchUp(items, seenAmong(items)), backTo);
   do {
     const page: List<Story> = await fetchStories(team, nextCursor ?? undefined);
     items.push(...page.items);
     nextCursor = page.nextCursor;
-  } while (nextCursor && !isCovered());
+  } while (nextCursor && !covers(items, backTo));
   if (!team) replaceOldMarks(items);
   return { items, nextCursor };
 }
