@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
@@ -7,22 +7,30 @@ import { themedStyles } from '@/hooks/usePalette';
 import { AppText } from './AppText';
 import { TopLayer } from './TopLayer';
 
-/** Draws `showToast`'s message near the top, where no keyboard or sheet covers it. */
-export function Toast(): ReactElement | null {
+/** Draws a passing message near the top, where no keyboard or sheet covers it. */
+export function AboveScreens({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  return (
+    <TopLayer>
+      <View style={[styles.place, { top: top + SPACE.md }]}>{children}</View>
+    </TopLayer>
+  );
+}
+
+/** Draws `showToast`'s message. */
+export function Toast(): ReactElement | null {
+  const styles = useStyles();
   const message = useToast((toast) => toast.message);
   if (!message) return null;
   return (
-    <TopLayer>
-      <View style={[styles.place, { top: top + SPACE.md }]}>
-        <View role="alert" style={styles.toast}>
-          <AppText variant="label" tone="onFill" centered>
-            {message}
-          </AppText>
-        </View>
+    <AboveScreens>
+      <View role="alert" style={styles.toast}>
+        <AppText variant="label" tone="onFill" centered>
+          {message}
+        </AppText>
       </View>
-    </TopLayer>
+    </AboveScreens>
   );
 }
 
@@ -32,11 +40,12 @@ const useStyles = themedStyles((palette) => ({
     left: SPACE.lg,
     right: SPACE.lg,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
     // Above react-native-web's modals, which sit at 9999.
     zIndex: 10_000,
   },
   toast: {
+    pointerEvents: 'none',
     maxWidth: SIZE.column,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
