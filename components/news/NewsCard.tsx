@@ -9,7 +9,7 @@ import { DETAIL, FEED, NEWS } from '@/constants/strings/news';
 import type { NewsItem } from '@/contract/schemas/news';
 import { useOpen } from '@/hooks/useOpen';
 import { kindLabel } from '@/lib/byline';
-import { BylineRow } from './BylineRow';
+import { Byline } from './Byline';
 import { CardCounts } from './CardCounts';
 import { ClubBadges } from './ClubBadges';
 import { NewsMarks } from './NewsMarks';
@@ -31,7 +31,7 @@ export const NewsCard = memo(function NewsCard(props: Props): ReactElement {
   const { sourceCount, firstItemId } = item.development;
   return (
     <Card role="article" style={REPORT_CARD.card}>
-      <BylineRow item={item} />
+      <Byline item={item} dense />
       <Touchable onPress={() => open(item.id)} style={REPORT_CARD.story}>
         <AppText variant={brief ? 'strong' : 'heading'}>{item.titleKo}</AppText>
         {!brief && (

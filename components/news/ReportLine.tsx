@@ -8,7 +8,7 @@ import { DETAIL } from '@/constants/strings/news';
 import type { StoryStep } from '@/contract/schemas/news';
 import { useOpen } from '@/hooks/useOpen';
 import { themedStyles } from '@/hooks/usePalette';
-import { BylineRow } from './BylineRow';
+import { Byline } from './Byline';
 import { NewsMarks } from './NewsMarks';
 
 /** One more report of the same thing: its own poster, time and link, and the way to its page. */
@@ -17,7 +17,7 @@ export function ReportLine({ report }: { report: StoryStep }): ReactElement {
   const open = useOpen('/news/[id]');
   return (
     <View role="listitem" style={styles.report}>
-      <BylineRow item={report} />
+      <Byline item={report} dense />
       <Touchable onPress={() => open(report.id)} style={styles.said}>
         <AppText>{report.titleKo}</AppText>
         {report.first && <Tag label={DETAIL.firstReport} tone="action" />}

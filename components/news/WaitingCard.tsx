@@ -6,7 +6,7 @@ import { ExternalLink } from '@/components/ui/ExternalLink';
 import { Tag } from '@/components/ui/Tag';
 import { WAITING } from '@/constants/strings/news';
 import type { WaitingReport } from '@/contract/schemas/news';
-import { BylineRow } from './BylineRow';
+import { Byline } from './Byline';
 import { ClubBadges } from './ClubBadges';
 import { REPORT_CARD } from './NewsCard';
 import { NewsMarks } from './NewsMarks';
@@ -19,7 +19,7 @@ export const WaitingCard = memo(function WaitingCard({
 }): ReactElement {
   return (
     <Card role="article" style={REPORT_CARD.card}>
-      <BylineRow item={report} />
+      <Byline item={report} dense />
       <ExternalLink url={report.originalUrl} style={REPORT_CARD.story}>
         <AppText english>{report.originalTitle}</AppText>
         <View style={REPORT_CARD.tags}>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { CardCounts } from '@/components/news/CardCounts';
 import { aNewsItem } from '@/components/testing/news';
 import { answerApi, renderInApp } from '@/components/testing/render';

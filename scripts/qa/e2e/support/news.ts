@@ -1,4 +1,5 @@
 import { expect, type Browser, type Page } from '@playwright/test';
+import type { NewsItem } from '@/contract/schemas/news';
 import { pushPosts } from '@/server/ingest/testing/push-posts';
 import { newModerator } from '@/server/moderation/testing/moderator';
 import type { TestServer } from '@/server/testing/server';
@@ -76,7 +77,7 @@ export const SAGA = {
 /** A moderator's hand on the news, through the console's API. */
 export async function newsDesk(server: TestServer) {
   const moderator = await newModerator(server);
-  const expectDone = ({ status }) => expect(status).toBeLessThan(300);
+  const expectDone = ({ status }: { status: number }) => expect(status).toBeLessThan(300);
   return {
     moderator,
     correct: (id: string, titleKo: string) =>
@@ -96,16 +97,18 @@ export async function secondPage(browser: Browser, server: TestServer) {
 
 export const savedTitles = (page: Page) =>
   page.evaluate(() =>
-    (JSON.parse(localStorage.content ?? '{}').state?.items ?? []).map((item) => item.titleKo),
+    (JSON.parse(localStorage.content ?? '{}').state?.items ?? []).map(
+      (item: NewsItem) => item.titleKo,
+    ),
   );
 
 /** Where the text is on the screen, once scrolling has come to rest. */
 export async function restingTop(page: Page, text: string) {
-  let last;
+  let last: number | undefined;
   await expect(async () => {
     const before = last;
     last = (await page.getByText(text, { exact: true }).boundingBox())?.y;
     expect(last).toBe(before ?? NaN);
   }).toPass({ intervals: [200] });
-  return last as number;
+  return last!;
 }
