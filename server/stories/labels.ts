@@ -62,7 +62,6 @@ const LABELS_BY_MATTER: Partial<Record<Matter, Partial<typeof LABELS>>> = {
     done: '선임',
     off: '선임 무산',
     staying: '유임',
-    left: '사임',
   },
 };
 

@@ -63,11 +63,11 @@ function openingOf(report: DealReport, lane: string, course: DealTurn[]): Openin
     return { step: 'here_we_go', weight: WEIGHT.agreed, lane };
   }
   if (step === 'leaving' && hedged) return { step, weight: WEIGHT.talks, lane };
-  // A "no" weighs what it puts an end to.
+  // A denial, a rumoured collapse or the end of mere interest weighs only what it puts an end to.
   const wasMereInterest = course.length > 0 && course.every((turn) => turn.step === 'interest');
-  if (step === 'off' && wasMereInterest) return { step, weight: WEIGHT.talks, lane };
-  const atStake = step === 'denied' ? course.map((turn) => turn.weight) : [];
-  return { step, weight: Math.max(weight, ...atStake), lane };
+  const isSlightNo = step === 'denied' || (step === 'off' && (hedged || wasMereInterest));
+  if (!isSlightNo) return { step, weight, lane };
+  return { step, weight: Math.max(WEIGHT.talks, ...course.map((turn) => turn.weight)), lane };
 }
 
 /** Joins the turn that told this step in its time, or opens one that is no news. */

@@ -67,7 +67,11 @@ function dealFacts(turns: Turn<DealHappening>[], at: number): Facts {
   const priced = course.slice(
     course.slice(0, -1).findLastIndex(({ step }) => step === 'bid_rejected') + 1,
   );
-  const terms = priced.filter((each) => each === turn || (!each.late && each.weight >= WEIGHT.bid));
+  // Clubs seldom agree on the last bid that was reported.
+  const least = reachOf(reachOf(turn.step) > reachOf('bid_accepted') ? 'bid_accepted' : 'bid');
+  const terms = priced.filter(
+    (each) => each === turn || (!each.late && reachOf(each.step) >= least),
+  );
   const isSuitor = ({ to }: DealHappening): Party | null =>
     to && (matter === 'contract' || partyKey(to) === turn.lane) ? to : null;
   const seller = ({ from }: DealHappening): Party | null =>

@@ -80,6 +80,7 @@ const CASES: [string, Told[], string][] = [
   ['a rejection, an hour and days after an agreement', [deal('agreed'), refusal(), deal('agreed', chelsea), [refusal(0, chelsea), 3 * DAY]], '*agreed (bid_rejected) agreed bid_rejected'],
   ['a reporter’s "done", and the announcement days later', [deal('done', { announced: false }), [deal('done'), 2 * DAY], deal('done')], 'done *done×2'],
   ['the same within the hour', [deal('done', { announced: false }), deal('done')], '*done×2'],
+  ['gossip that a club has given up', [bid(), deal('off', { ...spurs, hedged: true })], '*bid off'],
   ['a collapse, then new talks', [deal('talks'), deal('medical'), deal('off'), deal('talks')], 'talks medical off *talks'],
   ['a collapse, then another club’s talks', [deal('medical'), deal('off'), deal('talks', chelsea)], 'medical off *talks'],
   ['a collapse outweighs the rumours after it', [refusal(30, chelsea), deal('medical'), deal('off'), deal('interest', spurs)], 'bid_rejected medical *off interest'],
@@ -114,6 +115,11 @@ for (const [name, reports, expected] of CASES) {
     assert.equal(outlineThreads(itemsOf(reports)).map(shapeOf).join(' | '), expected),
   );
 }
+
+test("an agreement does not take a bid's fee", () => {
+  const [thread] = outlineThreads(itemsOf([bid(40), deal('agreed')]));
+  assert.equal(thread.at(-1).computed.facts.fee, null);
+});
 
 test('a report that leaves the buyer open is of the suitor that others name', () => {
   const open = deal('talks', { to: null, from: null });
