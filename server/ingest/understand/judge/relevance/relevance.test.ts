@@ -125,3 +125,12 @@ test('a short post is news when it states something, and not when it cheers', ()
     said('Saka and Arsenal.'),
   ]);
 });
+
+test('a move elsewhere is league news by the league club that the post names beside it', () => {
+  const title = 'Levante sign Ivo Brandtner on loan';
+  all(NEWS, [
+    { title, text: 'Brandtner has impressed for Liverpool in pre-season.' },
+    { title: 'Real Madrid sign Bukayo Saka', postedAt: new Date('2027-06-20') },
+  ]);
+  all(SKIP.otherLeague, [title]);
+});
