@@ -92,7 +92,8 @@ export function scopeOf(
   let [focused, wasTheirs] = [!isColumn, false];
   for (const passage of passages) {
     // An article starts again from its headline's first story.
-    if (!isColumn && passage === lead?.passages[0] && source === passages[0]) focused = true;
+    if (!isColumn && passage === lead?.passages[0] && source.sentence.role === 'headline')
+      focused = source === passages[0] || (focused && !passages[0]?.facts?.person);
     const named = peopleIn(passage.tokens).filter(({ job }) => !job || person.job);
     const names = passage === source || named.some(({ name }) => name === person.name);
     const isNewItem = isColumn && (startsListItem.has(passage.link) || !focused);

@@ -8,17 +8,17 @@ import { clubsIn, isParty, peopleIn } from './people';
 import { setOf } from './phrases/vocabulary';
 
 const OF_A_RUN = 'winless|defeats|fewWins|afterResult|poorResults|standing';
-const OF_A_FUTURE = 'suitors|courted|expiry|timeLeft';
+const OF_A_FUTURE = 'suitors|links|courted|expiry|timeLeft';
 const FITTING = {
   sacking: setOf(`tenure|${OF_A_RUN}|relegation|promotion|personalReasons|${OF_A_FUTURE}|atExpiry`),
   pressure: setOf(OF_A_RUN),
   exit: setOf(`tenure|relegation|personalReasons|${OF_A_FUTURE}|atExpiry`),
   collapse: setOf('medicalProblem|personalReasons|suitors'),
-  appointment: setOf('vacancy|suitors|rivals'),
-  renewal: setOf('suitors|oldExpiry'),
-  signing: setOf('suitors|rivals|atExpiry|earlierBid'),
+  appointment: setOf('vacancy|suitors|links|rivals'),
+  renewal: setOf('suitors|links|oldExpiry'),
+  signing: setOf('suitors|links|rivals|atExpiry|earlierBid'),
   open: setOf(`${OF_A_FUTURE}|rivals|relegation|earlierBid`),
-  injury: setOf('hurtInTraining|hurtOnDuty|hurtInMatch|outSince'),
+  injury: setOf('hurtInTraining|hurtOnDuty|hurtInMatch|afterSurgery|outSince'),
   return: setOf('outSince'),
   none: setOf(''),
 };
@@ -71,6 +71,7 @@ function holdsUp(found: Found, around: Token[], main: Claim): boolean {
   if (kind.startsWith('hurt')) return isWhereHurt(found);
   if (cues.has('hedge') && !rivals) return false;
   if (kind === 'afterResult') return !!opponent && outcome !== 'won';
+  if (kind === 'afterSurgery' && !('step' in main && main.step === 'out')) return false;
   if (kind === 'earlierBid') return !isHalted(main);
   if (kind === 'vacancy') return predecessor?.name !== main.person?.name;
   // Beside another club or player, a run of results or a contract may be theirs.

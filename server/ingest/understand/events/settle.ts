@@ -110,6 +110,9 @@ function settleArrival(deal: Deal, facts: Facts): Deal | Notice | null {
     const club = role.club ?? deal.to ?? deal.club ?? person.club;
     return club ? { ...deal, kind: 'notice', step: 'namedCaptain', club } : null;
   }
+  // "X becomes Leeds' playmaker" may tell how he plays, unless a seller or a term comes with it.
+  const isBare = !(deal.to ?? deal.from ?? deal.fee ?? deal.years ?? deal.basis);
+  if (deal.lead === 'person' && deal.step === 'done' && role?.position && isBare) return null;
   const stated = person.position && kind === 'move' ? undefined : role?.job;
   const hired = kind === 'appointment' || !!stated || !!person.job;
   if (hired ? role && !stated : person.entry?.role === 'other') return null;

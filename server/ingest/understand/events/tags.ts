@@ -55,7 +55,8 @@ export function phaseReached(deal: Deal): Phase {
   if (mood && !isBooked && !isAnnounced(deal)) {
     if (phase === 'off') return 'stance';
     const isNear = (mood === 'close' || mood === 'set') && rankOf(phase) >= rankOf('agreed');
-    return hereWeGo ? 'agreed' : isNear ? 'talks' : 'interest';
+    if (hereWeGo ?? isNear) return hereWeGo ? 'agreed' : 'talks';
+    return deal.lead === 'seller' ? 'stance' : 'interest';
   }
   // A signing that is only reported has been agreed, and not yet announced.
   return step === 'done' && (hereWeGo ?? hedged ?? speaker) ? 'agreed' : phase;

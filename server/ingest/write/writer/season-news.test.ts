@@ -87,7 +87,7 @@ const WRITTEN: [post: string, title: string, detail: string][] = [
   [
     "Bukayo Saka won't be back until March after knee surgery.",
     '사카, 3월까지 결장',
-    '부카요 사카가 3월까지 결장할 예정이다.',
+    '부카요 사카가 3월까지 결장할 예정이다. 수술에 따른 결장이다.',
   ],
   [
     'Bukayo Saka suspended for Chelsea game after fifth yellow card.',

@@ -33,6 +33,7 @@ const unsettles = anyOf(
 );
 const unsettled = (tokens: Token[]): boolean => tokens.some(unsettles) || cuesIn(tokens).size > 0;
 const isRecollection = anyOf('after|following|from|since|despite');
+const isOutcome = anyOf('PAIR|win|victory|draw|defeat|loss|beat');
 const isAnotherResult = anyOf('avenge|avenged|repeat|ago|previous|reverse');
 const takesWinAway = anyOf('deny|denied|denies|looked|seemed|heading|course|cost|costs|robbed');
 const isPeriod = anyOf(
@@ -65,7 +66,11 @@ const isSigned = (tokens: Token[]): boolean =>
 
 function tellsOfMatch(tokens: Token[]): boolean {
   const setting = tokens.findIndex(opensSetting);
-  return (setting < 0 ? tokens : tokens.slice(0, setting)).some(isMatchWord);
+  if (setting < 0) return tokens.some(isMatchWord);
+  const [told, rest] = [tokens.slice(0, setting), tokens.slice(setting)];
+  // "X earns more time after draw" has the result as its setting.
+  const isPast = rest.slice(0, 1).some(isRecollection) && rest.slice(1, 3).some(isOutcome);
+  return told.some(isPast ? isOutcome : isMatchWord);
 }
 
 /** What kind of post about a match this may be, or null where a result cannot be its main point. */

@@ -119,6 +119,8 @@ const foldPerson: Folder = (tokens, at) => {
     if (token.type === 'PERSON') {
       // In "Leeds' Bloggs move" it is the move that is Leeds'.
       if (dangling || (before === "'s" && DEAL_NOUNS.has(keysAt(tokens, end + 1, 1)))) break;
+      // In "new Bloggs contract" it is the contract that is new.
+      if (before === 'new' && keysAt(tokens, end + 1, 1) === 'contract') break;
       const person = namePerson(token.value, withClub(figure, clubs), former);
       const aged = [', NUMBER ,', '( NUMBER )'].includes(keysAt(tokens, end + 1, 3));
       return { token: typed('PERSON', person), length: end - at + (aged ? 4 : 1) };
@@ -148,6 +150,10 @@ const foldPerson: Folder = (tokens, at) => {
     else if (token.type === 'COMPETITION' && (before === 'COUNTRY' || before === "'s")) length = 1;
     else if (token.key === 'former' || token.key === 'ex') former = true;
     else if (token.key === "'s" && (before === 'CLUB' || before === 'COUNTRY')) dangling = false;
+    else if (token.key === ',' && former && JOINED_BY_AND.has(before ?? '')) {
+      if (!JOINED_BY_AND.has(tokens[end + 1]?.key ?? '')) break;
+    } else if (token.key === ',' && figure.job && keysAt(tokens, end + 1, 2) === 'PERSON ,')
+      length = 1;
     else if (token.key === 'and') {
       const joins =
         JOINED_BY_AND.has(tokens[end + 1]?.key ?? '') ||

@@ -42,7 +42,7 @@ export const absences = rules`
   game: game|match|clash|trip|visit|fixture|tie|derby|opener|meeting|showdown|test
   fixture:
     (CLUB 's?|COUNTRY 's?)? (home|away|upcoming)? COMPETITION? (<round> <leg>? <game>?|<leg>? <game>|(north london|merseyside|manchester) derby|
-        friendly) (against|with|at|to|of|v|vs) (CLUB:opponent|COUNTRY:country)|CLUB:opponent (<game>|and CLUB (games|matches))
+        friendly) (against|with|at|to face?|of|v|vs) (CLUB:opponent|COUNTRY:country)|CLUB:opponent (<game>|and CLUB (games|matches))
     (CLUB 's?)? COMPETITION:competition <round>
     ${{ missing: 'internationals' }} COUNTRY 's? upcoming? COMPETITION? (squad|duty|camp|games|matches|friendlies|qualifiers) ((against|with) COUNTRY
         (and COUNTRY)?)?|international duty
@@ -60,7 +60,7 @@ export const absences = rules`
     (with|due to|because of|through|after|following) <harm>
     <count>? (after|following) ((undergoing|having)? <surgery>|<harm>)|for first time since <harm>
     (for|of) <missed>|for CLUB:club
-    <until>|until at least <date>
+    <until>|until at least <date>|next month
     ((that|which)? ROLE? (suffered|sustained|picked up))? <occasion>|injured|ROLE (suffered|sustained|picked up)
   fitness:
     ${{ step: 'out' }} 's COMPETITION:competition (dream|hopes) <aux> (over|ended)
@@ -89,6 +89,8 @@ export const absences = rules`
     ${{ step: 'fit', mood: 'could' }} in contention (to (face|play) CLUB:opponent|for <fixture>)
     ${{ step: 'out', mood: 'set' }} not (recovered from <harm>|ready to return)|(will not (play|feature|be (fit|available))|not (fit|available)) ((against|to face) CLUB:opponent|(for|in)
         <missed>)|will not (be back|return|play) <until>
+    ${{ step: 'out', spell: 'season', mood: 'set' }} will not play again? this season
+    ${{ step: 'out', spell: 'season', mood: 'expected' }} unlikely to play again? this season
     ${{ step: 'out', spell: 'season' }} 's season <aux> (over|ended) (by <harm>)?
   ban:
     <count> <body>? (ban|suspension)
@@ -97,7 +99,7 @@ export const absences = rules`
         <fixture>)?
   ownPart:
     ${ABSENT} <mood> <fitness> <absenceDetail>*
-    ${{ ...ABSENT, step: 'back' }} <aux> <wrapper> (return|be back|make (return|comeback)) (for CLUB:club)? ((in|within) <span>|against CLUB:opponent|
+    ${{ ...ABSENT, step: 'back' }} <aux> <wrapper> (return|be back|make CLUB:club? (return|comeback)) (for CLUB:club)? ((in|within) <span>|against CLUB:opponent|
         for <fixture>) <absenceDetail>*
     ${{ ...ABSENT, step: 'banned', mood: 'could' }} <aux> face~ <ban> <sanctionDetail>*
     ${{ ...ABSENT, step: 'banned' }} <mood> ((handed|given|hit with|receive~|get~|serve) <ban>|(banned|suspended) <authority>? for <count>)

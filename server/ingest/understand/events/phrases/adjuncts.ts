@@ -20,6 +20,8 @@ export const adjuncts = rules`
         CLUB:opponent (win|defeat|draw|loss)|(suffered|sustained) at CLUB:opponent|(injured|injury|suffered|sustained|off) against (CLUB:opponent|
         COUNTRY:country)
   adjunct:
+    ${{ adjunct: 'links' }} (amid|despite) (links (with|to) <otherClubs>|<otherClubs> transfer? links)|linked with <otherClubs>
+    ${{ adjunct: 'afterSurgery' }} (after|following) (undergoing|having)? <surgery>
     <hurtIn>
     ${{ adjunct: 'medicalProblem' }} <because> ((problem|problems|issue|issues|concern|concerns) (with|in|during|over|at|arose (in|during)) medical|
         medical (problem|issue|issues|concerns)|(failed|failing|ROLE failed) medical)
@@ -41,9 +43,8 @@ export const adjuncts = rules`
     ${{ adjunct: 'promotion' }} (after|following) promotion to COMPETITION
     ${{ adjunct: 'vacancy' }} (after|following) ((sacking|departure|dismissal|resignation|exit) of PERSON:predecessor|PERSON:predecessor 's? (sacking|
         departure|dismissal|resignation|exit))
-    ${{ adjunct: 'suitors' }} (amid|despite|<interest>) (<interest> from|from|links (with|to)) <otherClubs>|(amid|despite) <otherClubs> transfer?
-        (interest|links)|<otherClubs> (are|were|remain|(have|had) been) all? (interested|keen|admirers|monitoring ROLE|tracking ROLE|linked)|(prefer~|
-        choose~|pick~|join|move to) CLUB over <otherClubs>|(wanted by|linked with) <otherClubs>
+    ${{ adjunct: 'suitors' }} (amid|despite|<interest>) (<interest> from|from) <otherClubs>|(amid|despite) <otherClubs> transfer? interest|<otherClubs> (are|were|remain|(have|had) been) all? (interested|keen|admirers|monitoring ROLE|tracking ROLE|linked)|(prefer~|
+        choose~|pick~|join|move to) CLUB over <otherClubs>|wanted by <otherClubs>
     ${{ adjunct: 'rivals' }} competition from <otherClubs>|(beat~ <otherClubs> to|(rival|rivalling|battle|battling) <otherClubs> (for|in|to))|(join~|
         lead~|face~) <otherClubs> in <race>|<race> with <otherClubs>
     ${{ adjunct: 'expiry' }} ((current|existing) (contract|deal)|contract) <atClub>? (,? which)? (expires|runs out|ends|is (due|set) to expire)

@@ -83,16 +83,16 @@ export const common = rules`
         they are
   wrapper:
     ${{ mood: 'set' }} will|to|(all? set|on track|poised|due|about|going|scheduled|primed|on course) (to|for)
-    ${{ mood: 'expected' }} (expected|likely|(look|looks) (set|likely)|tipped|expect~|in line) to|will likely|(look|looks) set for
+    ${{ mood: 'expected' }} (expected|likely|(look|looks) (set|likely)|tipped|expect|expects|expecting|in line) to|will likely|(look|looks) set for
     ${{ mood: 'close' }} (close|closer|(move~|edge~|get~|inch~) (close|closer)) to|on (verge|brink|cusp) of|near~|close~ in? on|in process of|
         finalising|finalizing|(NUMBER? step|hours|days) away? from|(edge~|inch~|move~) towards
-    ${{ mood: 'could' }} (could|may|might) (be (set|forced) (to|for)|(try|look) to)?
+    ${{ mood: 'could' }} feared to|(could|may|might) (be (set|forced) (to|for)|(try|look) to)?
     ${{ mood: 'preparing' }} (ready|prepare|prepares|preparing|gear~ up) (to|for)|prepare|prepares|preparing|readying|line~ up
     ${{ mood: 'planning' }} (plan|plans|planning|intend|intends) to?
     ${{ mood: 'trying' }} (looking|look|looks|trying|pushing|push|pushes|working|work|aiming|aim|seeking|attempting|racing|intent|advancing|advance|
         progressing|insist~|focused) (to|for|on)|seek|seeks|seeking|plot|plots|plotting|(will|(set|expected|ready|going) to) (try|attempt|push|look)
-        (to|for)|(make~ push|moving|battling|fighting) to|(step~ up|intensify~|accelerate~|continue~) (efforts|attempts|bid|push|plans) to
-    ${{ mood: 'considering' }} consider|considers|considering|weigh~ up?|explore|explores|exploring|mull~ over?|ponder~|(discuss~|explore~|consider~)
+        (to|for)|(make~ push|moving|battling|fighting) to|(step~ up|intensify~|accelerate~|continue~|rekindle~|renew~) (efforts|attempts|bid|push|plans) to
+    ${{ mood: 'considering' }} will? (consider|explore)|considers|considering|weigh~ up?|explores|exploring|mull~ over?|ponder~|(discuss~|explore~|consider~)
         (possibility of|idea of|options to)
     ${{ mood: 'wanting' }} (want|wants|hope|hopes|hoping|keen|eager|determined|desperate|would (like|love)) to|hopeful (of|that? they (will|can))|
         (indicate~|express~|signal~|state~) (desire|wish) to|(make~ it? clear) ROLE (wants|would like) to

@@ -12,7 +12,7 @@ export const contracts = rules`
   hisContract: <who> 's? (contract|deal)|contract of <who>
   atClub: (at|with|from|to (stay|remain) (at|with)) <ownClub>
   aim:
-    ${CLUB_RENEWS} <newContract> (with|for) <who>|<who> <newContract>|(extend|extending|renew|renewing) <hisContract>
+    ${CLUB_RENEWS} <newContract> (with|for) <who>|<who> <newContract>|new <who> contract|(extend|extending|renew|renewing) <hisContract>
     ${CLUB_RENEWS} (sign|tie|tying) <who> down? (to|on) <newContract>
   act:
     ${CLUB_RENEWS} (extend~|renew~|(trigger~|activate~) <length>? (extension (in|to|on)|(option|clause) to extend)) <hisContract>

@@ -74,8 +74,7 @@ export const deals = rules`
     ${{ step: 'enquiry' }} make~ (initial|fresh|formal)? (enquiry|enquiries|inquiry) ((with|to) CLUB:partner)?|enquire~|inquire~|(ask~|call~)
         CLUB:partner? (about|for (information|deal conditions)|to be kept? informed)
     ${{ step: 'joinedRace' }} (join~|enter~) (<otherClubs> in)? <race> (with <otherClubs>)?
-    ${{ step: 'inRace' }} (back|locked)? in (<race>|competition|mix|frame) (with <otherClubs>)?|go~ head to head (with <otherClubs>)?|(rival~|battle~|
-        fight~|compete~ with|vying with) (<otherClubs>|(city|european|COMPETITION) (rivals|sides|clubs)) (in <race>)?|battle~|competing|fight|tussle|
+    ${{ step: 'inRace' }} (back|locked)? in (<race>|competition|mix|frame) (with <otherClubs>)?|go~ head to head (with <otherClubs>)?|(rival~|battle~|face~ battle with|fight~|compete~ with|vying with) (<otherClubs>|(city|european|COMPETITION) (rivals|sides|clubs)) (in <race>)?|battle~|competing|fight|tussle|
         vie|vying|face~ ((major|strong)? competition (from <otherClubs>)?|<otherClubs> in <race>)
     ${{ step: 'leadingRace' }} (lead|leads|leading) (<otherClubs> in)? (<race>|way)|(emerge~ as)? (clear|firm|early)? (favourites|favorites|
         frontrunners|front runners) (in <race>)?|in (pole position|driving seat) (in <race>)?|(move~)? ahead (of <otherClubs>)? in <race>

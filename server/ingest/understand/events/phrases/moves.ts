@@ -70,7 +70,7 @@ export const moves = rules`
     ${{ ...MOVES, basis: 'loan' }} <dealWord>* (CLUB:to loan return?|loan to CLUB:to|loan spell (at|with) CLUB:to)
     ${{ kind: 'exit' }} (leave|leaving|depart|quit) (<oldClub>|<post>)?|(<move> away from|on way out of) <oldClub>|(CLUB:from|GROUND:from)?
         <dealWord>* (exit|departure)
-    ${{ kind: 'stay' }} <staying>|CLUB:club stay
+    ${{ kind: 'stay' }} <staying> (next season)?|CLUB:club stay
   ownAct:
     ${MOVES} (join~|rejoin~|sign~ (for|in at)|(moves|switches|sold) to) CLUB:to|(leave~ <oldClub>? (for|to (join|rejoin)|and join~)) CLUB:to
     ${MOVES} make~ (<dealWord>* <newClub> <move>|<move> to CLUB:to)|return~ to CLUB:to (on <deal>|for MONEY:fee)

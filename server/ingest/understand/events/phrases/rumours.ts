@@ -9,8 +9,8 @@ export const rumours = rules`
     <raceStep> (for|over|about|in|of|on)
     <amongClubs> <pursuit>
     ${{ step: 'interest' }} (interested in|keen on) signing?|(with|to have)? <interest> in|(long term|big)? admirers of
-    ${{ step: 'target' }} eye|eyes|eyeing|target~|chase|chasing|pursue~|set sights on signing?|(move|moves|make~ move|swoop|push~|insist~) for|
-        (switch~|turn~) (attention|focus) to|earmark~|(in|step~ up|revive~|intensify~|accelerate~|continue~) (pursuit of|chase for)|(not (give|giving|
+    ${{ step: 'target' }} eye|eyes|eyeing|target~|chase|chasing|pursue~|set sights on signing?|(move|moves|make~ (big|shock|surprise|late)? move|swoop|push~|insist~) for|
+        (switch~|turn~) (attention|focus) to|earmark~|(in|step~ up|revive~|intensify~|accelerate~|continue~) (pursuit of|(chase|efforts) for)|(not (give|giving|
         given)|refuse~ to give) up on
     ${{ step: 'monitoring' }} monitor~|track~|scout~|watching|look~ at|keep~ close? (tabs|eye|watch) on|send~ scouts to (watch|follow|monitor)
     ${{ step: 'shortlisted' }} shortlist~
@@ -32,9 +32,9 @@ export const rumours = rules`
     ${{ step: 'target' }} (key|realistic|major|long term)? <window>? transfer? (target|targets)
     ${{ step: 'shortlisted' }} (potential|possible) <window>? transfer? (target|signing|option)|realistic? <window>? transfer? option
   list: transfer? (shortlist|list|wishlist|wish list|radar|sights) (of (wide|potential|possible)? (options|targets|candidates))?
-  theirList: CLUB:club 's? <list>|<list> (of|at|for) <clubs>
+  theirList: <clubs> 's? <list>|<list> (of|at|for) <clubs>
   clubStep:
-    ${BUYS} <pursuit> <wanted> ('s? contract? situation)?
+    ${BUYS} <pursuit> <wanted> ('s? contract? situation (at CLUB:from)?)?
     ${BUYS} (make~|identify~|see|view|consider|have|has) <who> as? <rank>
     ${{ ...BUYS, step: 'shortlisted' }} (add~|put|puts|place~|have|has|keep~|include~) <people> <term>* (high|top)? (to|on|in) <list>|(identify~|see|
         view|earmark~|line~ up) <who> <asSuccessor>
@@ -45,7 +45,7 @@ export const rumours = rules`
     ${{ ...BUYS, step: 'target' }} being? (wanted|targeted|pursued|eyed|chased|lined up) by <clubs>
     ${{ ...BUYS, step: 'interest' }} ((attract~|draw~|subject of) <interest> from|interests|interesting|of interest to) <clubs>
     ${{ ...BUYS, step: 'monitoring' }} being? (monitored|tracked|watched|scouted) by <clubs>
-    ${{ ...BUYS, step: 'shortlisted' }} (<amongNames>|high)? (on|in) <theirList>|<amongNames> (for|being? (considered|monitored) by) <clubs>|(among|
+    ${{ ...BUYS, step: 'shortlisted' }} ((<amongNames>|high)? (on|in)|added to) <theirList>|<amongNames> (for|being? (considered|monitored) by) <clubs>|(among|
         NUMBER of) CLUB:club 's? (main|top|leading|priority)? <window>? transfer? (targets|options)
     ${{ ...BUYS, step: 'topTarget' }} (top of|tops|heads) <theirList>
     ${{ ...BUYS, step: 'offered' }} offered to <clubs>

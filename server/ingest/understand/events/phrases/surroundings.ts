@@ -61,7 +61,7 @@ export const LOOSE_END = {
   /** The clause needs one of these: "Leeds want X for derby" is no transfer. */
   proofs: setOf(`sign|signs|signed|signing|bid|bids|offer|offers|proposal|transfer|move|deal|loan|
     medical|swoop|contract|extension|race|shortlist|list|names|options|targets|candidates|enquiry|approach|
-    sell|sale|fee|terms|interested|interest|linked|sack|sacked|appoint|appointed|ruled|surgery|fined|
+    sell|sale|fee|terms|interested|interest|linked|sack|sacked|resigns|resigned|appoint|appointed|ruled|surgery|fined|
     charged|ban|banned|sent|squad|off|training|complaint|concerns|pgmol|pgmo|charges|injury`),
   /** These may set a condition, date the clause, or make it another kind of deal. Cues are checked apart. */
   hazards:
