@@ -106,13 +106,15 @@ function scoreLine({ clubs, score, shootOut }: Facts['match'] & {}, glossary: Gl
 
 /** The fee, the score, or what the lead's picture says of an absence. */
 export function factOf(
+  step: EventStep | null,
   facts: Facts | null,
   drawn: Highlight | null,
   glossary: Glossary,
 ): string | null {
   if (!facts) return null;
   if (facts.match) return scoreLine(facts.match, glossary);
-  const parts: (string | null)[] = facts.loan ? ['임대'] : [];
+  // A completed loan says so in its label.
+  const parts: (string | null)[] = facts.loan && step !== 'done' ? ['임대'] : [];
   if (facts.fee) {
     const { amount, currency, bound } = facts.fee;
     parts.push(FEE_BOUNDS[bound].join(amountInKorean({ value: amount, upTo: null, currency })));

@@ -42,7 +42,7 @@ export function describe(
     matter: facts?.matter ?? null,
     label: labelOf(step, facts),
     suitor: partyRefOf(facts?.to, glossary),
-    fact: factOf(facts, drawn, glossary),
+    fact: factOf(step, facts, drawn, glossary),
   };
 }
 
