@@ -42,12 +42,18 @@ const subjectsOf = ({ mentions }: Sentence): string[] =>
     mention.kind === 'club' ? mention.club.id : mention.kind === 'person' ? mention.name : [],
   );
 
-/** A column's body may list other people's news, which would be no summary of its headline. */
-function isAboutOthers(sentence: Sentence, headline: Sentence): boolean {
-  const bothNamePeople = [sentence, headline].every(({ mentions }) =>
-    mentions.some(({ kind }) => kind === 'person'),
-  );
-  return bothNamePeople && !subjectsOf(sentence).some((one) => subjectsOf(headline).includes(one));
+const namesAPerson = ({ mentions }: Sentence): boolean =>
+  mentions.some(({ kind }) => kind === 'person');
+
+/** A summary is read without what came before it, so it opens with a sentence that names someone. */
+function leadPlace(body: Sentence[], headline: Sentence): number {
+  const subjects = subjectsOf(headline);
+  const isOnTopic = (sentence: Sentence): boolean =>
+    subjectsOf(sentence).some((subject) => subjects.includes(subject));
+  // A column's body may list other people's news, which would be no summary of its headline.
+  const isColumn =
+    namesAPerson(headline) && body.some((one) => namesAPerson(one) && !isOnTopic(one));
+  return body.findIndex(isColumn ? isOnTopic : namesSomeone);
 }
 
 /** The opening sentences that carry the news. An article's last sentence is never among them. */
@@ -81,10 +87,7 @@ export function chooseSentences(understanding: Understanding): Choice | null {
   const first = reading.sentences.find(({ role }) => role === 'headline');
   const headline = first && withinLength(first);
   const body = bodySentences(reading);
-  // A summary is read without what came before it, so it opens with a sentence that names someone.
-  const leadAt = headline
-    ? body.findIndex((sentence) => namesSomeone(sentence) && !isAboutOthers(sentence, headline))
-    : 0;
+  const leadAt = headline ? leadPlace(body, headline) : 0;
   const lead = body[leadAt] ?? headline;
   if (!lead) return null;
   const title = headline ?? lead;
