@@ -25,6 +25,8 @@ function isOtherLoan({ tokens, background }: Passage): boolean {
 const castsDoubt = anyOf(
   'or|possible|potential|plan|stay|remain|back|instead|than|want|wants|prefer|prefers|then|who|option|conditional',
 );
+/** These hedge how soon a deal comes, and not what kind it is. */
+const isNearing = anyOf('close|closing|set|poised');
 const isStandIn = anyOf('interim|caretaker');
 const isCondition = anyOf('if|should|conditions|conditional|become|becomes|based|depending');
 const isObligation = anyOf('obligation|mandatory');
@@ -39,7 +41,7 @@ function statesLoan({ tokens }: Passage, main: Deal): boolean {
     !found ||
     found.before.some(castsDoubt) ||
     found.after[0]?.key === 'at' ||
-    cuesIn(tokens).size > 1;
+    cuesIn(tokens.filter((token) => !isNearing(token))).size > 1;
   return !doubted && strangers <= Number(mayBeSeller);
 }
 
@@ -130,11 +132,17 @@ function isThirdClubs(tokens: Token[], main: Claim): boolean {
   );
 }
 
+const tellsOfFirstBid = (tokens: Token[]): boolean =>
+  /\bhad (opening|first|initial) (MONEY )?(bid|offer)\b/.test(
+    tokens.map(({ key }) => key).join(' '),
+  );
+
 function castsDoubtOn(main: Claim, { tokens, background, link }: Passage): boolean {
   // What came before the news cannot take it back. A "who" or a "which" may tell what came after.
   const isRelative = RELATIVE.has(link) && tokens.some(isOfDeal) && !tokens.some(isDated);
   if (background && !isRelative && link !== 'which' && !tokens.some(isPresent)) return false;
   const footing = footingOf(main);
+  if (footing === 'finished' && main.perfect && tellsOfFirstBid(tokens)) return false;
   const cues = cuesIn(tokens);
   const words = tokens.filter(({ key }) => /\w/.test(key) && key !== link && !TURNS.has(key));
   const isOfMatter =
