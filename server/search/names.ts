@@ -80,7 +80,9 @@ export function listedNames(glossary: Glossary, typed: string): Found[] {
     const rest =
       initials?.exec(key.typed)?.[1] ??
       (key.spelled.startsWith(spelled) ? key.spelled.slice(spelled.length) : null);
-    return rest === null ? [] : { ...key.entry, fit: rest === '' ? FIT.whole : FIT.opening };
+    return rest === null
+      ? []
+      : { ...key.entry, fit: rest === '' && spelled.length > 1 ? FIT.whole : FIT.opening };
   });
   const givenNames = koreanNames.filter((key) => key.typed.slice(1) === typed);
   return [...opened, ...givenNames.map(({ entry }) => ({ ...entry, fit: FIT.within }))];

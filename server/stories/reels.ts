@@ -1,6 +1,7 @@
 import { and, arrayContains, desc, eq, notExists, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { List } from '@/contract/schemas/common';
+import type { NewsItem } from '@/contract/schemas/news';
 import type { ReelIssue } from '@/contract/schemas/stories';
 import type { TeamId } from '@/contract/teams';
 import type { Context } from '../context';
@@ -65,6 +66,15 @@ function candidatesAmong(rows: DevelopmentRow[], movedAt: Date): DevelopmentRow[
   ];
 }
 
+/** Two items with no event are two developments, but under one title only the older is a card. */
+function withoutEchoes(heaviest: DevelopmentRow[], leads: Map<string, NewsItem>): DevelopmentRow[] {
+  const titles = heaviest.map(({ leadItemId }) => leads.get(leadItemId)?.titleKo);
+  return heaviest.filter(
+    ({ step }, at) =>
+      titles[at] !== undefined && (step !== null || titles.lastIndexOf(titles[at]) === at),
+  );
+}
+
 function earlierThan({ turn }: DevelopmentRow, thread: DevelopmentRow[] = []): DevelopmentRow[] {
   return thread
     .filter((row) => row.turn < turn && !row.late)
@@ -106,7 +116,7 @@ export async function reelsPage(context: Context, query: ReelsQuery): Promise<Li
   const steps = new Map(summaries.map(({ summary }) => [summary.id, summary]));
 
   const items = page.items.flatMap(({ issueId, at, teamIds }, place) => {
-    const shown = candidates[place]!.filter(({ leadItemId }) => leads.has(leadItemId));
+    const shown = withoutEchoes(candidates[place]!, leads);
     if (shown.length === 0) return [];
     return {
       ...leads.get(shown[0]!.leadItemId)!,

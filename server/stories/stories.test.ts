@@ -34,7 +34,11 @@ async function tell(happening, fields = {}) {
 
 async function remark(person, fields = {}) {
   server.advance(60_000);
-  const item = await server.storeItem({ people: [person], ...fields });
+  const item = await server.storeItem({
+    people: [person],
+    titleKo: `발언 ${server.context.clock().getTime()}`,
+    ...fields,
+  });
   await announceNews(server.context, item.id);
   return item;
 }
@@ -113,6 +117,13 @@ test("all of an issue's latest quotes and features are offered, and not last wee
   for (const hours of [150, 90, 30, 4, 3, 2, 1])
     ids.unshift((await remark('Vic Talker', { postedAt: minutesAgo(hours * 60) })).id);
   assert.deepEqual(await cardsOf('Vic Talker'), [ids.slice(0, 5).map((id) => [id, null])]);
+});
+
+test('a remark that another outlet repeats word for word is one card', async () => {
+  const titleKo = '떠나길 원해';
+  const first = await remark('Wes Same', { titleKo });
+  await remark('Wes Same', { titleKo, ...HARBOUR });
+  assert.deepEqual(await cardsOf('Wes Same'), [[[first.id, null]]]);
 });
 
 test('each step of a deal notifies, and the track shows how far it has come', async () => {
