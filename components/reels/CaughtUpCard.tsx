@@ -59,7 +59,7 @@ export function CaughtUpCard(props: Props): ReactElement {
         {room >= NEEDS.ring && (
           <View style={[styles.ring, complete && styles.filled]}>
             <Icon
-              name={unseen.length > 0 ? 'ellipsis-h' : 'check'}
+              name={unseen.length > 0 ? 'inbox' : 'check'}
               size={RING * 0.44}
               tone={complete ? 'onFill' : 'action'}
             />

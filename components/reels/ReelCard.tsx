@@ -2,10 +2,11 @@ import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReactionButtons } from '@/components/reactions/ReactionBar';
 import { SPACE } from '@/constants/metrics';
-import { paintOfPicture, pictureOf } from '@/contract/picture';
+import { paintOfPicture } from '@/contract/picture';
 import type { DevelopmentSummary, NewsItem } from '@/contract/schemas/news';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import type { Seen } from '@/lib/reels/catchUp';
+import { wordsOf } from '@/lib/reels/words';
 import { isNarrow, type Frame } from './frame';
 import { ReelCredit } from './ReelCredit';
 import { ReelFace } from './ReelFace';
@@ -34,12 +35,14 @@ export const ReelCard = memo(function ReelCard(props: Props): ReactElement {
   const { item, earlier, seenBefore, change, frame, sample, onAction } = props;
   const [footHeight, measureFoot] = useMeasuredHeight(USUAL_FOOT);
   const sideways = useRef<SidewaysHandle>(null);
-  const picture = pictureOf(item);
-  const story = { item, picture, earlier, frame: { ...frame, height: frame.height - footHeight } };
+  const words = wordsOf(item);
+  const { picture } = words;
+  const story = { item, earlier, frame: { ...frame, height: frame.height - footHeight } };
 
   const face = (
     <ReelFace
       {...story}
+      words={words}
       change={change}
       sample={sample}
       onLike={() => onAction('like', item)}
@@ -60,6 +63,7 @@ export const ReelCard = memo(function ReelCard(props: Props): ReactElement {
           aside={
             <StepsPage
               {...story}
+              picture={picture}
               seenBefore={seenBefore}
               onBack={() => sideways.current?.show('main')}
             />

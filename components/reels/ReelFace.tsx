@@ -4,13 +4,14 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SPACE } from '@/constants/metrics';
 import { DETAIL } from '@/constants/strings/news';
-import { paintOfPicture, type Picture } from '@/contract/picture';
+import { paintOfPicture } from '@/contract/picture';
 import type { DevelopmentSummary, NewsItem } from '@/contract/schemas/news';
 import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import { usePalette } from '@/hooks/usePalette';
 import { useServerImage } from '@/hooks/useServerImage';
-import { bodyOf, fitCard, wordsOf } from '@/lib/reels/fitCard';
+import { bodyOf, fitCard } from '@/lib/reels/fitCard';
 import { stopsOf } from '@/lib/reels/track';
+import type { CardWords } from '@/lib/reels/words';
 import { isNarrow, type Frame } from './frame';
 import { LinkedNames } from './LinkedNames';
 import { ReelPicture } from './pictures/ReelPicture';
@@ -24,7 +25,7 @@ const GAPS = { top: SPACE.xs, kicker: SPACE.sm, summary: SPACE.xs };
 
 interface Props {
   item: NewsItem;
-  picture: Picture;
+  words: CardWords;
   earlier: DevelopmentSummary[];
   /** What has changed since the reader last saw this story. */
   change: string | null;
@@ -38,13 +39,13 @@ interface Props {
 
 /** The story itself: its picture, which stands for the title, and its summary. */
 export function ReelFace(props: Props): ReactElement {
-  const { item, picture, earlier, change, frame, sample, onLike, onMore, onSteps } = props;
+  const { item, words, earlier, change, frame, sample, onLike, onMore, onSteps } = props;
   const [kickerHeight, measureKicker] = useMeasuredHeight(USUAL_KICKER);
   const photo = useServerImage(item.highlight ? null : item.imageUrl);
   const tappedAt = useRef(0);
   const palette = usePalette();
 
-  const words = wordsOf(item);
+  const { picture } = words;
   const [before] = earlier;
   const has = {
     photo: photo.address !== null,
@@ -52,7 +53,7 @@ export function ReelFace(props: Props): ReactElement {
     stepRow: before !== undefined,
     track: picture.kind !== 'official' && !picture.halted && stopsOf(item) !== null,
   };
-  const fit = fitCard(words, picture, has, {
+  const fit = fitCard(words, has, {
     width: frame.width - 2 * SPACE.lg,
     height: frame.height - frame.top - kickerHeight - GAPS.top - GAPS.kicker - GAPS.summary,
     fontScale: frame.fontScale,

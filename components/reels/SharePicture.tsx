@@ -8,12 +8,12 @@ import { SPACE } from '@/constants/metrics';
 import { COMMON } from '@/constants/strings/common';
 import { NEWS } from '@/constants/strings/news';
 import { TIME } from '@/constants/strings/time';
-import { paintOfPicture, pictureOf } from '@/contract/picture';
+import { paintOfPicture } from '@/contract/picture';
 import type { NewsItem } from '@/contract/schemas/news';
 import { useNow } from '@/hooks/useNow';
 import { themedStyles } from '@/hooks/usePalette';
 import { creditOf, dotted } from '@/lib/byline';
-import { wordsOf } from '@/lib/reels/fitCard';
+import { wordsOf } from '@/lib/reels/words';
 import { koreanDateTime, postedExactly } from '@/lib/time';
 import { FittedPicture } from './pictures/FittedPicture';
 import { ReelGround } from './ReelGround';
@@ -32,8 +32,7 @@ interface Props {
 export function SharePicture({ ref, item, sourceCount = 0, width }: Props): ReactElement {
   const styles = useStyles();
   const { name, outlet, cited, via } = creditOf(item);
-  const { summary } = wordsOf(item);
-  const picture = pictureOf(item);
+  const { picture, summary } = wordsOf(item);
   const now = useNow();
   return (
     <View ref={ref} collapsable={false} testID="share-picture" style={[styles.card, { width }]}>

@@ -28,6 +28,7 @@ export const STEPS = {
   back: '소식으로 돌아가기',
   seen: '읽음',
   all: '전체 보기',
+  ofPerson: '현재 상황과 지난 소식 모두 보기',
 } as const;
 
 export const TRACK_NAMES = {

@@ -62,6 +62,8 @@ test('the order is: asked for, my team, followed, events, more sources, newer', 
     reel('older', 2),
     reel('newer', 1),
     reel('sources', 3, { sourceCount: 4 }),
+    reel('gossip', 2.5, { development, gossip: true }),
+    reel('talks', 3.5, { development: { ...development, step: 'talks' } }),
     reel('event', 4, { development }),
     reel('followed', 5, { people: [{ id: 'hong', name: 'Hong', nameKo: null }] }),
     reel('mine', 6, { teamIds: ['arsenal'] }),
@@ -73,7 +75,7 @@ test('the order is: asked for, my team, followed, events, more sources, newer', 
     myTeam: 'arsenal',
     follows,
   });
-  expect(idsOf(ordered)).toBe('asked mine followed event sources newer older');
+  expect(idsOf(ordered)).toBe('asked mine followed event talks sources newer older gossip');
 });
 
 test('an unread card gives way to what overtook it, and a read one loses a hidden step', () => {

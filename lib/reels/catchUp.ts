@@ -52,13 +52,19 @@ export interface Tastes {
   follows: Follow[];
 }
 
-/** What was asked for, my team, what I follow, events, more sources, and then the newer. */
+/** Something that happened, then interest and talks, and then gossip and items with no event. */
+function firmnessOf({ development: { step }, gossip }: Reel['item']): number {
+  if (!step || gossip) return 0;
+  return step === 'interest' || step === 'talks' ? 1 : 2;
+}
+
+/** What was asked for, my team, what I follow, the firmer, more sources, and then the newer. */
 export function inReadingOrder(reels: Reel[], { asked, myTeam, follows }: Tastes): Reel[] {
   const claims = ({ id, item, at }: Reel): number[] => [
     Number(asked.has(id)),
     Number(myTeam !== null && item.teamIds.includes(myTeam)),
     Number(isFollowedItem(follows, item)),
-    Number(item.development.step !== null),
+    firmnessOf(item),
     item.sourceCount,
     at,
   ];

@@ -1,47 +1,13 @@
 import { SIZE, SPACE } from '@/constants/metrics';
 import { TYPE_SCALE, type TextVariant } from '@/constants/typeScale';
-import type { Picture } from '@/contract/picture';
-import type { NewsItem } from '@/contract/schemas/news';
 import { fitPicture, type PictureFit, type Space } from './fitPicture';
 import { countLines } from './measure';
+import type { CardWords } from './words';
 
 const TRACK_HEIGHT = 36;
 const STEP_ROW_HEIGHT = SIZE.touch + SPACE.md;
 /** Press photographs are wide, and a taller frame would cut people out. */
 const PHOTO_SHAPE = 9 / 16;
-
-/** What a card has to say, each thing once. */
-export interface CardWords {
-  title: string;
-  /** Null when it only repeats the title. */
-  summary: string | null;
-  /** The sentence that the detail adds to the summary. */
-  reason: string | null;
-}
-
-const lettersOf = (text: string): string => text.replace(/[\s.,…"'“”‘’]/g, '');
-
-/** A post that is only a headline has the same sentence as its title and its summary. */
-function repeats(summary: string, title: string): boolean {
-  const [said, known] = [lettersOf(summary), lettersOf(title)];
-  const pairs = [...said].slice(1).map((_, at) => said.slice(at, at + 2));
-  return pairs.filter((pair) => !known.includes(pair)).length <= 2;
-}
-
-export function reasonOf({ summaryKo, detailKo }: NewsItem): string | null {
-  const more = detailKo.startsWith(summaryKo) ? detailKo.slice(summaryKo.length).trim() : '';
-  return /^[^"“]+?[다요]\.(?=\s|$)/.exec(more)?.[0] ?? null;
-}
-
-export function wordsOf(item: NewsItem): CardWords {
-  const { titleKo, summaryKo, highlight, engine, detailEngine } = item;
-  return {
-    title: titleKo,
-    summary: !highlight && repeats(summaryKo, titleKo) ? null : summaryKo,
-    // The card's 기계 번역 mark follows `engine`, so it would not cover a sentence of the model's.
-    reason: detailEngine === 'model' && engine !== 'model' ? null : reasonOf(item),
-  };
-}
 
 /** What a card would show if it had the room. */
 export interface Extras {
@@ -102,7 +68,7 @@ export function bodyOf({ summary, reason }: CardWords, withReason: boolean): str
 }
 
 /** A card never scrolls: it gives up its extras, then its picture, and last of all its words. */
-export function fitCard(words: CardWords, drawn: Picture, has: Extras, space: Space): CardFit {
+export function fitCard(words: CardWords, has: Extras, space: Space): CardFit {
   const { width, fontScale } = space;
   for (const { summary, keeps, leastScale } of SETTINGS) {
     const shows = (extra: keyof Extras): boolean => has[extra] && keeps.includes(extra);
@@ -118,7 +84,7 @@ export function fitCard(words: CardWords, drawn: Picture, has: Extras, space: Sp
       photoHeight +
       (stepRow ? STEP_ROW_HEIGHT * fontScale : 0) +
       (track ? TRACK_HEIGHT : 0);
-    const picture = fitPicture(drawn, { ...space, height: space.height - taken }, !photo);
+    const picture = fitPicture(words.picture, { ...space, height: space.height - taken }, !photo);
     if (picture && picture.scale >= leastScale - 0.01) {
       return { picture, photoHeight, summary, photo, reason, stepRow, track };
     }

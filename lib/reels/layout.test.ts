@@ -4,13 +4,14 @@ import { aNewsItem, CHELSEA } from '@/components/testing/news';
 import { PALETTES } from '@/constants/palettes';
 import { contrastRatio, paintOf } from '@/contract/colors';
 import { pictureOf } from '@/contract/picture';
-import { fitCard, wordsOf } from './fitCard';
+import { fitCard } from './fitCard';
 import { lighten } from './lighten';
 import { washOf } from './look';
 import { countLines } from './measure';
 import { storyOf } from './reel';
 import { stopsOf } from './track';
 import { createWheelStepper } from './wheel';
+import { wordsOf } from './words';
 
 test.each(Object.entries(PALETTES))('any club colour gives readable text in %s', (_, palette) => {
   const anyColor = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
@@ -26,11 +27,17 @@ test.each(Object.entries(PALETTES))('any club colour gives readable text in %s',
 });
 
 describe('saying it once', () => {
-  test('a summary that only repeats the title is left out, and one that adds a word is kept', () => {
-    const summaryOf = (summaryKo: string) =>
-      wordsOf(aNewsItem({ titleKo: '첼시, 홍길동 영입에 합의했다', summaryKo })).summary;
-    expect(summaryOf('첼시가 홍길동 영입에 합의했다.')).toBeNull();
-    expect(summaryOf('첼시가 어제 홍길동 영입에 합의했다.')).not.toBeNull();
+  test.each([
+    ['첼시가 마라 퀼런을 두고 협상 중이다.', '첼시가 마라 퀼런을 두고 협상 중이다', null],
+    [
+      '첼시는 퀼런을 두고 협상 중이다. 금액은 미정이다.',
+      '첼시는 퀼런을 두고 협상 중이다',
+      '금액은 미정이다.',
+    ],
+    ['첼시는 중원 보강을 원한다.', '첼시, 퀼런을 두고 협상 중이다', '첼시는 중원 보강을 원한다.'],
+  ])('the summary %s is on the card whole, and once', (summaryKo, words, summary) => {
+    const item = aNewsItem({ titleKo: '첼시, 퀼런을 두고 협상 중이다', summaryKo });
+    expect(wordsOf(item)).toMatchObject({ picture: { words }, summary });
   });
 
   test("the detail's next sentence is the reason, unless a machine's would go unmarked", () => {
@@ -68,7 +75,7 @@ describe('fitting a card', () => {
   };
   const fit = (changes, width: number, height: number, fontScale = 1) => {
     const item = aNewsItem(changes);
-    return fitCard(wordsOf(item), pictureOf(item), ALL, { width, height, fontScale });
+    return fitCard(wordsOf(item), ALL, { width, height, fontScale });
   };
 
   test('lines break between words, and inside one that is wider than the line', () => {
@@ -113,6 +120,13 @@ test.each([
     .map(({ name, current }) => (current ? `[${name}]` : name));
   expect(names?.join(' ') ?? null).toBe(passed);
   expect(stops({ halted: true })).toBeNull();
+});
+
+test('an item in no thread is tracked by its stage, unless that could be a bid or a deal', () => {
+  const currentOf = (changes) => stopsOf(aNewsItem(changes))?.find(({ current }) => current).name;
+  expect(currentOf({ transferStage: 'medical' })).toBe('메디컬');
+  expect(currentOf({ transferStage: 'offer', hereWeGo: true })).toBe('HERE WE GO');
+  expect(currentOf({ transferStage: 'offer' })).toBeUndefined();
 });
 
 describe('the wheel', () => {

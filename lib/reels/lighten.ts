@@ -1,5 +1,5 @@
-import { reasonOf } from './fitCard';
 import type { Story } from './reel';
+import { reasonOf } from './words';
 
 const MOST_SHARED = 1000;
 const shared = new Map<string, unknown>();

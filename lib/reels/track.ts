@@ -24,7 +24,8 @@ const SETTLES: Record<Advance, readonly Stop[]> = {
 
 const STEP_OF_STAGE: Record<TransferStage, Advance> = {
   none: 'interest',
-  offer: 'bid',
+  // It covers a bid and an agreement alike, and 제안 under an agreed deal would be wrong.
+  offer: 'talks',
   personal_terms: 'personal_terms',
   medical: 'medical',
   official: 'done',

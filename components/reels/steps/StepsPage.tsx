@@ -11,11 +11,14 @@ import { STEPS } from '@/constants/strings/reels';
 import { paintOfPicture, type Picture } from '@/contract/picture';
 import type { DevelopmentSummary, NewsItem } from '@/contract/schemas/news';
 import { useOpen } from '@/hooks/useOpen';
+import { useOpenSubject } from '@/hooks/useOpenSubject';
+import { posterName } from '@/lib/byline';
 import type { Seen } from '@/lib/reels/catchUp';
 import { STEP_ROW, StepRow, type Step } from './StepRow';
 
 const AROUND_ROWS = SIZE.touch + SPACE.xl;
 const LEAST_ROWS = 2;
+const PERSON_HEIGHT = 90;
 
 interface Props {
   item: NewsItem;
@@ -30,6 +33,8 @@ interface Props {
 export function StepsPage(props: Props): ReactElement {
   const { item, picture, earlier, seenBefore, frame, onBack } = props;
   const open = useOpen('/news/[id]');
+  const openSubject = useOpenSubject();
+  const [person] = item.people;
   const { ink } = paintOfPicture(picture);
   const steps: Step[] = [
     {
@@ -72,6 +77,21 @@ export function StepsPage(props: Props): ReactElement {
           />
         ))}
       </Card>
+      {person && room - steps.length * STEP_ROW.roomy >= PERSON_HEIGHT && (
+        <Touchable
+          onPress={() => openSubject({ kind: 'person', id: person.id })}
+          style={styles.person}>
+          <View style={styles.fill}>
+            <AppText variant="display" numberOfLines={1} style={{ color: ink }}>
+              {posterName(person)}
+            </AppText>
+            <AppText variant="label" style={{ color: ink }}>
+              {STEPS.ofPerson}
+            </AppText>
+          </View>
+          <Icon name="angle-right" size="huge" color={ink} />
+        </Touchable>
+      )}
     </Panel>
   );
 }
@@ -87,5 +107,6 @@ const styles = StyleSheet.create({
   },
   all: { paddingHorizontal: SPACE.lg },
   fill: { flex: 1 },
+  person: { marginTop: 'auto', padding: SPACE.lg, flexDirection: 'row', alignItems: 'center' },
   rows: { marginHorizontal: SPACE.sm, paddingVertical: 2 },
 });
