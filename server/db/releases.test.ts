@@ -3,11 +3,14 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { basename } from 'node:path';
 import { test } from 'node:test';
+import { isNull } from 'drizzle-orm';
+import { startBringingForward } from '../ingest/bring-forward';
 import { packagePath } from '../paths';
-import { httpClient } from '../testing/client';
+import { eventually, httpClient } from '../testing/client';
 import { scratchFolder } from '../testing/database';
 import { everyRow } from '../testing/rows';
 import { startTestServer } from '../testing/server';
+import { newsItems } from './schema/news';
 
 const RELEASES = packagePath('server', 'db', 'releases');
 const versions = readdirSync(RELEASES)
@@ -19,6 +22,13 @@ function asOf(then, now) {
   if (Array.isArray(now)) return now.map((each, index) => asOf(then?.[index], each));
   if (typeof then !== 'object' || then === null || now === null) return now;
   return Object.fromEntries(Object.keys(then).map((key) => [key, asOf(then[key], now[key])]));
+}
+
+/** A story's reports were one list, and now stand under developments, each with its own 첫 보도. */
+function withReports({ story, ...reply }) {
+  const reports = story ?? reply.developments?.flatMap((development) => development.reports) ?? [];
+  const byId = reports.toSorted((a, b) => a.id.localeCompare(b.id));
+  return { ...reply, reports: byId.map(({ first, ...report }) => report) };
 }
 
 assert.ok(versions.length > 0);
@@ -38,9 +48,17 @@ for (const version of versions) {
     for (const [table, count] of Object.entries(then.rowCounts))
       assert.equal(rows[table].length, count, table);
 
+    const { context } = server;
+    const stop = await startBringingForward(context);
+    await eventually(
+      async () => (await context.db.$count(newsItems, isNull(newsItems.format))) === 0,
+    );
+    await stop();
+
     const fan = httpClient(server.url, { authorization: `Bearer ${then.sampleSession}` });
     for (const [path, reply] of Object.entries(then.replies)) {
-      assert.deepEqual(asOf(reply, (await fan.get(path)).body), reply, path);
+      const [served, now] = [reply, (await fan.get(path)).body].map(withReports);
+      assert.deepEqual(asOf(served, now), served, path);
     }
   });
 }
