@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { TopLayer } from '@/components/ui/TopLayer';
+import { AboveScreens } from '@/components/ui/Toast';
 import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
 import { ALERTS, PROFILE } from '@/constants/strings/account';
 import { useMember } from '@/hooks/stores/session';
@@ -15,7 +14,6 @@ import { koreanDateTime } from '@/lib/time';
 /** Stays over every screen until it is read. It is no dialog, so that it takes no keyboard away. */
 export function MemberAlertCard(): ReactElement | null {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const unread = useAlert();
   const until = useMember()?.suspendedUntil;
   const now = useNow();
@@ -24,37 +22,26 @@ export function MemberAlertCard(): ReactElement | null {
   const { cause, post } = unread.alert;
   const term = until ? PROFILE.suspendedUntil(koreanDateTime(until, now)) : ALERTS.termOver;
   return (
-    <TopLayer>
-      <View style={[styles.place, { top: top + SPACE.md }]}>
-        <View role="alert" style={styles.card}>
-          <AppText variant="strong" tone="danger">
-            {post ? ALERTS.hidden[post.kind] : ALERTS.suspended}
+    <AboveScreens>
+      <View role="alert" style={styles.card}>
+        <AppText variant="strong" tone="danger">
+          {post ? ALERTS.hidden[post.kind] : ALERTS.suspended}
+        </AppText>
+        {post && (
+          <AppText tone="secondary" numberOfLines={2} style={styles.quotation}>
+            {post.body}
           </AppText>
-          {post && (
-            <AppText tone="secondary" numberOfLines={2} style={styles.quotation}>
-              {post.body}
-            </AppText>
-          )}
-          <AppText variant="caption">
-            {post ? ALERTS.causes[cause] : `${ALERTS.causes[cause]} ${term}`}
-          </AppText>
-          <Button label={ALERTS.read} kind="secondary" compact onPress={unread.markRead} />
-        </View>
+        )}
+        <AppText variant="caption">
+          {post ? ALERTS.causes[cause] : `${ALERTS.causes[cause]} ${term}`}
+        </AppText>
+        <Button label={ALERTS.read} kind="secondary" compact onPress={unread.markRead} />
       </View>
-    </TopLayer>
+    </AboveScreens>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  place: {
-    position: 'absolute',
-    left: SPACE.lg,
-    right: SPACE.lg,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-    // Level with the toast, above react-native-web's modals.
-    zIndex: 10_000,
-  },
   card: {
     width: '100%',
     maxWidth: SIZE.column,

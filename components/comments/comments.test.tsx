@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { DetailPage } from '@/components/shell/DetailPage';
 import { aProfile, startAs } from '@/components/testing/members';
 import { answerApi, renderInApp } from '@/components/testing/render';
 import { ApiError } from '@/lib/api/client';
@@ -87,6 +89,21 @@ test('a refused comment says why, and goes again under the same ref until it is 
   const [first, again, reworded] = reply.mock.calls.map(([sent]) => sent);
   expect(again).toEqual({ ...first, body: '열한 번째' });
   expect(reworded.ref).not.toBe(first.ref);
+});
+
+test('pulling a page reads its thread again', async () => {
+  let items = [THEIRS];
+  const subject = { value: 'a poll', error: null, refreshing: false, refresh: jest.fn() };
+  await showThread(
+    { 'GET /comments': () => ({ items, nextCursor: null, commentCount: null }) },
+    <DetailPage subject={subject} gone={{ title: '', hint: '' }}>
+      {() => <CommentThread {...THREAD} />}
+    </DetailPage>,
+  );
+  items = [{ ...THEIRS, id: 'c2', body: '그새 달린 댓글' }];
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await screen.findByText('그새 달린 댓글');
+  expect(screen.queryByText(THEIRS.body)).toBeNull();
 });
 
 test('a suspended member cannot write, and offline nor can a guest start to', async () => {

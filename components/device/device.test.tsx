@@ -130,16 +130,13 @@ test('a prompt that fails or is never answered changes nothing, and a failed dis
   phone.answers.push('fail', 'never');
   await flip('경기 시작');
   await flip('경기 시작');
-  expect([screen.getByLabelText('경기 시작').props.value, register.mock.calls]).toEqual([
-    false,
-    [],
-  ]);
+  expect([usePushSettings.getState().optIn.matchStart, register.mock.calls]).toEqual([false, []]);
 
   phone.answers.push('allow');
   await flip('경기 시작');
   notifee.displayNotification.mockRejectedValueOnce(new Error('No channel'));
   await act(async () => fireTestMessage('matchStart'));
-  expect(screen.getByRole('alert')).toHaveTextContent('테스트 알림');
+  expect(screen.getByText('테스트 알림')).toBeVisible();
 });
 
 const timesAsked = () => phone.trackingRequests + screen.queryAllByText('허용 안 함').length;

@@ -71,19 +71,6 @@ export type NoticeDraft = z.infer<typeof noticeDraft>;
 
 export const created = z.object({ id });
 
-export const sourceState = z.object({
-  id: z.string(),
-  name: z.string(),
-  address: z.string().describe('Without a password or a query, which may hold a key'),
-  polledAt: instant.nullable(),
-  succeededAt: instant.nullable(),
-  nextPollAt: instant.nullable().describe('Null once the source has answered 410 Gone'),
-  failures: z.int().describe('In a row'),
-  error: z.string().nullable(),
-  postCount: z.int().nullable(),
-});
-export type SourceState = z.infer<typeof sourceState>;
-
 export const logEntry = z.object({
   id,
   at: instant,

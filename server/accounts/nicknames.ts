@@ -1,3 +1,4 @@
+import { APP_NAME } from '@/contract/app-name';
 import { NICKNAME_LENGTH } from '@/contract/limits';
 import type { NicknameVerdict } from '@/contract/schemas/accounts';
 import { visibleLength } from '@/contract/text';
@@ -31,8 +32,9 @@ export function nicknameKey(nickname: string): string {
 }
 
 /** Words that pass for the staff's, or for the mark on a deleted member's chat, whatever is added. */
-const RESERVED =
-  /운영[자진팀]|관리[자팀]|고객센터|풋볼브리핑|탈퇴한(?:사용자|회원)|deleteduser|moderator|(?<!b)admin/;
+const RESERVED = new RegExp(
+  `운영[자진팀]|관리[자팀]|고객센터|탈퇴한(?:사용자|회원)|deleteduser|moderator|(?<!b)admin|${nicknameKey(APP_NAME)}`,
+);
 
 /** What is wrong with a tidied nickname, whoever else may hold it. */
 export function nicknameFault(nickname: string, isAbusive: AbuseCheck): NicknameVerdict['code'] {

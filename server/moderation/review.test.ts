@@ -77,6 +77,7 @@ for (const kind of Object.keys(KINDS)) {
     assert.deepEqual([await post.isShown(), await alertsOf(post.author)], [true, []]);
 
     await post.reportedBy(1);
+    assert.equal(await post.isShown(), true, 'dismissed reports count no more');
     assert.deepEqual([await post.rule('uphold'), await post.rule('uphold')], [204, 409]);
     assert.deepEqual([await post.isShown(), await inQueue(post)], [false, undefined]);
     assert.equal((await itemsAt(moderator, '/log'))[0].commentBody, '너희 팀은 끝났다');

@@ -1,3 +1,5 @@
+import { sendChat } from '@/server/chat/send';
+import { storeMatch } from '@/server/matches/testing/matches';
 import { sources, unknownNames } from '@/server/db/schema/ingest';
 import { newModerator } from '@/server/moderation/testing/moderator';
 import { storePoll } from '@/server/testing/polls';
@@ -38,10 +40,9 @@ test('a report in the app leads to a sanction in the console, and to a 403 in th
   await openScreen(page, '기록');
   await expect(cards(page)).toContainText([/신고 인정.*시비꾼/, /회원 이용 정지.*시비꾼 · 3일/]);
 
-  const refusal = hecklersPage.waitForResponse((reply) => reply.request().method() === 'POST');
-  await press(hecklersPage, '댓글 등록');
-  expect((await refusal).status()).toBe(403);
-  await expect(hecklersPage.getByText(/이용.*정지/).first()).toBeVisible();
+  await expect(hecklersPage.getByRole('alert')).toContainText('이용이 정지됐어요');
+  await expect(commentBox(hecklersPage)).not.toBeEditable();
+  expect((await thread.post(heckler, '또 왔다')).code).toBe('suspended');
   await hecklersPage.close();
 
   await openScreen(page, '회원');
@@ -193,6 +194,10 @@ for (const width of [320, 1280]) {
     const reporter = await server.member();
     await reporter.post('/reports', { commentId: comment.id, reason: 'other', note: '도배예요' });
     await storePoll(server.context);
+    await sendChat(server.context, reporter, {
+      matchId: (await storeMatch(server.context)).id,
+      body: '골',
+    });
     const colleague = await newModerator(server, 'jisoo');
     await colleague.post('/notices', { title: '점검 안내', body: '새벽 3시에 점검해요.' });
     await colleague.put(`/members/${reporter.userId}/suspension`, { days: 7 });
@@ -213,7 +218,8 @@ for (const width of [320, 1280]) {
     await openConsole(page, server);
     for (const name of await page.getByRole('navigation').getByRole('link').allTextContents()) {
       await openScreen(page, name);
-      await expect(cards(page).first()).toBeVisible();
+      await expect(page.locator('main .card:visible').first()).toBeVisible();
+      await expect(page.getByText('불러오는 중이에요.').filter({ visible: true })).toHaveCount(0);
       await expectAccessible(page);
       expect(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(width);
     }

@@ -2,7 +2,7 @@ import { sessions } from '@/server/db/schema/accounts';
 import { startProviders } from '@/server/accounts/testing/providers';
 import { expect, expectAccessible, openTab, test } from './support';
 import { commentBox, commentRows, storeThread } from './support/comments';
-import { signInAs, signUp } from './support/members';
+import { signInAs, signInNextAs, signUp } from './support/members';
 
 const signInSheet = (page) => page.getByRole('dialog', { name: '로그인' });
 
@@ -99,7 +99,9 @@ test('a 401 ends the session and opens the sheet, and the comment is still there
   page,
   server,
 }) => {
-  await signInAs(page, await server.member());
+  const member = await server.member();
+  await signInAs(page, member);
+  await signInNextAs(page, member);
   await page.goto((await storeThread(server)).path);
   await commentBox(page).fill('잃으면 안 되는 글');
   await server.context.db.delete(sessions);
@@ -107,7 +109,7 @@ test('a 401 ends the session and opens the sheet, and the comment is still there
   await expect(signInSheet(page)).toBeVisible();
   expect(await page.evaluate(() => localStorage.getItem('session-token'))).toBeNull();
 
-  await signUp(page);
+  await page.getByRole('button', { name: '카카오로 계속하기' }).click();
   await expect(commentBox(page)).toHaveValue('잃으면 안 되는 글');
 });
 

@@ -23,3 +23,17 @@ export async function chooseInMenu(page: Page, nickname: string, action: '신고
   await page.getByRole('button', { name: `${nickname}님의 댓글 메뉴` }).click();
   await page.getByRole('button', { name: action, exact: true }).click();
 }
+
+export const confirmIn = (page: Page, question: string, action: string) =>
+  page.getByRole('dialog', { name: question }).getByRole('button', { name: action }).click();
+
+/** The next call of this kind reaches the server, and its reply is lost on the way back. */
+export async function loseNextReply(page: Page, method: string, url: string) {
+  let isLost = false;
+  await page.route(url, async (route) => {
+    if (isLost || route.request().method() !== method) return route.fallback();
+    isLost = true;
+    await route.fetch();
+    await route.abort();
+  });
+}

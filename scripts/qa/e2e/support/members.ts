@@ -18,3 +18,9 @@ export async function signUp(page: Page, nickname = '새벽축구', team = '토�
   await sheet.getByRole('button', { name: '시작하기' }).click();
   await expect(sheet).toBeHidden();
 }
+
+/** Makes the page's next sample sign-in that of a member whom `server.member` made. */
+export function signInNextAs(page: Page, { nickname }: { nickname: string }) {
+  const postData = { provider: 'kakao', token: `sample:${nickname}` };
+  return page.route('**/auth/social', (route) => route.continue({ postData }));
+}
