@@ -110,5 +110,9 @@ test('an issue shows what decides it and how many say so, and can be shared', as
   );
   await expect(page.getByText('4,000만 파운드, 적정가일까?')).toBeVisible();
   await page.getByRole('button', { name: '공유' }).click();
-  await expect(page.getByRole('dialog')).toContainText(new URL(page.url()).pathname);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.getByRole('button', { name: '링크 공유' }).click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain(page.url());
 });
