@@ -11,12 +11,18 @@ import type { PaletteName } from '@/constants/palettes';
 import { MY, PAGE_TITLES, PROFILE } from '@/constants/strings/account';
 import { BLOCKS } from '@/constants/strings/comments';
 import { FAQ, NOTICES } from '@/constants/strings/help';
+import { BOOKMARKS, LOOKUP } from '@/constants/strings/lookup';
 import { signOut } from '@/hooks/accountActions';
 import { usePaletteChoice } from '@/hooks/stores/palette';
 import { useMember, useSession } from '@/hooks/stores/session';
 import { showToast } from '@/hooks/stores/toast';
 
 type Entry = [label: string, icon: IconName, href: Href];
+
+const ON_THIS_DEVICE: Entry[] = [
+  [BOOKMARKS.title, 'bookmark-o', '/saved'],
+  [LOOKUP.follows, 'star-o', '/follows'],
+];
 
 const FOR_MEMBERS: Entry[] = [
   [PROFILE.edit, 'pencil', '/settings/profile'],
@@ -99,6 +105,7 @@ export function MyMenu(): ReactElement {
   const signedIn = useSession(({ profile }) => profile !== null);
   return (
     <>
+      <Links entries={ON_THIS_DEVICE} />
       {member && <Links entries={FOR_MEMBERS} />}
       <PaletteRow />
       <Links entries={FOR_EVERYONE} />
