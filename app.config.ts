@@ -15,7 +15,7 @@ const config: ExpoConfig = {
   name: APP_NAME,
   slug: 'football-news',
   scheme: 'footballnews',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
