@@ -1,8 +1,9 @@
 import { combineCharacter, disassemble } from 'es-hangul';
 import { and, eq, sql } from 'drizzle-orm';
+import { isTeamId } from '@/contract/teams';
 import type { Database } from '../db/database';
 import { archivedNames } from '../db/schema/stories';
-import type { Glossary, Named } from '../ingest/glossary/entries';
+import type { Club, Glossary, Named } from '../ingest/glossary/entries';
 import { indexBy, perGlossary } from '../ingest/glossary/per-glossary';
 import { slugOf } from '../slug';
 import type { NameKind } from './entries';
@@ -26,7 +27,9 @@ interface Key {
   spelled: string;
 }
 
-const MOST_ARCHIVED = 30;
+/** One keystroke opens hundreds of names. Of each kind, the nearest are taken. */
+const MOST_OPENED: Record<NameKind, number> = { person: 30, club: 5, poster: 10 };
+const MOST_ARCHIVED = 20;
 const CONSONANT = /[ㄱ-ㅎ]/g;
 const INITIAL = /[ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ]/g;
 /** A Korean given name is written without a space before it, as in 손흥민. */
@@ -40,10 +43,22 @@ function keysOf(kind: NameKind, id: string, named: Named, more: string[]): Key[]
   return [...tails].map((typed) => ({ entry, typed, spelled: disassemble(typed) }));
 }
 
-const indexOf = perGlossary(({ clubs, people, reporters }) => {
+/** The six clubs and their people come first, then the league's by their latest season in it. */
+function nearestFirst<Entry>(
+  entries: Entry[],
+  clubOf: (entry: Entry) => Club | undefined,
+): Entry[] {
+  const nearness = (club?: Club): number =>
+    club ? (club.leagueSeasons.at(-1) ?? 0) + Number(isTeamId(club.id)) : 0;
+  return entries.toSorted((a, b) => nearness(clubOf(b)) - nearness(clubOf(a)));
+}
+
+const indexOf = perGlossary(({ clubs, clubsById, people, reporters }) => {
   const keys = [
-    ...clubs.flatMap((club) => keysOf('club', club.id, club, [...club.weakAliases, club.code])),
-    ...people.flatMap((person) =>
+    ...nearestFirst(clubs, (club) => club).flatMap((club) =>
+      keysOf('club', club.id, club, [...club.weakAliases, club.code]),
+    ),
+    ...nearestFirst(people, ({ clubId }) => clubsById.get(clubId ?? '')).flatMap((person) =>
       keysOf('person', slugOf(person.name), person, [person.shortName]),
     ),
     ...reporters.flatMap((poster) => keysOf('poster', slugOf(poster.name), poster, poster.handles)),
@@ -68,24 +83,27 @@ function initialsPattern(typed: string): RegExp | null {
       INITIAL,
       (first) => `[${combineCharacter(first, 'ㅏ')}-${combineCharacter(first, 'ㅣ', 'ㅎ')}]`,
     );
-  return new RegExp(`^${syllables}(.*)`);
+  return new RegExp(`^${syllables}`);
 }
 
-/** The glossary's names that a query opens. `typed` has no spaces. An entry may come twice. */
+/** The glossary's names that a query opens, the nearest first. `typed` has no spaces. An entry may come twice. */
 export function listedNames(glossary: Glossary, typed: string): Found[] {
   const { byFirstLetter, koreanNames } = indexOf(glossary);
   const spelled = disassemble(typed);
   const initials = initialsPattern(typed);
-  const opened = (byFirstLetter.get(spelled.charAt(0)) ?? []).flatMap((key) => {
-    const rest =
-      initials?.exec(key.typed)?.[1] ??
-      (key.spelled.startsWith(spelled) ? key.spelled.slice(spelled.length) : null);
-    return rest === null
-      ? []
-      : { ...key.entry, fit: rest === '' && spelled.length > 1 ? FIT.whole : FIT.opening };
-  });
+  const found: Found[] = [];
+  const opened = { person: new Set(), club: new Set(), poster: new Set() };
+  for (const key of byFirstLetter.get(spelled.charAt(0)) ?? []) {
+    const { entry } = key;
+    const byInitials = initials?.exec(key.typed)?.[0];
+    if (!byInitials && !key.spelled.startsWith(spelled)) continue;
+    const isWhole = spelled.length > 1 && (byInitials === key.typed || spelled === key.spelled);
+    if (!isWhole && opened[entry.kind].size === MOST_OPENED[entry.kind]) continue;
+    if (!isWhole) opened[entry.kind].add(entry);
+    found.push({ ...entry, fit: isWhole ? FIT.whole : FIT.opening });
+  }
   const givenNames = koreanNames.filter((key) => key.typed.slice(1) === typed);
-  return [...opened, ...givenNames.map(({ entry }) => ({ ...entry, fit: FIT.within }))];
+  return [...found, ...givenNames.map(({ entry }) => ({ ...entry, fit: FIT.within }))];
 }
 
 /** The glossary's entries of which this word is a whole name. */

@@ -1,8 +1,7 @@
 import { PAGE_SIZE } from '@/contract/limits';
 import type { SearchResults } from '@/contract/schemas/lookup';
-import { isTeamId } from '@/contract/teams';
 import type { Context } from '../context';
-import type { Glossary } from '../ingest/glossary/entries';
+import { indexBy } from '../ingest/glossary/per-glossary';
 import { clubRefsOf, findNews } from '../news/present';
 import { listedPeople, personRefOf } from '../people/ids';
 import { type ListName, sizesOf } from '../stories/lists';
@@ -11,8 +10,8 @@ import { archivedNamesFor, FIT, type Found, listedNames, namedBy } from './names
 import { typedWords, wordsOf } from './words';
 
 const MOST_SHOWN: Record<NameKind, number> = { person: 10, club: 5, poster: 5 };
-/** Of each kind, this many are weighed by how much news they have. */
-const MOST_WEIGHED = 30;
+/** While a name is still being typed, items are those of the likeliest of each kind. */
+const MOST_GUESSED = 2;
 const MOST_WORDS = 8;
 
 function listsOf({ kind, id }: Found): ListName[] {
@@ -20,26 +19,19 @@ function listsOf({ kind, id }: Found): ListName[] {
   return kind === 'person' ? [`person:${id}`, `awaited:${id}`] : [`reports:${id}`, `firsts:${id}`];
 }
 
-/** Before any news is counted: the six clubs, then the league. */
-function nearnessOf({ kind, id }: Found, glossary: Glossary): number {
-  const clubId = kind === 'person' ? listedPeople(glossary).get(id)?.clubId : id;
-  if (kind === 'poster' || !clubId) return 0;
-  return isTeamId(clubId) ? Infinity : (glossary.clubsById.get(clubId)?.leagueSeasons.at(-1) ?? 0);
+function firstOfEach(names: Found[], most: (kind: NameKind) => number): Found[] {
+  const byKind = indexBy(names, ({ kind }) => [kind]);
+  return [...byKind.values()].flatMap((own) => own.slice(0, most(own[0]!.kind)));
 }
 
 /** The best fit first, and then whoever is most in the news. */
 async function findNames({ db, glossary }: Context, typed: string): Promise<Found[]> {
   const all = [...listedNames(glossary(), typed), ...(await archivedNamesFor(db, typed))];
-  const once = new Map<string, Found & { nearness: number }>();
-  for (const found of all.sort((a, b) => a.fit - b.fit)) {
-    const mark = markOf(found.kind, found.id);
-    if (!once.has(mark)) once.set(mark, { ...found, nearness: nearnessOf(found, glossary()) });
-  }
-  const near = [...once.values()].sort((a, b) => a.fit - b.fit || b.nearness - a.nearness || 0);
-  const kinds = Object.keys(MOST_SHOWN) as NameKind[];
-  const weighed = kinds.flatMap((kind) =>
-    near.filter((found) => found.kind === kind).slice(0, MOST_WEIGHED),
-  );
+  const byName = indexBy(all, ({ kind, id }) => [markOf(kind, id)]);
+  const weighed = [...byName.values()].map((hits) => ({
+    ...hits[0]!,
+    fit: Math.min(...hits.map(({ fit }) => fit)),
+  }));
   const sizes = await sizesOf(db, weighed.flatMap(listsOf));
   const ranked = weighed
     .map((found) => ({
@@ -49,9 +41,7 @@ async function findNames({ db, glossary }: Context, typed: string): Promise<Foun
     // A name that only hidden items brought is not ours to show.
     .filter(({ isListed, news }) => isListed || news > 0)
     .sort((a, b) => a.fit - b.fit || b.news - a.news);
-  return kinds.flatMap((kind) =>
-    ranked.filter((found) => found.kind === kind).slice(0, MOST_SHOWN[kind]),
-  );
+  return firstOfEach(ranked, (kind) => MOST_SHOWN[kind]);
 }
 
 export async function search(context: Context, query: string): Promise<SearchResults> {
@@ -66,7 +56,7 @@ export async function search(context: Context, query: string): Promise<SearchRes
   const words = wordsOf(query).slice(0, MOST_WORDS);
   const matching = newestMatching(
     [
-      [marksOf(whole.length > 0 ? whole : names)],
+      [marksOf(whole.length > 0 ? whole : firstOfEach(names, () => MOST_GUESSED))],
       words.map((word) => [
         word,
         ...marksOf(words.length > 1 ? namedBy(glossary, word).slice(0, MOST_SHOWN.person) : []),
