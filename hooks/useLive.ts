@@ -36,15 +36,3 @@ export function useSubscription(subject: Subject | null, catchUp?: () => void): 
     if (topicOf(message) === topic) catchUp?.();
   });
 }
-
-/** Runs each time that the socket opens: messages to everyone were missed while it was down. */
-export function useLiveOpened(catchUp: () => void): void {
-  const run = useEffectEvent(catchUp);
-  useEffect(
-    () =>
-      live.status.subscribe(() => {
-        if (live.status.get() === 'open') run();
-      }),
-    [],
-  );
-}

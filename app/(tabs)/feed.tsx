@@ -8,6 +8,7 @@ import { NewItemsPill } from '@/components/news/NewItemsPill';
 import { TeamChips } from '@/components/news/TeamChips';
 import { WaitingLink } from '@/components/news/WaitingLink';
 import { RefreshButton } from '@/components/shell/RefreshButton';
+import { EdgeFade } from '@/components/ui/EdgeFade';
 import { TabHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { TABS } from '@/constants/strings/common';
@@ -54,6 +55,7 @@ export default function FeedTab(): ReactElement {
       <View style={styles.row}>
         <View style={styles.fill}>
           <CategoryChips value={category} onChange={setCategory} />
+          <EdgeFade />
         </View>
         <WaitingLink team={team} />
       </View>
