@@ -14,7 +14,7 @@ export const REELS = {
   sourcesTitle: '이 소식을 전한 보도',
   league: '프리미어리그',
   versus: 'VS',
-  goneHint: '더 이상 볼 수 없는 소식이에요. 다음 소식으로 넘겨 주세요.',
+  goneHint: '삭제됐거나 고쳐 쓰는 중이에요. 다음 소식으로 넘겨 주세요.',
 } as const;
 
 export const STEPS = {
