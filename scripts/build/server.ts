@@ -1,19 +1,8 @@
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 import { packagePath } from '@/server/paths';
 import { THREADS } from '@/server/threads';
 
-const threads = Object.entries(THREADS).map(([name, entry]) => [
-  `${name}-thread`,
-  packagePath('server', entry),
-]);
-
-// The installed command runs this bundle, so that it needs no TypeScript loader.
-await build({
-  entryPoints: {
-    'football-news': packagePath('server', 'main.ts'),
-    ...Object.fromEntries(threads),
-  },
-  outdir: packagePath('dist'),
+export const SERVER_BUNDLING = {
   tsconfig: packagePath('tsconfig.server.json'),
   bundle: true,
   packages: 'external',
@@ -21,4 +10,16 @@ await build({
   format: 'esm',
   target: 'node20.19',
   logLevel: 'warning',
+} satisfies BuildOptions;
+
+const programs = Object.entries({
+  'football-news': 'main.ts',
+  ...Object.fromEntries(Object.entries(THREADS).map(([name, entry]) => [`${name}-thread`, entry])),
+});
+
+// The installed command runs these, so that it needs no TypeScript loader. So do bundled tests.
+await build({
+  ...SERVER_BUNDLING,
+  entryPoints: programs.map(([out, entry]) => ({ out, in: packagePath('server', entry) })),
+  outdir: packagePath('dist'),
 });
