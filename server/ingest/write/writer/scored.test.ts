@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { packagePath } from '@/server/paths';
 import { understood } from './testing/written';
 import { writeCopy } from './write-copy';
 
@@ -11,7 +12,7 @@ const LEAST_WRITTEN = 0.9;
  * Each row of the table is a post of our own, with what it means. `step` is the record's, or `-` where the
  * post must not be written. `says` lists what the Korean must hold; after a `!`, what it must not.
  */
-const rows = readFileSync(new URL('./testing/scored.tsv', import.meta.url), 'utf8')
+const rows = readFileSync(packagePath('server/ingest/write/writer/testing/scored.tsv'), 'utf8')
   .trim()
   .split('\n')
   .slice(1)
