@@ -6,11 +6,13 @@ import { Card } from '@/components/ui/Card';
 import { ClubBadge } from '@/components/ui/ClubBadge';
 import { SIZE, SPACE } from '@/constants/metrics';
 import { PICTURE } from '@/constants/reelPicture';
-import { OPENING } from '@/constants/strings/reels';
+import { OPENING, REELS } from '@/constants/strings/reels';
 import { paintOfPicture } from '@/contract/picture';
 import type { TeamId } from '@/contract/teams';
 import { useNow } from '@/hooks/useNow';
+import { useSampleMode } from '@/hooks/useSampleMode';
 import { useTeams } from '@/hooks/useTeams';
+import { dotted } from '@/lib/byline';
 import { tallyClubs, type Fixtures } from '@/lib/reels/night';
 import type { Reel } from '@/lib/reels/reel';
 import { koreanDay } from '@/lib/time';
@@ -62,7 +64,7 @@ export function OpeningCard({ reels, team, fixtures, frame, onBegin }: Props): R
       <ReelGround color={fill} />
       <Panel club={club} halted={false} style={[styles.panel, !roomy && styles.tight]}>
         <PictureText variant="strong" size={PICTURE.club} color={ink}>
-          {koreanDay(useNow())}
+          {dotted(koreanDay(useNow()), useSampleMode() && REELS.sample)}
         </PictureText>
         <View>
           <View
