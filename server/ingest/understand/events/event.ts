@@ -136,6 +136,8 @@ export interface Deal extends Stated, Terms, Pick<Fixture, 'country' | 'competit
   qualifier?: 'formal' | 'first' | 'second' | 'third' | 'improved' | 'new' | 'verbal';
   agreement?: 'verbal' | 'advance' | 'inPrinciple';
   hereWeGo?: true;
+  /** A departure is announced, which does not say that it has happened. */
+  undated?: true;
 }
 
 /** An injury, a ban or being left out. Its fixture is what he misses. */
@@ -146,7 +148,7 @@ export interface Absence extends Stated, Span, Deadline, Fixture {
   part?: Kinds.BodyPart;
   harm?: Kinds.Harm;
   suspected?: true;
-  missing?: 'internationals' | 'restOfTournament';
+  missing?: 'internationals' | 'restOfTournament' | 'seasonStart';
   touchline?: true;
   offence?: Kinds.Offence;
   fine?: Sum;

@@ -92,15 +92,19 @@ function withStep(event: Event, claim: Deal): Event {
 /** Where two clauses tell one step, the less sure one stands. What is done or announced is not put in doubt. */
 function withCertainty(main: Deal, other: Facts, isLead: boolean): Deal {
   const official = main.official ?? other.official;
+  // "Set to agree" and "has verbally agreed" are two steps, and the verbal one is as its own clause has it.
+  const qualified = [main, other].find(({ agreement }) => agreement && main.step === 'agreed');
   const isFixed = main.perfect ?? (official && !isDeparture(main.kind));
-  const lessSure =
-    isLead && main.mood === 'set' ? (other.mood ?? 'set') : (main.mood ?? other.mood);
+  // "With X joining" does not say when.
+  const told =
+    other.ongoing && other.step === 'done' && other.mood === 'set' ? undefined : other.mood;
+  const lessSure = isLead && main.mood === 'set' ? (told ?? 'set') : (main.mood ?? told);
   const hedged = official ? main.hedged : (main.hedged ?? other.hedged);
   return {
     ...main,
     official,
     hedged,
-    mood: isFixed ? main.mood : lessSure,
+    mood: qualified ? qualified.mood : isFixed ? main.mood : lessSure,
     perfect: main.perfect ?? other.perfect,
   };
 }
@@ -110,7 +114,7 @@ function corrects(main: Deal, { step, mood }: Facts, isLead: boolean): boolean {
   if (main.step === 'wonRace') return !mood && (step === 'done' || step === 'agreed');
   const isFlatSigning =
     main.kind === 'move' && main.step === 'done' && !main.mood && !main.official;
-  return isLead && isFlatSigning && step === 'agreed';
+  return isLead && isFlatSigning && (step === 'agreed' || step === 'bidAccepted');
 }
 
 function withSameDeal(event: Event, deal: Deal, other: Facts, isLead: boolean): Event | null {
@@ -140,12 +144,7 @@ function withFragment(event: Event, facts: Facts, earlierClubs: Side[]): Grown<D
   const { step, mood, partner: club } = facts;
   if (continues(facts, main, earlierClubs)) {
     const seller = step === 'agreed' && differ(club, main.to) ? club : facts.from;
-    // With no buyer named, "agreement reached" would not say with whom.
-    const isAdrift =
-      step && !isHalted(facts) && !main.to && (main.lead === 'seller' || isDeparture(main.kind));
-    return isAdrift
-      ? undefined
-      : withSameDeal(event, { ...main, from: main.from ?? seller }, facts, false);
+    return withSameDeal(event, { ...main, from: main.from ?? seller }, facts, false);
   }
   // "No talks with Hull", where Hull is neither side of the move, rules out another suitor.
   const isOutsider =
@@ -169,14 +168,14 @@ const isSettled = ({ step, mood }: Deal): boolean =>
 function withOtherDeal(event: Event, claim: Deal, isOld: boolean): Grown<Deal> {
   const { main, adjuncts } = event;
   const { kind, step, to, otherClubs = [] } = claim;
+  const rivals = [to ?? [], otherClubs].flat().filter((side) => !isParty(side, main));
   const goesElsewhere = kind === 'stay' || kind === 'contract' || differ(to, main.to);
   if (!isOld && main.kind === 'move' && isSettled(main) && isSettled(claim) && goesElsewhere)
     return null;
+  // "They will let him leave on loan" may be this very move, so its cue stays to be accounted for.
+  if (kind === 'exit' && claim.basis === 'loan' && main.basis !== 'loan') return undefined;
   if (to && claim.lead === 'buyer' && phaseOf(step) === 'interest' && !isNegative(claim))
-    return {
-      ...event,
-      adjuncts: [...adjuncts, { adjunct: 'suitors', rivals: [to, ...otherClubs] }],
-    };
+    return { ...event, adjuncts: [...adjuncts, { adjunct: 'suitors', rivals }] };
   const isCause =
     !claim.past && kind === 'exit' && (step === 'requested' || claim.mood === 'wanting');
   return isOld && !isCause ? undefined : withStep(event, claim);
@@ -192,6 +191,15 @@ export function growDeal(
   const { facts, background } = passage;
   if (!facts || (facts.speaker && facts.asserted) || (background && isHalted(facts)))
     return undefined;
+  // With no buyer named, "agreement reached" would not say with whom.
+  const hasNoBuyer = !main.to && (main.lead === 'seller' || isDeparture(main.kind));
+  if (
+    hasNoBuyer &&
+    facts.step &&
+    !isHalted(facts) &&
+    (facts.kind ?? 'unclearDeal') === 'unclearDeal'
+  )
+    return undefined;
   if (!facts.kind)
     return withFragment(event, facts, clubsIn(earlier.flatMap(({ tokens }) => tokens)));
   if (isRecalled(facts) && facts.kind !== main.kind) return undefined;
@@ -200,8 +208,7 @@ export function growDeal(
   const isWithPlayer = facts.kind === 'unclearDeal' && (facts.direct ?? facts.lead === 'person');
   const isPersonal = main.kind === 'move' && isWithPlayer && facts.step === 'agreed';
   const claim = settle(isPersonal ? { ...facts, step: 'personalTerms' } : facts, main.person);
-  if (!claim || !isDeal(claim) || (isPersonal && main.lead === 'seller' && !main.to))
-    return undefined;
+  if (!claim || !isDeal(claim)) return undefined;
 
   const isOld = background || (!!facts.past && !facts.perfect);
   const isAnother = differ(claim.to, main.to) || differ(claim.from, main.from);

@@ -1,7 +1,7 @@
 import { differ, type Absence, type NewsEvent, type Notice } from './event';
 import { isNegative } from './kinds';
 import { findPhrases } from './parser/find-phrases';
-import type { Passage } from './parser/passages';
+import { cuesIn, type Passage } from './parser/passages';
 import { anyOf, type Token } from './parser/tokens';
 import { clubsIn } from './people';
 import { setOf } from './phrases/vocabulary';
@@ -41,6 +41,7 @@ export function growAbsence(
   if (other.step === main.step && isNegative(other) !== isNegative(main)) return null;
   if (main.step === 'out' && RECOVERY.has(other.step) && !other.mood) return null;
   if (other.step === 'out' && !isNegative(other)) {
+    if (main.step === 'doubtful' && !holds(other, TIME_OUT)) return null;
     const open = main.step === 'injured' || (main.step === 'out' && !holds(main, TIME_OUT));
     const longer =
       main.step === 'out' &&
@@ -59,7 +60,8 @@ export function growAbsence(
         main: sameMiss || holds(other, LENGTH) ? fill(hurt, other, [['mood']]) : hurt,
       };
   }
-  const isNew = [main, ...further].every(({ step }) => step !== other.step);
+  const isNew =
+    !(other.past && !other.perfect) && [main, ...further].every(({ step }) => step !== other.step);
   return {
     ...event,
     main: other.step === main.step ? fill(hurt, other, [['mood']]) : hurt,
@@ -83,7 +85,7 @@ export function growNotice(event: NewsEvent<Notice>, { facts }: Passage): Grown<
 }
 
 const isInjuryWord = anyOf(
-  'injury|injured|injuries|surgery|operation|strain|knock|fracture|fitness',
+  'injury|injured|injuries|surgery|operation|strain|knock|fracture|fitness|ruled|sidelined|doubt|scan',
 );
 const isBanWord = anyOf('ban|banned|suspension|suspended');
 /** A court's fine or ban is not football's. */
@@ -92,12 +94,15 @@ const NEEDS_NO_INJURY = setOf(
   'training|fit|missedTraining|forcedOff|surgery|banned|suspended|sentOff|leftOut|withdrawn',
 );
 
-/** Missing a match is an injury only where the post names one, or the absence runs to weeks. */
+/** He is out of something named, or the post names an injury. "X misses the Premier League" is neither. */
 export function checkAbsence(main: Absence, tokens: Token[]): Absence | null {
-  const lengthy = main.step === 'out' && (main.unit === 'week' || main.unit === 'month');
-  const isReturn = main.step === 'back' && !!main.opponent;
-  const implied = (lengthy || isReturn || tokens.some(isInjuryWord)) && !tokens.some(isBanWord);
-  if (!(main.harm ?? (implied || NEEDS_NO_INJURY.has(main.step))) || tokens.some(isOfLaw))
+  const { step, harm, club, person } = main;
+  const isNamed = !person.job && holds({ ...main, competition: undefined }, TIME_OUT);
+  const implied = (isNamed || tokens.some(isInjuryWord)) && !tokens.some(isBanWord);
+  // "Set for Leeds return" may be a transfer, or a visit to his old club.
+  const isElsewhere = club && club.entry?.id !== person.entry?.clubId;
+  const mayMove = step === 'back' && (isElsewhere || cuesIn(tokens).has('loan'));
+  if (!(harm ?? (!mayMove && (implied || NEEDS_NO_INJURY.has(step)))) || tokens.some(isOfLaw))
     return null;
   // A headline's "three months" is "at least three months" if the post says so anywhere.
   const bounded = findPhrases('count', tokens).find(

@@ -99,4 +99,4 @@ export type Offence = Names<'misconduct|violence|betting|finance|agents|control'
 /** The closed set of things that say why, when, or against whom. */
 export type AdjunctKind = Names<`medicalProblem|personalReasons|tenure|winless|defeats|fewWins|
   afterResult|poorResults|standing|relegation|promotion|vacancy|suitors|rivals|expiry|oldExpiry|earlierBid|timeLeft|courted|atExpiry|
-  hurtInTraining|hurtOnDuty|hurtInMatch|afterSurgery|links|outSince`>;
+  hurtInTraining|hurtOnDuty|hurtInMatch|afterSurgery|links|outSince|notSerious`>;

@@ -17,8 +17,8 @@ const FITTING = {
   appointment: setOf('vacancy|suitors|links|rivals'),
   renewal: setOf('suitors|links|oldExpiry'),
   signing: setOf('suitors|links|rivals|atExpiry|earlierBid'),
-  open: setOf(`${OF_A_FUTURE}|rivals|relegation|earlierBid`),
-  injury: setOf('hurtInTraining|hurtOnDuty|hurtInMatch|afterSurgery|outSince'),
+  open: setOf(`${OF_A_FUTURE}|rivals|earlierBid`),
+  injury: setOf('hurtInTraining|hurtOnDuty|hurtInMatch|afterSurgery|outSince|notSerious'),
   return: setOf('outSince'),
   none: setOf(''),
 };
@@ -83,7 +83,7 @@ function holdsUp(found: Found, around: Token[], main: Claim): boolean {
 interface Located {
   adjunct: Adjunct;
   /** The words that it accounts for. */
-  tokens: Token[];
+  words: Token[];
   passage: Passage;
 }
 
@@ -113,7 +113,7 @@ export function readAdjuncts(
       const isOurs = (hangs ? hangsOnOurs : sure.includes(passage)) && rivals?.length !== 0;
       const around = near.filter((token) => !found.words.includes(token));
       return isOurs && holdsUp(found, around, main)
-        ? [{ adjunct: { ...adjunct, rivals }, tokens: found.words, passage }]
+        ? [{ adjunct: { ...adjunct, rivals }, words: found.words, passage }]
         : [];
     });
   });

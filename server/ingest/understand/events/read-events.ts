@@ -46,12 +46,15 @@ function headlineAllows({ headline }: ParsedPost, claim: Claim): boolean {
   const tokens = headline?.tokens ?? [];
   if (!headline) return true;
   if (tokens.some((token) => FEATURE_WORDS.has(token.key) || isAdvice(token))) return false;
-  const people = peopleIn(tokens);
+  const people = peopleIn(tokens).filter(
+    ({ name }) => name === claim.person?.name || name !== claim.speaker?.name,
+  );
   const namesClub = clubsIn(tokens).some((side) => isParty(side, claim));
   if (!claim.person) return namesClub && !tokens.some(({ key }) => SPEECH_WORDS.has(key));
   const isOfKind = people.filter(({ job }) => !job === !claim.person?.job);
   return (
-    isOfKind.some(({ name }) => name === claim.person?.name) || (people.length === 0 && namesClub)
+    isOfKind.some(({ name }) => name === claim.person?.name) ||
+    (people.length === 0 && (namesClub || (claim.kind === 'absence' && !!claim.speaker)))
   );
 }
 

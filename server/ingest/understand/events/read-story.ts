@@ -1,11 +1,12 @@
 import { isDeal, type Absence, type Deal, type Figure, type NewsEvent, type Notice } from './event';
 import { growDeal } from './grow-deal';
 import { checkAbsence, checkNotice, growAbsence, growNotice } from './grow-season';
-import { phaseOf } from './kinds';
+import { isHalted, phaseOf } from './kinds';
 import type { ParsedPost } from './parse-post';
+import { findPhrases } from './parser/find-phrases';
 import type { Passage } from './parser/passages';
 import { anyOf, type Token } from './parser/tokens';
-import { canBe, scopeOf } from './people';
+import { canBe, isParty, scopeOf } from './people';
 import { setOf } from './phrases/vocabulary';
 import { readAdjuncts } from './read-adjuncts';
 import { withTrueFee, type Grown } from './terms';
@@ -57,7 +58,9 @@ const MATTERS = setOf('contract|absence|notice|result');
 
 /** A clause that is read, and is about another matter or an earlier step, has accounted for its own cues. */
 function isApart({ facts }: Passage, main: Told): boolean {
-  const { kind = main.kind, past, perfect, step, basis } = facts ?? {};
+  const { kind = main.kind, past, perfect, step, basis, lead, club } = facts ?? {};
+  if (lead === 'buyer' && club && isHalted({ ...facts }) && !isParty(club, main))
+    return isDeal(main) && !!main.to;
   const isEarlierBid =
     !!past && !perfect && step === 'bidRejected' && main.step === 'done' && !main.mood;
   return !basis && (isEarlierBid || (kind !== main.kind && MATTERS.has(kind)));
@@ -78,11 +81,18 @@ export function readStory(post: ParsedPost, claim: Told, source: Passage): NewsE
   }
 
   const found = readAdjuncts(post, event.main, sure, used);
-  const spent = new Set(found.flatMap(({ tokens }) => tokens));
+  const harmless = possible.flatMap(({ tokens, facts }) =>
+    facts ? [] : findPhrases('harmless', tokens),
+  );
+  const spent = new Set([...found, ...harmless].flatMap(({ words }) => words));
   const unread = possible
     .filter((passage) => !used.includes(passage) && !apart.includes(passage))
     .map((passage) => ({
       ...passage,
+      isAside:
+        passage.link !== '' &&
+        passage.start > 0 &&
+        !used.some(({ sentence }) => sentence === passage.sentence),
       tokens: passage.tokens.filter((token) => !spent.has(token)),
     }));
   const sureWords = new Set(sure.flatMap(({ tokens }) => tokens));

@@ -12,19 +12,12 @@ const ONE_OFF_STEPS = setOf('done|agreed|bid|clauseTriggered|out');
 const LATER = new Set([...setOf('nextSummer|seasonEnd|expiry'), ...MONTHS]);
 
 /** "Signs this week" and "leaves at the end of the season" are plans. */
-function moodOf({
-  mood,
-  step = '' as Deal['step'],
-  ongoing,
-  past,
-  day,
-  timing = 'immediate',
-  lead,
-  kind = 'move',
-}: Facts): Facts['mood'] {
+function moodOf(facts: Facts): Facts['mood'] {
+  const { mood, step = '', kind = 'move', timing = 'immediate', lead, past, perfect, day } = facts;
   const later = isDeparture(kind) ? timing !== 'immediate' : LATER.has(timing) && lead === 'person';
-  const planned = step === 'done' && !past && (!!day || later);
-  return mood ?? (ONE_OFF_STEPS.has(step) && (ongoing ?? planned) ? 'set' : undefined);
+  const isDue = !!day && !perfect && kind !== 'sacking';
+  const planned = step === 'done' && !past && (isDue || later);
+  return mood ?? (ONE_OFF_STEPS.has(step) && (facts.ongoing ? !past : planned) ? 'set' : undefined);
 }
 
 const SUITORS_STEPS = setOf('enquiry|joinedRace|inRace|leadingRace|target|withdrew');
@@ -100,7 +93,8 @@ function settleDeparture(deal: Deal, { role, vague }: Facts): Deal | null {
   // With no club named, a player who "leaves" may be leaving the pitch.
   if (vague && !job && !deal.mood) return null;
   const clubActs = from && (kind === 'sacking' || kind === 'release');
-  return { ...deal, from, job, lead: clubActs ? 'seller' : deal.lead };
+  const perfect = deal.undated ? undefined : deal.perfect;
+  return { ...deal, from, job, perfect, lead: clubActs ? 'seller' : deal.lead };
 }
 
 function settleArrival(deal: Deal, facts: Facts): Deal | Notice | null {
@@ -125,7 +119,11 @@ function settleArrival(deal: Deal, facts: Facts): Deal | Notice | null {
     (one) => one?.job === 'manager' || one?.job === 'interim',
   );
   const job = stated ?? (managerial && !person.position ? 'manager' : undefined);
-  return settled.to && (job ?? person.job) ? { ...settled, kind: 'appointment', job } : null;
+  // "Potential Leeds boss X" is not theirs yet.
+  const named = sameSide(person.club, settled.to) ? { ...person, club: undefined } : person;
+  return settled.to && (job ?? person.job)
+    ? { ...settled, kind: 'appointment', job, person: named }
+    : null;
 }
 
 /** Makes one kind of claim of a clause's facts, with each club in its role. Null where they do not hold together. */

@@ -63,8 +63,8 @@ export function phaseReached(deal: Deal): Phase {
 }
 
 /** Whether he has gone already. A headline's "leaves" is also said weeks before a player does. */
-export const hasLeft = ({ mood, perfect, timing, job, kind }: Deal): boolean =>
-  !mood && (!!perfect || timing === 'immediate' || !!job || kind !== 'exit');
+export const hasLeft = ({ mood, perfect, timing, job, kind, undated }: Deal): boolean =>
+  !mood && (!!perfect || timing === 'immediate' || (!!job && !undated) || kind !== 'exit');
 
 function progressOf({ main, further }: NewsEvent<Deal>): DealProgress {
   if (main.mood === 'denied') return 'denied';

@@ -1,5 +1,5 @@
 import { isDeal, type Claim, type Deal } from './event';
-import { isHalted, isNegative, rankOf } from './kinds';
+import { isHalted, isNegative, rankOf, reaches } from './kinds';
 import { findPhrases } from './parser/find-phrases';
 import { cuesIn, type Passage } from './parser/passages';
 import { anyOf, type Token } from './parser/tokens';
@@ -92,6 +92,7 @@ const isOfDeal =
 const isOfFitness = anyOf(
   'injury|injured|miss|out|fit|play|available|serious|surgery|return|ban|confirmed|it|that|true|case|report|reports',
 );
+const isLaterStep = anyOf('agree|agreed|agreement|terms|medical|bid|offer|contract');
 const isAgreement = anyOf('agree|agreeing|agreement');
 const SHORTEST_REMARK = 4;
 
@@ -104,7 +105,16 @@ const isProgress =
 const RELATIVE = setOf('who|where|(');
 const isDated = anyOf('YEAR|last|previously|had|earlier');
 const isPresent = anyOf('has|have|is|are|will|then');
+const SUBORDINATE = setOf('with|as|amid');
+const isShortOfSigning = anyOf('accepted|accept|accepts');
+const isSigning = anyOf('signed|joined|completed|joins|signs|announced');
 const TURNS = setOf('but|however|although|though');
+
+/** `isAside` where it goes on from other unread words, so that its "but" answers those and not the news. */
+export type Unread = Passage & { isAside: boolean };
+
+const isFlatSigning = (main: Claim): boolean =>
+  main.kind === 'move' && main.step === 'done' && !(main.mood ?? main.perfect ?? main.official);
 
 /** How exposed a claim is: a wish stands whatever is in its way, and a step short of the end can be taken back. */
 function footingOf(main: Claim): 'loose' | 'pending' | 'finished' {
@@ -132,17 +142,20 @@ function isThirdClubs(tokens: Token[], main: Claim): boolean {
   );
 }
 
-const tellsOfFirstBid = (tokens: Token[]): boolean =>
-  /\bhad (opening|first|initial) (MONEY )?(bid|offer)\b/.test(
-    tokens.map(({ key }) => key).join(' '),
-  );
+/** "No bid yet" and "they do not want to sell" leave a club's interest standing. */
+const outrunsInterest = (words: Token[], main: Claim): boolean =>
+  isDeal(main) &&
+  phaseReached(main) === 'interest' &&
+  footingOf(main) === 'loose' &&
+  (main.step === 'done' ? main.lead === 'buyer' : !reaches(main.step, 'talks')) &&
+  words.some(isLaterStep) &&
+  words.every((word) => isLaterStep(word) || !isOfDeal(word));
 
-function castsDoubtOn(main: Claim, { tokens, background, link }: Passage): boolean {
+function castsDoubtOn(main: Claim, { tokens, background, link, isAside }: Unread): boolean {
   // What came before the news cannot take it back. A "who" or a "which" may tell what came after.
   const isRelative = RELATIVE.has(link) && tokens.some(isOfDeal) && !tokens.some(isDated);
   if (background && !isRelative && link !== 'which' && !tokens.some(isPresent)) return false;
   const footing = footingOf(main);
-  if (footing === 'finished' && main.perfect && tellsOfFirstBid(tokens)) return false;
   const cues = cuesIn(tokens);
   const words = tokens.filter(({ key }) => /\w/.test(key) && key !== link && !TURNS.has(key));
   const isOfMatter =
@@ -151,7 +164,12 @@ function castsDoubtOn(main: Claim, { tokens, background, link }: Passage): boole
   if (isThirdClubs(tokens, main) && footing !== 'pending') return false;
   if (cues.has('undoing') && !isHalted(main) && (isOfMatter || (isDeal(main) && !isSettled)))
     return true;
-  if (cues.has('negation') && (footing === 'pending' || isOfMatter)) return true;
+  if (
+    cues.has('negation') &&
+    (footing === 'pending' || isOfMatter) &&
+    !outrunsInterest(words, main)
+  )
+    return true;
   if (
     tokens.some(({ key }) => key === '?') &&
     (words.length < SHORTEST_REMARK || words[0]?.key === 'or')
@@ -168,7 +186,13 @@ function castsDoubtOn(main: Claim, { tokens, background, link }: Passage): boole
     (footing === 'finished' ? isOfMatter : words.some(isAgreement))
   )
     return true;
-  if (footing === 'pending' && (TURNS.has(link) || TURNS.has(tokens[0]?.key ?? ''))) return true;
+  const turns = TURNS.has(link) || TURNS.has(tokens[0]?.key ?? '');
+  const isOfOthers = clubsIn(tokens).some((side) => !isParty(side, main));
+  if (footing === 'pending' && turns && (!isAside || isOfMatter || isOfOthers)) return true;
+  // "Seals transfer" over "the clubs have agreed…" has not signed.
+  if (isFlatSigning(main) && !background && words.some(isShortOfSigning) && !words.some(isSigning))
+    return true;
+  if (SUBORDINATE.has(link)) return false;
   // "The move is…" in words that are no known kind of progress.
   return (
     isDeal(main) && words.slice(0, 1).some(isSubject) && words.length > 2 && !words.some(isProgress)
@@ -176,5 +200,5 @@ function castsDoubtOn(main: Claim, { tokens, background, link }: Passage): boole
 }
 
 /** Fails closed: true where unread words might undo, deny or hedge the claim. */
-export const isInDoubt = (main: Claim, unread: Passage[]): boolean =>
+export const isInDoubt = (main: Claim, unread: Unread[]): boolean =>
   unread.some((passage) => castsDoubtOn(main, passage));

@@ -23,6 +23,7 @@ export const STEPS = wordings`
   joinedRace: {deal} 경쟁 가세 ‖ {deal} 경쟁에 가세
   inRace: {deal} 경쟁 ‖ {deal} 경쟁에 참여
   inRace, fact: {deal} 경쟁 ‖ {deal} 경쟁을 벌이고 있다
+  inRace, could: {deal} 경쟁 가능성 ‖ {deal} 경쟁을 벌일 가능성이 있다
   inRace, set: {deal} 경쟁 예고 ‖ {deal} 경쟁을 벌일 전망이다
   inRace, preparing: {deal} 경쟁 가세 채비 ‖ {deal} 경쟁에 뛰어들 채비를 하고 있다
   inRace, not: {deal} 경쟁 불참 ‖ {deal} 경쟁에 참여하고 있지 않다

@@ -1,5 +1,11 @@
 import type { Deal } from '@/server/ingest/understand/events/event';
-import { isDeparture, isNegative, phaseOf } from '@/server/ingest/understand/events/kinds';
+import {
+  isDeparture,
+  isHalted,
+  isNegative,
+  phaseOf,
+  reaches,
+} from '@/server/ingest/understand/events/kinds';
 import * as say from './names';
 import type { Register } from './names';
 import { fill, fillEach, type Slots } from './template';
@@ -46,10 +52,12 @@ function termSlots(deal: Deal): Slots {
   const { kind, step, mood, timing } = deal;
   const loan = deal.basis === 'loan';
   const settled = !mood && (step === 'done' || step === 'agreed');
-  const firm = settled || mood === 'set' || phaseOf(step) === 'medical';
+  const firm =
+    settled || (mood === 'set' && reaches(step, 'agreed')) || phaseOf(step) === 'medical';
   const arrives =
     (kind === 'move' || kind === 'appointment') &&
     step !== 'hasClause' &&
+    !isHalted(deal) &&
     timing !== 'immediate' &&
     !deal.buyClause &&
     !(loan && timing !== 'january');
@@ -70,10 +78,6 @@ function termSlots(deal: Deal): Slots {
     period: flag(hasPeriod(deal), `${firm ? '' : '거론되는 '}${loan ? '임대' : '계약'} 기간`),
     length: lengthInKorean(deal),
     until: say.untilInKorean(deal),
-    longTerm: flag(
-      deal.term === 'long' && hasPeriod(deal),
-      firm ? '장기 계약이다' : '장기 계약이 거론된다',
-    ),
     extension: flag(deal.extraYear, '연장 옵션'),
     buyClause: deal.buyClause && BUY_CLAUSES[deal.buyClause],
     noBuyClause: flag(deal.buyClause === 'none', BUY_CLAUSES.option),
@@ -105,7 +109,7 @@ const CIRCUMSTANCES = ['{timeName}는 {time:이다}', '{predecessor}의 {success
 
 const OTHER_TERMS = [
   '[{buyFee}의 ]{buyClause:이} 포함됐다 | {noBuyClause}은 없다',
-  '{period}은 {until} {length:이다} | {period}은 {until}다 | {period}은 {length:이다} | {longTerm}',
+  '{period}은 {until} {length:이다} | {period}은 {until}다 | {period}은 {length:이다}',
   '{extension}이 포함됐다',
   '임대료는 {loanFee:이다}',
   '바이아웃 금액은 {releaseClause:이다}',

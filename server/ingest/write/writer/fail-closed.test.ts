@@ -40,7 +40,7 @@ const LOANS = fc.oneof(
     oneOf('a loan|a temporary one|a six-month loan|a loan with an option'),
   ),
   oneOf(
-    'Palace are only lending him|a loan was the one way to do it|Chelsea will borrow him for a year',
+    'Palace will let him leave on loan|Palace are only lending him|a loan was the one way to do it|Chelsea will borrow him for a year',
   ),
 );
 const COLLAPSES = fc.oneof(

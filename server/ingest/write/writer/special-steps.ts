@@ -70,6 +70,7 @@ export const SPECIAL_STEPS = wordings`
   exit person done, noPlan: {from} 떠날 계획 없어 ‖ [{when} ]{from:을} 떠날 계획이 없다
   appointment buyer shortlisted, fact: {candidate} 후보로 검토 ‖ {person:을} [새 {job} ]후보에 올렸다
   appointment person shortlisted, fact: {to} [{job} ]후보 거론 ‖ {to} [{job} ]후보로 거론되고 있다
+  appointment person shortlisted, not: {to} [{job} ]후보 제외 ‖ {to} [{job} ]후보에 올라 있지 않다
   appointment person leadingRace, fact: {to} [{job} ]유력 후보 ‖ {to}의 유력한 [{job} ]후보로 꼽히고 있다
   appointment buyer bid: {name}에게 [{job}직 ]제안 ‖ {person}에게 [{job}직을 ]제안
   confirmed, fact: {deal} 확정 ‖ {deal:을} 확정했다

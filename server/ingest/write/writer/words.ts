@@ -30,7 +30,7 @@ export const BODIES: Korean<Notice['body']> = korean(
   `fa=FA|uefa=UEFA|league=리그 사무국|referees=심판 기구`,
 );
 export const MISSING: Korean<Absence['missing']> = korean(
-  `internationals=대표팀 경기|restOfTournament=잔여 경기`,
+  `internationals=대표팀 경기|restOfTournament=잔여 경기|seasonStart=새 시즌 초반`,
 );
 export const BOUNDS: Korean<Sum['bound']> = korean(
   `exact=|upTo=최대|about=약|over=최소|initial=기본`,

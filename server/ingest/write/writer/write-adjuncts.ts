@@ -1,5 +1,5 @@
 import { isDeal, type Adjunct, type NewsEvent } from '@/server/ingest/understand/events/event';
-import type { AdjunctKind } from '@/server/ingest/understand/events/kinds';
+import { reaches, type AdjunctKind } from '@/server/ingest/understand/events/kinds';
 import {
   clubName,
   personName,
@@ -24,13 +24,14 @@ const SENTENCES: Record<AdjunctKind, string> = {
   afterResult: '앞서 {opponent}전에서 [{score:으로} ]{outcome}',
   standing: '팀은 {place}에 머물러 있다',
   poorResults: '팀은 성적 부진을 겪어 왔다',
+  notSerious: '심각한 부상은 아닌 것으로 보인다',
   hurtOnDuty: '[{country} ]대표팀에 소집된 동안 다쳤다',
   hurtInMatch: '{opponent}전에서 다쳤다',
   hurtInTraining: '훈련 도중 다쳤다',
   afterSurgery: '수술에 따른 결장이다',
   outSince: '{time}부터 전력에서 빠져 있었다',
   earlierBid: '앞선 제안은 거절됐다',
-  rivals: '{rivals:와} 경쟁을 벌여 왔다',
+  rivals: '{beaten:와}의 경쟁을 거쳤다 | 경쟁 상대는 {rivals:이다}',
   suitors: '{rivals}의 관심도 받아 왔다',
   links: '{rivals} 이적설도 나왔다',
   courted: '{competition} 구단들의 관심을 받고 있다 | 다른 구단들의 관심을 받고 있다',
@@ -79,6 +80,7 @@ function slotsOf(adjunct: Adjunct, isJob: boolean, register: Register): Slots {
 export function adjunctSentences({ main, adjuncts }: NewsEvent, lead: string): string[] {
   const deal = isDeal(main) ? main : undefined;
   const isJob = !!(deal?.job ?? main.person?.job);
+  const isOver = deal && !deal.mood && (deal.step === 'wonRace' || reaches(deal.step, 'agreed'));
   const inLead = [deal?.predecessor && 'vacancy', deal?.timing === 'expiry' && 'atExpiry'];
   const ofKind = (kind: string): Adjunct[] => adjuncts.filter(({ adjunct }) => adjunct === kind);
   return Object.entries(SENTENCES).flatMap(([kind, sentence]) => {
@@ -88,8 +90,9 @@ export function adjunctSentences({ main, adjuncts }: NewsEvent, lead: string): s
       rivals.map((side) => clubName(side, { after: lead })),
     );
     const rivals = [...new Set(clubs)].join(', ');
+    const beaten = isOver ? rivals : undefined;
     const told = ofKind(kind).flatMap(
-      (one) => fill(sentence, { ...slotsOf(one, isJob, { after: lead }), rivals }) ?? [],
+      (one) => fill(sentence, { ...slotsOf(one, isJob, { after: lead }), rivals, beaten }) ?? [],
     );
     // A headline and its lead often give the same thing, and the longer telling has the detail.
     return told.toSorted((a, b) => b.length - a.length).slice(0, 1);

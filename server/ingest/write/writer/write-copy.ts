@@ -2,12 +2,15 @@ import { visibleLength } from '@/contract/text';
 import {
   isDeal,
   isMatch,
+  sameSide,
   type Absence,
   type Claim,
   type Deal,
   type NewsEvent,
   type Notice,
 } from '@/server/ingest/understand/events/event';
+import { phaseOf } from '@/server/ingest/understand/events/kinds';
+import { setOf } from '@/server/ingest/understand/events/phrases/vocabulary';
 import { isAnnounced } from '@/server/ingest/understand/events/tags';
 import type { Understanding } from '@/server/ingest/understand/understanding';
 import type { KoreanCopy } from '../copy';
@@ -22,8 +25,14 @@ import { writeSeason } from './write-season';
 const TITLE_LENGTH = 38;
 const FULLER_TITLE_LENGTH = 32;
 
-const STATED_AS_FACT =
-  /(합의|영입|이적|제안|재계약|선임|부임|경질|매각|협상|결별|사임|거절|수락|무산|완료)$/;
+/** Nouns that take 설. */
+const TAKES_SUFFIX =
+  /(합의|영입|이적|제안|계약|선임|부임|경질|매각|협상|결별|사임|거절|수락|무산|완료|임박|근접|포기|접촉|문의|잔류|은퇴)$/;
+const TENTATIVE = setOf('could|expected|considering|wanting|willing|trying|preparing|unlikely');
+
+/** Interest and possibilities read as rumour by themselves. */
+const isTentative = (claim: Claim): boolean =>
+  TENTATIVE.has(claim.mood ?? '') || (isDeal(claim) && phaseOf(claim.step) === 'interest');
 
 function draftOf(event: NewsEvent): Draft | null {
   if (isMatch(event.main)) return writeMatch(event.main);
@@ -40,7 +49,7 @@ function credited(sentence: string, claim: Claim): string {
     .replace(/상태다$/, '상태라');
   if (speaker?.name === person?.name && speaker) return `${quoted}고 밝혔다`;
   if (speaker)
-    return `${withParticle(introduce(speaker, speaker.club) ?? '', '은/는')} ${quoted}고 밝혔다`;
+    return `${withParticle(introduce(speaker, sameSide(speaker.club, claim.club) ? undefined : speaker.club) ?? '', '은/는')} ${quoted}고 밝혔다`;
   if (isDeal(claim) && claim.step === 'linked') return sentence;
   if (isAnnounced(claim) && isDeal(claim))
     return `${quoted}고 ${claim.lead === 'person' ? '구단이 ' : ''}발표했다`;
@@ -65,11 +74,13 @@ function joined([first, second, ...rest]: string[]): string[] {
 }
 
 function titleOf({ title, fullerTitle, titleTails, mustSay }: Draft, main: Claim): string {
-  // A report of a report is 설, so that a title never says more than its summary.
-  const rumoured = (main.relayed ?? main.gossip) && STATED_AS_FACT.test(title);
-  const whole = isAnnounced(main) ? `[오피셜] ${title}` : title + (rumoured ? '설' : '');
+  // A report of a report is marked, so that a title never says more than its summary.
+  const rumoured = (main.relayed ?? main.gossip) && !main.speaker && !isTentative(main);
+  const takesSuffix = rumoured && TAKES_SUFFIX.test(title);
+  const credit = rumoured && !takesSuffix && '현지 보도';
+  const whole = isAnnounced(main) ? `[오피셜] ${title}` : title + (takesSuffix ? '설' : '');
   const withTail = (tail?: string): string =>
-    [whole, [mustSay, tail].filter(Boolean).join(', ')].filter(Boolean).join('… ');
+    [whole, [mustSay, tail, credit].filter(Boolean).join(', ')].filter(Boolean).join('… ');
   const plain =
     titleTails.map(withTail).find((text) => visibleLength(text) <= TITLE_LENGTH) ?? withTail();
   const fuller = plain.replace(title, fullerTitle ?? title);

@@ -21,7 +21,7 @@ import { tell, withSubject, type Draft, type Pair } from './moods';
 import { timeInKorean, untilInKorean, type Register } from './names';
 import { SPECIAL_STEPS } from './special-steps';
 import { fill } from './template';
-import { BASES, BUY_CLAUSES, POSITIONS } from './words';
+import { BASES, BUY_CLAUSES, JOBS, POSITIONS } from './words';
 import { adjunctSentences } from './write-adjuncts';
 
 /** Some steps have no word for the deal itself, and must still say that it is a loan. */
@@ -131,6 +131,7 @@ export function writeDeal(event: NewsEvent<Deal>): Draft | null {
     periodInKorean(main);
   // A new contract's own terms come before anything else about it.
   const own = main.kind === 'contract' ? others.splice(0, 1) : [];
+  if (main.job === 'interim' && !lead.includes(JOBS.interim)) own.push(`${JOBS.interim} 자리다`);
   const why = [...own, ...circumstances, ...adjunctSentences(event, lead)];
   // The summary has room for little, so a fee that is in the title gives way to what is not.
   const isFeeInTitle = fee && !main.hereWeGo && against.length === 0;

@@ -58,7 +58,9 @@ function endsLoosely(parser: Parser, start: number, { end, facts }: Parse): bool
   // A bare "Leeds sign X" says too much to rest on a guess about what follows.
   if (kind === 'move' && step === 'done' && !(mood ?? fee ?? from ?? person?.club)) return false;
   const clause = tokens.slice(start, end);
-  const proven = clause.some(({ key, type }) => type === 'MONEY' || LOOSE_END.proofs.has(key));
+  const proven =
+    LOOSE_END.plainKinds.has(kind) ||
+    clause.some(({ key, type }) => type === 'MONEY' || LOOSE_END.proofs.has(key));
   const rest = tokens.slice(end, nextLink(parser, end + 1));
   const sides = [club, to, from, partner, person?.club, ...(facts.otherClubs ?? [])];
   const isHarmless = (token: Token): boolean => {
@@ -128,6 +130,7 @@ function factsOf(tokens: Token[], { facts }: Parse): Facts {
 }
 
 const LONG_AGO = setOf('YEAR|last|before');
+const asks = ({ tokens }: Passage): boolean => tokens.some(({ key }) => key === '?');
 const startsAfresh = anyOf('but|while|-|:|;|!|however|although|though');
 
 function split(sentence: Sentence, parser: Parser, from: number, isList: boolean): Passage[] {
@@ -178,7 +181,8 @@ function withoutSuppositions(passages: Passage[], isList: boolean): Passage[] {
       return stop < 0 ? after : after.slice(0, stop);
     };
     const supposed = isList
-      ? upTo([',', 'while', 'plus', 'and']).some((one) => unread(one, CONDITION_WORDS))
+      ? upTo([',', 'while', 'plus', 'and']).some((one) => unread(one, CONDITION_WORDS)) ||
+        upTo([',']).some(asks)
       : passages.some((one) => unread(one, CONDITION_WORDS)) ||
         before.some((one) => unread(one, speech)) ||
         upTo(['as', 'after', 'and', 'but', ':']).some((one) => unread(one, SPEECH_WORDS)) ||
@@ -186,10 +190,10 @@ function withoutSuppositions(passages: Passage[], isList: boolean): Passage[] {
           ({ facts, tokens }) =>
             !facts && tokens[0]?.key === ',' && SPEECH_WORDS.has(tokens[1]?.key ?? ''),
         ) ||
-        upTo(['-', ':']).some((one) => one.tokens.some(({ key }) => key === '?'));
+        upTo(['-', ':']).some(asks);
     const isDated =
-      passage.facts?.past &&
-      !passage.facts.perfect &&
+      (passage.facts?.past ?? passage.facts?.step === 'talksHeld') &&
+      !passage.facts?.perfect &&
       upTo(['but', '-']).some((one) => !one.background && unread(one, LONG_AGO));
     return supposed || isDated ? { ...passage, facts: null } : passage;
   });

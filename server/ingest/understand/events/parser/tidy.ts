@@ -19,7 +19,6 @@ export function withoutRemarks(tokens: readonly Token[]): Token[] {
 }
 
 const LONGEST_ASIDE = 24;
-const LONGEST_APPOSITION = 4;
 const NAMES = new Set(['PERSON', 'ROLE', 'CLUB']);
 
 /** "X, who left in May, joins Leeds" is read as "X joins Leeds (X who left in May". */
@@ -30,9 +29,8 @@ export function withAsideLast(tokens: Token[]): Token[] {
   const length = tokens.slice(at + 1, at + LONGEST_ASIDE).findIndex(({ key }) => key === mark?.key);
   const aside = tokens.slice(at + 1, at + 1 + length);
   // In a list of stories, what stands between two commas is another story.
-  const describes = aside.at(-1)?.type === 'ROLE' && length <= LONGEST_APPOSITION;
   const resumes = FINITE_VERBS.has(tokens[at + length + 2]?.key ?? '');
-  if (length < 1 || !resumes || (NAMES.has(first.key) && !describes)) return tokens;
+  if (length < 1 || !resumes || first.type === 'PERSON') return tokens;
   return tokens.toSpliced(-1, 0, word('('), head, ...aside).toSpliced(at, length + 2);
 }
 

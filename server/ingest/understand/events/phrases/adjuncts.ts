@@ -20,6 +20,7 @@ export const adjuncts = rules`
         CLUB:opponent (win|defeat|draw|loss)|(suffered|sustained) at CLUB:opponent|(injured|injury|suffered|sustained|off) against (CLUB:opponent|
         COUNTRY:country)
   adjunct:
+    ${{ adjunct: 'notSerious' }} not ((thought|believed|expected) to be|think (ROLE has suffered|it is|injury is))? (serious|major) injury?
     ${{ adjunct: 'links' }} (amid|despite) (links (with|to) <otherClubs>|<otherClubs> transfer? links)|linked with <otherClubs>
     ${{ adjunct: 'afterSurgery' }} (after|following) (undergoing|having)? <surgery>
     <hurtIn>
@@ -31,7 +32,7 @@ export const adjuncts = rules`
         charge)|appointment|being appointed)
     ${{ adjunct: 'winless' }} <matches> without (win|victory)|(winless|without (win|victory)) (run of|in) <matches>|NUMBER:count (game|match) winless
         (run|streak|start)|fail~ to win (any of|in)? <matches>
-    ${{ adjunct: 'defeats' }} (NUMBER:count|<nth>) (<inRow> <league> (defeat|defeats|losses|loss)|<league> (defeat|defeats|losses) in row)|(losing|
+    ${{ adjunct: 'defeats' }} run of NUMBER:count <league> (defeats|losses)|(NUMBER:count|<nth>) (<inRow> <league> (defeat|defeats|losses|loss)|<league> (defeat|defeats|losses) in row)|(losing|
         lost) NUMBER:count <league> (games|matches)? in row
     ${{ adjunct: 'fewWins' }} (only? NUMBER:nth <league> (win|wins)|(winning|won) only? NUMBER:nth) (in|from|of) <matches>
     ${{ adjunct: 'afterResult' }} (after|following) ((CLUB|club) 's?)? (<result>|CLUB:opponent <outcome>)
@@ -44,7 +45,7 @@ export const adjuncts = rules`
     ${{ adjunct: 'vacancy' }} (after|following) ((sacking|departure|dismissal|resignation|exit) of PERSON:predecessor|PERSON:predecessor 's? (sacking|
         departure|dismissal|resignation|exit))
     ${{ adjunct: 'suitors' }} (amid|despite|<interest>) (<interest> from|from) <otherClubs>|(amid|despite) <otherClubs> transfer? interest|<otherClubs> (are|were|remain|(have|had) been) all? (interested|keen|admirers|monitoring ROLE|tracking ROLE|linked)|(prefer~|
-        choose~|pick~|join|move to) CLUB over <otherClubs>|wanted by <otherClubs>
+        choose~|pick~|join|move to) CLUB over <otherClubs>|wanted by <otherClubs>|(turned down|rejected|snubbed) (clubs including|(offers|interest) from) <otherClubs>
     ${{ adjunct: 'rivals' }} competition from <otherClubs>|(beat~ <otherClubs> to|(rival|rivalling|battle|battling) <otherClubs> (for|in|to))|(join~|
         lead~|face~) <otherClubs> in <race>|<race> with <otherClubs>
     ${{ adjunct: 'expiry' }} ((current|existing) (contract|deal)|contract) <atClub>? (,? which)? (expires|runs out|ends|is (due|set) to expire)
@@ -52,8 +53,7 @@ export const adjuncts = rules`
     ${{ adjunct: 'timeLeft' }} <count> (left|remaining) on CLUB? current? (contract|deal)|(in|into|enter~) (final|last) <count> of CLUB? current?
         (contract|deal)
     ${{ adjunct: 'courted' }} (amid|despite) growing? (COMPETITION:competition interest|transfer interest|<interest> from <someClubs>)
-    ${{ adjunct: 'earlierBid' }} (after|following) (having|seeing)? (earlier|previous)? <bid> (was|were|got|being)? (rejected|turned down|knocked
-        back)
+    ${{ adjunct: 'earlierBid' }} (after|following) (having|seeing)? (earlier|previous)? <bid> (was|were|got|being)? (rejected|turned down|knocked back)|had (opening|first|initial) <bid> (rejected|turned down)|(after|following) NUMBER? rejected <bid>
     ${{ adjunct: 'atExpiry' }} <onExpiry>
     ${{ adjunct: 'oldExpiry' }} (previous|old|current|existing)? (contract|deal) <atClub>? (was (due|set) to (expire|run out|end)|ran) <contractEnd>
     ${{ adjunct: 'outSince' }} (out|sidelined|absent|sidelined ROLE) since <point>

@@ -15,7 +15,7 @@ export const bids = rules`
     ${{ qualifier: 'verbal' }} verbal
   bid: <bidWord>* (bid|bids|offer|offers|package? proposal|proposals) <worth>?
   makeBid:
-    make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|proceed with|(come~ back|go~ in) with
+    make~|submit~|send~|lodge~|table~|launch~|present~|place~|put in|return with|proceed with|test (CLUB:from 's)? resolve with|(come~ back|go~ in) with
     ${{ qualifier: 'improved' }} improve~|increase~|raise~|up
   forPlayer: (for|to sign) <wanted> (to join)?
   turnDown: snub~|reject~|turn~ down|rebuff~|knock~ back|refuse~

@@ -38,11 +38,13 @@ export const common = rules`
     excl|exclusive|breaking
     ${{ hedged: true }} understand
   report:
+    (CLUB <aux> (dealt|handed|given|suffer~|receive~|hit by) <news>|<news> for CLUB) (as|after|with (news that)?)
     ${{ official: true }} (CLUB:announcer|we) <aux> can? <pleased>? (confirm~|announce~|reveal~|say~) that?
     PERSON:speaker <aux> (confirm~|reveal~|announce~) that?
     ${{ asserted: true }} PERSON:speaker (<aux> (say~|insist~|admit~) that?|: ")
     ${{ hedged: true }} (OUTLET news? (understands|has been told|reports)|sources say|it is understood) that?|according to (OUTLET|reports) ,?
     (meanwhile|told|elsewhere|separately|in addition|last week) ,?|scans (confirm~|reveal~) that?|COUNTRY (outlet|newspaper)
+  news: (major|big|fresh|new|another|double|injury)* (blow|boost|setback|scare)
   pleased: (delighted|pleased|thrilled|excited|proud|happy) to
   source:
     ${{ hereWeGo: true }} (,|-|!)? here we go
@@ -54,7 +56,7 @@ export const common = rules`
     ${GOSSIP} -? (paper|papers) talk (and football transfer? gossip)?|- gossip
     ${{ official: true }} , (CLUB:announcer|club) (have|has)? (confirm~|announce~)
     , (PERSON:speaker has? (confirm~|reveal~)|(confirms|reveals) PERSON:speaker)
-    ${{ asserted: true }} , (PERSON:speaker says|says PERSON:speaker)|- PERSON:speaker .
+    ${{ asserted: true }} , (PERSON:speaker (says|has said)|says PERSON:speaker)|- PERSON:speaker .
   clubs:
     CLUB:club ((, CLUB:otherClubs)* ,? and CLUB:otherClubs)? all?
     CLUB:club (board|bosses|chiefs|officials|hierarchy)
@@ -84,7 +86,7 @@ export const common = rules`
   wrapper:
     ${{ mood: 'set' }} will|to|(all? set|on track|poised|due|about|going|scheduled|primed|on course) (to|for)
     ${{ mood: 'expected' }} (expected|likely|(look|looks) (set|likely)|tipped|expect|expects|expecting|in line) to|will likely|(look|looks) set for
-    ${{ mood: 'close' }} (close|closer|(move~|edge~|get~|inch~) (close|closer)) to|on (verge|brink|cusp) of|near~|close~ in? on|in process of|
+    ${{ mood: 'close' }} (close|closer|(move~|edge~|get~|inch~) (close|closer)) to|on (verge|brink|cusp) of|near~ to?|close~ in? on|in process of|
         finalising|finalizing|(NUMBER? step|hours|days) away? from|(edge~|inch~|move~) towards
     ${{ mood: 'could' }} feared to|(could|may|might) (be (set|forced) (to|for)|(try|look) to)?
     ${{ mood: 'preparing' }} (ready|prepare|prepares|preparing|gear~ up) (to|for)|prepare|prepares|preparing|readying|line~ up
@@ -139,11 +141,12 @@ export const common = rules`
     ${{ bound: 'under' }} less than|under
     ${{ bound: 'further' }} another|further|extra|additional
   count:
-    <bound>? (next|only)? NUMBER:count <unit>
+    <bound>? (next|only|first)? NUMBER:count (COMPETITION|league|more)? <unit>
+    ${{ count: 2, bound: 'about' }} couple of <unit>
     ${{ count: 1, unit: 'month' }} <bound>? month
     ${{ count: 10, unit: 'year' }} <bound>? decade
     ${{ count: 1, bound: 'further' }} (another|extra|further) <unit>
-    (between|about|around)? (NUMBER:count (to|and|or) NUMBER:countTo|PAIR:range) <unit>
+    (between|about|around|next)? (NUMBER:count (to|and|or) NUMBER:countTo|PAIR:range) <unit>
   nth:
     ORDINAL:nth
     ${{ nth: 1 }} top

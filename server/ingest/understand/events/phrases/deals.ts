@@ -8,6 +8,7 @@ const DONE = { step: 'done' } as const;
  */
 export const deals = rules`
   clubPart:
+    ${{ step: 'talks' }} <aux> <wrapper> <talks> <about> <aim> <term>*
     <mood> <clubStep> <term>*
     ${DONE} <aux> <hedge>? <wrapper> <aim> <term>*
     ${{ mood: 'denied' }} <aux> <denial> (<progress> <about>? <aim>|<pursuit> <wanted>) <term>*
@@ -49,8 +50,8 @@ export const deals = rules`
     ${{ step: 'talksHeld' }} ((held|had) (<talks>|meeting|meetings) <across>?|meet~ with? CLUB:partner) (to (discuss|negotiate))?
     ${{ step: 'advancedTalks' }} ((in|at) (advanced|final) (stages of)?|advance~ in|make~ (progress|breakthrough) (in|with)) <talks> <across>?|
         advancing to final stages
-    ${{ step: 'agreed' }} (<agreementWord>? agree~ (terms|every detail)? <inPrinciple>?|(reach~|strike~)? <agreement> (in place)?) <across>?
-    ${DONE} complete~|seal~|finalise~|finalize~|wrap~ up|tie~ up|conclude~|secure~|clinch~
+    ${{ step: 'agreed' }} (<agreementWord>? agree~ (terms|every detail|<agreementWord>)? <inPrinciple>?|(reach~|strike~)? <agreement> (in place)?) <across>?
+    ${DONE} complete~|seal~|finalise~|finalize~|wrap~ up|conclude~|secure~|clinch~
     ${{ step: 'interest' }} interested|keen|<interest>
     ${{ step: 'linked' }} being? linked (with|to)
     ${{ step: 'contact' }} ((in|have|had) (active|initial|fresh|new|regular|close|club to club)* (contact|contacts)|(get~)? in touch) <across>?
@@ -58,9 +59,9 @@ export const deals = rules`
   progress:
     <sharedProgress>
     <raceStep>
-    ${{ step: 'agreed' }} agree~ on? all? (details|terms) (of|for)|break~|smash~|strike~|reach~|(seal~|close~) <agreement> <across>?
+    ${{ step: 'agreed' }} agree~ on? all? (details|terms) (of|for)|break~|smash~|strike~|reach~|tie~ up|(seal~|close~) <agreement> <across>?
     ${{ step: 'target' }} eye|eyes|eyeing|target|targets|targeting|chase|chasing|pursue|pursues|pursuing|accelerate~|step~ up|reignite~|rekindle~|
-        revive~|intensify~|(make~|launch~|renew~) (fresh|new|late|final|another)? (attempt|push)|proceed~ with
+        revive~|intensify~|(make~|launch~|renew~) (fresh|new|late|final|another)? (attempt|push)|proceed~ with|begin|begins
     ${{ step: 'papersSigned' }} (sign~|approve~|complete~) <papers>
     ${{ step: 'talks' }} (discuss|discussing) <across>?
     ${{ step: 'withdrew' }} (pull~ plug on|call~ off|cancel~|(back~|pull~) out of|abandon~|scrap~|shelve~) plans?

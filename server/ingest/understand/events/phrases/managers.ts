@@ -11,19 +11,20 @@ export const managers = rules`
   asJob:
     (as|to become|to be) ROLE:role ((of|at) <newClub>)?
     <asSuccessor>
+  hisJob: <who> 's CLUB:club? (job|position|future (as ROLE:role)?)
   post: role|post|job|position
-  vacancy: ${{ kind: 'appointment' }} (vacant|permanent)? (CLUB:to ROLE? 's? (job|role)|ROLE:role 's? (<post>|vacancy) (at CLUB:to)?)|managerial (<post>|
+  vacancy: ${{ kind: 'appointment' }} (vacant|permanent)? (CLUB:to ROLE? 's? (job|role|vacancy)|ROLE:role 's? (<post>|vacancy) (at CLUB:to)?)|managerial (<post>|
         vacancy)
   board: (CLUB:club|club)? 's? (hierarchy|board|owners|ownership|bosses|chiefs)|CLUB:club
-  becoming: (become|becoming|be named|be appointed as?|(take|taking) over as|return to (CLUB:to|club) as) ROLE:role|(take|taking)? <vacancy>|(take|
-        taking) (over|charge) (at|of) CLUB:to|(replace|replacing|succeed|succeeding) PERSON:predecessor (as ROLE:role|at CLUB:to)?
+  becoming: (become|becoming|be|be named|be appointed as?|(take|taking) over as|return to (CLUB:to|club) as) ROLE:role|(take|taking)? <vacancy>|(take|
+        taking) (over|charge) (at|of) CLUB:to|(replace|replacing|succeed|succeeding|take over from) PERSON:predecessor (as ROLE:role|at CLUB:to)?
   aim:
     ${HIRES} (<dealTo>? (appoint|appointing|hire|hiring|name)|appointment of|return of) <who> ROLE:role?
-    ${HIRES} (convince|persuade)? <who> (as|to become) ROLE:role|<dealTo>? (make|making) <who> ROLE:role
+    ${HIRES} (convince|persuade)? <who> (as|to become) ROLE:role|(convince|persuade) <who> to (take (over|charge)|<becoming>)|<deal> with <who> to <becoming>|<dealTo>? (make|making) <who> ROLE:role
     ${HIRES} <deal> <inPrinciple>? for <who> to (take over|become ROLE:role)
     ${{ kind: 'sacking', lead: 'seller' }} (sack|sacking of?|dismiss|dismissing) <who>
   act:
-    ${HIRES} (re? appoint~|hire~) <who> ROLE:role?|(name~|unveil~) <who> as? ROLE:role|replace~ PERSON:predecessor with <who>
+    ${HIRES} (re? appoint~|hire~) <who> ROLE:role?|(name~|unveil~) <who> as? ROLE:role|(name~|confirm~|announce~) <who> <asSuccessor>|replace~ PERSON:predecessor with <who>
     ${{ kind: 'sacking', lead: 'seller' }} (sack~|dismiss~|fire~|axe~) <who>
     ${{ kind: 'exit', lead: 'seller' }} part~ (ways|company) with <who>
   clubStep:
@@ -34,10 +35,10 @@ export const managers = rules`
   ownAct:
     ${{ kind: 'exit', vague: true }} leave~|depart~
     ${TAKES_JOB} (appointed|named|announced|confirmed|unveiled) as? ROLE:role ((of|at) CLUB:to)?|(join~|return~ to) CLUB:to as ROLE:role|take~ (over|
-        charge) ((at|of) CLUB:to|as ROLE:role)|(replace~|succeed~) PERSON:predecessor ((as|to become) ROLE:role|at <newClub>)|sign~ <deal> (as|to
+        charge) ((at|of) CLUB:to|as ROLE:role)|(replace~|succeed~) PERSON:predecessor ((as|to become) ROLE:role|at <newClub>)|take~ <vacancy>|sign~ <deal> (as|to
         become) ROLE:role
     ${{ ...TAKES_JOB, role: { name: null, job: 'interim' } }} (take~|placed in|put in) (interim|caretaker|temporary) charge (at|of) CLUB:to
-    ${{ kind: 'sacking' }} (sacked|dismissed|fired|axed|relieved of duties) (by CLUB:from)?
+    ${{ kind: 'sacking' }} (sacked|dismissed|fired|axed|relieved of duties) ((by|at) CLUB:from)?
     ${{ kind: 'resignation' }} (step~ down|stand~ down|resign~) (from <post>)? ((at|from) CLUB:from|as ROLE:role of <oldClub>)?
     ${{ kind: 'exit' }} (leave~|depart~) ((CLUB:from? <post>)? as ROLE:role|(ROLE:role <post>|<post> as ROLE:role) (at CLUB:from)?|CLUB:from <post>|
         <post> (at|with) CLUB:from)|part~ (ways|company) with CLUB:from
@@ -45,9 +46,9 @@ export const managers = rules`
     ${{ kind: 'sacking', lead: 'person', step: 'done', past: true }} was (sacked|dismissed|axed) (by CLUB:from)?
     ${{ kind: 'stay', lead: 'person', step: 'done' }} (remain~|stay~ on?|continue~) (as? ROLE:role|in charge (at|of) CLUB:club) (next season)?
     ${{ ...TAKES_JOB, step: 'bidReceived' }} offered <vacancy>
-    ${{ ...TAKES_JOB, step: 'linked', mood: 'denied' }} (distance~ himself from|not interested in) <vacancy>
+    ${{ ...TAKES_JOB, step: 'linked', mood: 'denied' }} (distance~ himself from|not interested in) <vacancy>|(dismiss~|play~ down) (CLUB:to links|links (with|to) <vacancy>)
     ${TAKES_JOB} <sharedProgress> with CLUB:to (over|about|to) <becoming>|<sharedProgress> (over|about|to make) <dealWord>* (CLUB:to return|return to CLUB:to)
-    ${{ ...TAKES_JOB, step: 'leadingRace' }} (emerge~ as)? (favourite|frontrunner|front runner|leading (candidate|contender)|first choice) (for|to) <becoming>|CLUB:to 's? (preferred|leading|top|first choice) (candidate|choice) (for|to) <becoming>
+    ${{ ...TAKES_JOB, step: 'leadingRace' }} (emerge~ as)? (favourite|in pole position|frontrunner|front runner|leading (candidate|contender)|first choice) (for|to) <becoming>|CLUB:to 's? (preferred|leading|top|first choice) (candidate|choice) (for|to) <becoming>
     ${{ ...TAKES_JOB, step: 'shortlisted' }} ((emerge~ as)? (early|strong|serious|surprise|shock)? (candidate|contender)|in (frame|running|
         contention)|on shortlist|(among|NUMBER of) (early|leading|main)? (candidates|contenders|names) (in frame)?|under consideration|being
         considered) (for|to) <becoming>
@@ -57,10 +58,10 @@ export const managers = rules`
     ${{ ...OF_MANAGER, step: 'jobAtRisk' }} (face~ (sack|axe)|on (brink|verge) of (CLUB:club? sack|being sacked)|fighting (for|to save) CLUB:club?
         job) (at CLUB:club)?
   clause:
-    ${{ ...OF_MANAGER, step: 'underPressure' }} pressure <aux> (grow~|mount~|build~|increase~) on <who> (at CLUB:club)?
+    ${{ ...OF_MANAGER, step: 'underPressure' }} pressure <aux> (grow~|mount~|build~|increase~) on <who> (at CLUB:club)?|CLUB:club <aux> (consider|considering|review|reviewing) <who> 's? (future|position)|<hisJob> <aux> under (review|scrutiny)
     ${{ ...OF_MANAGER, step: 'backed' }} <board> <aux> ((plan|intend|set)? to|will)? ((stand~|stick~) (by|with)|back|backs|(keep~|retain~) faith (in|
-        with)) <who>
-    ${{ ...OF_MANAGER, step: 'jobAtRisk' }} <who> 's CLUB:club? (job|position|future as ROLE:role) <aux> (under serious? threat|at risk|on line|in
+        with)) <who>|<hisJob> <aux> safe
+    ${{ ...OF_MANAGER, step: 'jobAtRisk' }} <hisJob> <aux> (under serious? threat|at risk|on line|in
         jeopardy)
   fragment: <who> (replaces|succeeds|will (replace|succeed)) PERSON:predecessor
 `;

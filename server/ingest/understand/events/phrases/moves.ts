@@ -7,8 +7,10 @@ const KEEPS = { kind: 'stay', lead: 'party', step: 'done' } as const;
 export const moves = rules`
   # A price before a name, as in "£15m Jo Bloggs", is a valuation and not a fee.
   wanted: MONEY? <people> ('s? signature)?
+  agents: agent|agents|representatives|camp
+  camp: <who> ('s? <agents>)?|<agents> of <who>
   dealTo: <deal> <inPrinciple>? <across>? to
-  nthSigning: (first|second|third|fourth|fifth|latest|new|next|club record|record|summer|january)* signing (of (summer|window))?
+  nthSigning: (first|second|third|fourth|fifth|latest|new|next|club record|record|summer|january)* signing (of (summer|window|(PERSON 's?|new) (era|reign)))?
   move: <dealWord>* (move|transfer|switch)
   newClub: CLUB:to|GROUND:to
   oldClub: CLUB:from|GROUND:from|COMPETITION? club
@@ -31,19 +33,18 @@ export const moves = rules`
     ${SELLS} (sell~|offload~|cash~ in on) <people> (to CLUB:to)?|allow <who> to join CLUB:to
     ${{ ...SELLS, basis: 'loan' }} (loan~ out?|send~) <who> (out? on loan)? to CLUB:to
     ${{ kind: 'exit', lead: 'seller' }} (let <who>|allow <who> to) (leave|go) club?
-    ${{ kind: 'exit', lead: 'seller', official: true }} (confirm~|announce~) ((departure|exit) of <who>|<who> 's? (departure|exit))
+    ${{ kind: 'exit', lead: 'seller', official: true, undated: true }} (confirm~|announce~) ((departure|exit) of <who>|<who> 's? (departure|exit))
     ${{ kind: 'release', lead: 'seller' }} release~ <people>
     ${{ kind: 'termination', lead: 'seller' }} terminate~ (<who> 's? contract|contract of <who>)
     ${{ kind: 'recall', lead: 'seller' }} (recall~|(activate~|trigger~) clause to recall) <who> (from (loan spell? ((at|with) CLUB:partner)?|
         CLUB:partner (loan spell?)?))?
     ${{ ...BUYS, basis: 'permanent' }} ((trigger~|activate~|exercise~) MONEY:fee? (option|clause) to)? make~ <who> 's? (signing|loan? (move|deal)|
-        loan)? permanent|(trigger~|activate~|exercise~) MONEY:fee? ((buy option clause?|buy clause|option to buy) (for|on|to sign)|option to (sign|
-        buy)) <who>
+        loan)? (from CLUB:from)? permanent|(trigger~|activate~|exercise~) MONEY:fee? ((buy option clause?|buy clause|option to buy) (for|on|to sign)|option to (sign|buy)) <who>|(trigger~|activate~|exercise~) <who> 's? MONEY:fee? (buy|purchase) option
   clubStep:
     ${DEALS} <sharedProgress> (for|over|about) <wanted>
-    ${WITH_PLAYER} <sharedProgress> (<length>? contract)? with <who> ('s? (agent|agents|representatives|camp))?
+    ${WITH_PLAYER} <sharedProgress> (<length>? contract)? with <camp>
     ${{ kind: 'unclearDeal', lead: 'party', step: 'talks' }} <inTalks> <talksWord>* <who> talks <across>?
-    ${BUYS} <sharedProgress> with <who> (over|about|on) <move>
+    ${BUYS} <sharedProgress> with <camp> (over|about|on) <move>
     ${{ ...BUYS, step: 'personalTerms' }} (agree~|(reach~)? <agreement> on) personal terms with <who>|(reach~)? <agreement> with <who> on personal
         terms
     ${{ ...BUYS, step: 'medical', mood: 'set' }} (book~|schedule~|arrange~) (<medical> for <who>|<who> 's? <medical>)
@@ -60,8 +61,10 @@ export const moves = rules`
     ${{ ...SELLS, step: 'done', mood: 'could' }} <aux> <wrapper> (listen to|consider) (offers|bids) for <people> <term>*
     ${{ ...SELLS, step: 'done', mood: 'willing' }} <aux> (will|to|(set|willing|ready|prepared) to) (listen to|consider) (offers|bids) for <people>
         <term>*
+  spell: (NUMBER year|decade long)? (CLUB:from <stint>|<stint> (at|with) <oldClub>)|NUMBER year (stay|spell)
+  stint: stay|spell|career|reign
   unsold: not available? for sale|untouchable|off (limits|market)|going nowhere
-  staying: (stay~|remain~) ((at|with) <ownClub>)?
+  staying: (stay~|remain~) ((at|with) <ownClub>)? (beyond (this|next)? (season|summer))?
   wish:
     ${MOVES} <dealTo>? (join|joining|rejoin|(sign|signing) for|(move|moving|heading) to) CLUB:to
     ${MOVES} (make|making|complete|completing|seal|sealing)? <move> (from CLUB:from)? to <newClub>
@@ -78,13 +81,15 @@ export const moves = rules`
     ${MOVES} (sign~ (in|contract)? as|(confirmed|announced|unveiled) as) ROLE:role|become~ CLUB:to 's? <nthSigning>
     ${MOVES} become~ ROLE:role
     ${{ ...MOVES, basis: 'permanent' }} make~ loan move (from CLUB:from)? to CLUB:to permanent
-    ${{ kind: 'exit' }} (leave~|depart~|quit~) <oldClub>|end~ NUMBER year (stay|spell|career|reign) (at|with) <oldClub>|bring~ CLUB:from career to end|(announce~|confirm~) CLUB:from? (exit|departure) (from CLUB:from)?
+    ${{ kind: 'exit' }} (leave~|depart~|quit~) <oldClub>|(end~|call~ time on) <spell>|bring~ <spell> to (end|close)
+    ${{ kind: 'exit', undated: true }} (announce~|confirm~) CLUB:from? <window>? (exit|departure) (from CLUB:from)?
     ${{ kind: 'stay' }} (stay~|remain~) (at|with) <ownClub>|(commit~|pledge~) future to <ownClub>
     ${{ ...MOVES, past: true }} moved to CLUB:to
     ${{ kind: 'retirement' }} (retire~|(announce~|confirm~) retirement) (from professional? football)? (aged NUMBER|at (age of)? NUMBER)?
   ownStep:
+    ${{ kind: 'termination', lead: 'seller', step: 'done' }} had CLUB:club contract terminated
     ${{ kind: 'unclearDeal', lead: 'person' }} <sharedProgress> with CLUB:club
-    ${MOVES} <sharedProgress> with CLUB:to (about|over) (joining (COMPETITION? club)?|<deal>)
+    ${MOVES} <sharedProgress> with CLUB:to (about|over) (joining (COMPETITION? club)?|returning to GROUND:to|<deal>)
     ${MOVES} <medicalAct> (ahead of <wish>)?
     ${{ ...MOVES, step: 'personalTerms' }} (agree~ personal terms with|say~ yes to) CLUB:to|(reach~)? <agreement> with CLUB:to on personal terms
     ${{ ...MOVES, step: 'medical' }} (<journey> ,? (for|ahead of|(in order)? to)|(given|granted) permission to) (undergo|have|complete)? <medicalAt>

@@ -28,10 +28,10 @@ export const rumours = rules`
   someClubs: (NUMBER|several|multiple|many|host of|number of|more)? top? (COMPETITION:competition|COUNTRY:country|european)? (clubs|sides|teams|
         heavyweights|quartet) all?|clubs (in|from) (COMPETITION:competition|COUNTRY:country)
   rank:
-    ${{ step: 'topTarget' }} (main|top|priority|primary|leading|(number|no) NUMBER|first choice) <window>? transfer? target|priority
+    ${{ step: 'topTarget' }} (main|top|priority|primary|leading|(number|no) NUMBER|first choice) <window>? transfer? target|priority|(leading|top|preferred) (candidate|contender|choice)
     ${{ step: 'target' }} (key|realistic|major|long term)? <window>? transfer? (target|targets)
     ${{ step: 'shortlisted' }} (potential|possible) <window>? transfer? (target|signing|option)|realistic? <window>? transfer? option
-  list: transfer? (shortlist|list|wishlist|wish list|radar|sights) (of (wide|potential|possible)? (options|targets|candidates))?
+  list: transfer? (shortlist|list|wishlist|wish list|radar|sights) (of (wide|midfield|attacking|defensive|transfer|summer|potential|possible)* (options|targets|candidates))?
   theirList: <clubs> 's? <list>|<list> (of|at|for) <clubs>
   clubStep:
     ${BUYS} <pursuit> <wanted> ('s? contract? situation (at CLUB:from)?)?
@@ -39,13 +39,13 @@ export const rumours = rules`
     ${{ ...BUYS, step: 'shortlisted' }} (add~|put|puts|place~|have|has|keep~|include~) <people> <term>* (high|top)? (to|on|in) <list>|(identify~|see|
         view|earmark~|line~ up) <who> <asSuccessor>
     ${{ ...BUYS, step: 'interest' }} among <who> 's? (suitors|admirers)
-    ${{ ...BUYS, step: 'contact' }} (contact~|approach~|meet~ with?|make~ contact with) <who> 's? (agent|agents|representatives|camp)|make~ <who> contact
+    ${{ ...BUYS, step: 'contact' }} (contact~|approach~|meet~ with?|make~ contact with) <who> 's? <agents>|make~ <who> contact
   ownStep:
     ${BUYS} (emerge~ as|become~)? (<rank> (for|of) <clubs>|CLUB:club 's? <rank>)
     ${{ ...BUYS, step: 'target' }} being? (wanted|targeted|pursued|eyed|chased|lined up) by <clubs>
     ${{ ...BUYS, step: 'interest' }} ((attract~|draw~|subject of) <interest> from|interests|interesting|of interest to) <clubs>
     ${{ ...BUYS, step: 'monitoring' }} being? (monitored|tracked|watched|scouted) by <clubs>
-    ${{ ...BUYS, step: 'shortlisted' }} ((<amongNames>|high)? (on|in)|added to) <theirList>|<amongNames> (for|being? (considered|monitored) by) <clubs>|(among|
+    ${{ ...BUYS, step: 'shortlisted' }} ((<amongNames>|high)? (on|in)|added to) <theirList>|being? considered by <clubs>|<amongNames> (for|being? (considered|monitored) by) <clubs>|(among|
         NUMBER of) CLUB:club 's? (main|top|leading|priority)? <window>? transfer? (targets|options)
     ${{ ...BUYS, step: 'topTarget' }} (top of|tops|heads) <theirList>
     ${{ ...BUYS, step: 'offered' }} offered to <clubs>

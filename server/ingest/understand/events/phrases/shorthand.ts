@@ -45,6 +45,7 @@ export const shorthand = rules`
     <term>
     yet|between (NUMBER? clubs|all? parties)|in (morning|afternoon|COUNTRY|manchester|london)|for ROLE:person|on ROLE side
   fragment:
+    ${{ step: 'notForSale' }} CLUB:from (insist~|say~) (<who> is)? <unsold>
     <state> <stateDetail>*
     <who> <mood> <medicalAct> <stateDetail>*
     ${{ step: 'personalTerms' }} <who> <mood> agree~ personal terms <stateDetail>*

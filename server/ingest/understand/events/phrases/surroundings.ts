@@ -11,7 +11,7 @@ export const surroundings = rules`
     to (boost|bolster|strengthen|solve|add|fill|replace|be informed|get|seal|cover|aid|fund|raise|ease|improve|provide|kick off|begin|take|reunite|
         succeed|pave way|end|go|move|keep|extend|maintain|pile|reach|claim|lift|set up|book|advance|climb|put|secure|earn|save|lead|address|repair|
         continue)
-    ${{ past: true }} (,|-)? (after|following|amid|despite|having|who|whose|which|where|in wake of|on back of)|\(
+    ${{ past: true }} (,|-)? (<count>? after|following|amid|despite|having|who|whose|which|where|in wake of|on back of)|\(
   andMore: (plus|and) more .
   # Openings that look like an event and are not one.
   trap:
@@ -24,7 +24,7 @@ export const surroundings = rules`
     ,? as (revealed|reported|anticipated|expected|planned) (here|earlier? today|earlier|yesterday|(on|last) <day>|last week|NUMBER (days|weeks) ago)?
         ,?
     (in|over) (recent|last|past) (few|NUMBER (/ NUMBER)?)? (days|hours|h|weeks)|yesterday|overnight|last night
-    at (this stage|moment)|as (it stands|things stand|of today)|so far|for (time being|moment)|right away
+    at (this stage|moment)|as (it stands|things stand|of today)|so far|for (time being|moment)|(right|straight) away
     on deadline day|before transfer? (deadline|window (shuts|closes))|last (minute|ditch)|long awaited|high profile|much needed|big money
     here we go ,? (soon|expected|coming|to follow)
   day:
@@ -38,11 +38,16 @@ export const surroundings = rules`
     ${{ day: 'weekend' }} (this|at|over) weekend
     ${{ day: 'soon' }} (in|within) ((next|coming|upcoming) (NUMBER (/ NUMBER)?)?|NUMBER (/ NUMBER)?) (hours|hrs|h)|in (next|coming) days|soon|shortly|
         imminently
+  # Cues that take nothing back.
+  harmless:
+    (not|never) (played|featured|started|appeared|scored|won|lost)|yet to (score|win|make (debut|appearance))|without (win|scoring)
+    fail~ to (win|score|qualify|impress|beat)|no (add ons|bonuses|win|wins|goals)|not (expected to be)? (issue|problem)|not (impact|affect)
+    (cannot|(can|could) not) (turn down|refuse)|not (need to pay|include release clause)
 `;
 
 /** Unread, these make a whole sentence a supposition or a memory. */
 export const CONDITION_WORDS = setOf(`if|unless|should|provided|providing|depending|whether|case|
-  imagine|respectively|ago|otd|anniversary|quiz|archive`);
+  condition|imagine|respectively|ago|otd|anniversary|quiz|archive`);
 
 export const SPEECH_WORDS =
   setOf(`says|said|say|insists|admits|claims|claim|believes|believe|thinks|
@@ -56,12 +61,13 @@ export const FEATURE_WORDS = setOf(`?|why|how|what|inside|explained|analysis|qui
 /** An unread phrase straight after a clause. */
 export const LOOSE_END = {
   openers: setOf(
-    'in|on|at|for|to|by|under|since|during|this|next|within|thanks|due|via|over|about',
+    'in|on|at|for|to|by|under|since|during|this|next|within|thanks|due|via|over|about|from|against|until',
   ),
-  /** The clause needs one of these: "Leeds want X for derby" is no transfer. */
+  plainKinds: setOf('contract|sacking|resignation|retirement'),
+  /** A clause of any other kind needs one of these: "Leeds want X for derby" is no transfer. */
   proofs: setOf(`sign|signs|signed|signing|bid|bids|offer|offers|proposal|transfer|move|deal|loan|
     medical|swoop|contract|extension|race|shortlist|list|names|options|targets|candidates|enquiry|approach|
-    sell|sale|fee|terms|interested|interest|linked|sack|sacked|resigns|resigned|appoint|appointed|ruled|surgery|fined|
+    sell|sale|fee|terms|interested|interest|linked|sack|sacked|resigns|resigned|appoint|appointed|named|ruled|sidelined|doubt|surgery|fined|
     charged|ban|banned|sent|squad|off|training|complaint|concerns|pgmol|pgmo|charges|injury`),
   /** These may set a condition, date the clause, or make it another kind of deal. Cues are checked apart. */
   hazards:

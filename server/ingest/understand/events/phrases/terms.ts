@@ -24,6 +24,7 @@ export const terms = rules`
     <dealWord>* (deal|deals|move|transfer|switch|package|contract|contracts) <worth>?
     <feeWord>* fee <worth>?
     ${LOAN} <dealWord>* loan spell?
+    ${{ agreement: 'advance' }} pre contract (agreement|deal)?
   worth:
     (worth|of|at|around|totalling|valued at)? MONEY:fee <addOns>? (total? package)? (,? including <extras>)?
     ,? (that|which)? CEILING:ceiling
@@ -46,7 +47,7 @@ export const terms = rules`
     (in|for|this|during) (this|upcoming|coming)? <window> (of? YEAR:timingYear)? (transfer? window)?
     (in|on|from|for) NUMBER? <startMonth> NUMBER? YEAR:timingYear?
     ${{ timing: 'nextSummer' }} next summer
-    ${{ timing: 'seasonEnd' }} (at|after) <seasonEnd>|(when|once) season ends
+    ${{ timing: 'seasonEnd' }} (at|after) <seasonEnd>|(when|once) season ends|from (start of)? next season
     ${{ timing: 'expiry' }} <onExpiry>
     ${{ timing: 'immediate' }} with immediate effect
   buyClause:
@@ -74,12 +75,12 @@ export const terms = rules`
     ${{ basis: 'permanent' }} on permanent basis|permanently
     ${{ price: 'free' }} (on|for) free|as free agent
     ${{ price: 'undisclosed' }} ,? (for|on) undisclosed terms
-    ,? ((understood|believed) to be|(that|which) (runs|will run|(will keep|keeps) ROLE at (club|CLUB|GROUND)))? (valid|running)? <until>
+    ,? ((understood|believed) to be|(that|which)? (runs|will run|(will keep|keeps|keeping|to keep) ROLE at (club|CLUB|GROUND)))? (valid|running)? <until>
     ,? ((with|plus|and|\+|including|which includes) <clauseOfDeal>|(including|with) <extras>|<extras> included)
     <timing>
     ,? (subject to|pending) <condition>
     <asJob>
-    (at|on) (GROUND|merseyside|tyneside)|in transfer? window|this (month|window)|last week|next year|as new signing|(for|from) next season SEASON?|by
+    (at|on) (GROUND|merseyside|tyneside)|in transfer? window|this (month|window)|last week|next year|as new signing|for next season SEASON?|by
         mutual (consent|agreement)|for ROLE (position|role)|as (possible|potential|top|main|priority) (target|option)
   statedLoan: (on|as) <dealWord>* loan|loan (move|deal|with|until|confirmed)|(straight|season long) loan
   condition:

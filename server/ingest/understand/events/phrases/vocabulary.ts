@@ -107,7 +107,7 @@ export const DESCRIPTIONS = tableOf([
     `new|next|young|teenage|teen|highly rated|highly regarded|sought after|attacking|defensive|central|
      holding|left sided|right sided|left footed|top|academy|youth|u NUMBER|under NUMBER|YEAR born|in form|
      in demand|unsettled|wantaway|suspended|permanent|first choice|long serving|COMPETITION winning|
-     COMPETITION winner|free agent|injured|b|out of favour|fit again|club 's|first team|outgoing|
+     COMPETITION winner|free agent|injured|b|out of favour|fit again|club 's|men 's|first team|outgoing|
      departing|under fire|under pressure|rising|scoring|record signing`,
     true,
   ],
