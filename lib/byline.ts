@@ -1,21 +1,18 @@
 import { CATEGORY_NAMES, ISSUES, NEWS, STAGE_NAMES } from '@/constants/strings/news';
 import type { TransferStage } from '@/contract/kinds';
+import { creditedName, leadingPoster, shownName } from '@/contract/names';
 import type { IssueCluster, NewsItem, Poster } from '@/contract/schemas/news';
 
 export type Credited = Pick<NewsItem, 'byline' | 'sourceName' | 'via'>;
 
-export function posterName(poster: Poster): string {
-  return poster.nameKo ?? poster.name;
-}
-
-/** The name as its owner writes it, where `posterName` gives another. */
+/** The name as its owner writes it, where `shownName` gives another. */
 export function originalName(poster: Poster): string | null {
-  return posterName(poster) === poster.name ? null : poster.name;
+  return shownName(poster) === poster.name ? null : poster.name;
 }
 
 /** `디 애슬레틱 (The Athletic)` */
 export function bothNames(poster: Poster): string {
-  return originalName(poster) ? `${posterName(poster)} (${poster.name})` : poster.name;
+  return originalName(poster) ? `${shownName(poster)} (${poster.name})` : poster.name;
 }
 
 export interface Credit {
@@ -31,15 +28,15 @@ export interface Credit {
   via: string | null;
 }
 
-export function creditOf({ byline, sourceName, via }: Credited): Credit {
+export function creditOf(item: Credited): Credit {
+  const { byline, via } = item;
   const [author, ...coAuthors] = byline.authors;
-  const poster = author ?? byline.outlet;
-  const name = poster ? posterName(poster) : sourceName;
+  const name = creditedName(item);
   return {
-    poster,
+    poster: leadingPoster(item),
     name: coAuthors.length > 0 ? NEWS.andOthers(name, coAuthors.length) : name,
-    outlet: author && byline.outlet ? posterName(byline.outlet) : null,
-    cited: byline.cited && NEWS.cited(posterName(byline.cited)),
+    outlet: author && byline.outlet ? shownName(byline.outlet) : null,
+    cited: byline.cited && NEWS.cited(shownName(byline.cited)),
     via: via && NEWS.viaTelegram,
   };
 }

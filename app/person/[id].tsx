@@ -7,8 +7,9 @@ import { SubjectHeading } from '@/components/lookup/SubjectHeading';
 import { WaitingReports } from '@/components/news/WaitingReports';
 import { SectionHeading } from '@/components/ui/Header';
 import { PERSON } from '@/constants/strings/lookup';
+import { shownName } from '@/contract/names';
 import { usePerson } from '@/hooks/useLookup';
-import { originalName, posterName } from '@/lib/byline';
+import { originalName } from '@/lib/byline';
 import { timelineOf } from '@/lib/saga';
 
 export default function PersonPage(): ReactElement {
@@ -18,7 +19,7 @@ export default function PersonPage(): ReactElement {
       {({ threads, waiting, ...person }) => (
         <>
           <SubjectHeading
-            subject={{ kind: 'person', id, name: posterName(person) }}
+            subject={{ kind: 'person', id, name: shownName(person) }}
             detail={originalName(person)}
           />
           <PersonStanding threads={threads} waiting={waiting} />

@@ -5,9 +5,10 @@ import { SubjectFeed } from '@/components/lookup/SubjectFeed';
 import { SubjectHeading } from '@/components/lookup/SubjectHeading';
 import { PosterAvatar } from '@/components/news/PosterAvatar';
 import { AppText } from '@/components/ui/AppText';
+import { shownName } from '@/contract/names';
 import type { RecordCount } from '@/contract/steps';
 import { usePoster } from '@/hooks/useLookup';
-import { dotted, originalName, posterName } from '@/lib/byline';
+import { dotted, originalName } from '@/lib/byline';
 
 export default function PosterPage(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -17,9 +18,9 @@ export default function PosterPage(): ReactElement {
       {(poster) => (
         <>
           <SubjectHeading
-            subject={{ kind: 'poster', id, name: posterName(poster) }}
-            detail={dotted(originalName(poster), poster.outlet && posterName(poster.outlet))}
-            mark={<PosterAvatar name={posterName(poster)} size={48} />}
+            subject={{ kind: 'poster', id, name: shownName(poster) }}
+            detail={dotted(originalName(poster), poster.outlet && shownName(poster.outlet))}
+            mark={<PosterAvatar name={shownName(poster)} size={48} />}
           />
           {poster.note ? <AppText>{poster.note}</AppText> : null}
           <PosterRecord record={poster.record} chosen={count ?? 'reports'} onChoose={setCount} />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { CardSkeletons } from '@/components/news/CardSkeletons';
 import { SampleNote } from '@/components/shell/SampleNote';
 import { SavedBanner } from '@/components/shell/SavedBanner';
@@ -22,6 +22,8 @@ interface Props {
 
 function Ranks({ issues, limit, filtered, children }: Props): ReactElement {
   const { value, error, refresh } = issues;
+  // The lead card is painted before the rest are drawn.
+  const isWhole = useDeferredValue(value !== undefined, false);
   if (!value) return error ? <ErrorState error={error} onRetry={refresh} /> : <CardSkeletons />;
   const [lead, ...rest] = value.slice(0, limit);
   if (!lead) {
@@ -31,14 +33,14 @@ function Ranks({ issues, limit, filtered, children }: Props): ReactElement {
   return (
     <>
       <LeadIssue issue={lead} />
-      {rest.length > 0 && (
+      {isWhole && rest.length > 0 && (
         <Card flush>
           {rest.map((issue, index) => (
             <IssueRow key={issue.id} issue={issue} rank={index + 2} divided={index > 0} />
           ))}
         </Card>
       )}
-      {children}
+      {isWhole && children}
     </>
   );
 }

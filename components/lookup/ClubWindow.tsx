@@ -7,9 +7,10 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeading } from '@/components/ui/Header';
 import { SPACE } from '@/constants/metrics';
 import { CLUB } from '@/constants/strings/lookup';
+import { shownName } from '@/contract/names';
 import type { ClubPage, ClubRow } from '@/contract/schemas/lookup';
 import { useNow } from '@/hooks/useNow';
-import { dotted, posterName } from '@/lib/byline';
+import { dotted } from '@/lib/byline';
 import { koreanDay, postedDay } from '@/lib/time';
 import { StepRow } from './StepRow';
 
@@ -45,7 +46,7 @@ function RowList({ name, rows }: { name: ListName; rows: ClubRow[] }): ReactElem
           {shown.map((row, index) => (
             <StepRow
               key={row.threadId}
-              name={posterName(row)}
+              name={shownName(row)}
               note={noteOn(row, name)}
               development={row.development}
               divided={index > 0}

@@ -5,9 +5,10 @@ import { ClubBadge } from '@/components/ui/ClubBadge';
 import { SectionHeading } from '@/components/ui/Header';
 import { EmptyState } from '@/components/ui/States';
 import { LOOKUP, SEARCH } from '@/constants/strings/lookup';
+import { shownName } from '@/contract/names';
 import type { SearchResults } from '@/contract/schemas/lookup';
 import { useTrueItems } from '@/hooks/useTrueItems';
-import { dotted, originalName, posterName } from '@/lib/byline';
+import { dotted, originalName } from '@/lib/byline';
 import { SubjectRows } from './SubjectRows';
 
 const MARK = 28;
@@ -30,7 +31,7 @@ export function SearchFindings({ results }: { results: SearchResults }): ReactEl
       <SubjectRows
         title={LOOKUP.kinds.person}
         rows={people.map((person) => ({
-          ...{ kind: 'person', id: person.id, name: posterName(person) },
+          ...{ kind: 'person', id: person.id, name: shownName(person) },
           detail: dotted(originalName(person), person.club?.shortKo),
         }))}
       />
@@ -40,10 +41,10 @@ export function SearchFindings({ results }: { results: SearchResults }): ReactEl
           ...{
             kind: 'poster',
             id: poster.id,
-            name: posterName(poster),
+            name: shownName(poster),
             detail: dotted(originalName(poster)),
           },
-          mark: <PosterAvatar name={posterName(poster)} size={MARK} />,
+          mark: <PosterAvatar name={shownName(poster)} size={MARK} />,
         }))}
       />
       {items.length > 0 && <SectionHeading title={SEARCH.items} />}

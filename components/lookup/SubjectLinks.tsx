@@ -6,10 +6,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SIZE, SPACE } from '@/constants/metrics';
 import { LOOKUP } from '@/constants/strings/lookup';
+import { shownName } from '@/contract/names';
 import type { NewsItem } from '@/contract/schemas/news';
 import { useOpenSubject } from '@/hooks/useOpenSubject';
 import { themedStyles } from '@/hooks/usePalette';
-import { posterName } from '@/lib/byline';
 
 /** The people and clubs of an item or an issue, each leading to its page. */
 export function SubjectLinks({
@@ -22,7 +22,7 @@ export function SubjectLinks({
     ...people.map((person) => ({
       kind: 'person' as const,
       id: person.id,
-      name: posterName(person),
+      name: shownName(person),
       club: null,
     })),
     ...clubs.map((club) => ({ kind: 'club' as const, id: club.id, name: club.shortKo, club })),

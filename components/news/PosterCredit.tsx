@@ -4,11 +4,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACE } from '@/constants/metrics';
 import { DETAIL, NEWS } from '@/constants/strings/news';
+import { shownName } from '@/contract/names';
 import type { NewsItem, Poster } from '@/contract/schemas/news';
 import { useNow } from '@/hooks/useNow';
 import { useOpen } from '@/hooks/useOpen';
 import { themedStyles } from '@/hooks/usePalette';
-import { bothNames, dotted, originalName, posterName } from '@/lib/byline';
+import { bothNames, dotted, originalName } from '@/lib/byline';
 import { koreanDateTime, postedExactly } from '@/lib/time';
 import { OriginalLink } from './OriginalLink';
 import { PosterAvatar } from './PosterAvatar';
@@ -16,8 +17,8 @@ import { PosterAvatar } from './PosterAvatar';
 function PosterRow({ poster, outlet }: { poster: Poster; outlet: Poster | null }): ReactElement {
   const styles = useStyles();
   const open = useOpen('/poster/[id]');
-  const name = posterName(poster);
-  const below = dotted(originalName(poster), outlet && posterName(outlet));
+  const name = shownName(poster);
+  const below = dotted(originalName(poster), outlet && shownName(outlet));
   return (
     <Touchable
       accessibilityHint={NEWS.postsBy(name)}

@@ -1,5 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useState, type ReactElement, type Ref } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSkeletons } from '@/components/news/CardSkeletons';
 import { AppText } from '@/components/ui/AppText';
@@ -58,20 +65,24 @@ export function PagedList<Row>(props: Props<Row>): ReactElement {
     if (online) retry();
   }, [online]);
 
+  // Measuring a screenful of cards takes several passes, which the first card need not wait for.
+  const isWhole = useDeferredValue(rows.length > 0, false);
+  const drawn = isWhole ? rows : rows.slice(0, 1);
+
   const unanswered = error ? <ErrorState error={error} onRetry={refresh} /> : <CardSkeletons />;
   return (
     <>
       {rows.length > 0 && <SavedBanner failed={error !== null} />}
       <FlashList
-        data={rows}
+        data={drawn}
         keyExtractor={keyOf}
         renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
-        onEndReached={() => setRowsAtEnd(rows)}
+        onEndReached={() => setRowsAtEnd(drawn)}
         onEndReachedThreshold={1.5}
         refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={() => refresh()} />}
         ListHeaderComponent={SampleNote}
         ListEmptyComponent={<View style={styles.cell}>{answered ? empty : unanswered}</View>}
-        ListFooterComponent={rows.length > 0 ? <ListEnd paging={paging} /> : null}
+        ListFooterComponent={isWhole && rows.length > 0 ? <ListEnd paging={paging} /> : null}
         contentContainerStyle={styles.content}
         {...list}
       />

@@ -1,5 +1,5 @@
+import { shownName } from '@/contract/names';
 import type { PersonRef } from '@/contract/schemas/news';
-import { posterName } from '@/lib/byline';
 
 export interface Run {
   text: string;
@@ -11,8 +11,8 @@ const LETTER = /[\p{L}\p{N}]/u;
 
 /** Where the text first names him in full, or else by one part of his name that is his alone. */
 function findName(text: string, person: PersonRef, others: PersonRef[]): [number, number] | null {
-  const name = posterName(person);
-  const shared = others.flatMap((other) => posterName(other).split(' '));
+  const name = shownName(person);
+  const shared = others.flatMap((other) => shownName(other).split(' '));
   const parts = name.split(' ').filter((part) => part.length > 1 && !shared.includes(part));
   for (const form of [name, ...parts.reverse()]) {
     for (let at = text.indexOf(form); at >= 0; at = text.indexOf(form, at + 1)) {

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
 import { lt } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -6,7 +7,7 @@ import { repeat, type Stop, stopAll } from '../jobs';
 import { announceKickoffs, announceNews } from './announce';
 
 const KICKOFF_CHECK_MS = 15_000;
-const SWEEP_MS = 6 * 3_600_000;
+const SWEEP_MS = 6 * millisecondsInHour;
 /** Longer than outlets go on retelling a development. */
 const REMEMBERED_DAYS = 120;
 

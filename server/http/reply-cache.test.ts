@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { after, test } from 'node:test';
+import { Pool } from 'undici';
 import { startTestServer } from '../testing/server';
 
 const server = await startTestServer();
@@ -34,6 +35,27 @@ test('a change is served at once', async () => {
   assert.deepEqual(await titles(), []);
   await server.storeItem({ titleKo: '처음 제목' });
   assert.deepEqual(await titles(), ['처음 제목']);
+});
+
+test('5,000 apps that read a changed item again cost the database a few queries', async (t) => {
+  const [{ id }] = (await server.guest.get('/news')).body.items;
+  const apps = new Pool(server.url, { connections: 100 });
+  const queries = t.mock.method(server.context.db.$client, 'query');
+  server.context.events.emit('changed', ['news', `item:${id}`]);
+  const statuses = await Promise.all(
+    Array.from({ length: 5000 }, async () => {
+      const { statusCode, body } = await apps.request({
+        method: 'GET',
+        path: `/news/copies?ids=${id}`,
+      });
+      await body.dump();
+      return statusCode;
+    }),
+  );
+  await apps.close();
+  assert.deepEqual([...new Set(statuses)], [200]);
+  const count = queries.mock.callCount();
+  assert.ok(count > 0 && count < 100, `${count} queries`);
 });
 
 test('in a crowd readers never wait, and hear of a change once it is served', async (t) => {

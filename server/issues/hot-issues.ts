@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { and, arrayContains, desc, eq, gt, type SQL } from 'drizzle-orm';
 import type { ClusterDetail, IssueCluster } from '@/contract/schemas/news';
 import type { TeamId } from '@/contract/teams';
@@ -10,7 +11,7 @@ import { findNews, newsById } from '../news/present';
 import { mergeSummaries } from './merge-summaries';
 import { decidingOf, MOST_STORY_ITEMS, type Placed, placeItems, storySoFar } from './story-so-far';
 
-const HALF_LIFE_MS = 12 * 60 * 60 * 1000;
+const HALF_LIFE_MS = 12 * millisecondsInHour;
 
 /** The deciding development's lead, but an issue that has its own report of it shows that. */
 function decidingItemOf(newestFirst: Placed[]): string | undefined {

@@ -8,11 +8,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZE, SPACE } from '@/constants/metrics';
 import { STEPS } from '@/constants/strings/reels';
+import { shownName } from '@/contract/names';
 import { paintOfPicture, type Picture } from '@/contract/picture';
 import type { DevelopmentSummary, NewsItem } from '@/contract/schemas/news';
 import { useOpen } from '@/hooks/useOpen';
 import { useOpenSubject } from '@/hooks/useOpenSubject';
-import { posterName } from '@/lib/byline';
 import type { Seen } from '@/lib/reels/catchUp';
 import { STEP_ROW, StepRow, type Step } from './StepRow';
 
@@ -83,7 +83,7 @@ export function StepsPage(props: Props): ReactElement {
           style={styles.person}>
           <View style={styles.fill}>
             <AppText variant="display" numberOfLines={1} style={{ color: ink }}>
-              {posterName(person)}
+              {shownName(person)}
             </AppText>
             <AppText variant="label" style={{ color: ink }}>
               {STEPS.ofPerson}

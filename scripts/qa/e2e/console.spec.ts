@@ -40,6 +40,8 @@ test('a report in the app leads to a sanction in the console, and to a 403 in th
   await openScreen(page, '기록');
   await expect(cards(page)).toContainText([/신고 인정.*시비꾼/, /회원 이용 정지.*시비꾼 · 3일/]);
 
+  await expect(hecklersPage.getByRole('alert')).toContainText('내 댓글이 숨겨졌어요');
+  await press(hecklersPage, '확인');
   await expect(hecklersPage.getByRole('alert')).toContainText('이용이 정지됐어요');
   await expect(commentBox(hecklersPage)).not.toBeEditable();
   expect((await thread.post(heckler, '또 왔다')).code).toBe('suspended');

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, desc, eq, gte, like, not } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '@/server/context';
@@ -8,7 +9,7 @@ import { changeNews } from '../publish/change';
 import { withdrawPost } from '../publish/place';
 import type { Fetched } from './fetcher';
 
-const WATCH_FOR_MS = 3 * 24 * 60 * 60 * 1000;
+const WATCH_FOR_MS = 3 * millisecondsInDay;
 /** getPosts takes no more. */
 const MOST_URIS = 25;
 const AUTHOR_FEED_PATH = '/xrpc/app.bsky.feed.getAuthorFeed';

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Context } from '@/server/context';
 import type { SourceRow } from '@/server/db/schema/ingest';
 import type { CollectedPost } from '../post';
@@ -11,7 +12,7 @@ import { updateSource } from './source-table';
 /** Jitter only ever shortens a wait, so a post is seen within its source's interval. */
 const JITTER = 0.15;
 const MOST_BACK_OFF_DOUBLINGS = 4;
-const LONGEST_RETRY_AFTER_MS = 24 * 60 * 60 * 1000;
+const LONGEST_RETRY_AFTER_MS = millisecondsInDay;
 /** Some servers never change their validators, and would answer 304 for ever. */
 const TRUST_VALIDATORS_MS = 15 * 60 * 1000;
 const GONE = 410;

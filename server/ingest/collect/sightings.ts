@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, desc, eq, not, or, sql } from 'drizzle-orm';
 import type { Context } from '@/server/context';
 import { among, type Database } from '@/server/db/database';
@@ -16,7 +17,7 @@ import { nextTurn } from './turns';
 /** As many as are digested and looked up in a few milliseconds. */
 const SLICE = 200;
 const MOST_DEPARTED = 200;
-const REFRESH_AFTER_MS = 24 * 60 * 60 * 1000;
+const REFRESH_AFTER_MS = millisecondsInDay;
 
 /** Every feed's sightings that may be of these posts. */
 export function sightingsOf(tx: Database, batch: Seen[]): Promise<Sighting[]> {

@@ -1,7 +1,8 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { foldName } from '../glossary/fold-name';
 
 /** Two posts further apart than this are linked only through posts between them. */
-export const STORY_WINDOW_MS = 72 * 60 * 60 * 1000;
+export const STORY_WINDOW_MS = 72 * millisecondsInHour;
 
 export interface StoryCandidate {
   id: string;

@@ -1,5 +1,6 @@
 import { escapeUTF8 } from 'entities';
 import { KOREA_OFFSET_MS } from '@/contract/korea';
+import { creditedName, shownName } from '@/contract/names';
 import { pictureOf } from '@/contract/picture';
 import type { IssueCluster, NewsItem } from '@/contract/schemas/news';
 import type { Context } from '@/server/context';
@@ -7,11 +8,6 @@ import { digestOf } from '@/server/ingest/digest';
 import { findIssue } from '@/server/issues/hot-issues';
 import { findItem } from '@/server/news/detail';
 import { PREVIEW, type Preview } from './draw';
-
-function posterOf({ byline, sourceName }: NewsItem): string {
-  const poster = byline.authors[0] ?? byline.outlet;
-  return poster?.nameKo ?? poster?.name ?? sourceName;
-}
 
 function postedOn({ postedAt, postedDateOnly }: NewsItem): string | null {
   if (!postedAt || postedDateOnly) return postedAt && postedAt.slice(0, 10).replaceAll('-', '.');
@@ -22,8 +18,8 @@ function postedOn({ postedAt, postedDateOnly }: NewsItem): string | null {
 export function previewOf(item: NewsItem, { config }: Context): Preview {
   const { cited } = item.byline;
   const credit = [
-    posterOf(item),
-    cited && `${cited.nameKo ?? cited.name} 인용`,
+    creditedName(item),
+    cited && `${shownName(cited)} 인용`,
     postedOn(item),
     item.gossip && '가십',
     item.engine === 'model' && '기계 번역',
@@ -52,7 +48,7 @@ function tagsOf({ context, origin }: Page, item: NewsItem, issue?: IssueCluster)
   const tags = {
     'og:type': 'article',
     'og:locale': 'ko_KR',
-    'og:title': `[${posterOf(item)}${others}] ${item.titleKo}`,
+    'og:title': `[${creditedName(item)}${others}] ${item.titleKo}`,
     'og:description': item.summaryKo,
     'og:url': `${origin}/app/${issue ? `clusters/${issue.id}` : `news/${item.id}`}`,
     // Messengers keep a picture by its address, so a corrected one needs another.

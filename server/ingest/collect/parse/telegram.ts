@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { handleIn, handleNamed } from './accounts';
 import { type Entry, type Feed, html } from './entry';
@@ -15,7 +16,7 @@ const LINK_LABEL = /^\s*(?:\S+\s*){0,3}$/;
 /** The high bits of a post's id on X count milliseconds from this time. */
 const X_EPOCH_MS = 1_288_834_974_657n;
 const X_TIME_SHIFT = 22n;
-const LONGEST_DELAY_MS = 24 * 60 * 60 * 1000;
+const LONGEST_DELAY_MS = millisecondsInDay;
 
 const hasClass =
   (name: string) =>
