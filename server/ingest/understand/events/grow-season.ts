@@ -37,7 +37,8 @@ export function growAbsence(
     other,
     SANCTION,
   );
-  if (background || other.step === 'injured') return { ...event, main: hurt };
+  if (background || other.step === 'injured' || other.step === 'forcedOff')
+    return { ...event, main: hurt };
   if (other.step === main.step && isNegative(other) !== isNegative(main)) return null;
   if (main.step === 'out' && RECOVERY.has(other.step) && !other.mood) return null;
   if (other.step === 'out' && !isNegative(other)) {
@@ -60,8 +61,7 @@ export function growAbsence(
         main: sameMiss || holds(other, LENGTH) ? fill(hurt, other, [['mood']]) : hurt,
       };
   }
-  const isNew =
-    !(other.past && !other.perfect) && [main, ...further].every(({ step }) => step !== other.step);
+  const isNew = [main, ...further].every(({ step }) => step !== other.step);
   return {
     ...event,
     main: other.step === main.step ? fill(hurt, other, [['mood']]) : hurt,

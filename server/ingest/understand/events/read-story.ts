@@ -3,14 +3,13 @@ import { growDeal } from './grow-deal';
 import { checkAbsence, checkNotice, growAbsence, growNotice } from './grow-season';
 import { isHalted, phaseOf } from './kinds';
 import type { ParsedPost } from './parse-post';
-import { findPhrases } from './parser/find-phrases';
 import type { Passage } from './parser/passages';
 import { anyOf, type Token } from './parser/tokens';
 import { canBe, isParty, scopeOf } from './people';
 import { setOf } from './phrases/vocabulary';
 import { readAdjuncts } from './read-adjuncts';
 import { withTrueFee, type Grown } from './terms';
-import { isInDoubt, withUnreadLoan } from './unread';
+import { harmlessIn, isInDoubt, withUnreadLoan } from './unread';
 
 type Told = Deal | Absence | Notice;
 
@@ -81,10 +80,10 @@ export function readStory(post: ParsedPost, claim: Told, source: Passage): NewsE
   }
 
   const found = readAdjuncts(post, event.main, sure, used);
-  const harmless = possible.flatMap(({ tokens, facts }) =>
-    facts ? [] : findPhrases('harmless', tokens),
-  );
-  const spent = new Set([...found, ...harmless].flatMap(({ words }) => words));
+  const spent = new Set([
+    ...found.flatMap(({ words }) => words),
+    ...harmlessIn(possible, event.main),
+  ]);
   const unread = possible
     .filter((passage) => !used.includes(passage) && !apart.includes(passage))
     .map((passage) => ({
@@ -112,7 +111,16 @@ export function readStory(post: ParsedPost, claim: Told, source: Passage): NewsE
     main &&= checkDeal(main, labelled);
   } else
     main = main.kind === 'absence' ? checkAbsence(main, labelled) : checkNotice(main, labelled);
-  if (!main || isInDoubt(main, unread)) return null;
+  // What he has announced of himself stands as firmly as a club's word.
+  const isOwnWord = used.some(
+    ({ facts }) =>
+      facts?.speaker && facts.speaker.name === claim.person?.name && facts.kind === 'exit',
+  );
+  if (
+    !main ||
+    isInDoubt(isOwnWord && main.mood === 'set' ? { ...main, official: true } : main, unread)
+  )
+    return null;
 
   const sources = [...used, ...found.map(({ passage }) => passage)].map(({ sentence }) => sentence);
   return {

@@ -143,7 +143,9 @@ export function settle(facts: Facts, person: Figure | undefined): Deal | Absence
   if (kind === 'move' || kind === 'appointment') return settleArrival(deal, facts);
   if (kind === 'stay' && facts.role && !facts.role.job) return null;
   if (kind !== 'unclearDeal')
-    return kind === 'contract' && differ(club, person.club) ? null : { ...deal, club };
+    return kind === 'contract' && differ(club, person.club)
+      ? null
+      : { ...deal, club: club ?? facts.announcer };
   const isElsewhere = differ(deal.club, person.club) || !!facts.role?.job || !!deal.predecessor;
   if (isElsewhere && (deal.lead === 'person' || person.job))
     return settleArrival({ ...deal, kind: 'move', to: deal.club }, facts);

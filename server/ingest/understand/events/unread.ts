@@ -1,5 +1,5 @@
 import { isDeal, type Claim, type Deal } from './event';
-import { isHalted, isNegative, rankOf, reaches } from './kinds';
+import { isDeparture, isHalted, isNegative, rankOf, reaches } from './kinds';
 import { findPhrases } from './parser/find-phrases';
 import { cuesIn, type Passage } from './parser/passages';
 import { anyOf, type Token } from './parser/tokens';
@@ -53,7 +53,10 @@ export function withUnreadLoan(main: Deal, unread: Passage[], sure: Passage[]): 
       ? null
       : main;
   const loans = unread.filter(
-    (passage) => cuesIn(passage.tokens).has('loan') && !isOtherLoan(passage),
+    (passage) =>
+      cuesIn(passage.tokens).has('loan') &&
+      !isOtherLoan(passage) &&
+      !(passage.background && main.kind === 'contract'),
   );
   const stated =
     main.kind === 'move' &&
@@ -93,6 +96,7 @@ const isOfFitness = anyOf(
   'injury|injured|miss|out|fit|play|available|serious|surgery|return|ban|confirmed|it|that|true|case|report|reports',
 );
 const isLaterStep = anyOf('agree|agreed|agreement|terms|medical|bid|offer|contract');
+const isStaying = anyOf('stay|stays|staying|remain|remains|keep|extend|renew|new|talks|final|yet');
 const isAgreement = anyOf('agree|agreeing|agreement');
 const SHORTEST_REMARK = 4;
 
@@ -115,6 +119,21 @@ export type Unread = Passage & { isAside: boolean };
 
 const isFlatSigning = (main: Claim): boolean =>
   main.kind === 'move' && main.step === 'done' && !(main.mood ?? main.perfect ?? main.official);
+
+/** Which of the `harmless` phrases agree with the claim: "will not play" with an injury, and not with a return. */
+function familyOf(main: Claim): string | undefined {
+  if (isNegative(main)) return undefined;
+  if (main.kind === 'absence')
+    return /fit|back|training|surgery/.test(main.step) ? undefined : main.kind;
+  if (main.kind === 'move') return main.step === 'done' && !main.mood ? undefined : main.kind;
+  return isDeparture(main.kind) ? 'exit' : main.kind === 'stay' ? 'contract' : main.kind;
+}
+
+/** The words of cues that take nothing back from the claim. */
+export const harmlessIn = (passages: Passage[], main: Claim): Token[] =>
+  passages
+    .flatMap(({ tokens, facts }) => (facts ? [] : findPhrases('harmless', tokens)))
+    .flatMap(({ facts, words }) => (!facts.kind || facts.kind === familyOf(main) ? words : []));
 
 /** How exposed a claim is: a wish stands whatever is in its way, and a step short of the end can be taken back. */
 function footingOf(main: Claim): 'loose' | 'pending' | 'finished' {
@@ -187,8 +206,9 @@ function castsDoubtOn(main: Claim, { tokens, background, link, isAside }: Unread
   )
     return true;
   const turns = TURNS.has(link) || TURNS.has(tokens[0]?.key ?? '');
+  const isAgainst = isDeparture(main.kind) ? words.some(isStaying) : isOfMatter;
   const isOfOthers = clubsIn(tokens).some((side) => !isParty(side, main));
-  if (footing === 'pending' && turns && (!isAside || isOfMatter || isOfOthers)) return true;
+  if (footing === 'pending' && turns && (!isAside || isAgainst || isOfOthers)) return true;
   // "Seals transfer" over "the clubs have agreed…" has not signed.
   if (isFlatSigning(main) && !background && words.some(isShortOfSigning) && !words.some(isSigning))
     return true;

@@ -24,7 +24,9 @@ const subjectOf = ({ name, entry, job, position }: Figure): Subject => ({
 export function topicOf(gist: Gist, event: NewsEvent | null): Topic {
   if (event) {
     const { people, ...tags } = tagsOf(event);
-    return { ...tags, subjects: people.map(subjectOf), hasEvent: true, roundUp: false };
+    const { postingClub } = gist.reading;
+    const clubs = [...new Set([postingClub ?? [], tags.clubs].flat())];
+    return { ...tags, clubs, subjects: people.map(subjectOf), hasEvent: true, roundUp: false };
   }
   const roundUp = isRoundUp(gist);
   const category = categoryOf(gist);

@@ -73,12 +73,17 @@ function endsLoosely(parser: Parser, start: number, { end, facts }: Parse): bool
   return (proven || !!facts.harm || !!facts.unit) && rest.length > 1 && rest.every(isHarmless);
 }
 
+const isBareStep = anyOf('agreement|medical');
+
 function clauseAt(parser: Parser, phrase: string, start: number): Parse | undefined {
   if (parser.phrase('trap', start).length > 0) return undefined;
   const mayEnd = (parse: Parse): boolean => {
     const next = parser.tokens[parse.end]?.key;
     // "Appoint X as academy chief": a job that no rule knows is not another clause.
     if (next === 'as' && parse.facts.kind === 'appointment' && !parse.facts.role) return false;
+    // "The agreement with Leeds is…" has not yet said what of it.
+    if (next === 'with' && !parse.facts.kind && isBareStep(parser.tokens[parse.end - 1]!))
+      return false;
     // "Leaves Leeds with a problem" is no exit.
     if (
       next === 'with' &&

@@ -91,7 +91,7 @@ export const absences = rules`
     ${{ step: 'injured', suspected: true }} (feared to|may|might) have <getHurt>
     ${{ step: 'back', mood: 'close' }} (close to|near~) (return|comeback|fitness) (from <harm>)?
     ${{ step: 'fit', mood: 'could' }} in contention (to (face|play) CLUB:opponent|for <fixture>)
-    ${{ step: 'out', mood: 'set' }} not (recovered from <harm>|ready to return)|(will not (play|feature|be (fit|available))|not (fit|available)) ((against|to face) CLUB:opponent|(for|in)
+    ${{ step: 'out', mood: 'set' }} not (recovered from <harm>|ready to return)|(will not (play|feature|be (fit|available|involved))|not (fit|available)) ((against|to face) CLUB:opponent|(for|in)
         <missed>)|will not (be back|return|play) <until>
     ${{ step: 'out', spell: 'season', mood: 'set' }} will (not play|play no further part) this season
     ${{ step: 'out', spell: 'season', mood: 'expected' }} (unlikely|not expected) to play this season

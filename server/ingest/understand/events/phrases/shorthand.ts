@@ -36,7 +36,7 @@ export const shorthand = rules`
     (deal|move|transfer|<talks>) <mood> <fate>
     (<bid>|which|it) (<aux>|was) <answered>
     ${{ step: 'personalTerms', mood: 'notYet' }} personal terms <aux> (not yet? been?|yet to be) agreed
-    ${{ mood: 'not', step: 'agreed' }} no (agreement|deal) (reached|agreed|on fee)?|nothing <aux> (agreed|done|signed)
+    ${{ mood: 'not', step: 'agreed' }} no (agreement|deal) <aux> (reached|agreed|in place|on fee)?|nothing <aux> (agreed|done|signed)
     ${{ mood: 'not', step: 'talks' }} no <talks> <underWay>?
     ${{ mood: 'not', step: 'contact' }} no (formal|active)? (contact|contacts|approach) (made|<underWay>)?
     ${{ mood: 'not', step: 'bid' }} no <bid> <aux> (made|sent|submitted|received)?

@@ -38,11 +38,17 @@ export const surroundings = rules`
     ${{ day: 'weekend' }} (this|at|over) weekend
     ${{ day: 'soon' }} (in|within) ((next|coming|upcoming) (NUMBER (/ NUMBER)?)?|NUMBER (/ NUMBER)?) (hours|hrs|h)|in (next|coming) days|soon|shortly|
         imminently
-  # Cues that take nothing back.
+  not: (not|never|cannot|yet to) yet? (expected to|thought to)?
+  # Cues that take nothing back: from any news, or from the kind that is given.
   harmless:
+    ${{ kind: 'absence' }} <not> (play|feature|face|travel|return|be? (fit|available|involved|ready|back)|have <who> available|(require|need) <surgery>)
+    ${{ kind: 'absence' }} <not> (know|known|clear|sure|(put|give|given|set) (timeframe|timescale))|no (timeframe|timescale|return date)
+    ${{ kind: 'exit' }} <not> (be? offered|offer <who>|sign|signing|agree) <newContract>|<not> be? (renew~|renewed|extend~|extended)|next club is not yet? known
+    ${{ kind: 'contract' }} <not> (want to sell|for sale|be sold)
+    ${{ kind: 'move' }} <not> (join|move) until
     (not|never) (played|featured|started|appeared|scored|won|lost)|yet to (score|win|make (debut|appearance))|without (win|scoring)
     fail~ to (win|score|qualify|impress|beat)|no (add ons|bonuses|win|wins|goals)|not (expected to be)? (issue|problem)|not (impact|affect)
-    (cannot|(can|could) not) (turn down|refuse)|not (need to pay|include release clause)
+    (cannot|(can|could) not) (turn down|refuse)|not need to pay|(no|not (include|contain|have)) (relegation|release|break)* clause
 `;
 
 /** Unread, these make a whole sentence a supposition or a memory. */
