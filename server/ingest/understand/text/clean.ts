@@ -72,6 +72,7 @@ function plainLetters(text: string): string {
   return text
     .normalize('NFC')
     .replace(INVISIBLE, '')
+    .replace(/[\u2010\u2011]/g, '-')
     .replace(STYLED_LETTERS, (letter) => letter.normalize('NFKC'))
     .replace(KEYCAPS, (keys, beforeWord) =>
       beforeWord ? keys.replace(/\uFE0F|\u20E3/g, '') : ' ',
