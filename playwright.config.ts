@@ -12,6 +12,8 @@ export const chromiumPath = (process.env.PATH ?? '')
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'ko-KR' };
 
+const GESTURES = 'reels-pager.spec.ts';
+
 export default defineConfig({
   testDir: 'scripts/qa/e2e',
   tsconfig: 'tsconfig.server.json',
@@ -21,6 +23,11 @@ export default defineConfig({
   timeout: 60_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
+  projects: [
+    { name: 'screens', testIgnore: GESTURES },
+    // On a busy processor Chromium drops a flick, so these have the machine to themselves.
+    { name: 'gestures', testMatch: GESTURES, workers: 1, dependencies: ['screens'] },
+  ],
   use: {
     ...PHONE,
     // Far from Korea, so that a time shown in the device's zone is caught.

@@ -12,7 +12,7 @@ import type { Shelf } from '../stories/lists';
 import { findSummaries, heaviestFirst, newestFirst, type Told } from '../stories/present';
 import { previousWindowClosed } from './window';
 
-const MOST_ROWS: Record<Shelf, number> = { in: 15, out: 30, ongoing: 12, linked: 12, absent: 12 };
+const MOST_ROWS: Record<Shelf, number> = { in: 30, out: 30, ongoing: 12, linked: 12, absent: 12 };
 
 type Section = Exclude<Shelf, 'linked'>;
 

@@ -20,7 +20,7 @@ export async function storeThread(server) {
 }
 
 export async function chooseInMenu(page: Page, nickname: string, action: '신고' | '차단' | '삭제') {
-  await page.getByRole('button', { name: `${nickname}님의 댓글 메뉴` }).click();
+  await page.getByRole('button', { name: new RegExp(`^${nickname}님의 (댓글|채팅) 메뉴`) }).click();
   await page.getByRole('button', { name: action, exact: true }).click();
 }
 
