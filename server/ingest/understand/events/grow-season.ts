@@ -1,4 +1,4 @@
-import { differ, type Absence, type NewsEvent, type Notice } from './event';
+import { differ, sameSide, type Absence, type NewsEvent, type Notice } from './event';
 import { isNegative } from './kinds';
 import { findPhrases } from './parser/find-phrases';
 import { cuesIn, type Passage } from './parser/passages';
@@ -100,10 +100,10 @@ export function checkAbsence(main: Absence, tokens: Token[]): Absence | null {
   const isNamed = !person.job && holds({ ...main, competition: undefined }, TIME_OUT);
   const implied = (isNamed || tokens.some(isInjuryWord)) && !tokens.some(isBanWord);
   // "Set for Leeds return" may be a transfer, or a visit to his old club.
-  const isElsewhere = club && club.entry?.id !== person.entry?.clubId;
-  const mayMove = step === 'back' && (isElsewhere || cuesIn(tokens).has('loan'));
-  if (!(harm ?? (!mayMove && (implied || NEEDS_NO_INJURY.has(step)))) || tokens.some(isOfLaw))
-    return null;
+  const isElsewhere =
+    club && !sameSide(club, person.club) && club.entry?.id !== person.entry?.clubId;
+  if (step === 'back' && (isElsewhere || (!main.part && cuesIn(tokens).has('loan')))) return null;
+  if (!(harm ?? (implied || NEEDS_NO_INJURY.has(step))) || tokens.some(isOfLaw)) return null;
   // A headline's "three months" is "at least three months" if the post says so anywhere.
   const bounded = findPhrases('count', tokens).find(
     ({ facts }) => facts.bound && facts.count === main.count && facts.unit === main.unit,

@@ -90,7 +90,8 @@ export type Job =
   technicalDirector|footballChief|chiefExecutive|chairman|owner|coOwner`>;
 /** When a move or a departure takes effect. `expiry` is when his contract runs out. */
 export type Timing = Month | Names<'summer|nextSummer|seasonEnd|expiry|immediate'>;
-export type Until = Month | Names<'summer|nextSummer|seasonEnd|internationalBreak|newYear'>;
+export type Until =
+  Month | Names<'summer|nextSummer|seasonEnd|lateSeason|internationalBreak|newYear'>;
 /** A number is the round of that many clubs. */
 export type Round =
   number | Names<`third|fourth|fifth|quarterFinal|semiFinal|final|playOff|friendly`>;

@@ -147,7 +147,9 @@ export function mainClaim(post: ParsedPost, source: Passage): Deal | Absence | N
   });
   const mentions = post.sentences.flatMap(({ tokens }) => peopleIn(tokens));
   const person = named && describe(named, [...mentions, ...roles]);
-  const home =
-    person && !post.isColumn ? (clause.home ?? ownClubOf({ person }, post, sure)) : undefined;
+  // Two clubs that deal with each other leave no room for a third as his own.
+  const hasBothSides = clause.lead === 'party' && !!(clause.partner ?? clause.otherClubs);
+  const listed = hasBothSides ? undefined : ownClubOf({ person }, post, sure);
+  const home = person && !post.isColumn ? (clause.home ?? listed) : undefined;
   return settle(withImpliedClub({ ...facts, person, home }, source, post), person);
 }

@@ -82,7 +82,7 @@ export function readStory(post: ParsedPost, claim: Told, source: Passage): NewsE
   const found = readAdjuncts(post, event.main, sure, used);
   const spent = new Set([
     ...found.flatMap(({ words }) => words),
-    ...harmlessIn(possible, event.main),
+    ...post.sentences.flatMap(({ tokens }) => harmlessIn(tokens, event.main)),
   ]);
   const unread = possible
     .filter((passage) => !used.includes(passage) && !apart.includes(passage))

@@ -4,8 +4,11 @@ import type { Facts } from './parser/facts';
 import { setOf } from './phrases/vocabulary';
 
 /** "X left Leeds" may be months old, where "X has left Leeds" is news. */
-export const isRecalled = ({ past, perfect, kind, lead, day, timing }: Facts): boolean =>
-  !!past && !perfect && !day && (!!timing || (kind !== 'absence' && lead === 'person'));
+export const isRecalled = ({ past, perfect, kind, step, lead, day, timing }: Facts): boolean =>
+  !!past &&
+  !perfect &&
+  !day &&
+  (!!timing || (kind === 'absence' ? step === 'out' : lead === 'person'));
 
 /** Acts that happen once. With -ing, they are still to come. */
 const ONE_OFF_STEPS = setOf('done|agreed|bid|clauseTriggered|out');
@@ -126,6 +129,14 @@ function settleArrival(deal: Deal, facts: Facts): Deal | Notice | null {
     : null;
 }
 
+function settleAbsence(absence: Absence, { forClub }: Facts): Absence | null {
+  const { club, person, opponent } = absence;
+  if (differ(club, person.club)) return null;
+  if (differ(forClub, club)) return { ...absence, opponent: opponent ?? forClub };
+  const isOwn = !!forClub?.entry && forClub.entry.id === person.entry?.clubId;
+  return { ...absence, club: club ?? (isOwn ? forClub : undefined) };
+}
+
 /** Makes one kind of claim of a clause's facts, with each club in its role. Null where they do not hold together. */
 export function settle(facts: Facts, person: Figure | undefined): Deal | Absence | Notice | null {
   const { kind } = facts;
@@ -136,7 +147,7 @@ export function settle(facts: Facts, person: Figure | undefined): Deal | Absence
   const club = facts.club ?? facts.partner ?? facts.role?.club ?? person?.club;
   if (kind === 'notice') return { ...timed, club } as Notice;
   if (!kind || !person || !facts.step || kind === 'result' || kind === 'cupDraw') return null;
-  if (kind === 'absence') return { ...timed, club } as Absence;
+  if (kind === 'absence') return settleAbsence({ ...timed, club } as Absence, facts);
   const deal = timed as Deal;
   if (deal.backer && !deal.backer.job) return null;
   if (isDeparture(kind)) return settleDeparture(deal, facts);

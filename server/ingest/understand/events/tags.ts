@@ -140,6 +140,8 @@ function fitnessHappening(main: Absence): FitnessHappening {
 function happeningOf(event: NewsEvent): Happening | null {
   const { main } = event;
   if (isMatch(main)) return matchHappening(main);
+  // A player who is recalled has neither left his club nor joined one.
+  if (main.kind === 'recall') return null;
   if (isDeal(main)) return dealHappening(event as NewsEvent<Deal>);
   const step = (main.step === 'suspended' ? 'banned' : main.step) as DisciplineHappening['step'];
   const person = main.person?.name ?? null;

@@ -97,6 +97,7 @@ const isOfFitness = anyOf(
 );
 const isLaterStep = anyOf('agree|agreed|agreement|terms|medical|bid|offer|contract');
 const isStaying = anyOf('stay|stays|staying|remain|remains|keep|extend|renew|new|talks|final|yet');
+const isResolve = anyOf('will|decided|opted|plan|plans|planning|intend|intention');
 const isAgreement = anyOf('agree|agreeing|agreement');
 const SHORTEST_REMARK = 4;
 
@@ -105,20 +106,15 @@ const isSubject = anyOf(
 );
 const isProgress =
   anyOf(`MONEY|CEILING|YEAR|NUMBER|agreed|done|completed|confirmed|signed|sealed|place|ongoing|continue|underway|
-  started|start|begin|took|includes|option|clause|final|advanced|comes|follows|makes|means|marks|represents|sees|fee|record|blow|boost|discussed`);
+  started|start|begin|began|begun|opened|took|includes|option|clause|final|advanced|comes|follows|makes|means|marks|represents|sees|fee|record|blow|boost|discussed`);
 const RELATIVE = setOf('who|where|(');
 const isDated = anyOf('YEAR|last|previously|had|earlier');
 const isPresent = anyOf('has|have|is|are|will|then');
 const SUBORDINATE = setOf('with|as|amid');
-const isShortOfSigning = anyOf('accepted|accept|accepts');
-const isSigning = anyOf('signed|joined|completed|joins|signs|announced');
 const TURNS = setOf('but|however|although|though');
 
 /** `isAside` where it goes on from other unread words, so that its "but" answers those and not the news. */
 export type Unread = Passage & { isAside: boolean };
-
-const isFlatSigning = (main: Claim): boolean =>
-  main.kind === 'move' && main.step === 'done' && !(main.mood ?? main.perfect ?? main.official);
 
 /** Which of the `harmless` phrases agree with the claim: "will not play" with an injury, and not with a return. */
 function familyOf(main: Claim): string | undefined {
@@ -130,10 +126,10 @@ function familyOf(main: Claim): string | undefined {
 }
 
 /** The words of cues that take nothing back from the claim. */
-export const harmlessIn = (passages: Passage[], main: Claim): Token[] =>
-  passages
-    .flatMap(({ tokens, facts }) => (facts ? [] : findPhrases('harmless', tokens)))
-    .flatMap(({ facts, words }) => (!facts.kind || facts.kind === familyOf(main) ? words : []));
+export const harmlessIn = (tokens: Token[], main: Claim): Token[] =>
+  findPhrases('harmless', tokens).flatMap(({ facts, words }) =>
+    !facts.kind || facts.kind === familyOf(main) ? words : [],
+  );
 
 /** How exposed a claim is: a wish stands whatever is in its way, and a step short of the end can be taken back. */
 function footingOf(main: Claim): 'loose' | 'pending' | 'finished' {
@@ -168,6 +164,7 @@ const outrunsInterest = (words: Token[], main: Claim): boolean =>
   footingOf(main) === 'loose' &&
   (main.step === 'done' ? main.lead === 'buyer' : !reaches(main.step, 'talks')) &&
   words.some(isLaterStep) &&
+  !words.some(isResolve) &&
   words.every((word) => isLaterStep(word) || !isOfDeal(word));
 
 function castsDoubtOn(main: Claim, { tokens, background, link, isAside }: Unread): boolean {
@@ -207,11 +204,12 @@ function castsDoubtOn(main: Claim, { tokens, background, link, isAside }: Unread
     return true;
   const turns = TURNS.has(link) || TURNS.has(tokens[0]?.key ?? '');
   const isAgainst = isDeparture(main.kind) ? words.some(isStaying) : isOfMatter;
-  const isOfOthers = clubsIn(tokens).some((side) => !isParty(side, main));
-  if (footing === 'pending' && turns && (!isAside || isAgainst || isOfOthers)) return true;
-  // "Seals transfer" over "the clubs have agreed…" has not signed.
-  if (isFlatSigning(main) && !background && words.some(isShortOfSigning) && !words.some(isSigning))
-    return true;
+  const hasActor = tokens.some((token) =>
+    token.type === 'CLUB'
+      ? !isParty(token.value, main)
+      : token.type === 'PERSON' || token.type === 'ROLE',
+  );
+  if (footing === 'pending' && turns && (!isAside || isAgainst || hasActor)) return true;
   if (SUBORDINATE.has(link)) return false;
   // "The move is…" in words that are no known kind of progress.
   return (

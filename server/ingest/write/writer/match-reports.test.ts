@@ -162,3 +162,10 @@ const LEFT_TO_THE_MODEL = {
 for (const [name, post] of Object.entries(LEFT_TO_THE_MODEL)) {
   test(`no result is written for ${name}`, () => assert.equal(copyOf(post), null));
 }
+
+test('a score line from a summer tour is at neither ground', () => {
+  const post = report('fulham-everton', 'Fulham 2-1 Everton: New coach starts well', '');
+  const on = (day: string) => written({ ...post, postedAt: new Date(day) }).summaryKo;
+  assert.match(on('2026-09-20'), /홈 경기/);
+  assert.doesNotMatch(on('2026-07-20'), /홈 경기/);
+});

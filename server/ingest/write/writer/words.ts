@@ -61,7 +61,7 @@ export const SPELLS: Korean<Span['spell']> =
   korean(`weeks=수주간|months=수개월간|long=장기간|some=당분간|
   season=시즌 아웃`);
 export const TIMES: Korean<Exclude<Kinds.Timing | Kinds.Until, Kinds.Month>> = korean(`summer=여름|
-  nextSummer=다음 여름|seasonEnd=시즌 종료|expiry=계약 만료|immediate=즉시|internationalBreak=A매치 휴식기가 끝날 때|
+  nextSummer=다음 여름|seasonEnd=시즌 종료|lateSeason=시즌 막판|expiry=계약 만료|immediate=즉시|internationalBreak=A매치 휴식기가 끝날 때|
   newYear=새해`);
 export const DAYS: Korean<Exclude<Kinds.Day, (typeof Kinds.WEEKDAYS)[number]>> =
   korean(`today=오늘(현지 시간)|

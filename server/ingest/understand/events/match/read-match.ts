@@ -108,12 +108,15 @@ function resultOf(opening: Opening): Match | null {
 
 /** The result that the post reports. A report tells it anywhere in its headline and first sentence. */
 export function readResult(post: ParsedPost): NewsEvent<Match> | null {
-  const url = post.reading.post.originalUrl;
+  const { originalUrl: url, postedAt } = post.reading.post;
   const top = [post.headline, post.lead].flatMap((sentence) => sentence ?? []);
   const genre = genreOf(post, url);
   const result = genre && resultOf({ top, genre, url });
   const competition = result?.competition ?? post.label.competition;
-  const checked = result && checkResult({ ...result, competition }, post.sentences);
+  // On a summer tour, the side that is named first is not at home.
+  const isTour = /^\d+-0(7|8-0)/.test(postedAt?.toISOString() ?? '');
+  const venue = isTour ? undefined : result?.venue;
+  const checked = result && checkResult({ ...result, competition, venue }, post.sentences);
   if (!checked) return null;
   const told = post.headline ? top : post.sentences.slice(0, 3);
   const main =

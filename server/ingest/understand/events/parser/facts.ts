@@ -15,6 +15,8 @@ export interface Facts
   ongoing?: true;
   /** The speaker "says" it, which may be an opinion, and does not "confirm" it. */
   asserted?: true;
+  /** "A doubt for Leeds": his own club, or the next opponent. */
+  forClub?: Side;
   announcer?: Side;
   ground?: Side;
   /** Named in a label before the clause, as in "Jo Bloggs transfer news:". */

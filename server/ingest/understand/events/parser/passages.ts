@@ -8,6 +8,7 @@ import { setOf } from '../phrases/vocabulary';
 import type { Facts } from './facts';
 import { foldNames } from './fold';
 import { best, Parser, type Parse } from './parser';
+import { isCapitalised } from './places';
 import { withAsideLast, withNounsFirst, withoutRemarks } from './tidy';
 import { anyOf, END, tokenize, type Token } from './tokens';
 
@@ -58,42 +59,42 @@ function endsLoosely(parser: Parser, start: number, { end, facts }: Parse): bool
   // A bare "Leeds sign X" says too much to rest on a guess about what follows.
   if (kind === 'move' && step === 'done' && !(mood ?? fee ?? from ?? person?.club)) return false;
   const clause = tokens.slice(start, end);
-  const proven =
-    LOOSE_END.plainKinds.has(kind) ||
-    clause.some(({ key, type }) => type === 'MONEY' || LOOSE_END.proofs.has(key));
+  const proven = clause.some(({ key, type }) => type === 'MONEY' || LOOSE_END.proofs.has(key));
   const rest = tokens.slice(end, nextLink(parser, end + 1));
   const sides = [club, to, from, partner, person?.club, ...(facts.otherClubs ?? [])];
   const isHarmless = (token: Token): boolean => {
     if (kind === 'notice') return true;
     if (token.type === 'CLUB')
-      return kind !== 'move' || sides.some((side) => side?.name === token.value.name);
+      return (
+        (kind !== 'move' && kind !== 'contract') ||
+        sides.some((side) => side?.name === token.value.name)
+      );
     if (token.type === 'MONEY' || token.type === 'CEILING') return !fee;
     return !LOOSE_END.hazards.has(token.key);
   };
   return (proven || !!facts.harm || !!facts.unit) && rest.length > 1 && rest.every(isHarmless);
 }
 
-const isBareStep = anyOf('agreement|medical');
+/** Whether the "as" or "with" after a clause goes on with it, in words that no rule knows. */
+function isCutShort(tokens: readonly Token[], { end, facts }: Parse): boolean {
+  const { kind, role, mood, person } = facts;
+  const next = tokens[end]?.key;
+  // "Appoint X as academy chief"
+  if (next === 'as') return kind === 'appointment' && !role;
+  if (next !== 'with') return false;
+  // "The agreement with Leeds is…", "a new deal with Nike" and "leaves Leeds with a problem"
+  if (!kind) return ['agreement', 'medical'].includes(tokens[end - 1]?.key ?? '');
+  if (kind === 'contract') return isCapitalised(tokens[end + 1]);
+  return kind === 'exit' && !mood && !person?.job;
+}
 
 function clauseAt(parser: Parser, phrase: string, start: number): Parse | undefined {
   if (parser.phrase('trap', start).length > 0) return undefined;
-  const mayEnd = (parse: Parse): boolean => {
-    const next = parser.tokens[parse.end]?.key;
-    // "Appoint X as academy chief": a job that no rule knows is not another clause.
-    if (next === 'as' && parse.facts.kind === 'appointment' && !parse.facts.role) return false;
-    // "The agreement with Leeds is…" has not yet said what of it.
-    if (next === 'with' && !parse.facts.kind && isBareStep(parser.tokens[parse.end - 1]!))
-      return false;
-    // "Leaves Leeds with a problem" is no exit.
-    if (
-      next === 'with' &&
-      parse.facts.kind === 'exit' &&
-      !parse.facts.mood &&
-      !parse.facts.person?.job
-    )
-      return false;
-    return next === END || !!linkAt(parser, parse.end) || endsLoosely(parser, start, parse);
-  };
+  const mayEnd = (parse: Parse): boolean =>
+    !isCutShort(parser.tokens, parse) &&
+    (parser.tokens[parse.end]?.key === END ||
+      !!linkAt(parser, parse.end) ||
+      endsLoosely(parser, start, parse));
   return best(parser.phrase(phrase, start).filter((parse) => parse.end > start && mayEnd(parse)));
 }
 

@@ -131,7 +131,7 @@ function withoutSilentWords(tokens: Token[]): Token[] {
   });
 }
 
-const LONGEST_SCARE_QUOTE = 5;
+const LONGEST_SCARE_QUOTE = 6;
 
 /** A headline quotes a few words that it only passes on: Leeds 'agree' deal. They are read, and marked. */
 function withoutScareQuotes(tokens: Token[]): Token[] {

@@ -61,7 +61,7 @@ export const absences = rules`
   absenceDetail:
     (with|due to|because of|through|after|following) <harm>
     <count>? (after|following) ((undergoing|having)? <surgery>|<harm>)|for first time since <harm>
-    (for|of) <missed>|for CLUB:club
+    (for|of) <missed>|for CLUB:forClub
     <until>|until at least <date>|next month
     ((that|which)? ROLE? (suffered|sustained|picked up))? <occasion>|injured|ROLE (suffered|sustained|picked up)
   comeback: (in|within) <span>|(against|to face) CLUB:opponent|(for|in) <fixture>

@@ -1,5 +1,6 @@
 import { MONTHS } from '../kinds';
 import { each, rules } from '../parser/rules';
+import { UNSAID } from './sides';
 
 const GOSSIP = { gossip: true, hedged: true } as const;
 const RELAYED = { hedged: true, relayed: true } as const;
@@ -67,6 +68,7 @@ export const common = rules`
     ROLE:person
   # "Leeds target X" and "Leeds-bound X" are just X.
   people:
+    ${{ person: UNSAID }} CLUB:home transfer? target (and ROLE)?
     <who>
     PERSON:person (, PERSON:otherPeople)* and PERSON:otherPeople
     (CLUB:home (and CLUB)? (transfer? target|linked|bound)|(long term|top|priority|main|summer|january) target) PERSON:person
@@ -85,7 +87,7 @@ export const common = rules`
         they are
   wrapper:
     ${{ mood: 'set' }} will|to|(all? set|on track|poised|due|about|going|scheduled|primed|on course) (to|for)
-    ${{ mood: 'expected' }} (expected|likely|(look|looks) (set|likely)|tipped|expect|expects|expecting|in line) to|will likely|(look|looks) set for
+    ${{ mood: 'expected' }} (expected|likely|(look|looks) (set|likely)|tipped|expect|expects|expecting|in line) to|will likely|((look|looks) set|in line) for
     ${{ mood: 'close' }} (close|closer|(move~|edge~|get~|inch~) (close|closer)) to|on (verge|brink|cusp) of|near~ to?|close~ in? on|in process of|
         finalising|finalizing|(NUMBER? step|hours|days) away? from|(edge~|inch~|move~) towards
     ${{ mood: 'could' }} feared to|(could|may|might) (be (set|forced) (to|for)|(try|look) to)?
@@ -111,6 +113,7 @@ export const common = rules`
     ${{ mood: 'unwilling' }} ((do|does) not want|reluctant|unwilling|not (willing|prepared|keen|open)|refuse~|no (desire|wish)) to
   seasonEnd: end of (this|current|SEASON)? COMPETITION? (season|campaign)
   point:
+    ${{ until: 'lateSeason' }} towards <seasonEnd>|(closing|final) (weeks|stages) of season
     ${each('until', MONTHS)}
     ${{ until: 'summer' }} summer
     ${{ until: 'seasonEnd' }} <seasonEnd>

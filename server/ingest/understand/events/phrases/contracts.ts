@@ -11,7 +11,7 @@ export const contracts = rules`
     <contractWord>* (contract|deal)? (extension|renewal)
   hisContract: <who> 's? (contract|deal)|contract of <who>
   atClub: (at|with|from|to (stay|remain) (at|with)) <ownClub>
-  settling: commit~ (long term)? future to <ownClub>|end~ (speculation|uncertainty|doubts) (over|about|surrounding) CLUB? future
+  settling: commit~ ((long term)? future)? to <ownClub>|end~ (speculation|uncertainty|doubts) (over|about|surrounding) CLUB? future
   telling: ${{ past: true, perfect: true }} <aux> <settling> by
   aim:
     ${CLUB_RENEWS} <newContract> (with|for) <people>|<who> <newContract>|new <who> contract|(extend|extending|renew|renewing) <hisContract>

@@ -16,7 +16,7 @@ export const managers = rules`
   vacancy: ${{ kind: 'appointment' }} (vacant|permanent)? (CLUB:to ROLE? 's? (job|role|vacancy)|ROLE:role 's? (<post>|vacancy) (at CLUB:to)?)|managerial (<post>|
         vacancy)
   board: (CLUB:club|club)? 's? (hierarchy|board|owners|ownership|bosses|chiefs)|CLUB:club
-  becoming: (become|becoming|be|be named|be appointed as?|(take|taking) over as|return to (CLUB:to|club) as) ROLE:role|(take|taking)? <vacancy>|(take|
+  becoming: (become|becoming|be named|be appointed as?|(take|taking) over as|return to (CLUB:to|club) as) ROLE:role|(take|taking)? <vacancy>|(take|
         taking) (over|charge) (at|of) CLUB:to|(replace|replacing|succeed|succeeding|take over from) PERSON:predecessor (as ROLE:role|at CLUB:to)?
   aim:
     ${HIRES} (<dealTo>? (appoint|appointing|hire|hiring|name)|appointment of|return of) <who> ROLE:role?
@@ -24,18 +24,19 @@ export const managers = rules`
     ${HIRES} <deal> <inPrinciple>? for <who> to (take over|become ROLE:role)
     ${{ kind: 'sacking', lead: 'seller' }} (sack|sacking of?|dismiss|dismissing) <who>
   act:
+    ${{ ...HIRES, role: { name: null, job: 'interim' } }} (put|puts|place~) <who> in (interim|caretaker|temporary) charge
     ${HIRES} (re? appoint~|hire~) <who> ROLE:role?|(name~|unveil~) <who> as? ROLE:role|(name~|confirm~|announce~) <who> <asSuccessor>|replace~ PERSON:predecessor with <who>
     ${{ kind: 'sacking', lead: 'seller' }} (sack~|dismiss~|fire~|axe~) <who>
     ${{ kind: 'exit', lead: 'seller' }} part~ (ways|company) with <who>
   clubStep:
-    ${{ ...HIRES, step: 'bid' }} (offer|offers) <who> (<deal> to <becoming>|<vacancy>)
+    ${{ ...HIRES, step: 'bid' }} offer~ <who> (<deal> to <becoming>|<vacancy>)
     ${HIRES} (<sharedProgress> with <who> (over|about|on|to)|<pursuit> <who> (for|to)) <becoming>
     ${{ ...HIRES, step: 'contact' }} (approach~|contact~|sound~ out) <who> (over|about|for|to) <becoming>
-  wish: ${TAKES_JOB} <dealTo>? <becoming>
+  wish: ${TAKES_JOB} <dealTo>? <becoming>|<dealTo> be ROLE:role
   ownAct:
     ${{ kind: 'exit', vague: true }} leave~|depart~
     ${TAKES_JOB} (appointed|named|announced|confirmed|unveiled) as? ROLE:role ((of|at) CLUB:to)?|(join~|return~ to) CLUB:to as ROLE:role|take~ (over|
-        charge) ((at|of) CLUB:to|as ROLE:role)|(replace~|succeed~) PERSON:predecessor ((as|to become) ROLE:role|at <newClub>)|take~ <vacancy>|sign~ <deal> (as|to
+        charge) ((at|of) CLUB:to|as ROLE:role)|(replace~|succeed~) PERSON:predecessor ((as|to become) ROLE:role|at <newClub>)|take~ <vacancy> on <deal>|sign~ <deal> (as|to
         become) ROLE:role
     ${{ ...TAKES_JOB, role: { name: null, job: 'interim' } }} (take~|placed in|put in) (interim|caretaker|temporary) charge (at|of) CLUB:to
     ${{ kind: 'sacking' }} (sacked|dismissed|fired|axed|relieved of duties) ((by|at) CLUB:from)?
@@ -48,7 +49,7 @@ export const managers = rules`
     ${{ ...TAKES_JOB, step: 'bidReceived' }} offered <vacancy>
     ${{ ...TAKES_JOB, step: 'linked', mood: 'denied' }} (distance~ himself from|not interested in) <vacancy>|(dismiss~|play~ down) (CLUB:to links|links (with|to) <vacancy>)
     ${TAKES_JOB} <sharedProgress> with CLUB:to (over|about|to) <becoming>|<sharedProgress> (over|about|to make) <dealWord>* (CLUB:to return|return to CLUB:to)
-    ${{ ...TAKES_JOB, step: 'leadingRace' }} (emerge~ as)? (favourite|in pole position|frontrunner|front runner|leading (candidate|contender)|first choice) (for|to) <becoming>|CLUB:to 's? (preferred|leading|top|first choice) (candidate|choice) (for|to) <becoming>
+    ${{ ...TAKES_JOB, step: 'leadingRace' }} (emerge~ as)? (strong|clear|firm|early)? (favourite|in pole position|frontrunner|front runner|leading (candidate|contender)|first choice) (for|to) <becoming>|CLUB:to 's? (preferred|leading|top|first choice) (candidate|choice) (for|to) <becoming>
     ${{ ...TAKES_JOB, step: 'shortlisted' }} ((emerge~ as)? (early|strong|serious|surprise|shock)? (candidate|contender)|in (frame|running|
         contention)|on shortlist|(among|NUMBER of) (early|leading|main)? (candidates|contenders|names) (in frame)?|under consideration|being
         considered) (for|to) <becoming>

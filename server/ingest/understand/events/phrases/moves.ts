@@ -19,7 +19,7 @@ export const moves = rules`
     ${{ kind: 'exit', lead: 'seller' }} <dealWord>* <who> 's? (exit|departure)
     ${BUYS} (<dealTo>|(club|transfer)* record to)? (re? (sign|signing)|land|landing|buy|buying|bring in|recruit|acquire|snap up) <wanted>|bring
         <wanted> in
-    ${BUYS} <deal> for <who> to join|<who> as new signing|<dealTo> make <who> <nthSigning>
+    ${BUYS} <deal> <across>? for <who> to join|<who> as new signing|<dealTo> make <who> <nthSigning>
     ${BUYS} <dealWord>* ((signing|capture|arrival|addition|availability) of|(move|moving|swoop|raid) for) <wanted>
     ${BUYS} (pay|paying) CLUB:from? MONEY:fee <addOns>? (for|to sign) <who>
     ${DEALS} ((all|final)? (terms|details) of)? <deal> <inPrinciple>? <across>? (for|of|over) <wanted>

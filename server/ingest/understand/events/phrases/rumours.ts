@@ -41,7 +41,7 @@ export const rumours = rules`
     ${{ ...BUYS, step: 'interest' }} among <who> 's? (suitors|admirers)
     ${{ ...BUYS, step: 'contact' }} (contact~|approach~|meet~ with?|make~ contact with) <who> 's? <agents>|make~ <who> contact
   ownStep:
-    ${BUYS} (emerge~ as|become~)? (<rank> (for|of) <clubs>|CLUB:club 's? <rank>)
+    ${BUYS} (emerge~ as|become~)? (<rank> (for|of) <clubs>|CLUB:club 's? <rank>)|emerge~ as <rank>
     ${{ ...BUYS, step: 'target' }} being? (wanted|targeted|pursued|eyed|chased|lined up) by <clubs>
     ${{ ...BUYS, step: 'interest' }} ((attract~|draw~|subject of) <interest> from|interests|interesting|of interest to) <clubs>
     ${{ ...BUYS, step: 'monitoring' }} being? (monitored|tracked|watched|scouted) by <clubs>

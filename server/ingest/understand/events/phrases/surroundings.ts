@@ -42,12 +42,12 @@ export const surroundings = rules`
   # Cues that take nothing back: from any news, or from the kind that is given.
   harmless:
     ${{ kind: 'absence' }} <not> (play|feature|face|travel|return|be? (fit|available|involved|ready|back)|have <who> available|(require|need) <surgery>)
-    ${{ kind: 'absence' }} <not> (know|known|clear|sure|(put|give|given|set) (timeframe|timescale))|no (timeframe|timescale|return date)
-    ${{ kind: 'exit' }} <not> (be? offered|offer <who>|sign|signing|agree) <newContract>|<not> be? (renew~|renewed|extend~|extended)|next club is not yet? known
+    ${{ kind: 'absence' }} <not> ((know|known|clear|sure) (how|when|if|whether|on? extent)|(put|give|given|set) (timeframe|timescale))|no (timeframe|timescale|return date)|not as (bad|serious) as|(place|hopes|COMPETITION) in doubt
+    ${{ kind: 'exit' }} (<not> (be? offered|offer <who>|sign|signing|agree)|<turnDown> (NUMBER? (offer|offers) of)?) <newContract>|<not> be? (renew~|renewed|extend~|extended)|next club is not yet? known
     ${{ kind: 'contract' }} <not> (want to sell|for sale|be sold)
     ${{ kind: 'move' }} <not> (join|move) until
     (not|never) (played|featured|started|appeared|scored|won|lost)|yet to (score|win|make (debut|appearance))|without (win|scoring)
-    fail~ to (win|score|qualify|impress|beat)|no (add ons|bonuses|win|wins|goals)|not (expected to be)? (issue|problem)|not (impact|affect)
+    fail~ to (win|score|qualify|impress|beat)|no (add ons|bonuses|win|wins|goals)|not (expected to be)? (issue|problem)|not (impact|affect)|transfer (window|deadline|market)
     (cannot|(can|could) not) (turn down|refuse)|not need to pay|(no|not (include|contain|have)) (relegation|release|break)* clause
 `;
 
@@ -69,8 +69,7 @@ export const LOOSE_END = {
   openers: setOf(
     'in|on|at|for|to|by|under|since|during|this|next|within|thanks|due|via|over|about|from|against|until',
   ),
-  plainKinds: setOf('contract|sacking|resignation|retirement'),
-  /** A clause of any other kind needs one of these: "Leeds want X for derby" is no transfer. */
+  /** The clause needs one of these: "Leeds want X for derby" is no transfer. */
   proofs: setOf(`sign|signs|signed|signing|bid|bids|offer|offers|proposal|transfer|move|deal|loan|
     medical|swoop|contract|extension|race|shortlist|list|names|options|targets|candidates|enquiry|approach|
     sell|sale|fee|terms|interested|interest|linked|sack|sacked|resigns|resigned|appoint|appointed|named|ruled|sidelined|doubt|surgery|fined|
@@ -78,7 +77,7 @@ export const LOOSE_END = {
   /** These may set a condition, date the clause, or make it another kind of deal. Cues are checked apart. */
   hazards:
     setOf(`without|or|only|instead|rather|than|event|condition|return|exchange|swap|part|stay|
-    remain|leave|exit|extend|extension|renew|terminate|release|trial|tour|camp|women|become|ROLE|staff|
+    remain|join|leave|exit|extend|extension|renew|terminate|release|trial|tour|camp|women|become|ROLE|staff|
     role|job|ambassador|sponsor|is|are|was|were|has|have|had|will|would|be|been|doubt|jeopardy|hold|risk|
     tatters|threat|balance|limbo|ice|off|end|ends|blocked|dashed|vain|dead|last|past|previous|principle|
     YEAR|SEASON|future|option|obligation|clause|ons|free|verbal|pre|back|basis|season|prediction|
