@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { CardSkeletons } from '@/components/news/CardSkeletons';
 import { SampleNote } from '@/components/shell/SampleNote';
 import { SavedBanner } from '@/components/shell/SavedBanner';
@@ -8,6 +8,7 @@ import { ScreenBody } from '@/components/ui/Screen';
 import { EmptyState, ErrorState } from '@/components/ui/States';
 import { ISSUES } from '@/constants/strings/news';
 import type { IssueCluster } from '@/contract/schemas/news';
+import { useFirstPainted } from '@/hooks/useFirstPainted';
 import type { Loaded } from '@/hooks/useLoaded';
 import { IssueRow } from './IssueRow';
 import { LeadIssue } from './LeadIssue';
@@ -22,8 +23,7 @@ interface Props {
 
 function Ranks({ issues, limit, filtered, children }: Props): ReactElement {
   const { value, error, refresh } = issues;
-  // The lead card is painted before the rest are drawn.
-  const isWhole = useDeferredValue(value !== undefined, false);
+  const isWhole = useFirstPainted(value !== undefined);
   if (!value) return error ? <ErrorState error={error} onRetry={refresh} /> : <CardSkeletons />;
   const [lead, ...rest] = value.slice(0, limit);
   if (!lead) {

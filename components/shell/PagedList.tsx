@@ -1,12 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import {
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSkeletons } from '@/components/news/CardSkeletons';
 import { AppText } from '@/components/ui/AppText';
@@ -16,6 +9,7 @@ import { ErrorState, LoadingState } from '@/components/ui/States';
 import { SPACE } from '@/constants/metrics';
 import { COMMON } from '@/constants/strings/common';
 import { FEED } from '@/constants/strings/news';
+import { useFirstPainted } from '@/hooks/useFirstPainted';
 import { useOnline } from '@/hooks/useOnline';
 import type { Paging } from '@/lib/api/paging';
 import { SampleNote } from './SampleNote';
@@ -66,8 +60,8 @@ export function PagedList<Row>(props: Props<Row>): ReactElement {
   }, [online]);
 
   // Measuring a screenful of cards takes several passes, which the first card need not wait for.
-  const isWhole = useDeferredValue(rows.length > 0, false);
-  const drawn = isWhole ? rows : rows.slice(0, 1);
+  const isWhole = useFirstPainted(rows.length > 0);
+  const drawn = useMemo(() => (isWhole ? rows : rows.slice(0, 1)), [isWhole, rows]);
 
   const unanswered = error ? <ErrorState error={error} onRetry={refresh} /> : <CardSkeletons />;
   return (

@@ -24,6 +24,7 @@ test('20 kills during ingest, comments and votes lose nothing and publish nothin
 
   for (let round = 0; round < KILLS; round += 1) {
     const { url } = server;
+    const acknowledged = ledger.acknowledged();
     const posting = ledger.fans
       .slice(round * FANS_PER_ROUND, (round + 1) * FANS_PER_ROUND)
       .map(async (fan) => {
@@ -33,6 +34,7 @@ test('20 kills during ingest, comments and votes lose nothing and publish nothin
       assert.equal(idsByLink.get(originalUrl) ?? id, id);
       idsByLink.set(originalUrl, id);
     }
+    await eventually(() => ledger.acknowledged() > acknowledged + 1);
     // The moment differs from round to round, so that kills land in different work.
     await sleep((round * 97) % 500);
     await server.kill('SIGKILL');

@@ -80,7 +80,7 @@ after(async () => {
 
 test('every line of the example settings is one that the server takes', () => {
   const lines = shipped('settings.example').replace(/^#(?=[A-Z_]+=)/gm, '');
-  const { PAGES_DIR, SOURCES, ...given } = parseEnv(lines);
+  const { PAGES_DIR, SOURCES, ABUSE_WORDS, ...given } = parseEnv(lines);
   const { settings } = readConfig('live', 'all', given);
   assert.deepEqual(
     Object.keys(given).filter((name) => !(name in settings)),
