@@ -89,11 +89,19 @@ export function scopeOf(
   const { person } = main;
   if (!person) return { sure: passages, possible: passages };
   const scope: Scope = { sure: [], possible: [] };
+  // Under a headline with two players' news of one kind, "the midfielder" may be either.
+  const isShared = passages.some(
+    ({ sentence, facts }) =>
+      sentence.role === 'headline' &&
+      facts?.kind === main.kind &&
+      !!facts?.person &&
+      !canBe(facts.person, person),
+  );
   let [focused, wasTheirs] = [!isColumn, false];
   for (const passage of passages) {
     // An article starts again from its headline's first story.
     if (!isColumn && passage === lead?.passages[0] && source.sentence.role === 'headline')
-      focused = source === passages[0] || (focused && !passages[0]?.facts?.person);
+      focused = (source === passages[0] && !isShared) || (focused && !passages[0]?.facts?.person);
     const named = peopleIn(passage.tokens).filter(({ job }) => !job || person.job);
     const names = passage === source || named.some(({ name }) => name === person.name);
     const isNewItem = isColumn && (startsListItem.has(passage.link) || !focused);

@@ -90,6 +90,7 @@ const DEAL_NOUNS = new Set(
 const AFTER_FALSE_ROLES = new Set(
   wordsOf('break|clearance|duty|ratings|football|retirement|career'),
 );
+const JUNIOR = /\b(academy|youth|b|(u|under) NUMBER)$/;
 const JOINED_BY_AND = new Set(['CLUB', 'COUNTRY', 'former', 'ex']);
 
 /** A name that the glossary lacks, before a role, may be a club, a town or a nickname. It is passed over. */
@@ -127,6 +128,8 @@ const foldPerson: Folder = (tokens, at) => {
     }
     const idiom = AFTER_FALSE_ROLES.has(keysAt(tokens, end + 1, 1));
     const role = idiom ? null : phraseAt(tokens, end, ROLES);
+    // An academy's manager is not the club's.
+    if (role?.entry.job && JUNIOR.test(keysAt(tokens, at, end - at))) return null;
     const age = ageAt(tokens, end);
     let length = 1;
     if (role ?? age) {
