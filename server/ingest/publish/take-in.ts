@@ -103,13 +103,20 @@ export async function takeIn(
     (seen.postedAt ?? fetchedAt).getTime();
   waiting.sort((a, b) => timeOf(b) - timeOf(a));
 
-  for (let size = FIRST_BATCH; waiting.length > 0; size = LATER_BATCHES) {
+  async function draftNext(size: number): Promise<Arrival[]> {
     const batch: Arrival[] = [];
     for (const each of waiting.splice(0, size)) {
       await nextTurn();
-      stopping?.throwIfAborted();
+      if (stopping?.aborted) break;
       batch.push({ ...each, draft: tryDraft(context, each.seen) });
     }
-    await storeAllButRefused(context, origin, feed, batch);
+    return batch;
+  }
+
+  let batch = await draftNext(FIRST_BATCH);
+  for (stopping?.throwIfAborted(); batch.length > 0; stopping?.throwIfAborted()) {
+    // The next posts are read while the database stores these.
+    const storing = storeAllButRefused(context, origin, feed, batch);
+    [, batch] = await Promise.all([storing, draftNext(LATER_BATCHES)]);
   }
 }
