@@ -8,7 +8,6 @@ import { ScreenBody } from '@/components/ui/Screen';
 import { EmptyState, ErrorState } from '@/components/ui/States';
 import { ISSUES } from '@/constants/strings/news';
 import type { IssueCluster } from '@/contract/schemas/news';
-import { useFirstPainted } from '@/hooks/useFirstPainted';
 import type { Loaded } from '@/hooks/useLoaded';
 import { IssueRow } from './IssueRow';
 import { LeadIssue } from './LeadIssue';
@@ -23,7 +22,6 @@ interface Props {
 
 function Ranks({ issues, limit, filtered, children }: Props): ReactElement {
   const { value, error, refresh } = issues;
-  const isWhole = useFirstPainted(value !== undefined);
   if (!value) return error ? <ErrorState error={error} onRetry={refresh} /> : <CardSkeletons />;
   const [lead, ...rest] = value.slice(0, limit);
   if (!lead) {
@@ -33,14 +31,14 @@ function Ranks({ issues, limit, filtered, children }: Props): ReactElement {
   return (
     <>
       <LeadIssue issue={lead} />
-      {isWhole && rest.length > 0 && (
+      {rest.length > 0 && (
         <Card flush>
           {rest.map((issue, index) => (
             <IssueRow key={issue.id} issue={issue} rank={index + 2} divided={index > 0} />
           ))}
         </Card>
       )}
-      {isWhole && children}
+      {children}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSkeletons } from '@/components/news/CardSkeletons';
 import { AppText } from '@/components/ui/AppText';
@@ -9,7 +9,6 @@ import { ErrorState, LoadingState } from '@/components/ui/States';
 import { SPACE } from '@/constants/metrics';
 import { COMMON } from '@/constants/strings/common';
 import { FEED } from '@/constants/strings/news';
-import { useFirstPainted } from '@/hooks/useFirstPainted';
 import { useOnline } from '@/hooks/useOnline';
 import type { Paging } from '@/lib/api/paging';
 import { SampleNote } from './SampleNote';
@@ -59,24 +58,20 @@ export function PagedList<Row>(props: Props<Row>): ReactElement {
     if (online) retry();
   }, [online]);
 
-  // Measuring a screenful of cards takes several passes, which the first card need not wait for.
-  const isWhole = useFirstPainted(rows.length > 0);
-  const drawn = useMemo(() => (isWhole ? rows : rows.slice(0, 1)), [isWhole, rows]);
-
   const unanswered = error ? <ErrorState error={error} onRetry={refresh} /> : <CardSkeletons />;
   return (
     <>
       {rows.length > 0 && <SavedBanner failed={error !== null} />}
       <FlashList
-        data={drawn}
+        data={rows}
         keyExtractor={keyOf}
         renderItem={({ item }) => <View style={styles.cell}>{renderRow(item)}</View>}
-        onEndReached={() => setRowsAtEnd(drawn)}
+        onEndReached={() => setRowsAtEnd(rows)}
         onEndReachedThreshold={1.5}
         refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={() => refresh()} />}
         ListHeaderComponent={SampleNote}
         ListEmptyComponent={<View style={styles.cell}>{answered ? empty : unanswered}</View>}
-        ListFooterComponent={isWhole && rows.length > 0 ? <ListEnd paging={paging} /> : null}
+        ListFooterComponent={rows.length > 0 ? <ListEnd paging={paging} /> : null}
         contentContainerStyle={styles.content}
         {...list}
       />
