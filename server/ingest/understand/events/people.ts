@@ -89,14 +89,16 @@ export function scopeOf(
   const { person } = main;
   if (!person) return { sure: passages, possible: passages };
   const scope: Scope = { sure: [], possible: [] };
-  // Under a headline with two players' news of one kind, "the midfielder" may be either.
-  const isShared = passages.some(
-    ({ sentence, facts }) =>
-      sentence.role === 'headline' &&
-      facts?.kind === main.kind &&
-      !!facts?.person &&
-      !canBe(facts.person, person),
-  );
+  // Under a headline with two players' injuries, "the midfielder" may be either.
+  const isShared =
+    main.kind === 'absence' &&
+    passages.some(
+      ({ sentence, facts }) =>
+        sentence.role === 'headline' &&
+        facts?.kind === 'absence' &&
+        !!facts.person &&
+        !canBe(facts.person, person),
+    );
   let [focused, wasTheirs] = [!isColumn, false];
   for (const passage of passages) {
     // An article starts again from its headline's first story.

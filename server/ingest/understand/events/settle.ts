@@ -17,6 +17,7 @@ const LATER = new Set([...setOf('nextSummer|seasonEnd|expiry'), ...MONTHS]);
 /** "Signs this week" and "leaves at the end of the season" are plans. */
 function moodOf(facts: Facts): Facts['mood'] {
   const { mood, step = '', kind = 'move', timing = 'immediate', lead, past, perfect, day } = facts;
+  if (facts.permits && mood === 'set') return 'willing';
   const later = isDeparture(kind) ? timing !== 'immediate' : LATER.has(timing) && lead === 'person';
   const isDue = !!day && !perfect && kind !== 'sacking';
   const planned = step === 'done' && !past && (isDue || later);

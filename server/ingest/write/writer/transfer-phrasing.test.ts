@@ -19,7 +19,7 @@ const TITLES: [post: string, title: string][] = [
     "Everton's £20m Guiu bid rejected by Chelsea.",
     '에버튼, 기우 영입 제안 거절당해… 2,000만 파운드',
   ],
-  ['Chelsea will allow Marc Guiu to leave on loan.', '첼시, 기우 임대 예정'],
+  ['Chelsea will allow Marc Guiu to leave on loan.', '첼시, 기우 임대 의향'],
   ['Everton want to sign Marc Guiu but face a fight.', '에버튼, 기우 영입 희망'],
   ['Bukayo Saka signs new five-year Arsenal contract.', '사카, 아스날과 5년 재계약'],
   ['Marc Guiu: Chelsea reject Everton bid.', '첼시, 에버튼의 기우 영입 제안 거절'],

@@ -17,6 +17,8 @@ export interface Facts
   asserted?: true;
   /** "A doubt for Leeds": his own club, or the next opponent. */
   forClub?: Side;
+  /** "Will let him go" is a willingness, and no plan. */
+  permits?: true;
   announcer?: Side;
   ground?: Side;
   /** Named in a label before the clause, as in "Jo Bloggs transfer news:". */

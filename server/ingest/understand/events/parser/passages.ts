@@ -75,12 +75,19 @@ function endsLoosely(parser: Parser, start: number, { end, facts }: Parse): bool
   return (proven || !!facts.harm || !!facts.unit) && rest.length > 1 && rest.every(isHarmless);
 }
 
+const describesJob = (tokens: readonly Token[]): boolean =>
+  tokens.some((token) => token.type === 'ROLE' && !!token.value.job);
+
 /** Whether the "as" or "with" after a clause goes on with it, in words that no rule knows. */
 function isCutShort(tokens: readonly Token[], { end, facts }: Parse): boolean {
   const { kind, role, mood, person } = facts;
   const next = tokens[end]?.key;
-  // "Appoint X as academy chief"
-  if (next === 'as') return kind === 'appointment' && !role;
+  // "Appoint X as academy chief" and "to remain as coach for two more games"
+  if (next === 'as')
+    return (
+      (kind === 'appointment' && !role) ||
+      (kind === 'stay' && describesJob(tokens.slice(end, end + 4)))
+    );
   if (next !== 'with') return false;
   // "The agreement with Leeds is…", "a new deal with Nike" and "leaves Leeds with a problem"
   if (!kind) return ['agreement', 'medical'].includes(tokens[end - 1]?.key ?? '');

@@ -64,7 +64,7 @@ export const absences = rules`
     (for|of) <missed>|for CLUB:forClub
     <until>|until at least <date>|next month
     ((that|which)? ROLE? (suffered|sustained|picked up))? <occasion>|injured|ROLE (suffered|sustained|picked up)
-  comeback: (in|within) <span>|(against|to face) CLUB:opponent|(for|in) <fixture>
+  comeback: (in|within) <span>|before <seasonEnd>|(against|to face) CLUB:opponent|(for|in) <fixture>
   tournament: 's COUNTRY? COMPETITION:competition (dream|hopes|place)?
   fitness:
     ${{ step: 'out' }} <tournament> <aux> (over|ended)

@@ -9,7 +9,7 @@ export const managers = rules`
   asSuccessor: as (potential|possible|ideal|long term)* (PERSON:predecessor 's? (successor|replacement)|(replacement for|successor to)
         PERSON:predecessor)|to (replace|succeed) PERSON:predecessor
   asJob:
-    (as|to become|to be) ROLE:role ((of|at) <newClub>)?
+    (as|to become|to be) ROLE:role ((of|at) <newClub>)?|as (second|third|fourth) ROLE:role of season
     <asSuccessor>
   hisJob: <who> 's CLUB:club? (job|position|future (as ROLE:role)?)
   post: role|post|job|position
@@ -59,7 +59,7 @@ export const managers = rules`
     ${{ ...OF_MANAGER, step: 'jobAtRisk' }} (face~ (sack|axe)|on (brink|verge) of (CLUB:club? sack|being sacked)|fighting (for|to save) CLUB:club?
         job) (at CLUB:club)?
   clause:
-    ${{ ...OF_MANAGER, step: 'underPressure' }} pressure <aux> (grow~|mount~|build~|increase~) on <who> (at CLUB:club)?|CLUB:club <aux> (consider|considering|review|reviewing) <who> 's? (future|position)|<hisJob> <aux> under (review|scrutiny)
+    ${{ ...OF_MANAGER, step: 'underPressure' }} pressure <aux> (grow~|mount~|build~|increase~) on <who> (at CLUB:club)?|CLUB:club <aux> (consider|considering|review|reviewing) <who> 's? (future|position)|<hisJob> <aux> under (review|scrutiny)|<who> 's position as ROLE:role <aux> becoming? uncertain
     ${{ ...OF_MANAGER, step: 'backed' }} <board> <aux> ((plan|intend|set)? to|will)? ((stand~|stick~) (by|with)|back|backs|(keep~|retain~) faith (in|
         with)) <who>|<hisJob> <aux> safe
     ${{ ...OF_MANAGER, step: 'jobAtRisk' }} <hisJob> <aux> (under serious? threat|at risk|on line|in

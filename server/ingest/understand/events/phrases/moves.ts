@@ -30,9 +30,10 @@ export const moves = rules`
     ${SELLS} <dealWord>* (sale of <people>|<who> 's? sale) (to CLUB:to)?|<deal> for <who> to join CLUB:to
   act:
     ${BUYS} (re? sign~|land~|buy~|bring~ in|snap~ up|recruit~) MONEY:fee? <people>|make~ <who> <nthSigning>
-    ${SELLS} (sell~|offload~|cash~ in on) <people> (to CLUB:to)?|allow <who> to join CLUB:to
+    ${SELLS} (sell~|offload~|cash~ in on) <people> (to CLUB:to)?
+    ${{ ...SELLS, permits: true }} allow <who> to join CLUB:to
     ${{ ...SELLS, basis: 'loan' }} (loan~ out?|send~) <who> (out? on loan)? to CLUB:to
-    ${{ kind: 'exit', lead: 'seller' }} (let <who>|allow <who> to) (leave|go) club?
+    ${{ kind: 'exit', lead: 'seller', permits: true }} (let <who>|allow <who> to) (leave|go) club?
     ${{ kind: 'exit', lead: 'seller', official: true, undated: true }} (confirm~|announce~) ((departure|exit) of <who>|<who> 's? (departure|exit))
     ${{ kind: 'release', lead: 'seller' }} release~ <people>
     ${{ kind: 'termination', lead: 'seller' }} terminate~ (<who> 's? contract|contract of <who>)
