@@ -9,7 +9,9 @@ export const THREADS = {
 } as const;
 
 /** Starts work that would pause the server's own thread for too long. */
-export function startThread(name: keyof typeof THREADS, options: WorkerOptions = {}): Worker {
+export function startThread(name: keyof typeof THREADS, given: WorkerOptions = {}): Worker {
+  // V8 would keep 48 MB for each thread's new objects.
+  const options = { resourceLimits: { maxYoungGenerationSizeMb: 6 }, ...given };
   if (!import.meta.url.endsWith('.ts')) {
     return new Worker(packagePath('dist', `${name}-thread.js`), options);
   }
