@@ -188,7 +188,7 @@ test("a blocked member's messages go at once, and later ones never show", async 
   await say(server, rude, match, '다 못한다');
   await signInAs(page, await server.member());
   await openChat(page, match);
-  await chooseInMenu(page, '악플러', '차단');
+  await chooseInMenu(page, '악플러', '차단', '채팅');
   await page.getByRole('dialog').getByRole('button', { name: '차단', exact: true }).click();
   await expect(page.getByText('다 못한다')).toBeHidden();
   await say(server, rude, match, '또 못한다');

@@ -19,8 +19,13 @@ export async function storeThread(server) {
   };
 }
 
-export async function chooseInMenu(page: Page, nickname: string, action: '신고' | '차단' | '삭제') {
-  await page.getByRole('button', { name: new RegExp(`^${nickname}님의 (댓글|채팅) 메뉴`) }).click();
+export async function chooseInMenu(
+  page: Page,
+  nickname: string,
+  action: '신고' | '차단' | '삭제',
+  post: '댓글' | '채팅' = '댓글',
+) {
+  await page.getByRole('button', { name: `${nickname}님의 ${post} 메뉴` }).click();
   await page.getByRole('button', { name: action, exact: true }).click();
 }
 
